@@ -1,0 +1,24 @@
+interface ApiErrorDetails {
+  /** An error code of the API, or `timeout` or `unreachable` when the API did not answer. */
+  readonly code: string;
+  readonly message: string;
+  /** The HTTP status; null when the API did not answer. */
+  readonly status?: number | null;
+  /** Validation errors by request field. */
+  readonly fields?: Readonly<Record<string, unknown>>;
+}
+
+/** The rejection of every failed request. `message` is for developers; screens translate `code`. */
+export class ApiError extends Error {
+  readonly code: string;
+  readonly status: number | null;
+  readonly fields: Readonly<Record<string, unknown>>;
+
+  constructor({ code, message, status = null, fields = {} }: ApiErrorDetails) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+    this.fields = fields;
+  }
+}

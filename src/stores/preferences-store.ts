@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface Preferences {
+  readonly appearance: 'system' | 'light' | 'dark';
+  readonly textSize: 'small' | 'default' | 'large' | 'largest';
+  readonly language: 'system' | 'en' | 'es' | 'fr' | 'it';
+}
+
+export interface PreferencesState extends Preferences {
+  readonly updatePreferences: (changes: Partial<Preferences>) => void;
+}
+
+/** Preferences belong to the device, so they survive sign-out. */
+export function createPreferencesStore() {
+  return createStore<PreferencesState>()(
+    persist(
+      (set) => ({
+        appearance: 'system',
+        textSize: 'default',
+        language: 'system',
+        updatePreferences: (changes) => void set(changes),
+      }),
+      { name: 'preferences', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
+    ),
+  );
+}
