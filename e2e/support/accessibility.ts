@@ -1,0 +1,15 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** Fails the test on a serious or critical axe violation, and lets it continue. */
+export async function expectAccessible(page: Page, description = 'the page'): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    // The preview has no iframe, and the default mode opens an extra page for each analysis.
+    .setLegacyMode()
+    .analyze();
+  const failures = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+  expect.soft(failures, `Accessibility violations in ${description}`).toEqual([]);
+}
