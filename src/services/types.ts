@@ -158,3 +158,6 @@ export interface DatePickerProps {
   /** Wraps the inline picker in the app's sheet. Not called on Android, which shows a dialog. */
   readonly renderSheet: (content: DatePickerSheetContent) => ReactNode;
 }
+
+/** The services that the operating system provides, as opposed to a server or an app store. */
+export type DeviceServices = Omit<Services, 'apiBaseUrl' | 'apiAdapter' | 'purchaseClient'>;

@@ -1,0 +1,105 @@
+import { addDays, startOfDay } from 'date-fns';
+// The package root's *Async functions throw, and its object API is a stub in Expo Go.
+import * as Calendar from 'expo-calendar/legacy';
+import { Linking, Platform } from 'react-native';
+
+import type { CalendarAttendee, CalendarOccurrence, CalendarService } from './types';
+
+const UPCOMING_DAY_COUNT = 30;
+
+export const calendar: CalendarService = {
+  async requestPermission() {
+    const { granted } = await Calendar.requestCalendarPermissionsAsync();
+    return granted ? 'granted' : 'denied';
+  },
+
+  async listUpcomingEvents() {
+    // Without an entity type, iOS also requires the Reminders permission.
+    const allCalendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
+    const calendars = allCalendars.filter(({ type }) => type !== Calendar.CalendarType.BIRTHDAYS);
+    if (calendars.length === 0) return [];
+
+    const accountNames = new Map(calendars.map(({ id, source }) => [id, source.name]));
+    const events = await fetchUpcomingEvents(calendars.map(({ id }) => id));
+    return Promise.all(
+      events.map(async (event) =>
+        toOccurrence(event, await fetchAttendees(event, accountNames.get(event.calendarId))),
+      ),
+    );
+  },
+
+  openSettings: () => Linking.openSettings(),
+};
+
+async function fetchUpcomingEvents(calendarIds: string[]): Promise<Calendar.Event[]> {
+  const rangeStart = startOfDay(new Date());
+  const rangeEnd = addDays(rangeStart, UPCOMING_DAY_COUNT + 1);
+  // Android returns only events that lie entirely inside the queried range, and its all-day events
+  // are offset from the local day, so the query has a margin of one day on each side.
+  const events = await Calendar.getEventsAsync(
+    calendarIds,
+    addDays(rangeStart, -1),
+    addDays(rangeEnd, 1),
+  );
+  return events
+    .filter((event) => event.status !== Calendar.EventStatus.CANCELED)
+    .map((event) => ({ event, start: getLocalStart(event) }))
+    .filter(({ start }) => start >= rangeStart && start < rangeEnd)
+    .sort((first, second) => first.start.getTime() - second.start.getTime())
+    .map(({ event }) => event);
+}
+
+/** Android stores an all-day event at UTC midnight of its date; iOS uses local midnight. */
+function getLocalStart(event: Calendar.Event): Date {
+  const start = new Date(event.startDate);
+  return event.allDay && Platform.OS === 'android'
+    ? new Date(start.getUTCFullYear(), start.getUTCMonth(), start.getUTCDate())
+    : start;
+}
+
+async function fetchAttendees(
+  event: Calendar.Event,
+  accountName: string | undefined,
+): Promise<CalendarAttendee[]> {
+  const attendees = await Calendar.getAttendeesForEventAsync(event.id, {
+    instanceStartDate: event.startDate,
+  });
+  if (Platform.OS === 'android') {
+    // Android has no isCurrentUser field. A synced calendar's account name is the user's address.
+    return attendees.map((attendee) => ({
+      ...attendee,
+      isCurrentUser: !!accountName && attendee.email?.toLowerCase() === accountName.toLowerCase(),
+    }));
+  }
+  // iOS does not always repeat the organizer among the attendees.
+  const { organizer } = event;
+  const isOrganizerMissing = organizer && !attendees.some(({ url }) => url === organizer.url);
+  return isOrganizerMissing ? [organizer, ...attendees] : attendees;
+}
+
+function toOccurrence(event: Calendar.Event, attendees: CalendarAttendee[]): CalendarOccurrence {
+  const startDate = new Date(event.startDate).toISOString();
+  return {
+    // All occurrences of a recurring event have the same event.id.
+    id: `${event.id}@${startDate}`,
+    seriesId: getSeriesId(event),
+    platform: Platform.OS === 'android' ? 'android' : 'ios',
+    event: {
+      // The native modules omit or null these text fields, although the types declare strings.
+      title: event.title ?? '',
+      location: event.location ?? null,
+      notes: event.notes ?? null,
+      url: event.url ?? null,
+      startDate,
+      endDate: new Date(event.endDate || startDate).toISOString(),
+      allDay: event.allDay,
+    },
+    attendees,
+  };
+}
+
+/** An individually edited occurrence has `originalId` on Android and `isDetached` on iOS. */
+function getSeriesId(event: Calendar.Event): string | null {
+  if (event.originalId) return event.originalId;
+  return event.recurrenceRule || event.isDetached ? event.id : null;
+}

@@ -1,0 +1,35 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { prepareCacheFile } from './file-cache';
+import type { DocumentService } from './types';
+
+export const DEFAULT_MIME_TYPE = 'application/octet-stream';
+
+export const documents: DocumentService = {
+  async pickDocument() {
+    // The copy stays readable for a retry after the provider's temporary access has ended.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    if (!asset) return null;
+
+    const mimeType = asset.mimeType ?? DEFAULT_MIME_TYPE;
+    return {
+      fileName: asset.name,
+      mimeType,
+      sizeBytes: asset.size ?? new File(asset.uri).size,
+      // React Native's FormData streams a {uri, name, type} object; the DOM types only allow Blob.
+      formDataValue: { uri: asset.uri, name: asset.name, type: mimeType } as unknown as Blob,
+    };
+  },
+
+  async openDocument({ url, token, fileName, mimeType }) {
+    const file = prepareCacheFile(fileName);
+    await File.downloadFileAsync(url, file, {
+      headers: { Authorization: `Bearer ${token}` },
+      idempotent: true,
+    });
+    await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  },
+};
