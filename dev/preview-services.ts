@@ -1,0 +1,31 @@
+import type { Services } from '@/services/types';
+
+import { resolveApiOrigin } from './api-origin';
+import { createFakePurchaseClient, PURCHASE_OUTCOMES } from './billing/fake-purchase-client';
+import { parseOption } from './parse-option';
+import { BrowserDatePicker } from './stand-ins/BrowserDatePicker';
+import { CALENDAR_STATES, createCalendar } from './stand-ins/calendar';
+import { documents, downloadTextFile } from './stand-ins/files';
+import { createMailComposer, MAIL_COMPOSERS } from './stand-ins/mail-composer';
+import { pdf } from './stand-ins/pdf';
+
+export function createPreviewServices(): Services {
+  const query = new URLSearchParams(window.location.search);
+  return {
+    apiBaseUrl: resolveApiOrigin(window.location.origin),
+    purchaseClient: createFakePurchaseClient(
+      parseOption('purchase', query.get('purchase'), PURCHASE_OUTCOMES),
+    ),
+    calendar: createCalendar(parseOption('calendar', query.get('calendar'), CALENDAR_STATES)),
+    mailComposer: createMailComposer(parseOption('mail', query.get('mail'), MAIL_COMPOSERS)),
+    documents,
+    pdf,
+    DatePicker: BrowserDatePicker,
+    shareTextFile: downloadTextFile,
+    // Downloads belong to the browser, so the preview has no cache to clear.
+    clearFileCache: () => Promise.resolve(),
+    async openBrowser(url) {
+      window.open(url, '_blank', 'noopener');
+    },
+  };
+}
