@@ -1,0 +1,47 @@
+// Quantifiers are bounded so that an unclosed quote or bracket costs constant time.
+// Zero-width joiners are kept, because Persian and Indic names need them.
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const QUOTED_CELL = /(?<=^|[,;\t])"(?:[^"]|""){0,500}"(?=[,;\t]|$)/gm;
+const LINE_BREAK_BEFORE_BRACKETED_ADDRESS = /(?<=[\p{L}"'] ?)\n *(?=<)/gu;
+const NESTED_MAILTO_LINK = /<mailto:[^<>]{0,300}>(?= ?>)/gi;
+const MARKDOWN_MAILTO_LINK = /\[([^[\]\n]{0,200})\]\((mailto:[^\s()]{1,500})\)/gi;
+const MAILTO_LINK = /mailto:([^\s<>?\])]*)(?:\?[^\s<>\]),;]*)?/gi;
+const PERCENT_ENCODED_ASCII = /%([2-7][\da-f])/gi;
+const LIST_MARKER = /^ *(?:[•◦▪●‣·]\s*|(?:[-*+–—>]|\(?\d{1,3}[.)]|[a-z]\))\s+|\d{1,3}\))/;
+const RECIPIENT_LABEL =
+  /^ *(?:to|cc[cno]?|cci|bcc|from|para|de|da|[aà]|(?:required|optional)(?: attendees)?|attendees|participant[es]s?|partecipanti|asistentes|guests|invitees) ?:/i;
+
+/** Split pasted `text` into lines with ASCII separators and no markup around the addresses. */
+export function splitCleanLines(text: string): string[] {
+  return unwrapMailtoLinks(joinWrappedLines(normalizeCharacters(text)))
+    .split('\n')
+    .map((line) => line.replace(LIST_MARKER, '').replace(RECIPIENT_LABEL, ''));
+}
+
+function normalizeCharacters(text: string): string {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .normalize('NFKC')
+    .replace(LINE_BREAK, '\n')
+    .replace(/[、،]/g, ',')
+    .replace(/؛/g, ';')
+    .replace(/[“”„«»]/g, '"');
+}
+
+function joinWrappedLines(text: string): string {
+  return text
+    .replace(QUOTED_CELL, (cell) => cell.replaceAll('\n', ' '))
+    .replace(LINE_BREAK_BEFORE_BRACKETED_ADDRESS, ' ');
+}
+
+function unwrapMailtoLinks(text: string): string {
+  return text
+    .replace(NESTED_MAILTO_LINK, '')
+    .replace(MARKDOWN_MAILTO_LINK, '$1 <$2>')
+    .replace(MAILTO_LINK, (_link, address: string) =>
+      address.replace(PERCENT_ENCODED_ASCII, (_escape, code: string) =>
+        String.fromCharCode(parseInt(code, 16)),
+      ),
+    );
+}

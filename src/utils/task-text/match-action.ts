@@ -1,0 +1,49 @@
+import { foldAligned } from './fold-aligned';
+import type { Grammar } from './grammar';
+
+export interface Action {
+  readonly text: string;
+  readonly grammar: Grammar;
+  /** True for a negation or a state, such as "will be away". */
+  readonly isStatement: boolean;
+}
+
+const PREFIX_LENGTH = 80;
+const LOWER_CASE_WORD = /^\p{Ll}+(?= |$)/u;
+
+/** Fold the start of `text`, which is all that patterns anchored with `^` need. */
+export function foldPrefix(text: string): string {
+  return foldAligned(text.slice(0, PREFIX_LENGTH));
+}
+
+/** Match the words after a subject, such as "will book the hall", in the first grammar that fits. */
+export function matchAction(predicate: string, grammars: readonly Grammar[]): Action | null {
+  for (const grammar of grammars) {
+    const text =
+      removeAuxiliary(predicate, grammar) ??
+      convertFutureTense(predicate, grammar, grammar === grammars[0]);
+    if (text !== null) {
+      return { text, grammar, isStatement: grammar.nonAction.test(foldPrefix(text)) };
+    }
+  }
+  return null;
+}
+
+function removeAuxiliary(predicate: string, grammar: Grammar): string | null {
+  const auxiliary = grammar.auxiliary.exec(foldPrefix(predicate))?.[0];
+  if (!auxiliary) return null;
+  const text = predicate.slice(auxiliary.length);
+  return grammar.action.test(foldPrefix(text)) ? text : null;
+}
+
+function convertFutureTense(
+  predicate: string,
+  { futureTense }: Grammar,
+  isPreferredLanguage: boolean,
+): string | null {
+  const verb = LOWER_CASE_WORD.exec(predicate)?.[0];
+  if (!futureTense || !verb) return null;
+  if (!isPreferredLanguage && !futureTense.languageEvidence.test(predicate)) return null;
+  const rule = futureTense.infinitiveRules.find(([pattern]) => pattern.test(verb));
+  return rule ? verb.replace(rule[0], rule[1]) + predicate.slice(verb.length) : null;
+}
