@@ -1,0 +1,43 @@
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+// U+200C and U+200D are significant inside Persian words and emoji, so they have their own rule.
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]|(?!\t)\p{Cc}/gu;
+const STRAY_JOINERS = /(^|[\s!-~])[\u200c\u200d]+/g;
+const SPACES = /[^\S\t]+/g;
+const QUOTED_CELL = /(^|\t)"((?:[^"\t]|""){1,1000})"(?=\t|$)/gm;
+const CELL_ESCAPE = /""|[\r\n]/;
+const MARKDOWN_LINK = /\[([^[\]]{1,300})\]\((?:https?:|mailto:|[./#])[^\s()]{0,2000}\)/g;
+const MARKDOWN_EMPHASIS =
+  /(^|[\s([|])(\*{1,3}|_{1,3}|`)([^\s*_`](?:[^*_`]{0,300}[^\s*_`])?)\2(?=$|[\s)\]|:,.;])/g;
+const MARKDOWN_ESCAPE = /\\([.*_#()[\]-])(?=\s|$)/g;
+
+/** Split `text` into lines without invisible characters, repeated spaces or inline Markdown. */
+export function splitAgendaLines(text: string): string[] {
+  return text
+    .replace(QUOTED_CELL, unquoteCell)
+    .split(LINE_BREAK)
+    .map(cleanLine)
+    .map(removeMarkdown);
+}
+
+/** Remove invisible characters from `line` and replace each run of spaces with one space. */
+export function cleanLine(line: string): string {
+  return line
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(STRAY_JOINERS, '$1')
+    .replace(SPACES, ' ')
+    .normalize('NFC');
+}
+
+// Spreadsheets quote a copied cell only when it contains a line break or a quotation mark.
+function unquoteCell(match: string, delimiter: string, content: string): string {
+  if (!CELL_ESCAPE.test(content)) return match;
+  return delimiter + content.replaceAll('""', '"').replace(/[\r\n]+/g, ' ');
+}
+
+function removeMarkdown(line: string): string {
+  return line
+    .replace(MARKDOWN_LINK, '$1')
+    .replace(MARKDOWN_EMPHASIS, '$1$3')
+    .replace(MARKDOWN_ESCAPE, '$1');
+}
