@@ -1,4 +1,3 @@
-// splitLinks is not used because linkify-it takes quadratic time on text with many addresses.
 export const WEB_LINK = /https?:\/\/[^\s<>"]*[^\s<>".,;:!?')\]]/gi;
 
 const SAFE_LINK =
