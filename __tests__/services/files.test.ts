@@ -1,0 +1,117 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { documents } from '@/services/documents';
+import { clearFileCache } from '@/services/file-cache';
+import { shareTextFile } from '@/services/text-file';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const REMOTE_DOCUMENT = {
+  url: 'https://api.test.example/api/v1/documents/1',
+  token: 'session-token',
+  fileName: 'Протокол #1.pdf',
+  mimeType: 'application/pdf',
+};
+
+function stubPickedFile(assetFields = {}) {
+  const file = new File(Paths.cache, 'DocumentPicker', 'copy.pdf');
+  file.create({ intermediates: true });
+  file.write('12345');
+  const asset = { uri: file.uri, name: '議事録.pdf', ...assetFields };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  return file;
+}
+
+function getSharedFile() {
+  return new File(jest.mocked(shareAsync).mock.lastCall[0]);
+}
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await clearFileCache();
+});
+
+describe('pickDocument', () => {
+  it('describes the picked file for upload', async () => {
+    const { uri } = stubPickedFile({ size: 2048, mimeType: 'application/pdf' });
+
+    expect(await documents.pickDocument()).toEqual({
+      fileName: '議事録.pdf',
+      mimeType: 'application/pdf',
+      sizeBytes: 2048,
+      formDataValue: { uri, name: '議事録.pdf', type: 'application/pdf' },
+    });
+  });
+
+  it('supplies the size and type when the picker omits them', async () => {
+    stubPickedFile();
+
+    expect(await documents.pickDocument()).toMatchObject({
+      sizeBytes: 5,
+      mimeType: 'application/octet-stream',
+    });
+  });
+
+  it('returns null when the user cancels', async () => {
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await documents.pickDocument()).toBeNull();
+  });
+});
+
+describe('openDocument', () => {
+  it('downloads with the bearer token', async () => {
+    const download = jest.spyOn(File, 'downloadFileAsync');
+
+    await documents.openDocument(REMOTE_DOCUMENT);
+
+    const [url, , options] = download.mock.lastCall;
+    expect([url, options.headers]).toEqual([
+      REMOTE_DOCUMENT.url,
+      { Authorization: 'Bearer session-token' },
+    ]);
+  });
+
+  it('opens the download under its own name', async () => {
+    await documents.openDocument(REMOTE_DOCUMENT);
+
+    expect(getSharedFile()).toMatchObject({ name: 'Протокол #1.pdf', exists: true });
+  });
+
+  it('rejects when the download fails', async () => {
+    jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('status 404'));
+
+    await expect(documents.openDocument(REMOTE_DOCUMENT)).rejects.toThrow('status 404');
+  });
+});
+
+describe('shareTextFile', () => {
+  it('replaces an earlier export of the same name', async () => {
+    const jsonFile = { fileName: 'export.json', mimeType: 'application/json' };
+    await shareTextFile({ ...jsonFile, text: '["earlier"]' });
+
+    await shareTextFile({ ...jsonFile, text: '[]' });
+
+    expect(await getSharedFile().text()).toBe('[]');
+  });
+
+  it.each(['a', '\uFEFFa'])('starts the CSV text %j with one byte order mark', async (text) => {
+    await shareTextFile({ fileName: 'tasks.csv', mimeType: 'text/csv', text });
+
+    expect([...(await getSharedFile().bytes())]).toEqual([0xef, 0xbb, 0xbf, 0x61]);
+  });
+});
+
+describe('clearFileCache', () => {
+  it('deletes picked and downloaded files', async () => {
+    const pickedFile = stubPickedFile();
+    await documents.openDocument(REMOTE_DOCUMENT);
+
+    await clearFileCache();
+
+    expect([pickedFile.exists, getSharedFile().exists]).toEqual([false, false]);
+  });
+});
