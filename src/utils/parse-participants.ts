@@ -27,7 +27,6 @@ export function parseParticipants(text: string): ParsedParticipants {
 function parseLines(lines: readonly string[]): Entry[] {
   let header: TableHeader | null = null;
   return lines.flatMap((line) => {
-    if (!line.trim()) return [];
     const nextHeader = parseHeader(line);
     if (nextHeader) {
       header = nextHeader;

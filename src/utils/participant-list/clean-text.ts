@@ -9,14 +9,28 @@ const MARKDOWN_MAILTO_LINK = /\[([^[\]\n]{0,200})\]\((mailto:[^\s()]{1,500})\)/g
 const MAILTO_LINK = /mailto:([^\s<>?\])]*)(?:\?[^\s<>\]),;]*)?/gi;
 const PERCENT_ENCODED_ASCII = /%([2-7][\da-f])/gi;
 const LIST_MARKER = /^ *(?:[•◦▪●‣·]\s*|(?:[-*+–—>]|\(?\d{1,3}[.)]|[a-z]\))\s+|\d{1,3}\))/;
+const NAME_LINE = /^[\p{L}\p{M} '’-]+$/u;
+const ADDRESS_LINE = /^[^\s@,;]+@[^\s@,;]+$/;
 const RECIPIENT_LABEL =
   /^ *(?:to|cc[cno]?|cci|bcc|from|para|de|da|[aà]|(?:required|optional)(?: attendees)?|attendees|participant[es]s?|partecipanti|asistentes|guests|invitees) ?:/i;
 
-/** Split pasted `text` into lines with ASCII separators and no markup around the addresses. */
+/** Split pasted `text` into non-empty lines with ASCII separators and no markup around the addresses. */
 export function splitCleanLines(text: string): string[] {
-  return unwrapMailtoLinks(joinWrappedLines(normalizeCharacters(text)))
+  const lines = unwrapMailtoLinks(joinWrappedLines(normalizeCharacters(text)))
     .split('\n')
-    .map((line) => line.replace(LIST_MARKER, '').replace(RECIPIENT_LABEL, ''));
+    .map((line) => line.replace(LIST_MARKER, '').replace(RECIPIENT_LABEL, ''))
+    .filter((line) => line.trim());
+  return joinNameAndAddressLines(lines);
+}
+
+/** Join each pair of lines into a row when the whole text alternates names and addresses. */
+function joinNameAndAddressLines(lines: string[]): string[] {
+  const isAlternating =
+    lines.length >= 4 &&
+    lines.length % 2 === 0 &&
+    lines.every((line, index) => (index % 2 === 0 ? NAME_LINE : ADDRESS_LINE).test(line.trim()));
+  if (!isAlternating) return lines;
+  return lines.flatMap((line, index) => (index % 2 === 0 ? [`${line}\t${lines[index + 1]}`] : []));
 }
 
 function normalizeCharacters(text: string): string {

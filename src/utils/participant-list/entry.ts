@@ -12,11 +12,11 @@ const OPENING_PUNCTUATION = /^[\s<(["'‘]{1,5}/;
 const CLOSING_PUNCTUATION = /[\s>)\]"'’.!?。]{1,5}$/;
 const DOMAIN_WITHOUT_AT_SIGN = /^\S+\.(?:com|org|net|edu|gov|example|uk|es|fr|it|de)$/i;
 const LEADING_SEPARATOR = /^(?:[-–—:=|/&]|and|et|y|e)(?: |$)/;
-const TRAILING_SEPARATOR = / ?[-–—:=|]$/;
+const TRAILING_SEPARATOR = / ?[-–—:=|<]$/;
 const ENCLOSED_TEXT = /^(?:"(.*)"|['‘](.*)['’]|\(([^()]*)\))$/;
 const ESCAPED_QUOTE = /["\\]"/g;
 // Quoted and bracketed text is one token, so the delimiters inside it do not split.
-const FIELD_TOKEN = /"(?:[^"\\]|\\.){0,500}"|<[^<>]{0,300}>|\([^()@]{0,100}\)|[^]/g;
+const FIELD_TOKEN = /(?<!\\)"(?:[^"\\]|\\.){0,500}"|<[^<>]{0,300}>|\([^()@]{0,100}\)|[,;\t|]/g;
 
 export function parseAddress(text: string): string | null {
   const address = text.trim().replace(OPENING_PUNCTUATION, '').replace(CLOSING_PUNCTUATION, '');

@@ -1,6 +1,6 @@
 import { cleanName, type Entry, parseAddress, resemblesAddress, splitFields } from './entry';
 
-const TOKEN = /"(?:[^"\\]|\\.){0,500}"|<[^<>]{0,300}>|\([^()]{0,300}\)|[^\s<(:]+/g;
+const TOKEN = /(?<!\\)"(?:[^"\\]|\\.){0,500}"|<[^<>]{0,300}>|\([^()]{0,300}\)|[^\s<(:]+/g;
 const NAME_BEFORE_BRACKET = /^([^<>@"]+)</;
 const COMMENT = /^\([^@]*\)$/;
 
@@ -37,7 +37,7 @@ function isLastNameOf(field: string, nextField: string): boolean {
 }
 
 /** Parse text without delimiters: addresses, each with the name before it or after it. */
-export function parseField(field: string): Entry[] {
+function parseField(field: string): Entry[] {
   const entries: Entry[] = [];
   const tokens = [...field.matchAll(TOKEN)];
   let offset = 0;

@@ -7,7 +7,7 @@ import {
   resemblesAddress,
   splitFields,
 } from './entry';
-import { parseField, parseRecipients } from './parse-recipients';
+import { parseRecipients } from './parse-recipients';
 
 export interface TableHeader {
   readonly delimiter: string;
@@ -25,6 +25,7 @@ const LAST_NAME_HEADING =
 const FULL_NAME_HEADING =
   /^(?:(?:full|display|contact|member) ?name|name|member|participant|attendee|nom complet|nombre (?:completo|y apellidos)|nome (?:completo|e cognome)|nominativo)$/;
 const NAME_CELL = /^[^\d@]*$/;
+const LOWER_CASE_WORD = /^[a-z.]+$/;
 const LETTER = /\p{L}/u;
 const MARKDOWN_RULE = /^[\s|:-]*$/;
 
@@ -40,10 +41,13 @@ export function parseHeader(line: string): TableHeader | null {
   const findColumn = (pattern: RegExp): number =>
     headings.findIndex((heading) => pattern.test(heading));
   const addressIndex = findColumn(ADDRESS_HEADING);
-  if (addressIndex < 0) return null;
   const firstNameIndex = findColumn(FIRST_NAME_HEADING);
   const lastNameIndex = findColumn(LAST_NAME_HEADING);
   const fullNameIndex = findColumn(FULL_NAME_HEADING);
+  if (addressIndex < 0) {
+    // Outlook's attendee table has "Name <address>" in its Name column.
+    return fullNameIndex < 0 ? null : { delimiter, addressIndex: fullNameIndex, nameIndexes: [] };
+  }
   // Beside a "Surname" column, "Name" is the first name.
   const nameIndexes =
     firstNameIndex >= 0 && lastNameIndex >= 0
@@ -78,15 +82,16 @@ export function parseHeaderlessRow(line: string): Entry[] | null {
   if (isRecipientList(line, delimiter, cells)) return null;
 
   const email = parseAddress(addressCell);
-  return email
-    ? [{ email, name: guessName(cells, cells.indexOf(addressCell)) }]
-    : parseField(addressCell);
+  return email ? [{ email, name: guessName(cells, cells.indexOf(addressCell)) }] : [line.trim()];
 }
 
 /** Mail clients put a space after each delimiter; CSV files do not. */
 function isRecipientList(line: string, delimiter: string, cells: readonly string[]): boolean {
   if (delimiter === '\t' || delimiter === '|') return false;
   if (cells.filter(resemblesAddress).length > 1) return true;
+  // In "ada@example.com,bob" the last cell is an unfinished address.
+  const [firstCell = '', ...otherCells] = cells;
+  if (parseAddress(firstCell) && LOWER_CASE_WORD.test(otherCells.join(delimiter))) return true;
   const hasSpacedDelimiter = splitFields(line, delimiter)
     .slice(1)
     .some((cell) => cell.startsWith(' '));

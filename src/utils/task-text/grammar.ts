@@ -16,6 +16,8 @@ export interface Grammar {
   readonly action: RegExp;
   /** The start of a negation or a state: "not", "be away". */
   readonly nonAction: RegExp;
+  /** Rules on unfolded text that give the infinitive of a verb with a pronoun: "s'occupe de". */
+  readonly pronominalVerbRules: readonly RewriteRule[];
   /** For languages whose future tense has no auxiliary. Both fields match unfolded text. */
   readonly futureTense?: {
     /** Text that only this language contains; required when the locale has another language. */

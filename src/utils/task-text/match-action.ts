@@ -1,5 +1,5 @@
 import { foldAligned } from './fold-aligned';
-import type { Grammar } from './grammar';
+import type { Grammar, RewriteRule } from './grammar';
 
 export interface Action {
   readonly text: string;
@@ -21,6 +21,7 @@ export function matchAction(predicate: string, grammars: readonly Grammar[]): Ac
   for (const grammar of grammars) {
     const text =
       removeAuxiliary(predicate, grammar) ??
+      applyFirstRule(predicate, grammar.pronominalVerbRules) ??
       convertFutureTense(predicate, grammar, grammar === grammars[0]);
     if (text !== null) {
       return { text, grammar, isStatement: grammar.nonAction.test(foldPrefix(text)) };
@@ -44,6 +45,11 @@ function convertFutureTense(
   const verb = LOWER_CASE_WORD.exec(predicate)?.[0];
   if (!futureTense || !verb) return null;
   if (!isPreferredLanguage && !futureTense.languageEvidence.test(predicate)) return null;
-  const rule = futureTense.infinitiveRules.find(([pattern]) => pattern.test(verb));
-  return rule ? verb.replace(rule[0], rule[1]) + predicate.slice(verb.length) : null;
+  const infinitive = applyFirstRule(verb, futureTense.infinitiveRules);
+  return infinitive && infinitive + predicate.slice(verb.length);
+}
+
+function applyFirstRule(text: string, rules: readonly RewriteRule[]): string | null {
+  const rule = rules.find(([pattern]) => pattern.test(text));
+  return rule ? text.replace(rule[0], rule[1]) : null;
 }

@@ -6,8 +6,8 @@ import type { Grammar } from './grammar';
 
 export interface ResolvedDate {
   readonly dueDate: CalendarDate;
-  /** "tomorrow" is relative, "3 February" is absolute; "March" and "3/4" can be other things. */
-  readonly form: 'relative' | 'absolute' | 'ambiguous';
+  /** In order: "tomorrow", "3 February", "this month", and "March" or "3/4", which may not be dates. */
+  readonly form: 'relative' | 'absolute' | 'period' | 'ambiguous';
   readonly hasTime: boolean;
 }
 
@@ -45,16 +45,16 @@ function buildResolvedDate(date: Date, form: ResolvedDate['form'], hasTime = fal
 
 function resolvePeriodEnd(phrase: string, grammar: Grammar, now: Date): ResolvedDate | null {
   if (grammar.endOfWeek.test(phrase)) {
-    return buildResolvedDate(isFriday(now) ? now : nextFriday(now), 'relative');
+    return buildResolvedDate(isFriday(now) ? now : nextFriday(now), 'period');
   }
   const match = grammar.endOfMonth.exec(phrase);
   if (!match) return null;
   const monthName = match[1];
-  if (!monthName) return buildResolvedDate(endOfMonth(now), 'relative');
+  if (!monthName) return buildResolvedDate(endOfMonth(now), 'period');
   const month = parseWholePhrase(`1 ${monthName}`, grammar, now)?.start.get('month');
   if (!month) return null;
   const monthCount = (month - 1 - now.getMonth() + 12) % 12;
-  return buildResolvedDate(endOfMonth(addMonths(now, monthCount)), 'absolute');
+  return buildResolvedDate(endOfMonth(addMonths(now, monthCount)), 'period');
 }
 
 function resolveDayOfMonth(phrase: string, grammar: Grammar, now: Date): ResolvedDate | null {

@@ -5,16 +5,17 @@ import type { Grammar } from '../grammar';
 export const ENGLISH_DAY_FIRST: Grammar = {
   language: 'en',
   dateParser: GB,
-  taskLabel: /^(?:(?:action(?: item| point)?|task|to[ -]?do|follow[ -]up) ?(?::|[-–—] )|todo )/,
+  taskLabel: /^(?:(?:action(?: item| point)?|ap|task|to[ -]?do|follow[ -]up) ?(?::|[-–—] )|todo )/,
   firstPerson: /^i(?=[ '])/,
   auxiliary:
     /^(?:'ll|will|shall|should|must|(?:(?:will )?(?:needs?|has|have) |(?:is|are|am|'s|'m) (?:going )?|(?:has )?(?:agree[ds]|offer(?:ed|s)|promise[ds]|volunteer(?:ed|s)) )?to|(?:can you |could you )?please|can you|could you)(?: also)? +/,
   action: /^(?!(?:the|an?|his|her|their|our|my)\b)\p{L}/u,
   nonAction:
-    /^(?:not|never|no longer|be|miss|turn \d+|have (?:been|left|\w+ed)|arrive late|probably|maybe)\b/,
+    /^(?:not|never|no longer|be|miss|turn \d+|retire|resign|(?:step|stand) down|have (?:been|left|told|done|sent|had|made|\w+ed)|arrive late|probably|maybe)\b/,
+  pronominalVerbRules: [],
   deadlineMarker: /\b(?:due(?: by| on| before| date)?|deadline|no later than|by|before):? +/g,
   danglingWord:
-    /^(?:the|an?|to|for|from|of|on|in|at|by|with|about|until|till|since|after|before|than|between|through|and|or|is|are|was|were|be|every|each|last|next|this|not|starting|effective|dated|black|good|easter|palm|cc)$/,
+    /^(?:the|an?|to|for|from|of|on|in|at|by|with|about|re|regarding|concerning|except|until|till|since|after|before|than|between|through|and|or|is|are|was|were|be|every|each|last|next|this|not|starting|effective|dated|black|good|easter|palm|cc)$/,
   subordinator: /\b(?:that|whether|if|who|which|when|where|why|what|because)\b/,
   nonDeadline: /^for\b|\b(?:last|past|ago|after(?! tomorrow)|from(?! now))\b/,
   dateRewrites: [

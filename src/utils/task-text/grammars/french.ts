@@ -11,6 +11,7 @@ export const FRENCH: Grammar = {
     /^(?:(?:doi[ts]|doivent|devra|devrait|devront|va|vais|vont|s'engage a) +|(?:[sm]e charge(?:ra)?|[sm]'occupe(?:ra)?|est chargee?|accepte|merci) d(?:e +|'))/,
   action: /^(?:(?:se|les?|la|lui|leur|nous|en|y) |[sl]')*\p{L}+(?:er|ir|re)\b/u,
   nonAction: /^(?:ne|pas|etre|avoir|manquer|pouvoir|arriver en retard)\b/,
+  pronominalVerbRules: [[/^(s['’]occupe|se charge)(?:ra)?(?= d)/, '$1r']],
   futureTense: {
     languageEvidence:
       /(?:^| )(?:(?:les|des|du|une|aux?|avant|pour|demain|et|dans|\w+(?:credi|[^r]di))\b|d['’]ici)/,
@@ -32,7 +33,7 @@ export const FRENCH: Grammar = {
   deadlineMarker:
     /\b(?:d'ici(?: a)?|avant|pour|au plus tard|echeance|date limite|delai)(?: ?:)? +/g,
   danglingWord:
-    /^(?:le|la|les|une?|a|aux?|de|du|des|en|avec|par|pour|sur|depuis|des|apres|avant|entre|jusqu'(?:a|au)|et|ou|est|sont|sera|chaque|ce|cette|pas)$/,
+    /^(?:le|la|les|une?|a|aux?|de|du|des|en|avec|par|pour|sur|depuis|apres|avant|entre|jusqu'(?:a|au)|et|ou|est|sont|sera|chaque|ce|cette|pas)$/,
   subordinator: /\b(?:que?|qui|si|quand|pourquoi)\b/,
   nonDeadline: /^(?:pour|pendant|de|il y a)\b|\b(?:derniere?|passee?)\b/,
   dateRewrites: [

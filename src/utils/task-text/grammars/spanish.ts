@@ -11,6 +11,10 @@ export const SPANISH: Grammar = {
     /^(?:deb(?:e|o|en|eran?|eria)|(?:tienen?|tengo|tendran?) que|(?:van?|voy) a|[sm]e (?:encarg|ocup)(?:o|an?|aran?) de|se compromete a|queda en|ha de) +/,
   action: /^\p{L}*[aei]r(?:[smt]e|nos|l[aeo]s?){0,2}\b/u,
   nonAction: /^(?:no|nunca|ser|estar|haber|faltar|poder|llegar tarde|cumplir \d+)\b/,
+  pronominalVerbRules: [
+    [/^se (encarg|ocup)(?:a|ará)n?(?= del? )/, '$1arse'],
+    [/^(l[aeo]s?|nos) (?!har|dir|ser|estar)(\p{Ll}+[aei]r)á(?= )/u, '$2$1'],
+  ],
   futureTense: {
     languageEvidence: /rán?(?: |$)/,
     infinitiveRules: [
@@ -31,6 +35,7 @@ export const SPANISH: Grammar = {
   dateRewrites: [
     [/ (?:a mas tardar|como muy tarde|por favor|por la (?:manana|tarde|noche))$/, ''],
     [/^el (?:dia )?/, ''],
+    [/^esta (?:manana|tarde|noche)$/, 'hoy'],
     [/^pasado manana$/, 'en 2 dias'],
     [/^(?:la )?(?:proxima semana|semana (?:que viene|proxima))$/, 'en 1 semana'],
     [/^(?:proximo mes|mes (?:que viene|proximo))$/, 'en 1 mes'],
