@@ -131,3 +131,9 @@ it('never drops an address without reporting it', () => {
     { numRuns: 500 },
   );
 });
+
+it('does not join a row that starts with a bracket to the header row', () => {
+  const { participants } = parseParticipants('Name,Email\n<guest>,ada@example.com');
+
+  expect(participants).toEqual([{ email: 'ada@example.com', name: '<guest>' }]);
+});

@@ -3,7 +3,7 @@
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const QUOTED_CELL = /(?<=^|[,;\t])"(?:[^"]|""){0,500}"(?=[,;\t]|$)/gm;
-const LINE_BREAK_BEFORE_BRACKETED_ADDRESS = /(?<=[\p{L}"'] ?)\n *(?=<)/gu;
+const LINE_BREAK_BEFORE_BRACKETED_ADDRESS = /(?<=[\p{L}"'] ?)\n *(?=<[^\s<>@]{1,80}@)/gu;
 const NESTED_MAILTO_LINK = /<mailto:[^<>]{0,300}>(?= ?>)/gi;
 const MARKDOWN_MAILTO_LINK = /\[([^[\]\n]{0,200})\]\((mailto:[^\s()]{1,500})\)/gi;
 const MAILTO_LINK = /mailto:([^\s<>?\])]*)(?:\?[^\s<>\]),;]*)?/gi;
