@@ -29,17 +29,19 @@ export function extractPresenters(items: readonly ParsedAgendaItem[]): ParsedAge
   const foundCandidates = candidates.filter((candidate) => candidate !== null);
   const hasCertainPresenter = foundCandidates.some(({ isCertain }) => isCertain);
   const isPresenterUsual = foundCandidates.length > 1 && foundCandidates.length * 2 >= items.length;
+  const fullNameCount = foundCandidates.filter(isFullName).length;
   return items.map((item, index) => {
     const candidate = candidates[index];
     if (!candidate) return item;
-    const isFullName = candidate.presenter.includes(' ');
-    const isTimed = item.minutes !== null;
-    const hasEvidence = isFullName
-      ? hasCertainPresenter || isPresenterUsual
-      : isPresenterUsual && (hasCertainPresenter || isTimed);
+    const hasEvidence =
+      isPresenterUsual && (hasCertainPresenter || (isFullName(candidate) && fullNameCount > 1));
     if (!candidate.isCertain && !hasEvidence) return item;
     return { ...item, title: candidate.title, presenter: candidate.presenter };
   });
+}
+
+function isFullName({ presenter }: PresenterCandidate): boolean {
+  return presenter.includes(' ');
 }
 
 function findCandidate(text: string): PresenterCandidate | null {

@@ -3,12 +3,15 @@ const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INVISIBLE_CHARACTERS =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]|(?!\t)\p{Cc}/gu;
 const STRAY_JOINERS = /(^|[\s!-~])[\u200c\u200d]+/g;
+// Normalization takes quadratic time on a run of combining marks. UAX #15 limits a run to 30.
+const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
 const SPACES = /[^\S\t]+/g;
 const QUOTED_CELL = /(^|\t)"((?:[^"\t]|""){1,1000})"(?=\t|$)/gm;
 const CELL_ESCAPE = /""|[\r\n]/;
 const MARKDOWN_LINK = /\[([^[\]]{1,300})\]\((?:https?:|mailto:|[./#])[^\s()]{0,2000}\)/g;
 const MARKDOWN_EMPHASIS =
-  /(^|[\s([|])(\*{1,3}|_{1,3}|`)([^\s*_`](?:[^*_`]{0,300}[^\s*_`])?)\2(?=$|[\s)\]|:,.;])/g;
+  /(^|[\s([|])(\*{1,3}|_{1,3})([^\s*_`](?:[^*_`]{0,300}[^\s*_`])?)\2(?=$|[\s)\]|:,.;])/g;
+const MARKDOWN_CODE = /`([^`]{1,300})`/g;
 const MARKDOWN_ESCAPE = /\\([.*_#()[\]-])(?=\s|$)/g;
 
 /** Split `text` into lines without invisible characters, repeated spaces or inline Markdown. */
@@ -25,6 +28,7 @@ export function cleanLine(line: string): string {
   return line
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(STRAY_JOINERS, '$1')
+    .replace(EXCESS_COMBINING_MARKS, '$1')
     .replace(SPACES, ' ')
     .normalize('NFC');
 }
@@ -38,6 +42,7 @@ function unquoteCell(match: string, delimiter: string, content: string): string 
 function removeMarkdown(line: string): string {
   return line
     .replace(MARKDOWN_LINK, '$1')
+    .replace(MARKDOWN_CODE, '$1')
     .replace(MARKDOWN_EMPHASIS, '$1$3')
     .replace(MARKDOWN_ESCAPE, '$1');
 }

@@ -14,7 +14,7 @@ const TIMING_PATTERNS = [
   { source: `^(${DURATION_SOURCE}) `, isAmbiguous: true },
   { source: String.raw`(?:${SEPARATOR}| )?[([] ?(${TIMING}) ?[)\]]\.?`, isAmbiguous: false },
   { source: `${SEPARATOR}(${TIMING})(?=$|${SEPARATOR}| [([])`, isAmbiguous: false },
-  { source: ` (${DURATION_SOURCE})$`, isAmbiguous: true },
+  { source: ` (${TIMING})$`, isAmbiguous: true },
 ].map(({ source, isAmbiguous }) => ({ pattern: new RegExp(source, 'i'), isAmbiguous }));
 const SHARED_BRACKET_PATTERNS = [
   new RegExp(String.raw`(?<=[([])(${TIMING})(?:${SEPARATOR}|,)`, 'i'),
@@ -22,7 +22,7 @@ const SHARED_BRACKET_PATTERNS = [
 ].map((pattern) => ({ pattern, isAmbiguous: false }));
 // The quantity belongs to the title in "Cut standup to 10 minutes" and "Approve March 12 minutes".
 const WORD_BEFORE_QUANTITY =
-  /\b(?:to|in|of|for|by|than|under|over|within|every|first|last|the|a|de|en|di|da|par|per|por|jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|(?:janu|febru)ary|march|april|june|july|august|(?:septem|octo|novem|decem)ber)\.?$/;
+  /\b(?:to|at|from|in|of|for|by|than|under|over|within|every|first|last|the|a|de|en|di|da|par|per|por|jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|(?:janu|febru)ary|march|april|june|july|august|(?:septem|octo|novem|decem)ber)\.?$/;
 const WORD_AFTER_QUANTITY = /^\p{Ll}/u;
 const SINGULAR_UNIT = /(?:minute|hour)$/i;
 
@@ -34,6 +34,8 @@ interface Timing {
 interface TimingMatch extends Timing {
   readonly remainder: string;
   readonly isAmbiguous: boolean;
+  /** True for a time of day after the title, which is often its subject: "Carol service (6pm)". */
+  readonly isTrailingTime: boolean;
 }
 
 /** Parse `text` if all of it is a duration, a start time or a time range. */
@@ -44,7 +46,7 @@ export function parseTiming(text: string): Timing | null {
 
 export function hasLeadingTime(text: string): boolean {
   const match = findTiming(text);
-  return match !== null && match.start !== null && text.endsWith(match.remainder);
+  return match !== null && match.start !== null && !match.isTrailingTime;
 }
 
 /** Move times and durations out of the titles. An item with a start time lasts until the next. */
@@ -52,9 +54,13 @@ export function extractTimings(rows: readonly AgendaRow[]): ParsedAgendaItem[] {
   const firstMatches = rows.map((row) => findTiming(row.title));
   // "9:30 service review" is a title unless other rows have timings too.
   const isTimedAgenda = firstMatches.filter((match) => match !== null).length > 1;
+  const startCount = firstMatches.filter((match) => match && match.start !== null).length;
+  const isTimetable = isTimedAgenda && startCount * 2 > rows.length;
   const timedRows = rows.map((row, index) => {
     const first = firstMatches[index];
-    if (!first || (first.isAmbiguous && !isTimedAgenda)) return { ...row, start: null };
+    if (!first || (first.isAmbiguous && !isTimedAgenda) || (first.isTrailingTime && !isTimetable)) {
+      return { ...row, start: null };
+    }
     const second = findComplementaryTiming(first);
     const minutes = row.minutes ?? second?.minutes ?? first.minutes;
     const start = first.start ?? second?.start ?? null;
@@ -72,7 +78,7 @@ export function extractTimings(rows: readonly AgendaRow[]): ParsedAgendaItem[] {
 /** Find the duration that accompanies a time, or the time that accompanies a duration. */
 function findComplementaryTiming(first: TimingMatch): TimingMatch | null {
   const second = findTiming(first.remainder);
-  if (!second || second.isAmbiguous) return null;
+  if (!second || second.isAmbiguous || second.isTrailingTime) return null;
   return (first.start === null) === (second.start === null) ? null : second;
 }
 
@@ -88,15 +94,22 @@ function findTiming(text: string): TimingMatch | null {
     const remainder = (before + after).trim();
     if (remainder === '' || isPartOfTitle(timingText, before, after, isAmbiguous)) continue;
     const isRange = timing.start !== null && timing.minutes !== null;
-    return { ...timing, remainder, isAmbiguous: isAmbiguous && !isRange };
+    const isTrailingTime = before !== '' && timing.start !== null;
+    return { ...timing, remainder, isAmbiguous: isAmbiguous && !isRange, isTrailingTime };
   }
   return null;
 }
 
-function isPartOfTitle(timingText: string, before: string, after: string, isAmbiguous: boolean) {
+function isPartOfTitle(
+  timingText: string,
+  before: string,
+  after: string,
+  isAmbiguous: boolean,
+): boolean {
   // After the title, "2.10" is more often a version, a date or a price than a time.
   if (before !== '' && /^\d+\.\d\d$/.test(timingText)) return true;
-  if (!isAmbiguous || parseDuration(timingText) === null) return false;
+  if (!isAmbiguous) return false;
   if (before !== '') return WORD_BEFORE_QUANTITY.test(foldText(before.slice(-12)));
+  if (parseDuration(timingText) === null) return false;
   return WORD_AFTER_QUANTITY.test(after) || SINGULAR_UNIT.test(timingText);
 }

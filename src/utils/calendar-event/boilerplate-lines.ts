@@ -1,14 +1,17 @@
 import { cleanLine } from '../agenda/split-lines';
 import { foldText } from '../fold-text';
-import { isJoinLink, WEB_LINK } from './links';
+import { findWebLinks, isJoinLink, replaceWebLinks } from './links';
 
 /**
  * - `opening`: specific to a provider, so it can start a block.
  * - `label`: part of an open block; introduces values.
- * - `value`: a passcode, number or link, which users also write themselves.
+ * - `value`: a number or link, which users also write themselves.
+ * - `passcode`: a value that introduces nothing.
+ * - `detail`: the provider's only when it follows an opening, such as Zoom's "Topic: …".
  * - `footer`: part of an open block; introduces nothing.
  */
-export type LineKind = 'opening' | 'label' | 'value' | 'footer' | 'separator' | 'blank' | 'text';
+export type LineKind =
+  'opening' | 'label' | 'value' | 'passcode' | 'detail' | 'footer' | 'separator' | 'blank' | 'text';
 
 const MAX_LINE_LENGTH = 250;
 const MAX_LINK_LABEL_LENGTH = 100;
@@ -29,7 +32,7 @@ const OPENING_LINE = createLinePattern([
   'one tap mobile|dial by your location|movil con un toque|marcar segun su ubicacion|une seule touche sur l.appareil mobile|un tocco su dispositivo mobile|schnelleinwahl mobil|einwahl nach aktuellem standort',
 ]);
 const LABEL_LINE = createLinePattern([
-  String.raw`(?:(?:meeting|webinar|(?:phone |video )?conference|video)[ -](?:id|number)|(?:id|identificador|numero|n°)\.? (?:de |di |della |la ){0,2}(?:reunion|riunione|conferen|videoconferen|video)[a-z ]{0,20}|(?:besprechungs|telefonkonferenz|videokonferenz|video)-id|meeting-kennnummer|access code)(?: \([a-z' ]{1,25}\))? ?: ?[\d #]{0,30}`,
+  String.raw`(?:(?:meeting|webinar|(?:phone |video )?conference|video)[ -](?:id|number)|(?:id|identificador|numero|n°)\.? (?:de |di |della |la ){0,2}(?:reunion|riunione|conferen|videoconferen|video)[a-z ]{0,20}|(?:besprechungs|telefonkonferenz|vergadering|videokonferenz|video)-id|meeting-kennnummer|access code)(?: \([a-z' ]{1,25}\))? ?: ?[\d #]{0,30}`,
   'join on your computer.{0,40}|(?:unase|unete|unirse|participez|rejoindre|rejoignez|partecipa|nehmen sie|auf dem).{0,30}(?:ordenador|equipo|ordinateur|computer).{0,70}',
   '(?:dial in|join|or join) by (?:phone|sip|h.323|meeting number)|or call in.{0,15}|tap to join from a mobile device.{0,20}|more ways to join|join from the meeting link|join (?:from|on|with) a video (?:system|conferencing).{0,20}|join using microsoft (?:lync|skype).{0,40}',
   '(?:marcar|unirse|acceso telefonico|llamar|acceder) por telefono|o llam(?:e|ar).{0,20}|(?:participer|rejoindre|rejoignez|appeler|connexion).{0,15} par telephone|ou appele[rz].{0,25}|(?:accedi|partecipa|chiama|accesso).{0,15} (?:telefono|telefonico)|(?:oppure|o) chiama.{0,20}|(?:per|uber) telefon (?:einwahlen|beitreten|teilnehmen)|oder (?:rufen sie an|anrufen).{0,15}',
@@ -38,8 +41,11 @@ const LABEL_LINE = createLinePattern([
   String.raw`(?:[•*-] )?\+?[\d ().-]{7,25}(?:,,[\d#,*]{3,40}.{0,60}| (?:us|[a-z ]{2,25} toll(?: free)?)(?: \(.{2,30}\))?)`,
   String.raw`(?:tenant key|dial|marque|composer|componi|wahlen sie):? \S{1,60}@\S{1,60}`,
 ]);
+const PASSCODE_LINE = createLinePattern([
+  String.raw`(?:passcode|(?:meeting )?password|pin|codigo de acceso|contrasena(?: de la reunion)?|code (?:secret|d'acces)|mot de passe(?: de la reunion)?|codice d(?:'|i )accesso|password riunione|kenncode|kennung|(?:meeting[ -]?)?passwort|wachtwoord(?:code)?|senha) ?: ?\S{0,30}(?: \(\d{4,20} .{1,50}\))?`,
+]);
 const VALUE_LINE = createLinePattern([
-  String.raw`(?:passcode|(?:meeting )?password|pin|codigo de acceso|contrasena(?: de la reunion)?|code (?:secret|d'acces)|mot de passe(?: de la reunion)?|codice d(?:'|i )accesso|password riunione|kenncode|kennung|(?:meeting-?)?passwort) ?: ?\S{0,30}(?: \(\d{4,20} .{1,50}\))?`,
+  String.raw`(?:[•*-] )?(?:\d{1,3}\.){3}\d{1,3}(?: \(.{2,40}\))?`,
   String.raw`(?:[•*-] )?\(?\+?\d[\d ().-]{6,25}#?(?: [a-z' ]{2,25}(?:, [a-z ]{2,25}| \(.{2,30}\))?)?`,
   String.raw`(?:[•*-] )?\S{1,60}@(?:zoomcrc\.com|[\w.-]{0,40}webex\.com)`,
 ]);
@@ -60,13 +66,17 @@ const JOIN_LABEL = createLinePattern([
 ]);
 // Help, dial-in and settings pages identify a provider's line in any language.
 const SERVICE_LINK =
-  /^https?:\/\/(?:[\w-]+\.){0,3}(?:aka\.ms\/JoinTeamsMeeting|dialin\.teams\.|teams\.(?:microsoft|live)\.com\/meetingOptions|mysettings\.lync\.com|microsoft\.com\/[\w-]+\/microsoft-teams\/(?:download-app|join-a-meeting)|tel\.meet\/|meet\.google\.com\/tel\/|support\.google\.com\/a\/users\/answer\/9282720|zoom\.us\/(?:u\/|meeting(?:s\/\d+\/invitations|\/[\w-]+\/ics)|launch\/(?:jc|edl))|help\.webex\.com\/?$|webex\.com\/[\w-]+\/globalcallin)/i;
+  /^https?:\/\/(?:[\w-]+\.){0,3}(?:aka\.ms\/JoinTeamsMeeting|dialin\.teams\.|teams\.(?:microsoft|live)\.com\/meetingOptions|mysettings\.lync\.com|microsoft\.com\/[\w-]+\/microsoft-teams\/(?:download-app|join-a-meeting)|tel\.meet\/|meet\.google\.com\/tel\/|support\.google\.com\/a\/users\/answer\/9282720|zoom\.us\/(?:u\/|meeting(?:s\/\d+\/invitations|\/[\w-]+\/ics)|launch\/(?:jc|edl))|help\.webex\.com\/?$|webex\.com\/[\w-]+\/globalcallin|webex\.com\/msteams)/i;
 const BRACKETED_TARGET = /<(?:(?:tel|sip|mailto):[^<>]{0,200})?>/g;
+// A provider follows a phone number with a country name, and a user with a remark.
+const REMARK_AFTER_NUMBER = /\d \p{Ll}/u;
 const SEPARATOR_LINE = /^[-_=~:.─━—*]{3,}$/;
 
 export function classifyLine(line: string): LineKind {
-  const links = line.match(WEB_LINK) ?? [];
-  const text = foldText(cleanLine(line.replace(WEB_LINK, '').replace(BRACKETED_TARGET, ''))).trim();
+  const links = findWebLinks(line);
+  const text = foldText(
+    cleanLine(replaceWebLinks(line, () => '').replace(BRACKETED_TARGET, '')),
+  ).trim();
   if (text === '') return links.length === 0 ? 'blank' : classifyLinks(links);
   if (SEPARATOR_LINE.test(text)) return 'separator';
   if (text.length > MAX_LINE_LENGTH) return 'text';
@@ -76,9 +86,11 @@ export function classifyLine(line: string): LineKind {
     return text.startsWith('microsoft teams') ? 'opening' : 'footer';
   }
   if (FOOTER_LINE.test(text)) return 'footer';
-  if (links.length > 0) return 'text';
+  if (links.length > 0) return links.every(isJoinLink) && /\S<http/.test(line) ? 'detail' : 'text';
   if (LABEL_LINE.test(text) || JOIN_LABEL.test(text)) return 'label';
-  return VALUE_LINE.test(text) || INVITATION_DETAIL.test(text) ? 'value' : 'text';
+  if (PASSCODE_LINE.test(text)) return 'passcode';
+  if (INVITATION_DETAIL.test(text)) return 'detail';
+  return VALUE_LINE.test(text) && !REMARK_AFTER_NUMBER.test(line) ? 'value' : 'text';
 }
 
 function classifyLinks(links: readonly string[]): LineKind {

@@ -4,6 +4,8 @@ const GOOGLE_DELIMITER = /^-::~[:~]{10,}-$/;
 // Teams, and Zoom's calendar add-ins, draw these lines around their block.
 const PROVIDER_SEPARATOR = /^(?:_{32}|_{60,}|─{10}|[~=]{20,}|\.{100,})$/;
 
+const TEAMS_OUTER_SEPARATOR = /^_{60,}$/;
+
 interface Line {
   readonly text: string;
   readonly kind: LineKind;
@@ -47,21 +49,33 @@ function findGoogleBlocks(lines: readonly Line[]): Line[] {
 
 function findProviderBlocks(lines: readonly Line[]): Line[] {
   const blocks: Line[][] = [];
-  let hasFoundBlock = false;
+  let isInsideSeparators = false;
   for (let start = 0; start < lines.length; start += 1) {
-    const kind = lines[start]?.kind;
-    // A footer resumes a block that an unrecognized line interrupted.
-    if (kind !== 'opening' && !(kind === 'footer' && hasFoundBlock)) continue;
+    const line = lines[start];
+    if (!line || !canStartBlock(line, isInsideSeparators, blocks.length > 0)) continue;
     const end = findBlockEnd(lines, start);
     const block = lines.slice(start, end + 1);
     // Without a link or a second line, "Microsoft Teams" can be a topic.
-    if (hasFoundBlock || end > start || /https?:/.test(joinLines(block))) {
-      blocks.push(block, findSeparator(lines, start, -1), findSeparator(lines, end, 1));
-      hasFoundBlock = true;
+    if (isInsideSeparators || end > start || hasLink(line)) {
+      const separatorAbove = findSeparator(lines, start, -1);
+      const separatorBelow = findSeparator(lines, end, 1);
+      blocks.push(block, separatorAbove, separatorBelow);
+      isInsideSeparators =
+        (isInsideSeparators || separatorAbove.length > 0) && separatorBelow.length === 0;
     }
     start = end;
   }
   return blocks.flat();
+}
+
+/** Besides an opening, a label or footer resumes a block that an unrecognized line interrupted. */
+function canStartBlock(line: Line, isInsideSeparators: boolean, hasEarlierBlock: boolean): boolean {
+  if (line.kind === 'footer') return isInsideSeparators || (hasEarlierBlock && hasLink(line));
+  return line.kind === 'opening' || (line.kind === 'label' && isInsideSeparators);
+}
+
+function hasLink({ text }: Line): boolean {
+  return /https?:/.test(text);
 }
 
 /** Return the index of the last provider line of the block that begins at `start`. */
@@ -69,18 +83,21 @@ function findBlockEnd(lines: readonly Line[], start: number): number {
   let end = start;
   for (let index = start + 1; index < lines.length; index += 1) {
     const line = lines[index];
-    if (!line || line.kind === 'text') break;
+    if (!line || TEAMS_OUTER_SEPARATOR.test(line.text)) break;
     if (line.kind === 'blank' || line.kind === 'separator') continue;
-    if (line.kind === 'value' && !isIntroducedValue(lines.slice(end, index))) break;
+    if (!continuesBlock(line, lines.slice(end, index))) break;
     end = index;
   }
   return end;
 }
 
-/** Check whether a value belongs to `previous`, the provider line above it, across `gap`. */
-function isIntroducedValue([previous, ...gap]: readonly Line[]): boolean {
-  if (previous?.kind === 'footer' || gap.some(({ kind }) => kind === 'separator')) return false;
-  return gap.length === 0 || previous?.kind !== 'value';
+/** Check whether `line` follows from `previous`, the last provider line above it, across `gap`. */
+function continuesBlock(line: Line, [previous, ...gap]: readonly Line[]): boolean {
+  if (line.kind === 'opening' || line.kind === 'label' || line.kind === 'footer') return true;
+  if (line.kind === 'text' || gap.some(({ kind }) => kind === 'separator')) return false;
+  if (previous?.kind === 'opening' || previous?.kind === 'detail') return true;
+  if (line.kind === 'detail') return false;
+  return previous?.kind === 'label' || (previous?.kind === 'value' && gap.length === 0);
 }
 
 /** Return the provider's separator line next to `edgeIndex`, skipping blank lines. */

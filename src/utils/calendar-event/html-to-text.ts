@@ -44,6 +44,7 @@ class PlainTextWriter {
   private link: { url: string; firstPartIndex: number } | null = null;
   private hasLineContent = false;
   private isHidden = false;
+  private isFirstCell = true;
 
   constructor(private readonly keepsLineBreaks: boolean) {}
 
@@ -53,7 +54,8 @@ class PlainTextWriter {
     if (name === 'br' || (BLOCK_TAG.test(name) && this.hasLineContent)) this.endLine();
     if (name === 'ol' || name === 'ul') this.listCounters.push(name === 'ol' ? 0 : null);
     if (name === 'li') this.writeListMarker();
-    if ((name === 'td' || name === 'th') && this.hasLineContent) this.parts.push('\t');
+    if (name === 'tr') this.isFirstCell = true;
+    if (name === 'td' || name === 'th') this.startCell();
     if (name === 'a' && href && /^https?:/i.test(href)) {
       this.link = { url: href, firstPartIndex: this.parts.length };
     }
@@ -81,6 +83,16 @@ class PlainTextWriter {
 
   private endLine(): void {
     this.parts.push('\n');
+    this.hasLineContent = false;
+  }
+
+  private startCell(): void {
+    if (!this.isFirstCell) {
+      // Outlook wraps the content of each cell in a paragraph, which must not end the row.
+      if (this.parts.at(-1) === '\n') this.parts.pop();
+      this.parts.push('\t');
+    }
+    this.isFirstCell = false;
     this.hasLineContent = false;
   }
 

@@ -1,4 +1,4 @@
-export const WEB_LINK = /https?:\/\/[^\s<>"]*[^\s<>".,;:!?')\]]/gi;
+import { splitLinks } from '../split-links';
 
 const SAFE_LINK =
   /^https:\/\/(?:[\w-]+\.){0,2}safelinks\.protection\.(?:outlook\.com|office365\.us)\/[^?]*\?(?:[^#]*?&)?url=([^&#]+)/i;
@@ -15,9 +15,24 @@ const JOIN_LINK = new RegExp(
   'i',
 );
 
+export function findWebLinks(text: string): string[] {
+  return splitLinks(text).flatMap((segment) => (segment.kind === 'web' ? segment.url : []));
+}
+
+/** Replace each web link in `text` with the result of `getReplacement`, unless that is its URL. */
+export function replaceWebLinks(text: string, getReplacement: (url: string) => string): string {
+  return splitLinks(text)
+    .map((segment) => {
+      if (segment.kind !== 'web') return segment.text;
+      const replacement = getReplacement(segment.url);
+      return replacement === segment.url ? segment.text : replacement;
+    })
+    .join('');
+}
+
 /** Replace each Safe Links or Google redirect URL in `text` with its target. */
 export function unwrapLinks(text: string): string {
-  return text.replace(WEB_LINK, unwrapLink);
+  return replaceWebLinks(text, unwrapLink);
 }
 
 /** Remove each wrapper with one decoding, which preserves the target's own percent-encoding. */
@@ -32,7 +47,7 @@ export function isJoinLink(url: string): boolean {
 
 /** Return the first link that joins a video call, searching `texts` in order. */
 export function findVideoLink(texts: readonly string[]): string | null {
-  return texts.flatMap((text) => text.match(WEB_LINK) ?? []).find(isJoinLink) ?? null;
+  return texts.flatMap(findWebLinks).find(isJoinLink) ?? null;
 }
 
 function extractTarget(url: string, wrapperPattern: RegExp): string {

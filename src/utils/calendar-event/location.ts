@@ -1,6 +1,6 @@
 import { cleanLine } from '../agenda/split-lines';
 import { foldText } from '../fold-text';
-import { isJoinLink, WEB_LINK } from './links';
+import { isJoinLink, replaceWebLinks } from './links';
 
 const PROVIDER_NAME =
   /^(?:(?:reunion|riunione) (?:de |di )?)?(?:(?:microsoft |ms )?teams|zoom|google meet|(?:cisco )?webex)(?:[ -](?:meeting|call|besprechung))?:?$/;
@@ -9,8 +9,7 @@ const DANGLING_SEPARATOR = /^[,/|–-] | ?[,/|–-]$/g;
 
 /** Return `location` on one line without join links and provider names, or null if that is all. */
 export function getPhysicalLocation(location: string): string | null {
-  const places = location
-    .replace(WEB_LINK, (url) => (isJoinLink(url) ? '' : url))
+  const places = replaceWebLinks(location, (url) => (isJoinLink(url) ? '' : url))
     .replace(EMPTY_BRACKETS, '')
     .replace(/[\r\n]+/g, ', ')
     .split(';')
