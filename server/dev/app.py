@@ -1,0 +1,13 @@
+"""The development app: the production app with stand-ins handed in."""
+
+from flask import Flask
+from flask_cors import CORS
+
+import minutebook
+
+
+def create_app() -> Flask:
+    app = minutebook.create_app()
+    # The browser preview runs on another port than the API.
+    CORS(app, expose_headers=["ETag", "X-Server-Time", "Content-Disposition"], max_age=3600)
+    return app

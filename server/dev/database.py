@@ -1,0 +1,40 @@
+"""Creates or drops the database that DATABASE_URL names: python -m dev.database create|drop."""
+
+import os
+import sys
+
+import psycopg
+from psycopg import sql
+from psycopg.conninfo import conninfo_to_dict
+
+DEFAULT_DATABASE_URL = "postgresql:///minutebook"
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+def create_database(database_url: str) -> None:
+    """Create the database unless it exists."""
+    name = get_database_name(database_url)
+    with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
+        if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(get_database_name(database_url))
+    with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def get_database_name(database_url: str) -> str:
+    return str(conninfo_to_dict(database_url)["dbname"])
+
+
+if __name__ == "__main__":
+    commands = {"create": create_database, "drop": drop_database}
+    try:
+        commands[sys.argv[1]](get_database_url())
+    except psycopg.Error as error:
+        sys.exit(str(error).splitlines()[0])

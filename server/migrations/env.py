@@ -1,0 +1,15 @@
+"""Runs the migrations against DATABASE_URL, or against the URL that the caller passes."""
+
+import os
+
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from minutebook.core.database import Base, build_driver_url
+
+database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
+
+with create_engine(build_driver_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,736 @@
+"""Create the tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organizations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", "fr", "it", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
+    )
+    op.create_table(
+        "departments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_departments_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_departments")),
+    )
+    op.create_index(
+        "uq_departments_name",
+        "departments",
+        ["organization_id", sa.literal_column("lower(name)")],
+        unique=True,
+    )
+    op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_projects_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+    )
+    op.create_index(
+        "uq_projects_name",
+        "projects",
+        ["organization_id", sa.literal_column("lower(name)")],
+        unique=True,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("is_pro", sa.Boolean(), nullable=False),
+        sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("default_remind_days_before", sa.Integer(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "default_remind_days_before BETWEEN 0 AND 30", name=op.f("ck_users_remind_days_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_users_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_organization_id"), "users", ["organization_id"], unique=False)
+    op.create_table(
+        "idempotency_keys",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_idempotency_keys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_keys")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_keys_created_at"), "idempotency_keys", ["created_at"], unique=False
+    )
+    op.create_table(
+        "meetings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("video_link", sa.Text(), nullable=True),
+        sa.Column("quorum", sa.Integer(), nullable=True),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_meeting_id", sa.Uuid(), nullable=True),
+        sa.Column("calendar_event_ref", sa.Text(), nullable=True),
+        sa.Column("agenda_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("minutes_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_text(title)", persisted=True),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "duration_min BETWEEN 5 AND 600", name=op.f("ck_meetings_duration_range")
+        ),
+        sa.CheckConstraint(
+            "finished_at IS NULL OR starts_at IS NOT NULL",
+            name=op.f("ck_meetings_finished_has_date"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_meetings_department_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_meetings_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"],
+            ["users.id"],
+            name=op.f("fk_meetings_organizer_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["previous_meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_meetings_previous_meeting_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_meetings_project_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+    )
+    op.create_index(op.f("ix_meetings_department_id"), "meetings", ["department_id"], unique=False)
+    op.create_index(
+        op.f("ix_meetings_organization_id"), "meetings", ["organization_id"], unique=False
+    )
+    op.create_index(op.f("ix_meetings_organizer_id"), "meetings", ["organizer_id"], unique=False)
+    op.create_index(
+        op.f("ix_meetings_previous_meeting_id"), "meetings", ["previous_meeting_id"], unique=False
+    )
+    op.create_index(op.f("ix_meetings_project_id"), "meetings", ["project_id"], unique=False)
+    op.create_table(
+        "members",
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "member", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_members_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("organization_id", "user_id", name=op.f("pk_members")),
+    )
+    op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+    )
+    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "agenda_proposals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("proposer_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_agenda_proposals_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["proposer_id"],
+            ["users.id"],
+            name=op.f("fk_agenda_proposals_proposer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agenda_proposals")),
+    )
+    op.create_index(
+        op.f("ix_agenda_proposals_meeting_id"), "agenda_proposals", ["meeting_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_agenda_proposals_proposer_id"), "agenda_proposals", ["proposer_id"], unique=False
+    )
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_documents_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["users.id"],
+            name=op.f("fk_documents_uploader_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+        sa.UniqueConstraint("storage_key", name=op.f("uq_documents_storage_key")),
+    )
+    op.create_index(op.f("ix_documents_meeting_id"), "documents", ["meeting_id"], unique=False)
+    op.create_index(op.f("ix_documents_uploader_id"), "documents", ["uploader_id"], unique=False)
+    op.create_table(
+        "emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "verificationCode",
+                "invitation",
+                "agenda",
+                "meetingChange",
+                "minutes",
+                "taskUpdate",
+                "reminder",
+                "replacementLink",
+                name="emailkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column(
+            "payload", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("deduplication_key", sa.Text(), nullable=True),
+        sa.Column("meeting_id", sa.Uuid(), nullable=True),
+        sa.Column("caused_by_id", sa.Uuid(), nullable=True),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "sent",
+                "failed",
+                "skipped",
+                name="emailstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["caused_by_id"], ["users.id"], name=op.f("fk_emails_caused_by_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_emails_meeting_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emails")),
+        sa.UniqueConstraint("deduplication_key", name=op.f("uq_emails_deduplication_key")),
+    )
+    op.create_index(
+        op.f("ix_emails_caused_by_id_created_at"),
+        "emails",
+        ["caused_by_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_emails_meeting_id"), "emails", ["meeting_id"], unique=False)
+    op.create_index(
+        op.f("ix_emails_priority_next_attempt_at"),
+        "emails",
+        ["priority", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_emails_recipient"), "emails", ["recipient"], unique=False)
+    op.create_table(
+        "minutes",
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("edited_summary", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_text(COALESCE(edited_summary, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_minutes_meeting_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("meeting_id", name=op.f("pk_minutes")),
+    )
+    op.create_table(
+        "minutes_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column(
+            "document", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_minutes_versions_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_minutes_versions")),
+        sa.UniqueConstraint(
+            "meeting_id", "number", name=op.f("uq_minutes_versions_meeting_id_number")
+        ),
+    )
+    op.create_table(
+        "participants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column(
+            "attendance",
+            sa.Enum(
+                "present", "apologies", "absent", name="attendance", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "field_timestamps",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "email IS NOT NULL OR name IS NOT NULL", name=op.f("ck_participants_has_email_or_name")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_participants_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_participants")),
+        sa.UniqueConstraint("meeting_id", "email", name=op.f("uq_participants_meeting_id_email")),
+    )
+    op.create_index(
+        op.f("ix_participants_email_meeting_id"),
+        "participants",
+        ["email", "meeting_id"],
+        unique=False,
+    )
+    op.create_table(
+        "agenda_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "regular",
+                "openTasks",
+                "approveMinutes",
+                name="agendaitemkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("presenter", sa.Text(), nullable=True),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("is_deferred", sa.Boolean(), nullable=False),
+        sa.Column("minutes_version_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_text(title)", persisted=True),
+            nullable=False,
+        ),
+        sa.CheckConstraint("minutes BETWEEN 0 AND 240", name=op.f("ck_agenda_items_minutes_range")),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_agenda_items_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["minutes_version_id"],
+            ["minutes_versions.id"],
+            name=op.f("fk_agenda_items_minutes_version_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agenda_items")),
+    )
+    op.create_index(
+        op.f("ix_agenda_items_meeting_id_position"),
+        "agenda_items",
+        ["meeting_id", "position"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_agenda_items_minutes_version_id"),
+        "agenda_items",
+        ["minutes_version_id"],
+        unique=False,
+    )
+    op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("agenda_item_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("note", "decision", "task", name="notekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_private", sa.Boolean(), nullable=False),
+        sa.Column("owner_email", sa.Text(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "motion", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text", sa.Text(), sa.Computed("fold_text(text)", persisted=True), nullable=False
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "field_timestamps",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "NOT is_private OR kind = 'note'", name=op.f("ck_notes_private_is_plain")
+        ),
+        sa.CheckConstraint(
+            "kind <> 'task' OR owner_email IS NOT NULL", name=op.f("ck_notes_task_has_owner")
+        ),
+        sa.ForeignKeyConstraint(
+            ["agenda_item_id"],
+            ["agenda_items.id"],
+            name=op.f("fk_notes_agenda_item_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_notes_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_notes_meeting_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
+    )
+    op.create_index(op.f("ix_notes_agenda_item_id"), "notes", ["agenda_item_id"], unique=False)
+    op.create_index(op.f("ix_notes_author_id"), "notes", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_notes_meeting_id_created_at"), "notes", ["meeting_id", "created_at"], unique=False
+    )
+    op.create_index(
+        "ix_notes_search_text",
+        "notes",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("is_standalone", sa.Boolean(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=True),
+        sa.Column("note_id", sa.Uuid(), nullable=True),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("owner_email", sa.Text(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "inProgress",
+                "done",
+                "cancelled",
+                name="taskstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reminders_enabled", sa.Boolean(), nullable=False),
+        sa.Column("remind_days_before", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_text(title || ' ' || COALESCE(description, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "field_timestamps",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "NOT is_standalone OR meeting_id IS NULL",
+            name=op.f("ck_tasks_standalone_has_no_meeting"),
+        ),
+        sa.CheckConstraint(
+            "remind_days_before BETWEEN 0 AND 30", name=op.f("ck_tasks_remind_days_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_tasks_creator_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_tasks_department_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_tasks_meeting_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["note_id"], ["notes.id"], name=op.f("fk_tasks_note_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_tasks_organization_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint("note_id", name=op.f("uq_tasks_note_id")),
+    )
+    op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
+    op.create_index(op.f("ix_tasks_department_id"), "tasks", ["department_id"], unique=False)
+    op.create_index(op.f("ix_tasks_meeting_id"), "tasks", ["meeting_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_organization_id_is_standalone"),
+        "tasks",
+        ["organization_id", "is_standalone"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tasks_owner_email"), "tasks", ["owner_email"], unique=False)
+    op.create_index(op.f("ix_tasks_project_id"), "tasks", ["project_id"], unique=False)
+    op.create_index(
+        "ix_tasks_search_text",
+        "tasks",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "carried_tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("agenda_item_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "state_at_finish",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["agenda_item_id"],
+            ["agenda_items.id"],
+            name=op.f("fk_carried_tasks_agenda_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_carried_tasks_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_carried_tasks_task_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_carried_tasks")),
+        sa.UniqueConstraint(
+            "meeting_id", "task_id", name=op.f("uq_carried_tasks_meeting_id_task_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_carried_tasks_agenda_item_id"), "carried_tasks", ["agenda_item_id"], unique=False
+    )
+    op.create_index(op.f("ix_carried_tasks_task_id"), "carried_tasks", ["task_id"], unique=False)
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("author_email", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "via",
+            sa.Enum("app", "email", name="commentchannel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_comments_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(op.f("ix_comments_author_email"), "comments", ["author_email"], unique=False)
+    op.create_index(
+        op.f("ix_comments_task_id_created_at"), "comments", ["task_id", "created_at"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_comments_task_id_created_at"), table_name="comments")
+    op.drop_index(op.f("ix_comments_author_email"), table_name="comments")
+    op.drop_table("comments")
+    op.drop_index(op.f("ix_carried_tasks_task_id"), table_name="carried_tasks")
+    op.drop_index(op.f("ix_carried_tasks_agenda_item_id"), table_name="carried_tasks")
+    op.drop_table("carried_tasks")
+    op.drop_index(
+        "ix_tasks_search_text",
+        table_name="tasks",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_tasks_project_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_owner_email"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_organization_id_is_standalone"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_meeting_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_department_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_creator_id"), table_name="tasks")
+    op.drop_table("tasks")
+    op.drop_index(
+        "ix_notes_search_text",
+        table_name="notes",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_notes_meeting_id_created_at"), table_name="notes")
+    op.drop_index(op.f("ix_notes_author_id"), table_name="notes")
+    op.drop_index(op.f("ix_notes_agenda_item_id"), table_name="notes")
+    op.drop_table("notes")
+    op.drop_index(op.f("ix_agenda_items_minutes_version_id"), table_name="agenda_items")
+    op.drop_index(op.f("ix_agenda_items_meeting_id_position"), table_name="agenda_items")
+    op.drop_table("agenda_items")
+    op.drop_index(op.f("ix_participants_email_meeting_id"), table_name="participants")
+    op.drop_table("participants")
+    op.drop_table("minutes_versions")
+    op.drop_table("minutes")
+    op.drop_index(op.f("ix_emails_recipient"), table_name="emails")
+    op.drop_index(
+        op.f("ix_emails_priority_next_attempt_at"),
+        table_name="emails",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_emails_meeting_id"), table_name="emails")
+    op.drop_index(op.f("ix_emails_caused_by_id_created_at"), table_name="emails")
+    op.drop_table("emails")
+    op.drop_index(op.f("ix_documents_uploader_id"), table_name="documents")
+    op.drop_index(op.f("ix_documents_meeting_id"), table_name="documents")
+    op.drop_table("documents")
+    op.drop_index(op.f("ix_agenda_proposals_proposer_id"), table_name="agenda_proposals")
+    op.drop_index(op.f("ix_agenda_proposals_meeting_id"), table_name="agenda_proposals")
+    op.drop_table("agenda_proposals")
+    op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
+    op.drop_table("sessions")
+    op.drop_index(op.f("ix_members_user_id"), table_name="members")
+    op.drop_table("members")
+    op.drop_index(op.f("ix_meetings_project_id"), table_name="meetings")
+    op.drop_index(op.f("ix_meetings_previous_meeting_id"), table_name="meetings")
+    op.drop_index(op.f("ix_meetings_organizer_id"), table_name="meetings")
+    op.drop_index(op.f("ix_meetings_organization_id"), table_name="meetings")
+    op.drop_index(op.f("ix_meetings_department_id"), table_name="meetings")
+    op.drop_table("meetings")
+    op.drop_index(op.f("ix_idempotency_keys_created_at"), table_name="idempotency_keys")
+    op.drop_table("idempotency_keys")
+    op.drop_index(op.f("ix_users_organization_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_index("uq_projects_name", table_name="projects")
+    op.drop_table("projects")
+    op.drop_index("uq_departments_name", table_name="departments")
+    op.drop_table("departments")
+    op.drop_table("organizations")

@@ -1,0 +1,38 @@
+"""The Minutebook server."""
+
+from flask import Flask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from minutebook.blueprints import BLUEPRINTS
+from minutebook.core.config import Settings, load_settings
+from minutebook.core.database import configure_database
+from minutebook.core.date_formats import register_date_filters
+from minutebook.core.errors import register_error_handlers
+from minutebook.core.openapi import generate_openapi
+from minutebook.core.request_log import configure_request_log
+from minutebook.core.translation import configure_translation
+from minutebook.mail.mailer import Mailer, SmtpMailer
+from minutebook.worker import run_worker
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+
+
+def create_app(settings: Settings | None = None, *, mailer: Mailer | None = None) -> Flask:
+    settings = settings or load_settings()
+    app = Flask(__name__)
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    app.extensions["settings"] = settings
+    app.extensions["mailer"] = mailer or SmtpMailer(settings.smtp_url)
+    # Flask documents this assignment as the way to add WSGI middleware.
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
+
+    configure_request_log(app)
+    configure_database(app, settings.database_url)
+    configure_translation(app)
+    register_date_filters(app)
+    register_error_handlers(app)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    app.cli.add_command(generate_openapi)
+    app.cli.add_command(run_worker)
+    return app

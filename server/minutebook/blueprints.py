@@ -1,0 +1,17 @@
+from minutebook.accounts import routes as account_routes
+from minutebook.agenda import routes as agenda_routes
+from minutebook.attendance import routes as attendance_routes
+from minutebook.core import health
+from minutebook.meetings import routes as meeting_routes
+from minutebook.notes import routes as note_routes
+from minutebook.tasks import routes as task_routes
+
+BLUEPRINTS = [
+    account_routes.blueprint,
+    agenda_routes.blueprint,
+    attendance_routes.blueprint,
+    health.blueprint,
+    meeting_routes.blueprint,
+    note_routes.blueprint,
+    task_routes.blueprint,
+]

@@ -1,0 +1,75 @@
+"""The SQLAlchemy session and the column types that the models share."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from flask import Flask
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, Computed, DateTime, Enum, Index, MetaData, Text, make_url
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
+
+from minutebook.core.clock import get_current_time
+
+JsonObject = dict[str, Any]
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
+CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        JsonObject: JSONB(none_as_null=True),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+db = SQLAlchemy(metadata=Base.metadata)
+
+
+def declare_search_text(source_sql: str) -> MappedColumn[str]:
+    """Declare a generated column with the folded copy of source_sql that search matches."""
+    return mapped_column(Computed(f"fold_text({source_sql})", persisted=True), deferred=True)
+
+
+def declare_search_index(table_name: str) -> Index:
+    return Index(
+        f"ix_{table_name}_search_text",
+        "search_text",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+
+
+def build_driver_url(database_url: str) -> URL:
+    """Convert a plain postgresql:// URL to one that selects psycopg."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def configure_database(app: Flask, database_url: str) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = build_driver_url(database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_pre_ping": True,
+        # Parameters contain users' text, which must not reach the logs through an exception.
+        "hide_parameters": True,
+        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+    }
+    db.init_app(app)

@@ -1,0 +1,104 @@
+"""Builds the whole meeting as one user sees it. etag.py covers every table read here."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import exists, select
+
+from minutebook.accounts.models import User
+from minutebook.agenda.models import AgendaProposal
+from minutebook.agenda.service import list_agenda_items
+from minutebook.core.database import JsonObject, db
+from minutebook.documents.queries import describe_document, list_documents
+from minutebook.meetings.models import Meeting, Participant
+from minutebook.meetings.permissions import (
+    can_delete_meeting,
+    can_edit_meeting,
+    is_organizer,
+    select_visible_meeting_ids,
+)
+from minutebook.minutes.models import MinutesVersion
+from minutebook.notes.queries import list_meeting_notes
+from minutebook.tasks.queries import list_meeting_tasks
+
+
+def build_meeting_detail(meeting: Meeting, user: User) -> JsonObject:
+    """Return the values for MeetingSchema."""
+    # Reloads the relationships, which a write earlier in this request may have outdated.
+    db.session.flush()
+    db.session.expire(meeting, ["participants", "project", "department"])
+    linked_meetings = list_linked_meetings(meeting, user)
+    return describe_meeting_header(meeting, user) | {
+        "organization_id": meeting.organization_id,
+        "description": meeting.description,
+        "department": meeting.department,
+        "quorum": meeting.quorum,
+        "agenda_sent_at": meeting.agenda_sent_at,
+        "finished_at": meeting.finished_at,
+        "minutes_sent_at": meeting.minutes_sent_at,
+        "previous_meeting": next(
+            (linked for linked in linked_meetings if linked.id == meeting.previous_meeting_id), None
+        ),
+        "next_meetings": [
+            linked for linked in linked_meetings if linked.previous_meeting_id == meeting.id
+        ],
+        "participants": [describe_participant(each, meeting) for each in meeting.participants],
+        "agenda_items": list_agenda_items(meeting),
+        "proposals": list_proposals(meeting, user),
+        "notes": list_meeting_notes(meeting, user),
+        "tasks": list_meeting_tasks(meeting, user),
+        "documents": [describe_document(each, meeting, user) for each in list_documents(meeting)],
+        "can_edit": can_edit_meeting(meeting, user),
+        "can_delete": can_delete_meeting(meeting, user),
+        "can_contribute": not meeting.cancelled_at,
+        "can_read_minutes": can_read_minutes(meeting, user),
+    }
+
+
+def describe_meeting_header(meeting: Meeting, user: User) -> JsonObject:
+    return {
+        "id": meeting.id,
+        "title": meeting.title,
+        "starts_at": meeting.starts_at,
+        "duration_min": meeting.duration_min,
+        "location": meeting.location,
+        "video_link": meeting.video_link,
+        "status": meeting.status,
+        "project": meeting.project,
+        "is_organizer": is_organizer(meeting, user),
+    }
+
+
+def describe_participant(participant: Participant, meeting: Meeting) -> JsonObject:
+    account = participant.account
+    return {
+        "id": participant.id,
+        "email": participant.email,
+        "name": participant.display_name,
+        "attendance": participant.attendance,
+        "has_account": account is not None,
+        "is_organizer": account is not None and is_organizer(meeting, account),
+        "updated_at": participant.updated_at,
+    }
+
+
+def list_linked_meetings(meeting: Meeting, user: User) -> Sequence[Meeting]:
+    is_previous = Meeting.id == meeting.previous_meeting_id
+    is_next = Meeting.previous_meeting_id == meeting.id
+    is_visible = select_visible_meeting_ids(user).filter_by(meeting_id=Meeting.id).exists()
+    statement = select(Meeting).where(is_previous | is_next, is_visible)
+    return db.session.scalars(statement.order_by(Meeting.created_at)).all()
+
+
+def list_proposals(meeting: Meeting, user: User) -> Sequence[AgendaProposal]:
+    """The organizer sees every proposal, and a participant their own."""
+    statement = select(AgendaProposal).where(AgendaProposal.meeting_id == meeting.id)
+    if not is_organizer(meeting, user):
+        statement = statement.where(AgendaProposal.proposer_id == user.id)
+    return db.session.scalars(statement.order_by(AgendaProposal.created_at)).all()
+
+
+def can_read_minutes(meeting: Meeting, user: User) -> bool:
+    if not meeting.finished_at:
+        return False
+    has_version = exists().where(MinutesVersion.meeting_id == meeting.id)
+    return is_organizer(meeting, user) or bool(db.session.scalar(select(has_version)))

@@ -1,0 +1,83 @@
+"""The ETag of a meeting's detail, computed in one query so that an unchanged poll is cheap.
+
+PostgreSQL gives each version of a row the id of the transaction that wrote it (xmin). The ETag
+sums a hash of id and xmin over every row that the detail is built from, so it changes with any
+insert, update or delete among them, in whatever order the transactions commit.
+"""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    BindParameter,
+    Select,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    select,
+    union,
+    union_all,
+)
+
+from minutebook.accounts.models import User
+from minutebook.agenda.models import AgendaItem, AgendaProposal, CarriedTask
+from minutebook.core.database import db
+from minutebook.documents.models import Document
+from minutebook.meetings.models import Meeting, Participant
+from minutebook.minutes.models import MinutesVersion
+from minutebook.notes.models import Note
+from minutebook.notes.permissions import is_note_visible
+from minutebook.organizations.models import Department, Project
+from minutebook.tasks.models import Comment, Task
+from minutebook.tasks.queries import is_meeting_task
+
+
+def select_row_versions(model: Any, *conditions: SQLColumnExpression[bool]) -> Select[str]:
+    xmin = literal_column(f"{model.__tablename__}.xmin", Text)
+    return select((cast(model.id, Text) + cast(xmin, Text)).label("version")).where(*conditions)
+
+
+def build_etag_statement(meeting_id: BindParameter[UUID], user_id: BindParameter[UUID]) -> Any:
+    tasks = select(Task).where(is_meeting_task(meeting_id)).cte()
+    meeting = select(Meeting).where(Meeting.id == meeting_id).cte()
+    linked_meeting_ids = union(
+        select(meeting.c.id),
+        select(meeting.c.previous_meeting_id),
+        select(Meeting.id).where(Meeting.previous_meeting_id == meeting_id),
+        select(tasks.c.meeting_id),
+    )
+    emails = union(
+        select(Participant.email).where(Participant.meeting_id == meeting_id),
+        select(tasks.c.owner_email),
+    )
+    project_ids = union(select(meeting.c.project_id), select(tasks.c.project_id))
+    department_ids = union(select(meeting.c.department_id), select(tasks.c.department_id))
+    versions = union_all(
+        select_row_versions(Meeting, Meeting.id.in_(linked_meeting_ids)),
+        select_row_versions(Participant, Participant.meeting_id.in_(linked_meeting_ids)),
+        select_row_versions(User, User.email.in_(emails)),
+        select_row_versions(Project, Project.id.in_(project_ids)),
+        select_row_versions(Department, Department.id.in_(department_ids)),
+        select_row_versions(Note, Note.meeting_id == meeting_id, is_note_visible(user_id)),
+        select_row_versions(Task, Task.id.in_(select(tasks.c.id))),
+        select_row_versions(Comment, Comment.task_id.in_(select(tasks.c.id))),
+        *(
+            select_row_versions(model, model.meeting_id == meeting_id)
+            for model in (AgendaItem, AgendaProposal, CarriedTask, Document, MinutesVersion)
+        ),
+    ).subquery()
+    return select(func.sum(func.hashtextextended(versions.c.version, 0)))
+
+
+ETAG_STATEMENT = build_etag_statement(
+    bindparam("meeting_id", type_=Uuid), bindparam("user_id", type_=Uuid)
+)
+
+
+def compute_meeting_etag(meeting: Meeting, user: User) -> str:
+    """Call this before building the detail, so that the ETag is never newer than the body."""
+    return str(db.session.scalar(ETAG_STATEMENT, {"meeting_id": meeting.id, "user_id": user.id}))

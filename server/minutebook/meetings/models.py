@@ -1,0 +1,119 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from minutebook.accounts.models import User
+from minutebook.core.clock import get_current_time
+from minutebook.core.database import Base, CreationTime, UuidPrimaryKey, declare_search_text
+from minutebook.core.merge import FieldTimestamps
+from minutebook.organizations.models import Department, Organization, Project
+
+MAX_PARTICIPANTS = 200
+
+
+class MeetingStatus(StrEnum):
+    DRAFT = "draft"
+    SCHEDULED = "scheduled"
+    HELD = "held"
+    MINUTES_SENT = "minutesSent"
+    CANCELLED = "cancelled"
+
+
+class Attendance(StrEnum):
+    PRESENT = "present"
+    APOLOGIES = "apologies"
+    ABSENT = "absent"
+
+
+class Meeting(Base):
+    __tablename__ = "meetings"
+    __table_args__ = (
+        CheckConstraint("duration_min BETWEEN 5 AND 600", "duration_range"),
+        CheckConstraint("finished_at IS NULL OR starts_at IS NOT NULL", "finished_has_date"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
+    # Null after the organizer's account is deleted.
+    organizer_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    title: Mapped[str]
+    description: Mapped[str | None]
+    starts_at: Mapped[datetime | None]
+    duration_min: Mapped[int]
+    location: Mapped[str | None]
+    video_link: Mapped[str | None]
+    quorum: Mapped[int | None]
+    project_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("projects.id", ondelete="SET NULL"), index=True
+    )
+    department_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("departments.id", ondelete="SET NULL"), index=True
+    )
+    previous_meeting_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("meetings.id", ondelete="SET NULL"), index=True
+    )
+    calendar_event_ref: Mapped[str | None]
+    agenda_sent_at: Mapped[datetime | None]
+    finished_at: Mapped[datetime | None]
+    minutes_sent_at: Mapped[datetime | None]
+    cancelled_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
+    updated_at: Mapped[CreationTime] = mapped_column(onupdate=get_current_time)
+    search_text: Mapped[str] = declare_search_text("title")
+
+    organization: Mapped[Organization] = relationship()
+    organizer: Mapped[User | None] = relationship()
+    project: Mapped[Project | None] = relationship()
+    department: Mapped[Department | None] = relationship()
+    participants: Mapped[list["Participant"]] = relationship(
+        back_populates="meeting",
+        order_by="Participant.sequence_number",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+    )
+
+    @property
+    def status(self) -> MeetingStatus:
+        """Derived from the timestamps, so restoring a cancelled meeting needs no history."""
+        if self.cancelled_at:
+            return MeetingStatus.CANCELLED
+        if self.minutes_sent_at:
+            return MeetingStatus.MINUTES_SENT
+        if self.finished_at:
+            return MeetingStatus.HELD
+        if self.starts_at or self.agenda_sent_at:
+            return MeetingStatus.SCHEDULED
+        return MeetingStatus.DRAFT
+
+
+class Participant(FieldTimestamps, Base):
+    """A person in a meeting. A guest has a name and no email."""
+
+    __tablename__ = "participants"
+    __table_args__ = (
+        UniqueConstraint("meeting_id", "email"),
+        Index(None, "email", "meeting_id"),
+        CheckConstraint("email IS NOT NULL OR name IS NOT NULL", "has_email_or_name"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    meeting_id: Mapped[UUID] = mapped_column(ForeignKey("meetings.id", ondelete="CASCADE"))
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    email: Mapped[str | None]
+    name: Mapped[str | None]
+    attendance: Mapped[Attendance | None]
+
+    meeting: Mapped[Meeting] = relationship(back_populates="participants")
+    account: Mapped[User | None] = relationship(
+        primaryjoin="foreign(Participant.email) == User.email", viewonly=True, lazy="joined"
+    )
+
+    @property
+    def display_name(self) -> str | None:
+        """The account's name, else the name that the organizer entered."""
+        return (self.account.name if self.account else None) or self.name

@@ -1,0 +1,130 @@
+from enum import StrEnum
+
+from marshmallow import fields, validate
+
+from minutebook.agenda.models import MAX_AGENDA_ITEMS
+from minutebook.agenda.schemas import (
+    AgendaItemCreateSchema,
+    AgendaItemSchema,
+    AgendaProposalSchema,
+)
+from minutebook.core.fields import BoundedInteger, Choice, EmailAddress, Instant, Text
+from minutebook.core.schemas import (
+    PageQuerySchema,
+    PageSchema,
+    RequestSchema,
+    ResponseSchema,
+)
+from minutebook.documents.schemas import DocumentSchema
+from minutebook.meetings.models import MAX_PARTICIPANTS, Attendance, MeetingStatus
+from minutebook.notes.schemas import NoteSchema
+from minutebook.organizations.schemas import CategorySchema
+from minutebook.tasks.schemas import TaskSchema
+
+MAX_NAME_LENGTH = 120
+
+
+class MeetingScope(StrEnum):
+    UPCOMING = "upcoming"
+    PAST = "past"
+    DRAFTS = "drafts"
+
+
+class ParticipantSchema(ResponseSchema):
+    id = fields.UUID()
+    email = fields.String(allow_none=True)
+    name = fields.String(allow_none=True)
+    attendance = Choice(Attendance, allow_none=True)
+    has_account = fields.Boolean()
+    is_organizer = fields.Boolean()
+    updated_at = Instant()
+
+
+class MeetingLinkSchema(ResponseSchema):
+    id = fields.UUID()
+    title = fields.String()
+    starts_at = Instant(allow_none=True)
+
+
+class MeetingHeaderSchema(MeetingLinkSchema):
+    duration_min = fields.Integer()
+    location = fields.String(allow_none=True)
+    video_link = fields.String(allow_none=True)
+    status = Choice(MeetingStatus)
+    project = fields.Nested(CategorySchema, allow_none=True)
+    is_organizer = fields.Boolean()
+
+
+class MeetingSummarySchema(MeetingHeaderSchema):
+    agenda_item_count = fields.Integer()
+    open_task_count = fields.Integer()
+
+
+class MeetingPageSchema(PageSchema):
+    items = fields.List(fields.Nested(MeetingSummarySchema))
+    draft_count = fields.Integer()
+
+
+class MeetingSchema(MeetingHeaderSchema):
+    organization_id = fields.UUID()
+    description = fields.String(allow_none=True)
+    department = fields.Nested(CategorySchema, allow_none=True)
+    quorum = fields.Integer(allow_none=True)
+    agenda_sent_at = Instant(allow_none=True)
+    finished_at = Instant(allow_none=True)
+    minutes_sent_at = Instant(allow_none=True)
+    # Only those meetings of the chain that the user sees.
+    previous_meeting = fields.Nested(MeetingLinkSchema, allow_none=True)
+    next_meetings = fields.List(fields.Nested(MeetingLinkSchema))
+    participants = fields.List(fields.Nested(ParticipantSchema))
+    agenda_items = fields.List(fields.Nested(AgendaItemSchema))
+    proposals = fields.List(fields.Nested(AgendaProposalSchema))
+    notes = fields.List(fields.Nested(NoteSchema))
+    # Both the tasks raised in this meeting and those carried into it.
+    tasks = fields.List(fields.Nested(TaskSchema))
+    documents = fields.List(fields.Nested(DocumentSchema))
+    can_edit = fields.Boolean()
+    can_delete = fields.Boolean()
+    # Whether the user can add notes and documents.
+    can_contribute = fields.Boolean()
+    can_read_minutes = fields.Boolean()
+
+
+class MeetingListQuerySchema(PageQuerySchema):
+    scope = Choice(MeetingScope, required=True)
+    # The device's last midnight: today's meetings are upcoming all day.
+    day_start = Instant(required=True)
+
+
+class ParticipantInputSchema(RequestSchema):
+    email = EmailAddress(required=True)
+    name = Text(MAX_NAME_LENGTH, allow_none=True)
+
+
+class MeetingUpdateSchema(RequestSchema):
+    title = Text(120)
+    description = Text(10_000, is_multiline=True, allow_none=True)
+    starts_at = Instant(allow_none=True)
+    duration_min = BoundedInteger(5, 600)
+    location = Text(200, allow_none=True)
+    video_link = Text(
+        2000, allow_none=True, validate=validate.URL(schemes={"http", "https"}, require_tld=False)
+    )
+    quorum = BoundedInteger(1, MAX_PARTICIPANTS, allow_none=True)
+    project_id = fields.UUID(allow_none=True)
+    department_id = fields.UUID(allow_none=True)
+
+
+class MeetingCreateSchema(MeetingUpdateSchema):
+    title = Text(120, required=True)
+    duration_min = BoundedInteger(5, 600, required=True)
+    participants = fields.List(
+        fields.Nested(ParticipantInputSchema),
+        load_default=list,
+        validate=validate.Length(max=MAX_PARTICIPANTS),
+    )
+    agenda_items = fields.List(
+        fields.Nested(AgendaItemCreateSchema),
+        load_default=list,
+        validate=validate.Length(max=MAX_AGENDA_ITEMS),
+    )

@@ -1,0 +1,75 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, func, or_, select, union_all
+
+from minutebook.accounts.models import User
+from minutebook.agenda.models import CarriedTask
+from minutebook.core.database import db
+from minutebook.core.errors import ApiError
+from minutebook.meetings.models import Meeting
+from minutebook.meetings.permissions import select_visible_meeting_ids
+from minutebook.organizations.models import Member, Role
+from minutebook.tasks.models import Task
+
+
+def is_task_visible(user: User) -> ColumnElement[bool]:
+    """The one rule for who sees a task. A union lets each branch use its index; OR would not."""
+    meeting_ids = select_visible_meeting_ids(user)
+    organization_ids = select(Member.organization_id).where(Member.user_id == user.id)
+    return Task.id.in_(
+        union_all(
+            select(Task.id).where(Task.owner_email == user.email),
+            select(Task.id).where(Task.creator_id == user.id),
+            select(Task.id).where(Task.meeting_id.in_(meeting_ids)),
+            select(Task.id).where(Task.is_standalone, Task.organization_id.in_(organization_ids)),
+            select(CarriedTask.task_id).where(CarriedTask.meeting_id.in_(meeting_ids)),
+        )
+    )
+
+
+def can_edit_task(user: User) -> ColumnElement[bool]:
+    organizes_source_meeting = exists().where(
+        Meeting.id == Task.meeting_id, Meeting.organizer_id == user.id
+    )
+    organizes_later_meeting = exists().where(
+        CarriedTask.task_id == Task.id,
+        CarriedTask.meeting_id == Meeting.id,
+        Meeting.organizer_id == user.id,
+    )
+    is_admin = exists().where(
+        Member.organization_id == Task.organization_id,
+        Member.user_id == user.id,
+        Member.role == Role.ADMIN,
+    )
+    return or_(
+        Task.owner_email == user.email,
+        can_delete_task(user),
+        organizes_source_meeting,
+        organizes_later_meeting,
+        Task.is_standalone & is_admin,
+    )
+
+
+def can_delete_task(user: User) -> ColumnElement[bool]:
+    return func.coalesce(Task.creator_id == user.id, False)
+
+
+def lock_visible_task(task_id: UUID, user: User) -> Task:
+    task = db.session.scalar(
+        select(Task)
+        .where(Task.id == task_id, is_task_visible(user))
+        .with_for_update(key_share=True, of=Task)
+    )
+    if task is None:
+        raise ApiError(404, "not_found", f"task_id={task_id} was not found")
+    return task
+
+
+def require_task_editor(task: Task, user: User) -> None:
+    if not db.session.scalar(select(can_edit_task(user)).where(Task.id == task.id)):
+        raise ApiError(403, "forbidden", f"user_id={user.id} cannot edit task_id={task.id}")
+
+
+def require_task_creator(task: Task, user: User) -> None:
+    if not db.session.scalar(select(can_delete_task(user)).where(Task.id == task.id)):
+        raise ApiError(403, "forbidden", f"Only its creator can delete task_id={task.id}")

@@ -1,0 +1,57 @@
+"""Task writes. Every change, from the app, a note or an email link, passes through here."""
+
+from datetime import datetime
+from uuid import UUID
+
+from minutebook.accounts.models import User
+from minutebook.core.database import JsonObject, db
+from minutebook.core.errors import ApiError
+from minutebook.core.merge import clamp_to_database_time, merge_fields
+from minutebook.organizations.category_references import resolve_category_ids
+from minutebook.organizations.models import Member
+from minutebook.tasks.models import Comment, CommentChannel, Task
+
+
+def create_standalone_task(task_id: UUID, body: JsonObject, user: User) -> None:
+    existing_task = db.session.get(Task, task_id)
+    if existing_task and existing_task.creator_id == user.id:
+        return
+    organization_id = body["organization_id"]
+    if db.session.get(Member, (organization_id, user.id)) is None:
+        raise ApiError(404, "not_found", f"organization_id={organization_id} was not found")
+
+    defaults = {"owner_email": user.email, "remind_days_before": user.default_remind_days_before}
+    values: JsonObject = defaults | resolve_category_ids(body, organization_id)
+    created_at = clamp_to_database_time(values.pop("updated_at"))
+    add_task(Task(id=task_id, is_standalone=True, created_at=created_at, **values), user)
+
+
+def add_task(task: Task, creator: User) -> None:
+    if db.session.get(Task, task.id):
+        raise ApiError(409, "conflict", f"task_id={task.id} is in use")
+    task.creator_id = creator.id
+    task.updated_at = task.created_at
+    db.session.add(task)
+
+
+def update_task(task: Task, changes: JsonObject, actor_email: str, edited_at: datetime) -> None:
+    """Merge changes into a task whose row the caller has locked."""
+    resolved_changes = resolve_category_ids(changes, task.organization_id)
+    merge_fields(task, resolved_changes, clamp_to_database_time(edited_at))
+
+
+def create_comment(task: Task, comment_id: UUID, body: JsonObject, user: User) -> None:
+    existing_comment = db.session.get(Comment, comment_id)
+    if existing_comment and existing_comment.author_email == user.email:
+        return
+    if existing_comment:
+        raise ApiError(409, "conflict", f"comment_id={comment_id} is in use")
+    comment = Comment(
+        id=comment_id,
+        task_id=task.id,
+        author_email=user.email,
+        body=body["body"],
+        via=CommentChannel.APP,
+        created_at=clamp_to_database_time(body["updated_at"]),
+    )
+    db.session.add(comment)

@@ -1,0 +1,52 @@
+"""The background process: delivers email and runs the periodic jobs."""
+
+import logging
+import signal
+from collections.abc import Callable
+from datetime import UTC, timedelta
+
+import click
+from apscheduler.schedulers.blocking import BlockingScheduler
+from flask import current_app
+from flask.cli import with_appcontext
+
+from minutebook.accounts.sessions import delete_expired_sessions
+from minutebook.core.clock import get_current_time
+from minutebook.core.database import db
+from minutebook.core.idempotency import delete_expired_keys
+from minutebook.mail.delivery import deliver_due_emails
+
+JOB_INTERVALS: dict[Callable[[], object], timedelta] = {
+    deliver_due_emails: timedelta(seconds=1),
+    delete_expired_keys: timedelta(hours=1),
+    delete_expired_sessions: timedelta(hours=1),
+}
+
+
+@click.command("run-worker")
+@with_appcontext
+def run_worker() -> None:
+    """Run the periodic jobs until SIGINT or SIGTERM."""
+    create_app_context = current_app.app_context
+
+    def run_job(job: Callable[[], object]) -> None:
+        with create_app_context():
+            job()
+            db.session.commit()
+
+    # Without misfire_grace_time=None, APScheduler skips a run that starts over a second late.
+    scheduler = BlockingScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            run_job,
+            "interval",
+            args=[job],
+            name=job.__name__,
+            seconds=interval.total_seconds(),
+            next_run_time=get_current_time(),
+        )
+    # A delivery run that outlasts its interval is normal, and APScheduler warns of each.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: scheduler.shutdown(wait=False))
+    scheduler.start()

@@ -1,0 +1,92 @@
+from uuid import uuid4
+
+import pytest
+
+from minutebook.core.database import db
+from tests.support.factories import (
+    carry_tasks,
+    create_agenda_item,
+    create_comment,
+    create_document,
+    create_meeting,
+    create_note,
+    create_project,
+    create_task,
+    create_user,
+    format_timestamp,
+)
+
+
+@pytest.fixture
+def meeting(organizer_client, participant_client):
+    return create_meeting(organizer_client.user, [participant_client.user, "june@example.com"])
+
+
+def get_etag(client, meeting):
+    return client.get(f"/meetings/{meeting.id}").headers["ETag"]
+
+
+def test_unchanged_meeting_is_not_modified(organizer_client, meeting):
+    headers = {"If-None-Match": get_etag(organizer_client, meeting)}
+
+    response = organizer_client.get(f"/meetings/{meeting.id}", headers=headers)
+
+    assert response.status_code == 304
+
+
+@pytest.mark.parametrize(
+    "create_record", [create_agenda_item, create_note, create_task, create_document]
+)
+def test_new_record_changes_etag(organizer_client, meeting, create_record):
+    etag = get_etag(organizer_client, meeting)
+
+    create_record(meeting)
+
+    assert get_etag(organizer_client, meeting) != etag
+
+
+def test_deleted_note_changes_etag(organizer_client, meeting):
+    note = create_note(meeting)
+    etag = get_etag(organizer_client, meeting)
+
+    db.session.delete(note)
+
+    assert get_etag(organizer_client, meeting) != etag
+
+
+def test_comment_on_carried_task_changes_etag(organizer_client, meeting):
+    task = create_task(create_meeting(organizer_client.user))
+    carry_tasks(meeting, [task])
+    etag = get_etag(organizer_client, meeting)
+
+    create_comment(task)
+
+    assert get_etag(organizer_client, meeting) != etag
+
+
+def test_renamed_project_changes_etag(organizer_client, meeting):
+    meeting.project = create_project(meeting.organization)
+    etag = get_etag(organizer_client, meeting)
+
+    meeting.project.name = "Trustees"
+
+    assert get_etag(organizer_client, meeting) != etag
+
+
+def test_participant_signing_up_changes_etag(organizer_client, meeting):
+    etag = get_etag(organizer_client, meeting)
+
+    create_user(email="june@example.com", name="June Park")
+
+    assert get_etag(organizer_client, meeting) != etag
+
+
+def test_private_note_leaves_etag_of_other_user(organizer_client, participant_client, meeting):
+    etag = get_etag(organizer_client, meeting)
+
+    participant_client.put(
+        f"/meetings/{meeting.id}/notes/{uuid4()}",
+        json={"kind": "note", "text": "Ask", "isPrivate": True, "updatedAt": format_timestamp()},
+    )
+
+    assert get_etag(organizer_client, meeting) == etag
