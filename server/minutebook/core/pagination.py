@@ -30,8 +30,8 @@ def fetch_page(
             values = serializer.loads(query["cursor"])
         except BadData as error:
             raise ApiError(400, "invalid_request", f"cursor is not one of {list_name}") from error
-        pairs = zip(values, position.types, strict=True)
-        boundary = tuple_(*(cast(literal(value), key_type) for value, key_type in pairs))
+        pairs = zip(values, position.clauses, strict=True)
+        boundary = tuple_(*(cast(literal(value), key.type) for value, key in pairs))
         statement = statement.where(position < boundary if is_descending else position > boundary)
 
     limit = query["limit"]
