@@ -1,0 +1,46 @@
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { FONT_WEIGHTS, type ColorName, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+// Titles are large already; at the full system scale a single word is wider than a phone.
+const TITLE_MIN_FONT_SIZE = 24;
+const TITLE_MAX_FONT_MULTIPLIER = 1.3;
+
+export interface AppTextProps extends TextProps {
+  readonly variant?: TextVariant;
+  readonly color?: ColorName;
+  readonly weight?: keyof typeof FONT_WEIGHTS;
+  readonly align?: TextStyle['textAlign'];
+  /** Uses digits of equal width, for times and counts. */
+  readonly isTabular?: boolean;
+  readonly isStruckThrough?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isTabular,
+  isStruckThrough,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { typography, colors } = useTheme();
+  const isTitle = typography[variant].fontSize >= TITLE_MIN_FONT_SIZE;
+  return (
+    <Text
+      maxFontSizeMultiplier={isTitle ? TITLE_MAX_FONT_MULTIPLIER : undefined}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontWeight: FONT_WEIGHTS[weight] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        isStruckThrough && { textDecorationLine: 'line-through' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

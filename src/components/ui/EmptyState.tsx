@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { createStyles } from '@/hooks/use-theme';
+
+import { AppText } from './AppText';
+import { Button, type ButtonVariant } from './Button';
+import { DiaryPageDrawing } from './DiaryPageDrawing';
+import type { IconName } from './Icon';
+
+interface EmptyStateProps {
+  readonly title: string;
+  readonly message: string;
+  /** Replaces the day number on the drawing. */
+  readonly icon?: IconName;
+  readonly action?: {
+    readonly label: string;
+    readonly onPress: () => void;
+    readonly icon?: IconName;
+    readonly variant?: ButtonVariant;
+    readonly isLoading?: boolean;
+    readonly disabledReason?: string;
+  };
+}
+
+/** Fills its parent. As a ListEmptyComponent or inside a ScrollView it scrolls with large text. */
+export function EmptyState({ title, message, icon, action }: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <DiaryPageDrawing icon={icon} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" weight="bold" align="center">
+          {title}
+        </AppText>
+        <AppText color="textMuted" align="center">
+          {message}
+        </AppText>
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  texts: { gap: 6, maxWidth: 320, marginTop: spacing.sm },
+  action: { minWidth: 160, maxWidth: '100%' },
+}));

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useErrorMessage } from '@/hooks/use-error-message';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  readonly error: unknown;
+  readonly onRetry: () => void;
+  readonly title?: string;
+}
+
+export function ErrorState({ error, onRetry, title }: ErrorStateProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const message = getErrorMessage(error);
+  useAnnouncement(message);
+  return (
+    <EmptyState
+      icon="error-outline"
+      title={title ?? t('loadFailed')}
+      message={message}
+      action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}

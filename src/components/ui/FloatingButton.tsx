@@ -1,0 +1,42 @@
+import { createStyles } from '@/hooks/use-theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface FloatingButtonProps {
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+/** A tab's create action. The list under it needs sizes.floatingButtonClearance of padding. */
+export function FloatingButton({ label, onPress }: FloatingButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon name="add" size={24} color="onAccent" />
+      <AppText weight="semibold" color="onAccent" maxFontSizeMultiplier={1.3} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
+  button: {
+    position: 'absolute',
+    right: spacing.screen,
+    bottom: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '90%',
+    minHeight: 52,
+    paddingLeft: spacing.lg,
+    paddingRight: 20,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+    boxShadow: shadows.floating,
+  },
+  label: { flexShrink: 1 },
+}));

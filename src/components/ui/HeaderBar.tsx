@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { createStyles } from '@/hooks/use-theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+const LEADING_ICONS = {
+  back: Platform.select({ ios: 'arrow-back-ios-new', default: 'arrow-back' } as const),
+  close: 'close',
+} as const;
+const MAX_FONT_MULTIPLIER = 1.3;
+
+interface HeaderBarProps {
+  readonly title?: string;
+  readonly leading?: 'back' | 'close' | 'cancel';
+  /** Defaults to navigation.goBack(). */
+  readonly onLeadingPress?: () => void;
+  readonly actions?: ReactNode;
+}
+
+export function HeaderBar({ title, leading = 'back', onLeadingPress, actions }: HeaderBarProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leadingWidth, setLeadingWidth] = useState(0);
+  const [actionsWidth, setActionsWidth] = useState(0);
+  const handleLeadingPress = onLeadingPress ?? (() => navigation.goBack());
+
+  return (
+    <View style={styles.bar}>
+      <View onLayout={(event) => setLeadingWidth(event.nativeEvent.layout.width)}>
+        {leading === 'cancel' ? (
+          <Touchable onPress={() => handleLeadingPress()} style={styles.cancel}>
+            <AppText color="accentText" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
+              {t('cancel')}
+            </AppText>
+          </Touchable>
+        ) : (
+          <IconButton
+            icon={LEADING_ICONS[leading]}
+            label={t(leading)}
+            onPress={handleLeadingPress}
+          />
+        )}
+      </View>
+      {/* The spacers centre the title in the window, and collapse first when it is long. */}
+      <View style={[styles.spacer, { width: Math.max(0, actionsWidth - leadingWidth) }]} />
+      {title ? (
+        <AppText
+          role="heading"
+          weight="semibold"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      ) : null}
+      <View style={[styles.spacer, { width: Math.max(0, leadingWidth - actionsWidth) }]} />
+      <View
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+        style={styles.actions}
+      >
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing, sizes }) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: spacing.sm },
+  cancel: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  spacer: { flexGrow: 1, flexShrink: 1000 },
+  title: { flexShrink: 1, marginHorizontal: spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+}));

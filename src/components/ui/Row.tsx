@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/hooks/use-theme';
+
+import { AppText } from './AppText';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type PressProps = Pick<
+  TouchableProps,
+  | 'onPress'
+  | 'onLongPress'
+  | 'aria-label'
+  | 'accessibilityHint'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
+>;
+
+interface RowProps extends PressProps {
+  readonly title?: string;
+  readonly subtitle?: string;
+  /** Content below title and subtitle, or instead of them. */
+  readonly children?: ReactNode;
+  /** Static content before the text: TimeGutter, IconTile, Avatar. */
+  readonly gutter?: ReactNode;
+  readonly stripeColor?: string;
+  /** Static content after the text: Badge, Avatar, Icon. */
+  readonly accessory?: ReactNode;
+  /** Controls are siblings of the pressable area, so that screen readers reach each of them. */
+  readonly leadingControl?: ReactNode;
+  readonly trailingControl?: ReactNode;
+  /** Draws a rule above the row. */
+  readonly hasDivider?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  children,
+  gutter,
+  stripeColor,
+  accessory,
+  leadingControl,
+  trailingControl,
+  hasDivider,
+  ...pressProps
+}: RowProps) {
+  const styles = useStyles();
+  const isPressable = Boolean(pressProps.onPress ?? pressProps.onLongPress);
+  const stripe = stripeColor ? (
+    <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
+  ) : null;
+
+  const body = (
+    <>
+      {gutter}
+      {!leadingControl && stripe}
+      <View style={styles.text}>
+        {title ? <AppText weight="semibold">{title}</AppText> : null}
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {accessory}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, hasDivider && styles.divided]}>
+      {leadingControl ? (
+        <View style={styles.leadingControl}>
+          {stripe}
+          {leadingControl}
+        </View>
+      ) : null}
+      {isPressable ? (
+        <Touchable style={styles.body} {...pressProps}>
+          {body}
+        </Touchable>
+      ) : (
+        <View style={styles.body}>{body}</View>
+      )}
+      {trailingControl}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, sizes }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  leadingControl: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: sizes.row },
+  stripe: {
+    alignSelf: 'stretch',
+    width: sizes.accentEdge,
+    marginVertical: spacing.sm,
+    borderRadius: 2,
+  },
+  text: { flex: 1, paddingVertical: 9 },
+}));

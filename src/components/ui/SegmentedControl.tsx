@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import { createStyles, useTheme } from '@/hooks/use-theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  /** Names the group for screen readers. */
+  readonly label: string;
+  readonly options: readonly {
+    readonly value: Value;
+    readonly label: string;
+    readonly icon?: IconName;
+    readonly selectedColor?: ColorName;
+  }[];
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+  /** Use 'background' on a surface such as BottomBar or Sheet. */
+  readonly trackColor?: 'divider' | 'background';
+  readonly isDisabled?: boolean;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  trackColor = 'divider',
+  isDisabled,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors[trackColor] }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? (option.selectedColor ?? 'text') : 'textMuted';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option.label}
+            disabled={isDisabled}
+            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            {option.icon && <Icon name={option.icon} size={17} color={color} />}
+            <AppText variant="label" weight={isSelected ? 'bold' : 'medium'} color={color}>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const TRACK_PADDING = 3;
+
+const useStyles = createStyles(({ colors, radii, sizes, shadows }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: radii.control,
+  },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    minHeight: sizes.touchTarget - 2 * TRACK_PADDING,
+    paddingHorizontal: 6,
+    borderRadius: radii.card,
+  },
+  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
+}));

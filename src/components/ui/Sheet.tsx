@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/hooks/use-theme';
+
+import { AppText } from './AppText';
+import { BaseModal, type ModalProps } from './BaseModal';
+import { IconButton } from './IconButton';
+
+export interface SheetProps extends ModalProps {
+  readonly title: string;
+  readonly children: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. */
+  readonly footer?: ReactNode;
+  /** Pass false when children contain their own virtualized list. */
+  readonly isScrollable?: boolean;
+}
+
+export function Sheet({ title, children, footer, isScrollable = true, ...modalProps }: SheetProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <BaseModal label={title} placement="bottom" {...modalProps}>
+      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="heading"
+            weight="bold"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('close')}
+            onPress={modalProps.onClose}
+          />
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.shrinking]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </BaseModal>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    marginTop: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.screen,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  shrinking: { flexShrink: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,99 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { createStyles, useTheme } from '@/hooks/use-theme';
+import type { ToastMessage } from '@/stores/overlay-store';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+const KIND_ICONS = {
+  success: { name: 'check-circle', color: 'success' },
+  error: { name: 'error', color: 'danger' },
+  info: { name: 'info', color: 'accentText' },
+} as const;
+const SHORT_VISIBILITY_MS = 3000;
+const LONG_VISIBILITY_MS = 6000;
+// Clears the tab bar and FloatingButton.
+const BOTTOM_OFFSET = 136;
+
+interface ToastPresenterProps {
+  readonly toast: ToastMessage;
+  readonly onHide: () => void;
+}
+
+function ToastCard({ toast: { message, kind = 'success', action }, onHide }: ToastPresenterProps) {
+  const styles = useStyles();
+
+  function handleActionPress() {
+    onHide();
+    action?.onPress();
+  }
+
+  return (
+    <View style={styles.card}>
+      <Icon {...KIND_ICONS[kind]} />
+      <AppText
+        role={kind === 'error' ? 'alert' : 'status'}
+        variant="label"
+        weight="medium"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Button variant="text" size="compact" label={action.label} onPress={handleActionPress} />
+      )}
+    </View>
+  );
+}
+
+export function ToastPresenter({ toast, onHide }: ToastPresenterProps) {
+  const insets = useSafeAreaInsets();
+  const { spacing, motionDurationMs } = useTheme();
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    Toast.show({
+      type: 'message',
+      // An action belongs within thumb reach; any other toast stays clear of the keyboard.
+      position: toast.action ? 'bottom' : 'top',
+      visibilityTime:
+        toast.action || toast.kind === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+      onHide,
+    });
+    AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast, onHide]);
+
+  return (
+    <Toast
+      config={{ message: () => <ToastCard toast={toast} onHide={onHide} /> }}
+      type="message"
+      topOffset={insets.top + spacing.xs}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : motionDurationMs }}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, sizes, shadows }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: sizes.maxContentWidth,
+    minHeight: sizes.row,
+    marginHorizontal: spacing.screen,
+    paddingHorizontal: spacing.cardPadding,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.group,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+}));

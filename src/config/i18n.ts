@@ -1,0 +1,46 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import { en } from '@/locales/en';
+import { es } from '@/locales/es';
+import { fr } from '@/locales/fr';
+import { it } from '@/locales/it';
+
+export const resources = { en, es, fr, it };
+
+export type Language = keyof typeof resources;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+function isLanguage(languageCode: string | null): languageCode is Language {
+  return languageCode !== null && languageCode in resources;
+}
+
+/** Returns preference, or for 'system' the first supported device language, or English. */
+export function resolveLanguage(
+  preference: Language | 'system',
+  deviceLanguageCodes: readonly (string | null)[],
+): Language {
+  return preference === 'system' ? (deviceLanguageCodes.find(isLanguage) ?? 'en') : preference;
+}
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    resources,
+    lng: language,
+    fallbackLng: 'en',
+    defaultNS: 'common',
+    initAsync: false,
+    // React Native renders strings as text, so HTML escaping would show as entities.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+
+import { useErrorToast } from './use-toast';
+
+interface AsyncAction<Args extends unknown[]> {
+  /** Never rejects. Resolves to whether the action ran and succeeded. */
+  readonly run: (...args: Args) => Promise<boolean>;
+  readonly isPending: boolean;
+}
+
+/** Runs action at most once at a time. A rejection goes to onError, by default an error toast. */
+export function useAsyncAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+  onError?: (error: unknown) => void,
+): AsyncAction<Args> {
+  const showError = useErrorToast();
+  const [isPending, setIsPending] = useState(false);
+  // isPending changes only on the next render, after a fast second press has been handled.
+  const isRunningRef = useRef(false);
+
+  async function run(...args: Args): Promise<boolean> {
+    if (isRunningRef.current) return false;
+    isRunningRef.current = true;
+    setIsPending(true);
+    try {
+      await action(...args);
+      return true;
+    } catch (error) {
+      (onError ?? showError)(error);
+      return false;
+    } finally {
+      isRunningRef.current = false;
+      setIsPending(false);
+    }
+  }
+
+  return { run, isPending };
+}

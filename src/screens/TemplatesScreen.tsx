@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { LargeTitle } from '@/components/ui/LargeTitle';
+import { Screen } from '@/components/ui/Screen';
+
+export function TemplatesScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <LargeTitle title={t('tabs.templates')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { AVATAR_COLORS, PROJECT_COLORS, TEMPLATE_COLORS } from '@/constants/theme';
+
+function selectColor(palette: readonly [string, ...string[]], key: string): string {
+  const hash = [...key].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 65521, 0);
+  return palette[hash % palette.length] ?? palette[0];
+}
+
+export function getAvatarColor(email: string): string {
+  return selectColor(AVATAR_COLORS, email.toLowerCase());
+}
+
+export function getProjectColor(projectId: string): string {
+  return selectColor(PROJECT_COLORS, projectId);
+}
+
+export function getTemplateColor(templateId: string): string {
+  return selectColor(TEMPLATE_COLORS, templateId);
+}
