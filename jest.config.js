@@ -4,6 +4,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/__tests__'],
     testMatch: ['**/*.test.ts?(x)'],
+    // This test covers both platforms in one run.
+    testPathIgnorePatterns: platform === 'android' ? ['native-config.test'] : [],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -50,9 +50,18 @@ export function runPythonModule(args: readonly string[], env: ServerEnvironment)
   });
 }
 
-/** Creates the database if it is missing and applies the migrations. */
-export async function prepareDatabase(env: ServerEnvironment): Promise<void> {
-  await runPythonModule(['dev.database', 'create'], env);
+/** Creates the database unless it exists. */
+export async function createDatabase(env: ServerEnvironment): Promise<void> {
+  await runPythonModule(['dev.database', 'create'], env).catch((error: Error) => {
+    throw new Error(
+      `Cannot open or create the database: ${error.message}\n` +
+        'Start PostgreSQL, and set DATABASE_URL in .env to a role that may create databases ' +
+        '(see .env.example).',
+    );
+  });
+}
+
+export async function migrateDatabase(env: ServerEnvironment): Promise<void> {
   await runPythonModule(['alembic', 'upgrade', 'head'], env);
 }
 

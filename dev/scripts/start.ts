@@ -11,7 +11,8 @@ import {
   buildServerEnvironment,
   buildWorkerCommand,
   FLASK_ARGS,
-  prepareDatabase,
+  createDatabase,
+  migrateDatabase,
   requireVirtualEnvironment,
   runPythonModule,
   type ServerEnvironment,
@@ -84,7 +85,8 @@ async function runDevelopmentServers(): Promise<void> {
   });
 
   console.log('Preparing the database...');
-  await prepareDatabase(env);
+  await createDatabase(env);
+  await migrateDatabase(env);
   const testLogins = await runPythonModule([...FLASK_ARGS, 'seed'], env);
 
   const processGroup = startProcessGroup([

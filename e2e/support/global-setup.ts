@@ -12,7 +12,8 @@ import {
   buildPythonCommand,
   buildServerEnvironment,
   buildWorkerCommand,
-  prepareDatabase,
+  createDatabase,
+  migrateDatabase,
   requireVirtualEnvironment,
   runPythonModule,
   type ServerEnvironment,
@@ -72,6 +73,7 @@ export default async function startTestEnvironment(): Promise<() => Promise<void
   });
   setTestEnvironment({ appUrl, inboxUrl, serverEnvironment });
 
+  await createDatabase(serverEnvironment);
   let processGroup: ProcessGroup | undefined;
   const previewServer = startPreviewServer(appPort, apiPort);
 
@@ -83,7 +85,7 @@ export default async function startTestEnvironment(): Promise<() => Promise<void
   }
 
   try {
-    await prepareDatabase(serverEnvironment);
+    await migrateDatabase(serverEnvironment);
     processGroup = startProcessGroup([
       buildInboxCommand(smtpPort, inboxPort),
       buildApiCommand(apiPort, serverEnvironment),
