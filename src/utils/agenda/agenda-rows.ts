@@ -1,13 +1,15 @@
 import { countMinutesBetween } from './clock-times';
 import { toItemMinutes } from './durations';
+import { isListItem } from './headings';
 import { isPersonList } from './person-names';
 import { parseHeaderRow, type ColumnRole } from './table-columns';
 import { parseTiming } from './timings';
 import type { AgendaRow, ListLine } from './types';
 
+const MAX_CAPTION_LINE_COUNT = 5;
 const UNESCAPED_PIPE = /(?<!\\)\|/;
 const ROW_NUMBER = /^(?:\d{1,3}(?:\.\d)?[a-z]?[.)]?|[a-z][.)])$/i;
-const WHOLE_NUMBER = /^\d{1,3}$/;
+const WHOLE_NUMBER = /^\d{1,3}(?:[.,]0)?$/;
 const ELAPSED_TIME = /^0?(\d):([0-5]\d)(?::00)?$/;
 const EMPTY_CELL = /^(?:[-–—]|n\/a)?$/i;
 const TOTAL_LABEL = /^totale?:?$/i;
@@ -20,7 +22,7 @@ interface Cell {
 /** Convert lines to rows, reading the cells of Markdown tables and tab-separated text. */
 export function parseAgendaRows(lines: readonly ListLine[]): AgendaRow[] {
   let roles: readonly ColumnRole[] = [];
-  return lines.flatMap((line) => {
+  return removeTableCaption(lines).flatMap((line) => {
     const texts = splitCells(line.text, roles.length > 0);
     const headerRoles = parseHeaderRow(texts);
     if (headerRoles) {
@@ -36,6 +38,13 @@ export function parseAgendaRows(lines: readonly ListLine[]): AgendaRow[] {
     const columnOffset = hasMarker && texts.length < roles.length ? 1 : 0;
     return parseTableRow(texts.map((text, index) => ({ text, role: roles[index + columnOffset] })));
   });
+}
+
+/** Remove the lines above a table's header row, unless one of them is a list item. */
+function removeTableCaption(lines: readonly ListLine[]): readonly ListLine[] {
+  const headerIndex = lines.findIndex(({ text }) => parseHeaderRow(splitCells(text, false)));
+  if (headerIndex < 0 || headerIndex > MAX_CAPTION_LINE_COUNT) return lines;
+  return lines.slice(0, headerIndex).some(isListItem) ? lines : lines.slice(headerIndex);
 }
 
 function splitCells(text: string, isInTable: boolean): string[] {
@@ -88,7 +97,7 @@ function isTimingCell(cell: Cell): boolean {
 
 function readCellMinutes({ text, role }: Cell): number | null {
   if (WHOLE_NUMBER.test(text)) {
-    return role === 'other' || role === 'title' ? null : toItemMinutes(Number(text));
+    return role === 'other' || role === 'title' ? null : toItemMinutes(parseInt(text, 10));
   }
   const [, hours, minutes] = ELAPSED_TIME.exec(text) ?? [];
   if (hours === '0' || (hours !== undefined && role === 'duration')) {

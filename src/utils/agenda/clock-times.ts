@@ -2,8 +2,9 @@ import { toItemMinutes } from './durations';
 
 const HALF_DAY_MINUTES = 720;
 
-const CLOCK_SOURCE = String.raw`(?:noon|(?:2[0-4]|[01]?\d)(?:[:.][0-5]\d(?::00)?(?: ?h(?:rs)?\b)?| ?h(?: ?[0-5]\d)?)?(?: ?[ap]\.? ?m\b\.?)?)`;
-const RANGE_SEPARATOR_SOURCE = ' ?[-‐‑–—−~→] ?| (?:to|until|à|a|alle) ';
+const CLOCK_SOURCE = String.raw`(?:noon|(?:2[0-4]|[01]?\d)(?:[:.][0-5]\d(?::00)?(?: ?(?:h|hrs|uhr)\b)?| ?h(?: ?[0-5]\d)?)?(?: ?[ap]\.? ?m\b\.?)?)`;
+// In "10:00 - 12 new hires" the second number belongs to the title.
+const RANGE_SEPARATOR_SOURCE = String.raw`(?! [-–—] \d{1,2} (?![ap]\.? ?m\b|h\b))(?: ?[-‐‑–—−~→] ?| (?:to|until|à|a|alle) )`;
 
 /** Regular expression source for a time or a time range, for use with the `i` flag. */
 export const TIME_SOURCE = `(?:(?:from|de|dalle|ore) )?(${CLOCK_SOURCE})(?:(?:${RANGE_SEPARATOR_SOURCE})(${CLOCK_SOURCE}))?`;

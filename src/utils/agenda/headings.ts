@@ -14,6 +14,9 @@ const APPROVAL =
   /approv|adopt|aprob|approb|adozione|review|agree|confirm|next|prochain|proxim|prossim/;
 const MEETING_DETAIL =
   /^(?:date|time|when|where|location|venue|attendees|present|participants|fecha|hora|lugar|asistentes|heure|lieu|data|ora|luogo|partecipanti) ?:\s*\S/;
+const MEETING_WORD =
+  /\b(?:meeting|sync|committee|council|agm|reunion|riunione|asamblea|assemblee|assemblea)\b/;
+const CODE_FENCE = /^```\w*$/;
 const ALPHANUMERIC = /[\p{L}\p{N}\p{So}]/u;
 const SEPARATOR_LINE = /^[\s─-╿]*$/;
 
@@ -37,7 +40,7 @@ export function isListItem({ marker, text }: ListLine): boolean {
 /** Remove empty lines, separator lines, and the heading and meeting details above the items. */
 export function removeHeadings(allLines: readonly ListLine[]): ListLine[] {
   const lines = allLines.filter(
-    ({ text }) => ALPHANUMERIC.test(text) && !SEPARATOR_LINE.test(text),
+    ({ text }) => ALPHANUMERIC.test(text) && !SEPARATOR_LINE.test(text) && !CODE_FENCE.test(text),
   );
   const firstItemIndex = lines.findIndex((line) => isListItem(line) || /\S\t|^\|/.test(line.text));
   const preamble = firstItemIndex < 0 ? lines : lines.slice(0, firstItemIndex);
@@ -78,11 +81,10 @@ function isDocumentTitle(first: ListLine, lines: readonly ListLine[]): boolean {
   const otherLines = lines.slice(1);
   if (first.marker === 'heading') return otherLines.every((line) => line.marker !== 'heading');
   const nextLine = otherLines.find(({ text }) => !MEETING_DETAIL.test(foldText(text)));
-  return nextLine?.marker === 'number' && otherLines.every(isNumberedListContent);
-}
-
-function isNumberedListContent({ marker, text }: ListLine): boolean {
-  return marker !== null || MEETING_DETAIL.test(foldText(text));
+  return (
+    nextLine?.marker === 'number' &&
+    (nextLine !== otherLines[0] || MEETING_WORD.test(foldText(first.text)))
+  );
 }
 
 /** Split "Agenda: budget; hiring" into one line for each item. */

@@ -10,7 +10,8 @@ const NUMBER =
   /^(?:(?:item|topic|punto|point|tema) (?:n[°º.o] ?)?\d{1,3}(?: ?[.:)–—-]\s+| ?\t)|\(\d{1,3}\)\s+|\[\d{1,3}\]\s+|\d{1,3}(?:[.)]-|[.°º]?\)|\.[°º]|[.:/])(?:\s+|$|(?=\p{L}{2}))|\d{1,2}(?:[a-z][.)]|\([a-z]\)|\.[a-z]\.?)\s+|\d{1,2}(?:\.\d{1,2}){1,3}[.)]\s+|\d{1,3} [–—-] (?!\d)|\d{1,3}[、．）]\s*|\d\ufe0f?\u20e3\s*|[①-⑳]\s*)/iu;
 const LETTER = /^(?:\(?(?:[a-zA-Z]|[ivx]{2,6}|[IVX]{2,6})\)|[IVX]{2,6}\.|[ivx]{2,6}\.)\s+/;
 // These also start titles ("A. Smith's report", "2.5 million grant", "3 new hires").
-const AMBIGUOUS_LABEL = /^(?:([a-zA-Z])\.|([IVX]{1,6}) [–—-]|(\d{1,2}(?:\.\d{1,2}){0,3})[°º]?)\s+/;
+const AMBIGUOUS_LABEL =
+  /^(?:([a-zA-Z])\.|([IVX]{1,6})(?: [–—-])?|(\d{1,2}(?:\.\d{1,2}){0,3})[°º]?)\s+/;
 const LEADING_LABEL = /^\(?(\d{1,3}(?:\.\d{1,2}){0,3}|[a-zA-Z]{1,6})(?=[\s.)°º]|$)/;
 const ROMAN_NUMERALS = 'I II III IV V VI VII VIII IX X XI XII XIII XIV XV'.split(' ');
 
@@ -53,8 +54,9 @@ function isInLetterSequence(label: string, labels: ReadonlySet<string>): boolean
   if (label === 'a' || label === 'i') return true;
   const romanIndex = ROMAN_NUMERALS.indexOf(label.toUpperCase());
   const neighbors = [-1, 1].flatMap((offset) => {
-    const numeral = romanIndex < 0 ? [] : ROMAN_NUMERALS.slice(romanIndex + offset).slice(0, 1);
-    return [String.fromCharCode(label.charCodeAt(0) + offset), ...numeral];
+    const numeral = romanIndex < 0 ? undefined : ROMAN_NUMERALS[romanIndex + offset];
+    const letter = String.fromCharCode(label.charCodeAt(0) + offset);
+    return numeral === undefined ? [letter] : [letter, numeral];
   });
   return neighbors.some((neighbor) => labels.has(neighbor) || labels.has(neighbor.toLowerCase()));
 }

@@ -56,7 +56,8 @@ export const TOPIC_WORDS = createWordSet(`
   overview paper part payment pending phase plan planning policy postponed pricing priority
   private product program programme progress project proposal public quarterly quote reading recap
   remote renewal repair report request required result review revised risk road roadmap room
-  safety sales schedule school second security service site south staff status step strategy
+  safety sales schedule scheme
+  san school second security service site south staff status step strategy
   street summary support survey team the third timeline to training update urgent verbal vote week
   weekly west work workshop year january february march april june july august september october
   november december monday tuesday wednesday thursday friday saturday sunday spring summer autumn

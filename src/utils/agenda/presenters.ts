@@ -16,6 +16,8 @@ interface PresenterCandidate {
   readonly presenter: string;
   /** False when only capitalization suggests a name, as it also does in "Venue - Lake Tahoe". */
   readonly isCertain: boolean;
+  /** The element of `PRESENTER_SUFFIXES` that matched. */
+  readonly pattern: RegExp;
 }
 
 /** Return the name in text such as "Presenter: Ada", or null when there is no such label. */
@@ -27,14 +29,17 @@ export function parsePresenterLabel(text: string): string | null {
 export function extractPresenters(items: readonly ParsedAgendaItem[]): ParsedAgendaItem[] {
   const candidates = items.map((item) => (item.presenter ? null : findCandidate(item.title)));
   const foundCandidates = candidates.filter((candidate) => candidate !== null);
-  const hasCertainPresenter = foundCandidates.some(({ isCertain }) => isCertain);
+  const certainPatterns = new Set(
+    foundCandidates.filter(({ isCertain }) => isCertain).map(({ pattern }) => pattern),
+  );
   const isPresenterUsual = foundCandidates.length > 1 && foundCandidates.length * 2 >= items.length;
   const fullNameCount = foundCandidates.filter(isFullName).length;
   return items.map((item, index) => {
     const candidate = candidates[index];
     if (!candidate) return item;
     const hasEvidence =
-      isPresenterUsual && (hasCertainPresenter || (isFullName(candidate) && fullNameCount > 1));
+      isPresenterUsual &&
+      (certainPatterns.has(candidate.pattern) || (isFullName(candidate) && fullNameCount > 1));
     if (!candidate.isCertain && !hasEvidence) return item;
     return { ...item, title: candidate.title, presenter: candidate.presenter };
   });
@@ -51,9 +56,10 @@ function findCandidate(text: string): PresenterCandidate | null {
     if (!match || !suffix || match.index === 0) continue;
     const title = text.slice(0, match.index).trim();
     const explicitName = parsePresenterLabel(suffix) ?? /^@(\S+)$/.exec(suffix)?.[1];
-    if (explicitName !== undefined) return { title, presenter: explicitName, isCertain: true };
+    if (explicitName !== undefined)
+      return { title, presenter: explicitName, isCertain: true, pattern };
     if (isPersonList(suffix))
-      return { title, presenter: suffix, isCertain: hasKnownPerson(suffix) };
+      return { title, presenter: suffix, isCertain: hasKnownPerson(suffix), pattern };
   }
   return null;
 }

@@ -33,9 +33,16 @@ export function cleanLine(line: string): string {
     .normalize('NFC');
 }
 
-// Spreadsheets quote a copied cell only when it contains a line break or a quotation mark.
-function unquoteCell(match: string, delimiter: string, content: string): string {
-  if (!CELL_ESCAPE.test(content)) return match;
+// A quoted line without other cells, a line break or an escaped quotation mark is a quotation.
+function unquoteCell(
+  match: string,
+  delimiter: string,
+  content: string,
+  offset: number,
+  text: string,
+): string {
+  const isInRow = delimiter === '\t' || text[offset + match.length] === '\t';
+  if (!isInRow && !CELL_ESCAPE.test(content)) return match;
   return delimiter + content.replaceAll('""', '"').replace(/[\r\n]+/g, ' ');
 }
 

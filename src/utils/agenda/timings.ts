@@ -8,7 +8,10 @@ const SEPARATOR = String.raw`(?: [-–—|·/] |[–—]| ?[:,;] |- | ?\.{3,80} 
 // In each pattern, group 1 is the timing. It is ambiguous when only a space delimits it.
 const TIMING_PATTERNS = [
   { source: String.raw`^[([](${TIMING})[)\]](?:${SEPARATOR}| )`, isAmbiguous: false },
-  { source: String.raw`^(${TIME_SOURCE})${SEPARATOR}(?!\d{1,2}\b)`, isAmbiguous: false },
+  {
+    source: String.raw`^(${TIME_SOURCE})${SEPARATOR}(?!noon|\d{1,2}(?:[:.]\d| ?h(?:\b|\d)| ?[ap]\.? ?m\b))`,
+    isAmbiguous: false,
+  },
   { source: `^(${DURATION_SOURCE})${SEPARATOR}`, isAmbiguous: false },
   { source: `^(${TIME_SOURCE})(?:${SEPARATOR}| )`, isAmbiguous: true },
   { source: `^(${DURATION_SOURCE}) `, isAmbiguous: true },

@@ -34,16 +34,14 @@ function isHeading(line: ListLine, nextLine: ListLine | undefined): boolean {
 
 /** Check that a list begins at `index` and has no introduction such as "Please bring:". */
 function isListStart(lines: readonly ListLine[], index: number): boolean {
-  const previous = lines
-    .slice(Math.max(index - 2, 0), index)
-    .filter(({ text }) => text !== '')
-    .at(-1);
+  const linesAbove = lines.slice(Math.max(index - 2, 0), index).filter(({ text }) => text !== '');
+  const previous = linesAbove.at(-1);
   if (!previous) return true;
-  if (isListItem(previous)) return false;
+  if (linesAbove.some(isListItem)) return false;
   return !previous.text.endsWith(':') || DISCUSSION_WORD.test(foldText(previous.text));
 }
 
-/** A list ends at the first unindented line that is not an item; plain lines end at a blank one. */
+/** A list ends at an unindented line that is not between items; plain lines end at a blank one. */
 function findSectionEnd(
   lines: readonly ListLine[],
   texts: readonly string[],
@@ -53,7 +51,8 @@ function findSectionEnd(
   const end = lines.findIndex((line, index) => {
     if (index <= start) return false;
     if (!isList) return line.text === '' || line.text.endsWith(':');
-    return line.text !== '' && !isListItem(line) && !INDENTATION.test(texts[index] ?? '');
+    if (line.text === '' || isListItem(line) || INDENTATION.test(texts[index] ?? '')) return false;
+    return line.text.endsWith(':') || !lines.slice(index + 1, index + 2).some(isListItem);
   });
   return end < 0 ? lines.length : end;
 }
