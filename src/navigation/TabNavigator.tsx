@@ -71,6 +71,6 @@ export function TabNavigator() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  label: { fontSize: 12, lineHeight: 16, fontWeight: FONT_WEIGHTS.medium },
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: FONT_WEIGHTS.medium },
   badge: { color: colors.onAccent, fontSize: 11, fontWeight: FONT_WEIGHTS.bold },
 }));

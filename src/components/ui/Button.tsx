@@ -89,7 +89,6 @@ export function Button({
 
 const useStyles = createStyles(({ spacing, radii, sizes }) => ({
   button: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

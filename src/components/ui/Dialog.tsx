@@ -20,6 +20,7 @@ export function Dialog({ title, message, children, ...modalProps }: DialogProps)
       <View style={styles.dialog}>
         <ScrollView
           bounces={false}
+          style={styles.scrollView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
@@ -45,6 +46,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, padding: 20 },
   texts: { gap: 6 },
 }));

@@ -68,6 +68,8 @@ export function OptionSheet<Value extends string | number | null>({
   emptyMessage,
   ...sheetProps
 }: OptionSheetProps<Value>) {
+  const styles = useStyles();
+
   function handleSelect(option: SheetOption<Value>) {
     onSelect(option.value);
     sheetProps.onClose();
@@ -78,6 +80,7 @@ export function OptionSheet<Value extends string | number | null>({
       {header}
       <FlatList
         data={options}
+        style={styles.list}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => String(option.value)}
@@ -98,6 +101,7 @@ export function OptionSheet<Value extends string | number | null>({
 }
 
 const useStyles = createStyles(({ spacing, sizes }) => ({
+  list: { flexGrow: 0 },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

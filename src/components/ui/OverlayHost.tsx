@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useOverlayStore } from '@/hooks/use-overlay-store';
 
+import { OverlayHostContext } from './BaseModal';
 import { QuestionDialog } from './QuestionDialog';
 import { ToastPresenter } from './ToastPresenter';
 
@@ -22,7 +23,10 @@ export function OverlayHost() {
   if (!isFrontmost) return null;
   return (
     <>
-      {question && <QuestionDialog key={question.id} question={question} />}
+      {/* A host inside the question's own dialog would become frontmost and unmount that dialog. */}
+      <OverlayHostContext value={null}>
+        {question && <QuestionDialog key={question.id} question={question} />}
+      </OverlayHostContext>
       {toast && <ToastPresenter toast={toast} onHide={store.hideToast} />}
     </>
   );

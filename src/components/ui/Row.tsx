@@ -6,6 +6,8 @@ import { createStyles } from '@/hooks/use-theme';
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const MIN_TEXT_WIDTH = 125;
+
 type PressProps = Pick<
   TouchableProps,
   | 'onPress'
@@ -55,16 +57,18 @@ export function Row({
     <>
       {gutter}
       {!leadingControl && stripe}
-      <View style={styles.text}>
-        {title ? <AppText weight="semibold">{title}</AppText> : null}
-        {subtitle ? (
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
-          </AppText>
-        ) : null}
-        {children}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          {title ? <AppText weight="semibold">{title}</AppText> : null}
+          {subtitle ? (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+        {accessory}
       </View>
-      {accessory}
     </>
   );
 
@@ -88,7 +92,7 @@ export function Row({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, sizes }) => ({
+const useStyles = createStyles(({ colors, spacing, sizes, fontScale }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   leadingControl: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
@@ -99,5 +103,15 @@ const useStyles = createStyles(({ colors, spacing, sizes }) => ({
     marginVertical: spacing.sm,
     borderRadius: 2,
   },
-  text: { flex: 1, paddingVertical: 9 },
+  // An accessory wraps below the text when it would leave less than MIN_TEXT_WIDTH.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: spacing.xs,
+    paddingVertical: 9,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale },
 }));

@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+const TRACK_PADDING = 3;
+
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
   readonly label: string;
@@ -63,8 +65,6 @@ export function SegmentedControl<Value extends string>({
     </View>
   );
 }
-
-const TRACK_PADDING = 3;
 
 const useStyles = createStyles(({ colors, radii, sizes, shadows }) => ({
   track: {

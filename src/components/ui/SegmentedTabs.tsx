@@ -27,6 +27,7 @@ export function SegmentedTabs<Value extends string>({
       <ScrollView
         horizontal
         role="tablist"
+        style={styles.scrollView}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tabs}
@@ -63,6 +64,7 @@ export function SegmentedTabs<Value extends string>({
 
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  scrollView: { flexGrow: 0 },
   tabs: { flexGrow: 1, paddingHorizontal: spacing.screen },
   tab: {
     flexGrow: 1,

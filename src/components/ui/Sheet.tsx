@@ -14,7 +14,7 @@ export interface SheetProps extends ModalProps {
   readonly children: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   readonly footer?: ReactNode;
-  /** Pass false when children contain their own virtualized list. */
+  /** Pass false when children contain their own list, which needs flexGrow: 0 to fit its rows. */
   readonly isScrollable?: boolean;
 }
 
@@ -46,6 +46,7 @@ export function Sheet({ title, children, footer, isScrollable = true, ...modalPr
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
+            style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
             {children}
@@ -76,6 +77,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     paddingLeft: spacing.screen,
   },
   title: { flex: 1 },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   shrinking: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },

@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 
 const WIDTH_BY_CLOCK = { hours24: 46, hours12: 62 };
 const MAX_FONT_MULTIPLIER = 1.3;
+// MAX_FONT_MULTIPLIER times the largest text size preference.
+const MAX_WIDTH_SCALE = 1.7;
 
 interface TimeGutterProps {
   readonly time?: string;
@@ -20,7 +22,7 @@ export function TimeGutter({ time, duration }: TimeGutterProps) {
   const { uses24HourClock } = useFormatters();
   const baseWidth = WIDTH_BY_CLOCK[uses24HourClock ? 'hours24' : 'hours12'];
   return (
-    <View style={[styles.gutter, { width: baseWidth * Math.min(fontScale, 1.7) }]}>
+    <View style={[styles.gutter, { width: baseWidth * Math.min(fontScale, MAX_WIDTH_SCALE) }]}>
       {time ? (
         <AppText
           variant="caption"
