@@ -1,3 +1,4 @@
+import { MAX_MEETING_TITLE_LENGTH } from '@/constants/limits';
 import type { CalendarOccurrence } from '@/services/types';
 
 import { cleanLine } from './agenda/split-lines';
@@ -9,8 +10,6 @@ import { findVideoLink, unwrapLinks } from './calendar-event/links';
 import { getPhysicalLocation } from './calendar-event/location';
 import { getParticipants, type EventParticipant } from './calendar-event/participants';
 import type { ParsedAgendaItem } from './parse-agenda';
-
-const MAX_TITLE_LENGTH = 120;
 
 interface CalendarEventInput extends Pick<CalendarOccurrence, 'platform' | 'event' | 'attendees'> {
   /** The signed-in user's address, which can differ from the calendar account's. */
@@ -49,7 +48,7 @@ export function parseCalendarEvent(input: CalendarEventInput): ParsedCalendarEve
 // Android returns no title for an untitled event, although expo-calendar declares a string.
 function formatTitle(rawTitle: string | null): string {
   const title = cleanLine((rawTitle ?? '').replace(/\s+/g, ' ')).trim();
-  if (title.length <= MAX_TITLE_LENGTH) return title;
-  const prefix = title.slice(0, MAX_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '');
+  if (title.length <= MAX_MEETING_TITLE_LENGTH) return title;
+  const prefix = title.slice(0, MAX_MEETING_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '');
   return `${prefix.trimEnd()}…`;
 }

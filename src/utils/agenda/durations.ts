@@ -1,4 +1,4 @@
-const MAX_ITEM_MINUTES = 240;
+import { MAX_ITEM_MINUTES } from '@/constants/limits';
 
 const HOUR_UNIT = String.raw`(?:hours?|heures?|horas?|hrs?|or[ae]|h)\.?`;
 const MINUTE_UNIT = String.raw`(?:minut(?:es?|os?|i)|mins?|mn|m|['’′])\.?`;

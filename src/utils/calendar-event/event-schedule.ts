@@ -1,11 +1,10 @@
 import { differenceInMinutes, setHours } from 'date-fns';
 
+import { MAX_MEETING_MINUTES, MIN_MEETING_MINUTES } from '@/constants/limits';
 import type { CalendarOccurrence } from '@/services/types';
 
 import { toCalendarDate, toLocalDate } from '../calendar-date';
 
-const MIN_DURATION_MINUTES = 5;
-const MAX_DURATION_MINUTES = 600;
 const DEFAULT_DURATION_MINUTES = 60;
 const ALL_DAY_START_HOUR = 9;
 
@@ -28,7 +27,7 @@ export function getEventSchedule(
     return { startsAt, durationMin: DEFAULT_DURATION_MINUTES };
   }
   const minutes = differenceInMinutes(event.endDate, start, { roundingMethod: 'round' });
-  const clampedMinutes = Math.min(Math.max(minutes, MIN_DURATION_MINUTES), MAX_DURATION_MINUTES);
+  const clampedMinutes = Math.min(Math.max(minutes, MIN_MEETING_MINUTES), MAX_MEETING_MINUTES);
   return {
     startsAt: start.toISOString(),
     durationMin: minutes > 0 ? clampedMinutes : DEFAULT_DURATION_MINUTES,
