@@ -1,7 +1,7 @@
 import { AVATAR_COLORS, PROJECT_COLORS, TEMPLATE_COLORS } from '@/constants/theme';
 
 function selectColor(palette: readonly [string, ...string[]], key: string): string {
-  const hash = [...key].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 65521, 0);
+  const hash = [...key].reduce((sum, character) => (sum * 33 + character.charCodeAt(0)) % 65521, 0);
   return palette[hash % palette.length] ?? palette[0];
 }
 
