@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from minutebook.core.clock import get_current_time
@@ -57,3 +57,34 @@ class UserSession(Base):
     last_used_at: Mapped[CreationTime]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class CodePurpose(StrEnum):
+    SIGN_UP = "signUp"
+    RESET_PASSWORD = "resetPassword"  # noqa: S105 (the name of a purpose, not a password)
+
+
+class VerificationCode(Base):
+    """The latest code requested for an email and a purpose."""
+
+    __tablename__ = "verification_codes"
+    __table_args__ = (UniqueConstraint("email", "purpose"),)
+
+    id: Mapped[UuidPrimaryKey]
+    email: Mapped[str]
+    purpose: Mapped[CodePurpose]
+    # Null until delivery generates the code.
+    code_hash: Mapped[str | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]
+
+
+class ThrottledAttempt(Base):
+    """One attempt that counts against a rate limit until expires_at."""
+
+    __tablename__ = "throttled_attempts"
+    __table_args__ = (Index(None, "key_hash", "expires_at"),)
+
+    id: Mapped[UuidPrimaryKey]
+    key_hash: Mapped[str]
+    expires_at: Mapped[datetime]

@@ -50,6 +50,13 @@ def get_current_user() -> User:
     return get_current_session().user
 
 
+def delete_sessions(user: User, *, keep: UserSession | None = None) -> None:
+    statement = delete(UserSession).where(UserSession.user_id == user.id)
+    if keep:
+        statement = statement.where(UserSession.id != keep.id)
+    db.session.execute(statement)
+
+
 def delete_expired_sessions() -> None:
     cutoff = get_current_time() - SESSION_IDLE_TIMEOUT
     db.session.execute(delete(UserSession).where(UserSession.last_used_at < cutoff))
