@@ -4,10 +4,11 @@ from flask import Flask
 from flask_cors import CORS
 
 import minutebook
+from dev.receipt_verifier import FakeReceiptVerifier
 
 
 def create_app() -> Flask:
-    app = minutebook.create_app()
+    app = minutebook.create_app(receipt_verifier=FakeReceiptVerifier())
     # The browser preview runs on another port than the API.
     CORS(app, expose_headers=["ETag", "X-Server-Time", "Content-Disposition"], max_age=3600)
     return app

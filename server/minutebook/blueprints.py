@@ -1,6 +1,7 @@
 from minutebook.accounts import routes as account_routes
 from minutebook.agenda import routes as agenda_routes
 from minutebook.attendance import routes as attendance_routes
+from minutebook.billing import routes as billing_routes
 from minutebook.core import health
 from minutebook.meetings import routes as meeting_routes
 from minutebook.notes import routes as note_routes
@@ -10,6 +11,7 @@ BLUEPRINTS = [
     account_routes.blueprint,
     agenda_routes.blueprint,
     attendance_routes.blueprint,
+    billing_routes.blueprint,
     health.blueprint,
     meeting_routes.blueprint,
     note_routes.blueprint,

@@ -10,7 +10,9 @@ from apscheduler.schedulers.blocking import BlockingScheduler
 from flask import current_app
 from flask.cli import with_appcontext
 
+from minutebook.accounts.codes import delete_expired_codes
 from minutebook.accounts.sessions import delete_expired_sessions
+from minutebook.accounts.throttling import delete_expired_attempts
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
 from minutebook.core.idempotency import delete_expired_keys
@@ -18,6 +20,8 @@ from minutebook.mail.delivery import deliver_due_emails
 
 JOB_INTERVALS: dict[Callable[[], object], timedelta] = {
     deliver_due_emails: timedelta(seconds=1),
+    delete_expired_attempts: timedelta(hours=1),
+    delete_expired_codes: timedelta(hours=1),
     delete_expired_keys: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),
 }

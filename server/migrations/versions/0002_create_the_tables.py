@@ -23,6 +23,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
     )
     op.create_table(
+        "throttled_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_throttled_attempts")),
+    )
+    op.create_index(
+        op.f("ix_throttled_attempts_key_hash_expires_at"),
+        "throttled_attempts",
+        ["key_hash", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "used_trials",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_used_trials")),
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("signUp", "resetPassword", name="codepurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_codes")),
+        sa.UniqueConstraint("email", "purpose", name=op.f("uq_verification_codes_email_purpose")),
+    )
+    op.create_table(
         "departments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -189,6 +222,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("organization_id", "user_id", name=op.f("pk_members")),
     )
     op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -717,6 +761,8 @@ def downgrade() -> None:
     op.drop_table("agenda_proposals")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
     op.drop_index(op.f("ix_meetings_project_id"), table_name="meetings")
@@ -733,4 +779,10 @@ def downgrade() -> None:
     op.drop_table("projects")
     op.drop_index("uq_departments_name", table_name="departments")
     op.drop_table("departments")
+    op.drop_table("verification_codes")
+    op.drop_table("used_trials")
+    op.drop_index(
+        op.f("ix_throttled_attempts_key_hash_expires_at"), table_name="throttled_attempts"
+    )
+    op.drop_table("throttled_attempts")
     op.drop_table("organizations")

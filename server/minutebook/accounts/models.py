@@ -61,7 +61,7 @@ class UserSession(Base):
 
 class CodePurpose(StrEnum):
     SIGN_UP = "signUp"
-    RESET_PASSWORD = "resetPassword"  # noqa: S105 (the name of a purpose, not a password)
+    RESET_PASSWORD = "resetPassword"
 
 
 class VerificationCode(Base):

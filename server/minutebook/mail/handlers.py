@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
+from minutebook.accounts.emails import render_verification_email
 from minutebook.mail.messages import EmailContent
 from minutebook.mail.models import Email, EmailKind
 
@@ -16,4 +17,6 @@ class EmailHandler:
     on_completed: Callable[[Email], None] | None = None
 
 
-HANDLERS: dict[EmailKind, EmailHandler] = {}
+HANDLERS: dict[EmailKind, EmailHandler] = {
+    EmailKind.VERIFICATION_CODE: EmailHandler(render_verification_email),
+}
