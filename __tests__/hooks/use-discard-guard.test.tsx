@@ -31,7 +31,7 @@ async function openFormAndPress(buttonNames) {
   for (const name of ['Open', ...buttonNames]) {
     await user.press(await screen.findByRole('button', { name }));
   }
-  await waitFor(() => expect(screen.queryByText('Discard your changes?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen());
   // Flushes the microtask in which React Navigation updates its list of guarded routes.
   await act(async () => {});
 }
@@ -51,5 +51,5 @@ it('leaves the form after Discard', async () => {
 it('leaves without asking after allowLeaving', async () => {
   await openFormAndPress(['Save']);
 
-  expect(screen.queryByText('Form')).toBeNull();
+  expect(screen.queryByText('Form')).not.toBeOnTheScreen();
 });

@@ -56,7 +56,7 @@ it('closes a sheet on the Android Back button', async () => {
 
   await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
 
-  await waitFor(() => expect(screen.queryByText('Note')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Note')).not.toBeOnTheScreen());
 });
 
 it('runs a menu action only after its sheet has closed', async () => {
