@@ -22,3 +22,8 @@ export class ApiError extends Error {
     this.fields = fields;
   }
 }
+
+export function convertToApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  return new ApiError({ code: 'internal_error', message: String(error) });
+}

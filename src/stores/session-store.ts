@@ -1,0 +1,146 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore } from 'zustand';
+
+import type { ApiClient } from '@/api/client';
+import type { Schemas } from '@/api/types';
+import { createSync, type Sync } from '@/sync/create-sync';
+import { reuseUnchanged } from '@/sync/reuse-unchanged';
+import { removeUserKeys } from '@/sync/storage-keys';
+
+import { createUserValuesStore } from './user-values-store';
+
+const STORAGE_KEY = 'session';
+
+interface Credentials {
+  readonly token: string;
+  readonly user: Schemas['User'];
+}
+
+/** One user's state. Each sign-in creates a new one, so a late response cannot reach another user. */
+export interface Account {
+  readonly user: Schemas['User'];
+  readonly sync: Sync;
+  readonly values: ReturnType<typeof createUserValuesStore>;
+}
+
+export interface SessionState {
+  readonly status: 'restoring' | 'signedOut' | 'signedIn';
+  readonly token: string | null;
+  /** Stays set, but stopped, after sign-out, for the screens that are still unmounting. */
+  readonly account: Account | null;
+}
+
+export type SessionStore = ReturnType<typeof createSessionStore>;
+
+export function createSessionStore() {
+  return createStore<SessionState>(() => ({ status: 'restoring', token: null, account: null }));
+}
+
+export function getActiveAccount(store: SessionStore): Account | null {
+  const { status, account } = store.getState();
+  return status === 'signedIn' ? account : null;
+}
+
+export function createSessionActions(
+  store: SessionStore,
+  client: ApiClient,
+  clearFileCache: () => Promise<void>,
+) {
+  function stopAccount(): void {
+    store.getState().account?.sync.stop();
+    store.getState().account?.values.stop();
+  }
+
+  function closeSession(): void {
+    stopAccount();
+    store.setState({ status: 'signedOut', token: null });
+  }
+
+  async function openSession({ token, user }: Credentials): Promise<void> {
+    const sync = createSync(user.id, client);
+    const values = createUserValuesStore(user.id);
+    await Promise.all([sync.restore(), values.restore()]);
+    stopAccount();
+    store.setState({ status: 'signedIn', token, account: { user, sync, values } });
+  }
+
+  /** Opens the stored session without a request. Unreadable storage signs out and erases nothing. */
+  async function restoreSession(): Promise<void> {
+    try {
+      const json = await AsyncStorage.getItem(STORAGE_KEY);
+      if (json) await openSession(JSON.parse(json));
+      else closeSession();
+    } catch {
+      closeSession();
+    }
+  }
+
+  /** Takes the response of sign-in, sign-up or password reset. Rejects when storage fails. */
+  async function signIn({ token, user }: Credentials): Promise<void> {
+    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ token, user }));
+    await openSession({ token, user });
+  }
+
+  /** Replaces the current user with a response of the API. */
+  function setUser(nextUser: Schemas['User']): void {
+    const account = getActiveAccount(store);
+    if (account?.user.id !== nextUser.id) return;
+    const user = reuseUnchanged(account.user, nextUser);
+    if (user === account.user) return;
+    store.setState({ account: { ...account, user } });
+    // After a failure the previous user stays stored until the next refresh.
+    const credentials = { token: store.getState().token, user };
+    AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(credentials)).catch(() => undefined);
+  }
+
+  /** Fetches the current user. When the request fails, the stored user stays. */
+  async function refreshUser(): Promise<void> {
+    const previousUser = store.getState().account?.user;
+    const user = await client.request('get', '/me').catch(() => null);
+    // A `setUser` call during the request has newer data than this response.
+    if (user && store.getState().account?.user === previousUser) setUser(user);
+  }
+
+  /** Handles a 401. The user's queue and drafts stay stored for their next sign-in. */
+  function expireSession(): void {
+    closeSession();
+    // After a failure the stored token gets another 401 at the next start.
+    AsyncStorage.removeItem(STORAGE_KEY).catch(() => undefined);
+  }
+
+  /** Ends the session on this device and erases the user's data, unsent writes included. */
+  async function eraseSession(): Promise<void> {
+    const { account } = store.getState();
+    await AsyncStorage.removeItem(STORAGE_KEY);
+    closeSession();
+    await Promise.all([account && removeUserKeys(account.user.id), clearFileCache()]);
+  }
+
+  /**
+   * Sends the queued writes, then signs out. If any stay unsent it does not sign out and reports
+   * their number; call it again with `discardUnsentWrites` once the user has agreed.
+   */
+  async function signOut({ discardUnsentWrites = false } = {}): Promise<{ unsentCount: number }> {
+    const queue = getActiveAccount(store)?.sync.queue;
+    if (queue && !discardUnsentWrites) {
+      await queue.flush();
+      const unsentCount = queue.store.getState().entries.length;
+      if (unsentCount > 0) return { unsentCount };
+    }
+    // Sign-out also works offline; the server then expires the unused session.
+    client.request('post', '/auth/sign-out').catch(() => undefined);
+    await eraseSession();
+    return { unsentCount: 0 };
+  }
+
+  return {
+    restoreSession,
+    signIn,
+    setUser,
+    refreshUser,
+    expireSession,
+    eraseSession,
+    signOut,
+    stopAccount,
+  };
+}
