@@ -1,18 +1,22 @@
+import type { Schemas } from './types';
+
+/** An error code of the API, or the reason why the API did not answer. */
+export type ErrorCode = Schemas['ErrorCode'] | 'timeout' | 'unreachable' | 'aborted';
+
 interface ApiErrorDetails {
-  /** An error code of the API, or `timeout` or `unreachable` when the API did not answer. */
-  readonly code: string;
+  readonly code: ErrorCode;
   readonly message: string;
   /** The HTTP status; null when the API did not answer. */
   readonly status?: number | null;
   /** Validation errors by request field. */
-  readonly fields?: Readonly<Record<string, unknown>>;
+  readonly fields?: Readonly<Record<string, string>>;
 }
 
 /** The rejection of every failed request. `message` is for developers; screens translate `code`. */
 export class ApiError extends Error {
-  readonly code: string;
+  readonly code: ErrorCode;
   readonly status: number | null;
-  readonly fields: Readonly<Record<string, unknown>>;
+  readonly fields: Readonly<Record<string, string>>;
 
   constructor({ code, message, status = null, fields = {} }: ApiErrorDetails) {
     super(message);

@@ -4,8 +4,9 @@ import type { OptionsArgument, RequestParameters, ResponseBody, Route } from './
 /** A GET request whose response is cached as a snapshot. */
 export interface Resource<Data = unknown> extends UrlParameters {
   readonly route: Route<'get'>;
-  /** Identifies the resource and its snapshot. */
   readonly url: string;
+  /** Identifies the snapshot: the URL without the parameters that carry the current date. */
+  readonly key: string;
   /** Keeps the snapshot in memory only, for results that have no use offline. */
   readonly isTransient?: boolean;
   /** Never set; it carries the response type. */
@@ -18,5 +19,8 @@ export function createResource<R extends Route<'get'>>(
 ): Resource<ResponseBody<'get', R>> {
   // TypeScript cannot resolve `RequestParameters` for a generic route.
   const parameters = (options ?? {}) as UrlParameters;
-  return { ...parameters, route, url: buildUrl(route, parameters) };
+  // With the date in the key, a list cached yesterday would be missing offline today.
+  const { today, dayStart, ...keyQuery } = parameters.query ?? {};
+  const key = buildUrl(route, { path: parameters.path, query: keyQuery });
+  return { ...parameters, route, key, url: buildUrl(route, parameters) };
 }

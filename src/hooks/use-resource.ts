@@ -73,7 +73,7 @@ export function useResource<Data>(
   const { connectivity } = useStores();
   const { loader } = useSync();
   const data = useSyncSelector((sync) => (resource ? getDisplayedData(sync, resource) : undefined));
-  const error = useStore(loader.errors, (errors) => (resource ? errors[resource.url] : undefined));
+  const error = useStore(loader.errors, (errors) => (resource ? errors[resource.key] : undefined));
 
   useFocusEffect(
     useCallback(() => (resource ? loader.observe(resource) : undefined), [loader, resource]),

@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { ApiError } from '@/api/api-error';
-import { getMeetingId, type Mutation } from '@/sync/mutations';
+import type { Mutation } from '@/sync/mutations';
 import { getBlockedEntryIds, getWriteStatus, type WriteStatus } from '@/sync/queue-state';
+import { waitForMeetingWrites } from '@/sync/wait-for-meeting-writes';
 
 import { useSync } from './use-session';
 
@@ -31,4 +32,13 @@ export function useQueuedWrites() {
       .map(({ id, mutation }) => ({ id, mutation, error: state.rejections[id] }));
     return { pendingWrites, unsavedWrites, retry: queue.retry, discard: queue.discard };
   }, [queue, state]);
+}
+
+/**
+ * Returns the function to await before finishing a meeting or sending its content. It sends the
+ * queued writes and resolves to the number that concern the meeting and are still not on the server.
+ */
+export function useWaitForMeetingWrites(): (meetingId: string) => Promise<{ unsentCount: number }> {
+  const sync = useSync();
+  return useCallback((meetingId) => waitForMeetingWrites(sync, meetingId), [sync]);
 }

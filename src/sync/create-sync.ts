@@ -2,7 +2,6 @@ import type { ApiClient } from '@/api/client';
 
 import { applyMutation, isChangedByMutations } from './apply-mutation';
 import { createPartialTaskSnapshot } from './known-tasks';
-import { getDisplayedTask } from './mutations';
 import type { QueueEntry } from './queue-state';
 import { createResourceLoader } from './resource-loader';
 import { sendMutation } from './send-mutation';
@@ -26,15 +25,15 @@ export function createSync(userId: string, client: ApiClient) {
     loader.restartReads(isChangedByMutations);
     const cached = cache.store.getState();
     // A task or comment that no snapshot holds yet would disappear with its entry.
-    const task = getDisplayedTask(mutation);
-    const partial = task && createPartialTaskSnapshot(task);
-    const snapshots = partial ? { [partial.resource.url]: partial, ...cached } : cached;
+    const isNewContent = mutation.type === 'createTask' || mutation.type === 'createComment';
+    const partial = isNewContent && createPartialTaskSnapshot(mutation.task.record);
+    const snapshots = partial ? { [partial.resource.key]: partial, ...cached } : cached;
 
     return Promise.all(
-      Object.entries(snapshots).map(([url, snapshot]) => {
+      Object.entries(snapshots).map(([key, snapshot]) => {
         const changed = applyMutation(snapshot, mutation);
-        if (changed === cached[url]) return undefined;
-        return changed ? cache.save(changed) : cache.remove(url);
+        if (changed === cached[key]) return undefined;
+        return changed ? cache.save(changed) : cache.remove(key);
       }),
     );
   }

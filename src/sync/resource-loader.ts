@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { ApiError, convertToApiError } from '@/api/api-error';
-import { buildUrl } from '@/api/build-url';
+import { buildUrl } from '@/api/build-key';
 import type { ApiClient } from '@/api/client';
 import type { Resource } from '@/api/resource';
 import type { Page } from '@/api/types';
@@ -22,32 +22,32 @@ function isPage(data: unknown): data is Page<unknown> {
 
 /** Fetches resources into `cache`. A failed read resolves, and is reported in `errors`. */
 export function createResourceLoader(client: ApiClient, cache: SnapshotCache) {
-  /** The error of each URL's last read. */
+  /** The error of each resource's last read. */
   const errors = createStore<Readonly<Record<string, ApiError | undefined>>>(() => ({}));
   const reads = new Map<string, Read>();
-  /** URLs whose read in flight began before a write, so that its response may lack the write. */
-  const staleUrls = new Set<string>();
+  /** Keys whose read in flight began before a write, so that its response may lack the write. */
+  const staleKeys = new Set<string>();
   /** The number of items that a read of each list must cover, once the user has scrolled it. */
   const minimumItemCounts = new Map<string, number>();
   /** The resources on screen; one element per observer. */
   const observers = new Set<{ readonly resource: Resource }>();
   let isStopped = false;
 
-  function setError(url: string, error: ApiError | undefined): void {
-    if (errors.getState()[url]?.code !== error?.code) errors.setState({ [url]: error });
+  function setError(key: string, error: ApiError | undefined): void {
+    if (errors.getState()[key]?.code !== error?.code) errors.setState({ [key]: error });
   }
 
   function saveSnapshot({ resource, data, etag }: Snapshot): void {
-    const previous = cache.store.getState()[resource.url];
+    const previous = cache.store.getState()[resource.key];
     const snapshot = { resource, etag, data: reuseUnchanged(previous?.data, data) };
     const isUnchanged =
-      previous && !previous.isPartial && previous.data === snapshot.data && previous.etag === etag;
+      previous?.resource.url === resource.url && !previous.isPartial && previous.data === snapshot.data && previous.etag === etag;
     if (!isUnchanged) void cache.save(snapshot);
   }
 
   async function appendPages(snapshot: Snapshot): Promise<Snapshot> {
     const { resource, data } = snapshot;
-    const minimumItemCount = minimumItemCounts.get(resource.url) ?? 0;
+    const minimumItemCount = minimumItemCounts.get(resource.key) ?? 0;
     if (!isPage(data) || !data.nextCursor || data.items.length >= minimumItemCount) return snapshot;
 
     const query = { ...resource.query, cursor: data.nextCursor };
@@ -62,38 +62,38 @@ export function createResourceLoader(client: ApiClient, cache: SnapshotCache) {
 
   /** Resolves to null when the cached snapshot is current. */
   async function fetchSnapshot(resource: Resource): Promise<Snapshot | null> {
-    const etag = cache.store.getState()[resource.url]?.etag ?? null;
+    const etag = cache.store.getState()[resource.key]?.etag ?? null;
     const response = await client.fetchIfChanged(resource.url, etag);
     return response && appendPages({ resource, ...response });
   }
 
   async function runRead(resource: Resource, fetch: () => Promise<Snapshot | null>): Promise<void> {
-    const { url } = resource;
+    const { key } = resource;
     const result = await fetch().catch(convertToApiError);
-    if (staleUrls.delete(url) && !isStopped) return runRead(resource, () => fetchSnapshot(resource));
-    reads.delete(url);
+    if (staleKeys.delete(key) && !isStopped) return runRead(resource, () => fetchSnapshot(resource));
+    reads.delete(key);
     if (isStopped) return;
 
     if (result instanceof ApiError) {
-      if (result.status === 404) void cache.remove(url);
-      setError(url, result);
+      if (result.status === 404) void cache.remove(key);
+      setError(key, result);
     } else {
       if (result) saveSnapshot(result);
-      setError(url, undefined);
+      setError(key, undefined);
     }
   }
 
   function startRead(resource: Resource, fetch: () => Promise<Snapshot | null>): Promise<void> {
     if (isStopped) return Promise.resolve();
-    const read = reads.get(resource.url) ?? { resource, completion: runRead(resource, fetch) };
-    reads.set(resource.url, read);
-    cache.markUsed(resource.url);
+    const read = reads.get(resource.key) ?? { resource, completion: runRead(resource, fetch) };
+    reads.set(resource.key, read);
+    cache.markUsed(resource.key);
     return read.completion;
   }
 
   /** Makes each matching read in flight discard its response and fetch again. */
   function restartReads(isMatch: (resource: Resource) => boolean): void {
-    reads.forEach(({ resource }) => isMatch(resource) && staleUrls.add(resource.url));
+    reads.forEach(({ resource }) => isMatch(resource) && staleKeys.add(resource.key));
   }
 
   /** Fetches the resource, or joins the read in flight. */
@@ -103,24 +103,24 @@ export function createResourceLoader(client: ApiClient, cache: SnapshotCache) {
 
   /** Fetches the resource with a request that begins after this call. */
   function refetch(resource: Resource): Promise<void> {
-    restartReads(({ url }) => url === resource.url);
+    restartReads(({ key }) => key === resource.key);
     return load(resource);
   }
 
   async function loadNextPage(resource: Resource<Page<unknown>>): Promise<void> {
-    await reads.get(resource.url)?.completion;
-    const snapshot = cache.store.getState()[resource.url];
+    await reads.get(resource.key)?.completion;
+    const snapshot = cache.store.getState()[resource.key];
     if (!snapshot || !isPage(snapshot.data) || !snapshot.data.nextCursor) return;
-    minimumItemCounts.set(resource.url, snapshot.data.items.length + 1);
+    minimumItemCounts.set(resource.key, snapshot.data.items.length + 1);
     await startRead(resource, () => appendPages(snapshot));
   }
 
   /** Replaces the snapshot with the response of a write. */
   function replace<Data>(resource: Resource<Data>, data: NoInfer<Data>): void {
     if (isStopped) return;
-    restartReads(({ url }) => url === resource.url);
+    restartReads(({ key }) => key === resource.key);
     saveSnapshot({ resource, data, etag: null });
-    setError(resource.url, undefined);
+    setError(resource.key, undefined);
   }
 
   /** Loads the resource and includes it in `refetchObserved` until the result is called. */
@@ -134,7 +134,7 @@ export function createResourceLoader(client: ApiClient, cache: SnapshotCache) {
   /** Refetches every resource on screen. */
   async function refetchObserved(): Promise<void> {
     const resources = [...observers].map(({ resource }) => resource);
-    restartReads((read) => resources.some(({ url }) => url === read.url));
+    restartReads((read) => resources.some(({ key }) => key === read.key));
     await Promise.all(resources.map(load));
   }
 

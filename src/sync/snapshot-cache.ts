@@ -18,7 +18,7 @@ export interface Snapshot<Data = unknown> {
   readonly isPartial?: boolean;
 }
 
-export type SnapshotsByUrl = Readonly<Record<string, Snapshot>>;
+export type SnapshotsByKey = Readonly<Record<string, Snapshot>>;
 
 export type SnapshotCache = ReturnType<typeof createSnapshotCache>;
 
@@ -29,61 +29,61 @@ function countBytes(text: string): number {
 /** One user's snapshots. Each can be fetched again, so a storage failure here loses no data. */
 export function createSnapshotCache(userId: string) {
   const keyPrefix = getKeyPrefix(userId, 'snapshot');
-  const store = createStore<SnapshotsByUrl>(() => ({}));
-  /** The size of each stored snapshot by URL, least recently used first. */
+  const store = createStore<SnapshotsByKey>(() => ({}));
+  /** The size of each stored snapshot by key, least recently used first. */
   const storedBytes = new Map<string, number>();
 
   async function restore(): Promise<void> {
     await removeForeignSnapshots(userId);
     const records = (await readKeys(keyPrefix)).map(({ name, json }) => {
       const record: { snapshot: Snapshot; storedAt: number } = JSON.parse(json);
-      return { ...record, url: name, byteCount: countBytes(json) };
+      return { ...record, key: name, byteCount: countBytes(json) };
     });
     records.sort((first, second) => first.storedAt - second.storedAt);
-    records.forEach(({ url, byteCount }) => storedBytes.set(url, byteCount));
-    store.setState(Object.fromEntries(records.map(({ url, snapshot }) => [url, snapshot])));
+    records.forEach(({ key, byteCount }) => storedBytes.set(key, byteCount));
+    store.setState(Object.fromEntries(records.map(({ key, snapshot }) => [key, snapshot])));
   }
 
-  function markUsed(url: string): void {
-    const byteCount = storedBytes.get(url);
+  function markUsed(key: string): void {
+    const byteCount = storedBytes.get(key);
     if (byteCount === undefined) return;
-    storedBytes.delete(url);
-    storedBytes.set(url, byteCount);
+    storedBytes.delete(key);
+    storedBytes.set(key, byteCount);
   }
 
-  async function removeStored(url: string): Promise<void> {
-    if (!storedBytes.delete(url)) return;
-    await AsyncStorage.removeItem(keyPrefix + url).catch(() => undefined);
+  async function removeStored(key: string): Promise<void> {
+    if (!storedBytes.delete(key)) return;
+    await AsyncStorage.removeItem(keyPrefix + key).catch(() => undefined);
   }
 
   function evictLeastRecentlyUsed(): void {
     let totalBytes = [...storedBytes.values()].reduce((sum, byteCount) => sum + byteCount, 0);
-    for (const [url, byteCount] of storedBytes) {
+    for (const [key, byteCount] of storedBytes) {
       if (totalBytes <= MAX_TOTAL_BYTES) return;
       totalBytes -= byteCount;
-      void removeStored(url);
+      void removeStored(key);
     }
   }
 
   /** Replaces the snapshot in memory synchronously, then in storage. */
   async function save(snapshot: Snapshot): Promise<void> {
-    const { url, isTransient } = snapshot.resource;
-    store.setState({ [url]: snapshot });
+    const { key, isTransient } = snapshot.resource;
+    store.setState({ [key]: snapshot });
     if (isTransient) return;
 
     const json = JSON.stringify({ snapshot, storedAt: Date.now() });
     const byteCount = countBytes(json);
     // An older stored version would lack acknowledged writes, so it is removed, not kept.
-    if (byteCount > MAX_SNAPSHOT_BYTES) return removeStored(url);
-    storedBytes.set(url, byteCount);
-    markUsed(url);
+    if (byteCount > MAX_SNAPSHOT_BYTES) return removeStored(key);
+    storedBytes.set(key, byteCount);
+    markUsed(key);
     evictLeastRecentlyUsed();
-    await AsyncStorage.setItem(keyPrefix + url, json).catch(() => removeStored(url));
+    await AsyncStorage.setItem(keyPrefix + key, json).catch(() => removeStored(key));
   }
 
-  function remove(url: string): Promise<void> {
-    store.setState(({ [url]: _removed, ...others }) => others, true);
-    return removeStored(url);
+  function remove(key: string): Promise<void> {
+    store.setState(({ [key]: _removed, ...others }) => others, true);
+    return removeStored(key);
   }
 
   return { store, restore, save, remove, markUsed };

@@ -1,0 +1,14 @@
+import { useStore } from 'zustand';
+
+import { selectIsOnline, type ConnectivityState } from '@/stores/connectivity-store';
+
+import { useStores } from './use-stores';
+
+export function useConnectivity<Selection>(selector: (state: ConnectivityState) => Selection): Selection {
+  return useStore(useStores().connectivity, selector);
+}
+
+/** False without a network, and while the server does not answer. */
+export function useIsOnline(): boolean {
+  return useConnectivity(selectIsOnline);
+}

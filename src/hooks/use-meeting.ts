@@ -1,0 +1,13 @@
+import { getMeetingListResource, getMeetingResource } from '@/api/meetings';
+import type { Schemas } from '@/api/types';
+
+import { usePaginatedResource, useResource, type PaginatedResult, type ResourceResult } from './use-resource';
+import { useToday } from './use-today';
+
+export function useMeeting(meetingId: string, pollIntervalMs?: number): ResourceResult<Schemas['Meeting']> {
+  return useResource(getMeetingResource(meetingId), pollIntervalMs);
+}
+
+export function useMeetingList(scope: Schemas['MeetingScope']): PaginatedResult<Schemas['MeetingPage']> {
+  return usePaginatedResource(getMeetingListResource(scope, useToday()));
+}
