@@ -72,9 +72,10 @@ export function createApiClient(options: ApiClientOptions) {
     }
     onResponse(serverTime);
 
-    if (response.status === 401 && token !== null && token === getToken()) onUnauthorized();
-    if (response.status >= 400) throw parseErrorResponse(response);
-    return response;
+    if (response.status < 400) return response;
+    const error = parseErrorResponse(response);
+    if (error.code === 'unauthorized' && token !== null && token === getToken()) onUnauthorized();
+    throw error;
   }
 
   /** Resolves to the response body, or rejects with an `ApiError`. */

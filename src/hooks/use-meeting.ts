@@ -2,7 +2,7 @@ import { getMeetingListResource, getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
 
 import { usePaginatedResource, useResource, type PaginatedResult, type ResourceResult } from './use-resource';
-import { useToday } from './use-today';
+import { useToday } from './use-now';
 
 export function useMeeting(meetingId: string, pollIntervalMs?: number): ResourceResult<Schemas['Meeting']> {
   return useResource(getMeetingResource(meetingId), pollIntervalMs);

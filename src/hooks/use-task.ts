@@ -10,7 +10,7 @@ import { createPartialTaskListSnapshot, createPartialTaskSnapshot, listKnownTask
 import { useIsOnline } from './use-connectivity';
 import { usePaginatedResource, useResource, type PaginatedResult, type ResourceResult } from './use-resource';
 import { useSync } from './use-session';
-import { useToday } from './use-today';
+import { useToday } from './use-now';
 
 export type TaskFilters = Omit<TaskQuery, 'today'>;
 

@@ -22,16 +22,15 @@ export function useWriteStatus(recordId: string): WriteStatus {
 
 /** The queue, split into the writes that will be sent and the "Not saved" list. */
 export function useQueuedWrites() {
-  const { queue } = useSync();
-  const state = useStore(queue.store);
+  const state = useStore(useSync().queue.store);
   return useMemo(() => {
     const blockedIds = getBlockedEntryIds(state);
     const pendingWrites = state.entries.filter(({ id }) => !blockedIds.has(id));
     const unsavedWrites: UnsavedWrite[] = state.entries
       .filter(({ id }) => blockedIds.has(id))
       .map(({ id, mutation }) => ({ id, mutation, error: state.rejections[id] }));
-    return { pendingWrites, unsavedWrites, retry: queue.retry, discard: queue.discard };
-  }, [queue, state]);
+    return { pendingWrites, unsavedWrites };
+  }, [state]);
 }
 
 /**

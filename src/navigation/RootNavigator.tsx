@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useConnectionToast } from '@/hooks/use-connection-toast';
 import { useSession } from '@/hooks/use-session';
 import { useTheme } from '@/hooks/use-theme';
 import { CategoriesScreen } from '@/screens/CategoriesScreen';
@@ -36,6 +37,7 @@ export function RootNavigator({ initialState }: { readonly initialState?: Initia
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isMotionReduced = useReducedMotion();
+  useConnectionToast();
 
   if (status === 'restoring') return null;
   return (

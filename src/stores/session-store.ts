@@ -5,7 +5,7 @@ import type { ApiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import { createSync, type Sync } from '@/sync/create-sync';
 import { reuseUnchanged } from '@/sync/reuse-unchanged';
-import { removeUserKeys } from '@/sync/storage-keys';
+import { removeUserKeys, throwStorageError } from '@/sync/storage-keys';
 
 import { createUserValuesStore } from './user-values-store';
 
@@ -77,8 +77,8 @@ export function createSessionActions(
 
   /** Takes the response of sign-in, sign-up or password reset. Rejects when storage fails. */
   async function signIn({ token, user }: Credentials): Promise<void> {
-    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ token, user }));
-    await openSession({ token, user });
+    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ token, user })).catch(throwStorageError);
+    await openSession({ token, user }).catch(throwStorageError);
   }
 
   /** Replaces the current user with a response of the API. */
@@ -111,7 +111,7 @@ export function createSessionActions(
   /** Ends the session on this device and erases the user's data, unsent writes included. */
   async function eraseSession(): Promise<void> {
     const { account } = store.getState();
-    await AsyncStorage.removeItem(STORAGE_KEY);
+    await AsyncStorage.removeItem(STORAGE_KEY).catch(throwStorageError);
     closeSession();
     await Promise.all([account && removeUserKeys(account.user.id), clearFileCache()]);
   }

@@ -6,6 +6,11 @@ import { getDisplayedData } from './displayed-data';
 
 const PREFETCH_DAY_COUNT = 7;
 
+/** Caches everything that the meeting needs offline. */
+async function prefetchMeeting(sync: Sync, meetingId: string): Promise<void> {
+  await sync.loader.load(getMeetingResource(meetingId));
+}
+
 /** Caches the meetings of today and the next seven days, so that they open offline. */
 export async function prefetchMeetings(sync: Sync): Promise<void> {
   const today = getToday();
@@ -19,6 +24,6 @@ export async function prefetchMeetings(sync: Sync): Promise<void> {
   );
   // One at a time, so that prefetching does not delay the screen's own requests.
   for (const { id } of meetings) {
-    await sync.loader.load(getMeetingResource(id));
+    await prefetchMeeting(sync, id);
   }
 }

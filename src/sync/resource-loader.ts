@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { ApiError, convertToApiError } from '@/api/api-error';
-import { buildUrl } from '@/api/build-key';
+import { buildUrl } from '@/api/build-url';
 import type { ApiClient } from '@/api/client';
 import type { Resource } from '@/api/resource';
 import type { Page } from '@/api/types';

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { ApiError } from '@/api/api-error';
+
 /**
  * A snapshot of another version is deleted at start-up. Queue entries and values hold the user's
  * own input, so changing their version requires a migration.
@@ -7,6 +9,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const FORMAT_VERSIONS = { snapshot: 1, queue: 1, value: 1 };
 
 type StorageArea = keyof typeof FORMAT_VERSIONS;
+
+/** Rethrows a failure of AsyncStorage with the code that screens translate. */
+export function throwStorageError(cause: unknown): never {
+  throw new ApiError({ code: 'storage_failed', message: String(cause) });
+}
 
 export function getKeyPrefix(userId: string, area: StorageArea): string {
   return `user:${userId}:${area}:v${FORMAT_VERSIONS[area]}:`;

@@ -6,7 +6,7 @@ import { convertToApiError, type ApiError } from '@/api/api-error';
 
 import type { Mutation } from './mutations';
 import { getBlockedEntryIds, type QueueEntry, type QueueState } from './queue-state';
-import { getKeyPrefix, readKeys } from './storage-keys';
+import { getKeyPrefix, readKeys, throwStorageError } from './storage-keys';
 
 const RETRYABLE_STATUSES = [401, 408, 429, 502, 503, 504];
 const MAX_SERVER_ERROR_COUNT = 5;
@@ -60,7 +60,7 @@ export function createWriteQueue({ userId, send, onAcknowledged, onFlushed }: Wr
     const storageWrite = AsyncStorage.setItem(keyPrefix + entry.id, JSON.stringify(entry))
       .catch((error: unknown) => {
         removeFromMemory(entry.id);
-        throw error;
+        throwStorageError(error);
       })
       .finally(() => storageWrites.delete(entry.id));
     storageWrites.set(entry.id, storageWrite);
@@ -145,7 +145,7 @@ export function createWriteQueue({ userId, send, onAcknowledged, onFlushed }: Wr
 
   /** Deletes an entry that is not saved. Rejects, and keeps it, when storage fails. */
   async function discard(entryId: string): Promise<void> {
-    await AsyncStorage.removeItem(keyPrefix + entryId);
+    await AsyncStorage.removeItem(keyPrefix + entryId).catch(throwStorageError);
     removeFromMemory(entryId);
     void flush();
   }

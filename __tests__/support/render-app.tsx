@@ -1,0 +1,97 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+
+import type { Schemas } from '@/api/types';
+import { App } from '@/App';
+import type { RootStackParamList, TabParamList } from '@/navigation/types';
+import type { Services } from '@/services/types';
+import type { Stores } from '@/stores/create-stores';
+import type { InMemoryServer } from '@dev/in-memory-server';
+import type { Records } from '@dev/in-memory-server/records';
+
+import { setNetworkConnected } from './device';
+import { createFakeServices } from './fake-services';
+import { flushPromises } from './flush-promises';
+import { createServer } from './server';
+
+type RouteParams = RootStackParamList & TabParamList;
+
+type Location = {
+  [Name in keyof RouteParams]: { route?: Name; params?: RouteParams[Name] };
+}[keyof RouteParams];
+
+type RenderOptions = Location &
+  Partial<Omit<Records, 'user'>> & {
+    /** The signed-in user; null starts signed out. */
+    user?: Schemas['User'] | null;
+    /** From `createServer`, when handlers must be set before the first request. It replaces the records. */
+    server?: InMemoryServer;
+    services?: Partial<Services>;
+  };
+
+const TAB_NAMES = ['Meetings', 'Tasks', 'Templates', 'Settings'];
+const SIGNED_OUT_NAMES = ['SignUp', 'ResetPassword'];
+
+function buildNavigationState({ route: name, params }: Location) {
+  if (!name || name === 'SignIn') return undefined;
+  if (TAB_NAMES.includes(name)) return { routes: [{ name: 'Tabs', state: { routes: [{ name }] } }] };
+  const rootName = SIGNED_OUT_NAMES.includes(name) ? 'SignIn' : 'Tabs';
+  return { index: 1, routes: [{ name: rootName }, { name, params }] };
+}
+
+/** Runs `action`, then every request, storage call and render that follows from it. */
+export async function runAndSettle(action: () => unknown = () => undefined) {
+  await act(async () => {
+    await action();
+    await flushPromises();
+  });
+  // The first scope ends by running effects, which start the new screen's requests.
+  await act(flushPromises);
+}
+
+/** Renders the real app against an in-memory server, and resolves when its screen has loaded. */
+export async function renderApp(options: RenderOptions = {}) {
+  const server = options.server ?? createServer({ ...options, user: options.user ?? undefined });
+  if (options.user) server.records.user = options.user;
+  const services = { ...createFakeServices(), apiAdapter: server.adapter, ...options.services };
+  if (options.user !== null) {
+    const { user } = server.records;
+    await AsyncStorage.setItem('session', JSON.stringify({ token: `token-${user.id}`, user }));
+  }
+  let stores: Stores;
+
+  async function startApp(location: Location) {
+    render(
+      <App
+        services={services}
+        initialNavigationState={buildNavigationState(location)}
+        onStoresCreated={(createdStores) => (stores = createdStores)}
+      />,
+    );
+    await runAndSettle();
+  }
+
+  function setOnline(isOnline: boolean) {
+    return runAndSettle(() => {
+      server.setConnection(isOnline ? 'online' : 'offline');
+      setNetworkConnected(isOnline);
+    });
+  }
+
+  await startApp(options);
+  return {
+    user: userEvent.setup(),
+    server,
+    services: services as ReturnType<typeof createFakeServices>,
+    getStores: () => stores,
+    goOffline: () => setOnline(false),
+    goOnline: () => setOnline(true),
+    /** Refetches what is on screen, as the next poll would. */
+    refetch: () => runAndSettle(() => stores.session.getState().account?.sync.loader.refetchObserved()),
+    /** Starts a new app on the same storage and server, by default on the same screen. */
+    async restartApp(location: Location = options) {
+      screen.unmount();
+      await startApp(location);
+    },
+  };
+}
