@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { createNoteActions } from '@/stores/write-actions';
 import { buildMeeting } from '@tests/support/factories';
+import { findDialogButton } from '@tests/support/dialog';
 import { renderApp, runAndSettle } from '@tests/support/render-app';
 
 const NOTE_ROUTE = '/meetings/{meetingId}/notes/{noteId}';
@@ -52,9 +53,8 @@ it('copies the text', async () => {
 it('discards the note after a confirmation', async () => {
   const { user } = await renderRejectedNote();
   await user.press(screen.getByRole('button', { name: 'Discard' }));
-  await screen.findByText('Discard this change?');
 
-  await user.press(screen.getByRole('button', { name: 'Discard' }));
+  await user.press(await findDialogButton('Discard'));
 
   expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
 });

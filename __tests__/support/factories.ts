@@ -116,7 +116,10 @@ export function buildMeeting(fields: Fields<'Meeting'> = {}): Schemas['Meeting']
     minutesSentAt: null,
     previousMeeting: null,
     nextMeetings: [],
-    participants: [buildParticipant({ ...ADA, hasAccount: true, isOrganizer: true }), buildParticipant()],
+    participants: [
+      buildParticipant({ ...ADA, hasAccount: true, isOrganizer: true }),
+      buildParticipant(),
+    ],
     agendaItems: [],
     proposals: [],
     notes: [],

@@ -32,9 +32,14 @@ type RenderOptions = Location &
 const TAB_NAMES = ['Meetings', 'Tasks', 'Templates', 'Settings'];
 const SIGNED_OUT_NAMES = ['SignUp', 'ResetPassword'];
 
+// Polls, retries and animations then run only when a test or a `findBy` query advances the time.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
 function buildNavigationState({ route: name, params }: Location) {
   if (!name || name === 'SignIn') return undefined;
-  if (TAB_NAMES.includes(name)) return { routes: [{ name: 'Tabs', state: { routes: [{ name }] } }] };
+  if (TAB_NAMES.includes(name))
+    return { routes: [{ name: 'Tabs', state: { routes: [{ name }] } }] };
   const rootName = SIGNED_OUT_NAMES.includes(name) ? 'SignIn' : 'Tabs';
   return { index: 1, routes: [{ name: rootName }, { name, params }] };
 }
@@ -49,6 +54,10 @@ export async function runAndSettle(action: () => unknown = () => undefined) {
   await act(flushPromises);
 }
 
+export function advanceTime(durationMs: number) {
+  return runAndSettle(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 /** Renders the real app against an in-memory server, and resolves when its screen has loaded. */
 export async function renderApp(options: RenderOptions = {}) {
   const server = options.server ?? createServer({ ...options, user: options.user ?? undefined });
@@ -58,6 +67,7 @@ export async function renderApp(options: RenderOptions = {}) {
     const { user } = server.records;
     await AsyncStorage.setItem('session', JSON.stringify({ token: `token-${user.id}`, user }));
   }
+
   let stores: Stores;
 
   async function startApp(location: Location) {
@@ -87,7 +97,8 @@ export async function renderApp(options: RenderOptions = {}) {
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),
     /** Refetches what is on screen, as the next poll would. */
-    refetch: () => runAndSettle(() => stores.session.getState().account?.sync.loader.refetchObserved()),
+    refetch: () =>
+      runAndSettle(() => stores.session.getState().account?.sync.loader.refetchObserved()),
     /** Starts a new app on the same storage and server, by default on the same screen. */
     async restartApp(location: Location = options) {
       screen.unmount();

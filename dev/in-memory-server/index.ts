@@ -31,7 +31,10 @@ export function createInMemoryServer(records: Records) {
   let connection: Connection = 'online';
   let clockOffsetMs = 0;
 
-  router.on('post', '/auth/sign-in', () => ({ token: `token-${records.user.id}`, user: records.user }));
+  router.on('post', '/auth/sign-in', () => ({
+    token: `token-${records.user.id}`,
+    user: records.user,
+  }));
   router.on('post', '/auth/sign-out', () => undefined);
   router.on('get', '/me', () => records.user);
   addMeetingRoutes(router, records);
@@ -90,7 +93,10 @@ export function createInMemoryServer(records: Records) {
     });
 
   function interceptNext<M extends Method>(method: M, route: Route<M>, run: Interception['run']) {
-    interceptions.push({ isMatch: (request) => matchRequest(method, route, request) !== null, run });
+    interceptions.push({
+      isMatch: (request) => matchRequest(method, route, request) !== null,
+      run,
+    });
   }
 
   return {

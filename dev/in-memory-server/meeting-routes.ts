@@ -2,7 +2,14 @@ import type { Schemas } from '@/api/types';
 import { buildGuest } from '@/sync/attendance-mutations';
 import { createNoteTask } from '@/sync/note-task-changes';
 
-import { assignDefined, deleteTask, findPerson, findRecord, updateTask, type Records } from './records';
+import {
+  assignDefined,
+  deleteTask,
+  findPerson,
+  findRecord,
+  updateTask,
+  type Records,
+} from './records';
 import type { Router } from './router';
 
 type Meeting = Schemas['Meeting'];
@@ -40,7 +47,11 @@ export function addMeetingRoutes({ on }: Router, records: Records): void {
   on('get', '/meetings', ({ query }) => ({
     items: records.meetings
       .filter((meeting) => getScope(meeting, query.dayStart ?? '') === query.scope)
-      .map((meeting) => ({ ...meeting, agendaItemCount: meeting.agendaItems.length, openTaskCount: 0 })),
+      .map((meeting) => ({
+        ...meeting,
+        agendaItemCount: meeting.agendaItems.length,
+        openTaskCount: 0,
+      })),
     nextCursor: null,
     draftCount: records.meetings.filter(({ startsAt }) => startsAt === null).length,
   }));
@@ -82,7 +93,10 @@ export function addMeetingRoutes({ on }: Router, records: Records): void {
   on('patch', '/meetings/{meetingId}/attendance', ({ path, body }) => {
     const { participants } = findMeeting(path.meetingId);
     for (const { participantId, attendance } of body.entries) {
-      assignDefined(findRecord(participants, participantId), { attendance, updatedAt: body.updatedAt });
+      assignDefined(findRecord(participants, participantId), {
+        attendance,
+        updatedAt: body.updatedAt,
+      });
     }
   });
 

@@ -47,7 +47,9 @@ export function matchRequest<M extends Method, R extends Route<M>>(
   const pattern = new RegExp(`^${route.replace(PATH_PARAMETER, '(?<$1>[^/]+)')}$`);
   const match = request.method === method && pattern.exec(request.pathname);
   // The typed client built the request, so its body has the operation's type.
-  return match ? ({ ...request, path: { ...match.groups } } as unknown as RouteRequest<M, R>) : null;
+  return match
+    ? ({ ...request, path: { ...match.groups } } as unknown as RouteRequest<M, R>)
+    : null;
 }
 
 export function createRouter() {

@@ -3,7 +3,14 @@ import type { Schemas } from '@/api/types';
 import { buildTask } from '@/sync/task-mutations';
 import { countTasks, filterTasks } from '@/utils/filter-tasks';
 
-import { deleteTask, findPerson, findRecord, listTaskCopies, updateTask, type Records } from './records';
+import {
+  deleteTask,
+  findPerson,
+  findRecord,
+  listTaskCopies,
+  updateTask,
+  type Records,
+} from './records';
 import type { Router } from './router';
 
 export function addTaskRoutes({ on }: Router, records: Records): void {
@@ -53,7 +60,13 @@ export function addTaskRoutes({ on }: Router, records: Records): void {
     const task = findTask(path.taskId);
     const author = findPerson(records, records.user.email);
     const comments = (records.comments[task.id] ??= []);
-    comments.push({ id: path.commentId, author, body: body.body, via: 'app', createdAt: body.updatedAt });
+    comments.push({
+      id: path.commentId,
+      author,
+      body: body.body,
+      via: 'app',
+      createdAt: body.updatedAt,
+    });
     updateTask(records, task.id, { commentCount: comments.length });
   });
 }

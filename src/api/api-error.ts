@@ -1,7 +1,8 @@
 import type { Schemas } from './types';
 
 /** An error code of the API, or the reason why a request or a storage write failed on the device. */
-export type ErrorCode = Schemas['ErrorCode'] | 'timeout' | 'unreachable' | 'aborted' | 'storage_failed';
+export type ErrorCode =
+  Schemas['ErrorCode'] | 'timeout' | 'unreachable' | 'aborted' | 'storage_failed';
 
 interface ApiErrorDetails {
   readonly code: ErrorCode;

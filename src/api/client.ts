@@ -120,5 +120,10 @@ export function createApiClient(options: ApiClientOptions) {
 function parseErrorResponse({ status, data, config }: AxiosResponse): ApiError {
   // Axios leaves the body of a `text` request unparsed, even when it is a JSON error.
   const body = config.responseType === 'text' ? JSON.parse(data) : data;
-  return new ApiError({ code: 'internal_error', message: `status=${status}`, ...body?.error, status });
+  return new ApiError({
+    code: 'internal_error',
+    message: `status=${status}`,
+    ...body?.error,
+    status,
+  });
 }

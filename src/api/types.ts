@@ -35,7 +35,9 @@ export type RequestParameters<M extends Method, R extends Route<M>> =
     : never;
 
 /** An argument list with one object, which may be omitted when it has no required property. */
-export type OptionsArgument<Options> = object extends Options ? [options?: Options] : [options: Options];
+export type OptionsArgument<Options> = object extends Options
+  ? [options?: Options]
+  : [options: Options];
 
 /** The response of every list route. */
 export interface Page<Item> {

@@ -4,7 +4,9 @@ import { selectIsOnline, type ConnectivityState } from '@/stores/connectivity-st
 
 import { useStores } from './use-stores';
 
-export function useConnectivity<Selection>(selector: (state: ConnectivityState) => Selection): Selection {
+export function useConnectivity<Selection>(
+  selector: (state: ConnectivityState) => Selection,
+): Selection {
   return useStore(useStores().connectivity, selector);
 }
 

@@ -1,13 +1,23 @@
 import { getMeetingListResource, getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
 
-import { usePaginatedResource, useResource, type PaginatedResult, type ResourceResult } from './use-resource';
+import {
+  usePaginatedResource,
+  useResource,
+  type PaginatedResult,
+  type ResourceResult,
+} from './use-resource';
 import { useToday } from './use-now';
 
-export function useMeeting(meetingId: string, pollIntervalMs?: number): ResourceResult<Schemas['Meeting']> {
+export function useMeeting(
+  meetingId: string,
+  pollIntervalMs?: number,
+): ResourceResult<Schemas['Meeting']> {
   return useResource(getMeetingResource(meetingId), pollIntervalMs);
 }
 
-export function useMeetingList(scope: Schemas['MeetingScope']): PaginatedResult<Schemas['MeetingPage']> {
+export function useMeetingList(
+  scope: Schemas['MeetingScope'],
+): PaginatedResult<Schemas['MeetingPage']> {
   return usePaginatedResource(getMeetingListResource(scope, useToday()));
 }

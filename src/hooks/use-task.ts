@@ -5,10 +5,19 @@ import { ApiError } from '@/api/api-error';
 import { getTaskListResource, getTaskResource, type TaskQuery } from '@/api/tasks';
 import type { Schemas } from '@/api/types';
 import { applyEntries } from '@/sync/displayed-data';
-import { createPartialTaskListSnapshot, createPartialTaskSnapshot, listKnownTasks } from '@/sync/known-tasks';
+import {
+  createPartialTaskListSnapshot,
+  createPartialTaskSnapshot,
+  listKnownTasks,
+} from '@/sync/known-tasks';
 
 import { useIsOnline } from './use-connectivity';
-import { usePaginatedResource, useResource, type PaginatedResult, type ResourceResult } from './use-resource';
+import {
+  usePaginatedResource,
+  useResource,
+  type PaginatedResult,
+  type ResourceResult,
+} from './use-resource';
 import { useSync } from './use-session';
 import { useToday } from './use-now';
 
@@ -19,7 +28,10 @@ interface Completeness {
   readonly isPartial: boolean;
 }
 
-const DELETED_ERROR = new ApiError({ code: 'not_found', message: 'A queued write deletes the task' });
+const DELETED_ERROR = new ApiError({
+  code: 'not_found',
+  message: 'A queued write deletes the task',
+});
 
 /** The cached tasks and the queue; null, with no re-render on their changes, unless `isNeeded`. */
 function useLocalTasks(isNeeded: boolean) {
@@ -41,7 +53,8 @@ export function useTask(taskId: string): ResourceResult<Schemas['TaskDetail']> &
   const isUnknownToServer = result.error?.status === 404;
 
   const fallback = useMemo(() => {
-    const change = local?.entries.find(({ mutation }) => mutation.task?.record.id === taskId)?.mutation.task;
+    const change = local?.entries.find(({ mutation }) => mutation.task?.record.id === taskId)
+      ?.mutation.task;
     if (!local || (isUnknownToServer && change?.operation !== 'create')) return undefined;
     const task = local.tasks.find(({ id }) => id === taskId) ?? change?.record;
     return task && { data: applyEntries(createPartialTaskSnapshot(task), local.entries) };
@@ -62,7 +75,9 @@ export function useTask(taskId: string): ResourceResult<Schemas['TaskDetail']> &
 }
 
 /** Offline, a combination of filters that was never fetched is applied to the cached tasks. */
-export function useTaskList(filters: TaskFilters): PaginatedResult<Schemas['TaskPage']> & Completeness {
+export function useTaskList(
+  filters: TaskFilters,
+): PaginatedResult<Schemas['TaskPage']> & Completeness {
   const { ownerEmail, projectId, departmentId, status, overdue } = filters;
   const today = useToday();
   const query = useMemo(
@@ -77,5 +92,7 @@ export function useTaskList(filters: TaskFilters): PaginatedResult<Schemas['Task
     () => local && applyEntries(createPartialTaskListSnapshot(local.tasks, query), local.entries),
     [local, query],
   );
-  return data ? { ...result, data, isLoading: false, isPartial: true } : { ...result, isPartial: false };
+  return data
+    ? { ...result, data, isLoading: false, isPartial: true }
+    : { ...result, isPartial: false };
 }

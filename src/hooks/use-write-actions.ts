@@ -1,7 +1,11 @@
 // The results keep their identity and subscribe to nothing, so memoized rows can use them.
 import { useMemo } from 'react';
 
-import { createAttendanceActions, createNoteActions, createTaskActions } from '@/stores/write-actions';
+import {
+  createAttendanceActions,
+  createNoteActions,
+  createTaskActions,
+} from '@/stores/write-actions';
 
 import { useStores } from './use-stores';
 
@@ -15,7 +19,9 @@ export function useTaskActions(): ReturnType<typeof createTaskActions> {
   return useMemo(() => createTaskActions(stores), [stores]);
 }
 
-export function useAttendanceActions(meetingId: string): ReturnType<typeof createAttendanceActions> {
+export function useAttendanceActions(
+  meetingId: string,
+): ReturnType<typeof createAttendanceActions> {
   const stores = useStores();
   return useMemo(() => createAttendanceActions(stores, meetingId), [stores, meetingId]);
 }

@@ -29,7 +29,13 @@ export function UnsavedWritesScreen() {
         renderItem={({ item }) => <UnsavedWriteCard write={item} />}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={unsavedWrites.length > 0 ? introduction : null}
-        ListEmptyComponent={<EmptyState icon="cloud-done" title={t('unsaved.emptyTitle')} message={t('unsaved.emptyMessage')} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="cloud-done"
+            title={t('unsaved.emptyTitle')}
+            message={t('unsaved.emptyMessage')}
+          />
+        }
       />
     </Screen>
   );

@@ -77,7 +77,9 @@ export function createSessionActions(
 
   /** Takes the response of sign-in, sign-up or password reset. Rejects when storage fails. */
   async function signIn({ token, user }: Credentials): Promise<void> {
-    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ token, user })).catch(throwStorageError);
+    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ token, user })).catch(
+      throwStorageError,
+    );
     await openSession({ token, user }).catch(throwStorageError);
   }
 

@@ -2,11 +2,29 @@
 // rejects when storage fails. A caller keeps the user's input until the action resolves.
 import { getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
-import { buildAddGuest, buildRemoveGuest, buildSetAttendance, type AttendanceEntry } from '@/sync/attendance-mutations';
+import {
+  buildAddGuest,
+  buildRemoveGuest,
+  buildSetAttendance,
+  type AttendanceEntry,
+} from '@/sync/attendance-mutations';
 import { getDisplayedData } from '@/sync/displayed-data';
 import type { Mutation } from '@/sync/mutations';
-import { buildCreateNote, buildDeleteNote, buildUpdateNote, type NewNote, type NoteFields } from '@/sync/note-mutations';
-import { buildCreateComment, buildCreateTask, buildDeleteTask, buildUpdateTask, type NewTask, type TaskFields } from '@/sync/task-mutations';
+import {
+  buildCreateNote,
+  buildDeleteNote,
+  buildUpdateNote,
+  type NewNote,
+  type NoteFields,
+} from '@/sync/note-mutations';
+import {
+  buildCreateComment,
+  buildCreateTask,
+  buildDeleteTask,
+  buildUpdateTask,
+  type NewTask,
+  type TaskFields,
+} from '@/sync/task-mutations';
 import type { WriteContext } from '@/sync/write-context';
 
 import type { Stores } from './create-stores';
@@ -22,7 +40,10 @@ function requireAccount({ session }: Stores): Account {
   return account;
 }
 
-async function enqueue<Result extends Mutation | null>(stores: Stores, build: (context: WriteContext) => Result): Promise<Result> {
+async function enqueue<Result extends Mutation | null>(
+  stores: Stores,
+  build: (context: WriteContext) => Result,
+): Promise<Result> {
   const { user, sync } = requireAccount(stores);
   const mutation = build({ user, serverTime: stores.clock.getServerTime() });
   if (mutation) await sync.queue.enqueue(mutation);
@@ -38,12 +59,20 @@ export function createNoteActions(stores: Stores, meetingId: string) {
 
   return {
     async createNote(input: NewNote): Promise<Note> {
-      const { note } = await enqueue(stores, (context) => buildCreateNote(context, getMeeting(), input));
+      const { note } = await enqueue(stores, (context) =>
+        buildCreateNote(context, getMeeting(), input),
+      );
       return note.record;
     },
     /** `taskAction` applies when `fields.kind` ends a task note. */
-    async updateNote(note: Note, fields: NoteFields, taskAction: TaskAction = 'keep'): Promise<void> {
-      await enqueue(stores, (context) => buildUpdateNote(context, getMeeting(), note, fields, taskAction));
+    async updateNote(
+      note: Note,
+      fields: NoteFields,
+      taskAction: TaskAction = 'keep',
+    ): Promise<void> {
+      await enqueue(stores, (context) =>
+        buildUpdateNote(context, getMeeting(), note, fields, taskAction),
+      );
     },
     async deleteNote(note: Note, taskAction: TaskAction = 'keep'): Promise<void> {
       await enqueue(stores, (context) => buildDeleteNote(context, getMeeting(), note, taskAction));

@@ -26,7 +26,8 @@ function applyToMeeting(meeting: Meeting, mutation: Mutation): Meeting {
   const { task, note, participants: participantChanges = [] } = mutation;
   const isTarget = mutation.meetingId === meeting.id;
   // A task is also displayed in every meeting that it was carried into.
-  const tasks = isTarget || task?.operation !== 'create' ? applyChange(meeting.tasks, task) : meeting.tasks;
+  const tasks =
+    isTarget || task?.operation !== 'create' ? applyChange(meeting.tasks, task) : meeting.tasks;
   const notes = isTarget ? applyChange(meeting.notes, note) : meeting.notes;
   const participants = isTarget
     ? participantChanges.reduce(applyChange, meeting.participants)
@@ -41,11 +42,19 @@ function applyToMeeting(meeting: Meeting, mutation: Mutation): Meeting {
 function applyToTaskDetail(detail: TaskDetail, { task, comment }: Mutation): TaskDetail | null {
   if (task?.record.id !== detail.id) return detail;
   if (task.operation === 'delete') return null;
-  const comments = applyChange(detail.comments, comment && { operation: 'create', record: comment });
+  const comments = applyChange(
+    detail.comments,
+    comment && { operation: 'create', record: comment },
+  );
   return setFields(detail, { ...task.fields, comments });
 }
 
-function adjustCounts(page: TaskPage, removed: Task[], added: Task[], query: TaskQuery): TaskPage['counts'] {
+function adjustCounts(
+  page: TaskPage,
+  removed: Task[],
+  added: Task[],
+  query: TaskQuery,
+): TaskPage['counts'] {
   const removedCounts = countTasks(removed, query);
   const addedCounts = countTasks(added, query);
   const adjustCount = (name: keyof TaskPage['counts']) =>
@@ -83,7 +92,9 @@ function applyToData({ resource, data }: Snapshot, mutation: Mutation): unknown 
     case '/tasks/{taskId}':
       return applyToTaskDetail(data as TaskDetail, mutation);
     case '/tasks':
-      return mutation.task ? applyToTaskPage(data as TaskPage, mutation.task, resource.query as TaskQuery) : data;
+      return mutation.task
+        ? applyToTaskPage(data as TaskPage, mutation.task, resource.query as TaskQuery)
+        : data;
     default:
       return data;
   }

@@ -13,15 +13,27 @@ export interface AttendanceEntry {
 }
 
 /** Returns null when no entry differs from its participant's attendance. */
-export function buildSetAttendance(context: WriteContext, meetingId: string, entries: readonly AttendanceEntry[]): Mutation | null {
-  const changes = entries.filter(({ participant, attendance }) => participant.attendance !== attendance);
+export function buildSetAttendance(
+  context: WriteContext,
+  meetingId: string,
+  entries: readonly AttendanceEntry[],
+): Mutation | null {
+  const changes = entries.filter(
+    ({ participant, attendance }) => participant.attendance !== attendance,
+  );
   if (changes.length === 0) return null;
-  const updatedAt = getWriteTime(context, ...changes.map(({ participant }) => participant.updatedAt));
+  const updatedAt = getWriteTime(
+    context,
+    ...changes.map(({ participant }) => participant.updatedAt),
+  );
   return {
     type: 'setAttendance',
     meetingId,
     body: {
-      entries: changes.map(({ participant, attendance }) => ({ participantId: participant.id, attendance })),
+      entries: changes.map(({ participant, attendance }) => ({
+        participantId: participant.id,
+        attendance,
+      })),
       updatedAt,
     },
     participants: changes.map(({ participant, attendance }) => ({
@@ -34,7 +46,15 @@ export function buildSetAttendance(context: WriteContext, meetingId: string, ent
 
 /** The record that the server creates for a guest. */
 export function buildGuest(id: string, name: string, updatedAt: string): Participant {
-  return { id, email: null, name, attendance: 'present', hasAccount: false, isOrganizer: false, updatedAt };
+  return {
+    id,
+    email: null,
+    name,
+    attendance: 'present',
+    hasAccount: false,
+    isOrganizer: false,
+    updatedAt,
+  };
 }
 
 export function buildAddGuest(context: WriteContext, meetingId: string, name: string): Mutation {

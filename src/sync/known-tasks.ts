@@ -36,7 +36,14 @@ export function createPartialTaskSnapshot(task: Task): Snapshot<Schemas['TaskDet
   return { resource: getTaskResource(task.id), data, etag: null, isPartial: true };
 }
 
-export function createPartialTaskListSnapshot(tasks: readonly Task[], query: TaskQuery): Snapshot<Schemas['TaskPage']> {
-  const data = { items: filterTasks(tasks, query), counts: countTasks(tasks, query), nextCursor: null };
+export function createPartialTaskListSnapshot(
+  tasks: readonly Task[],
+  query: TaskQuery,
+): Snapshot<Schemas['TaskPage']> {
+  const data = {
+    items: filterTasks(tasks, query),
+    counts: countTasks(tasks, query),
+    nextCursor: null,
+  };
   return { resource: getTaskListResource(query), data, etag: null, isPartial: true };
 }

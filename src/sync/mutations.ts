@@ -37,7 +37,11 @@ export type Mutation =
   | Variant<'deleteTask', 'task'>
   | Variant<'createComment', 'task' | 'comment', { body: Schemas['CommentCreate'] }>
   | Variant<'setAttendance', 'meetingId' | 'participants', { body: Schemas['AttendanceUpdate'] }>
-  | Variant<'addGuest', 'meetingId' | 'participants', { guestId: string; body: Schemas['GuestCreate'] }>
+  | Variant<
+      'addGuest',
+      'meetingId' | 'participants',
+      { guestId: string; body: Schemas['GuestCreate'] }
+    >
   | Variant<'removeGuest', 'meetingId' | 'participants', { guestId: string }>;
 
 /** The records whose earlier writes must reach the server before this one. */

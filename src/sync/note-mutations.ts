@@ -11,7 +11,9 @@ type Note = Schemas['Note'];
 type TaskAction = Schemas['TaskAction'];
 
 /** `owner` and `dueDate` apply to a task note, and `motion` to a decision. */
-export type NoteFields = Partial<Pick<Note, 'kind' | 'text' | 'agendaItemId' | 'owner' | 'dueDate' | 'motion'>>;
+export type NoteFields = Partial<
+  Pick<Note, 'kind' | 'text' | 'agendaItemId' | 'owner' | 'dueDate' | 'motion'>
+>;
 
 export type NewNote = NoteFields & Pick<Note, 'kind' | 'text'> & { readonly isPrivate?: boolean };
 
@@ -26,7 +28,11 @@ function findNoteTask(meeting: Meeting, note: Note): Schemas['Task'] | undefined
   return meeting.tasks.find(({ noteId }) => noteId === note.id);
 }
 
-export function buildCreateNote(context: WriteContext, meeting: Meeting, input: NewNote): Mutation & { type: 'createNote' } {
+export function buildCreateNote(
+  context: WriteContext,
+  meeting: Meeting,
+  input: NewNote,
+): Mutation & { type: 'createNote' } {
   const updatedAt = getWriteTime(context, meeting.notes.at(-1)?.createdAt);
   const record = applyKindRules(context, {
     id: randomUUID(),
@@ -58,10 +64,19 @@ export function buildCreateNote(context: WriteContext, meeting: Meeting, input: 
  * Sends only the fields that differ from `note`, and returns null when none does.
  * `taskAction` applies when the note stops being a task note.
  */
-export function buildUpdateNote(context: WriteContext, meeting: Meeting, note: Note, input: NoteFields, taskAction: TaskAction): Mutation | null {
+export function buildUpdateNote(
+  context: WriteContext,
+  meeting: Meeting,
+  note: Note,
+  input: NoteFields,
+  taskAction: TaskAction,
+): Mutation | null {
   const edited = applyKindRules(context, { ...note, ...selectChangedFields(note, input) });
   const becomesTask = edited.kind === 'task' && note.kind !== 'task';
-  const changes = selectChangedFields(note, becomesTask ? { ...edited, taskId: randomUUID() } : edited);
+  const changes = selectChangedFields(
+    note,
+    becomesTask ? { ...edited, taskId: randomUUID() } : edited,
+  );
   if (Object.keys(changes).length === 0) return null;
 
   const task = findNoteTask(meeting, note);
@@ -83,13 +98,26 @@ export function buildUpdateNote(context: WriteContext, meeting: Meeting, note: N
   }
   if (edited.kind === 'task') {
     const taskValues = { ownerEmail: owner?.email, dueDate };
-    return { ...mutation, body: { ...body, ...taskValues }, task: task && updateNoteTask(task, fields) };
+    return {
+      ...mutation,
+      body: { ...body, ...taskValues },
+      task: task && updateNoteTask(task, fields),
+    };
   }
   if (!task) return { ...mutation, body };
-  return { ...mutation, body: { ...body, taskAction }, task: releaseNoteTask(task, taskAction, updatedAt) };
+  return {
+    ...mutation,
+    body: { ...body, taskAction },
+    task: releaseNoteTask(task, taskAction, updatedAt),
+  };
 }
 
-export function buildDeleteNote(context: WriteContext, meeting: Meeting, note: Note, taskAction: TaskAction): Mutation {
+export function buildDeleteNote(
+  context: WriteContext,
+  meeting: Meeting,
+  note: Note,
+  taskAction: TaskAction,
+): Mutation {
   const task = findNoteTask(meeting, note);
   return {
     type: 'deleteNote',

@@ -13,13 +13,21 @@ const LINE_BREAK = /\r\n|[\r\n]/g;
 
 function splitNoteText(text: string): Pick<Task, 'title' | 'description'> {
   const characters = [...text.replace(LINE_BREAK, ' ')];
-  if (characters.length <= MAX_TITLE_LENGTH) return { title: characters.join(''), description: null };
-  const title = `${characters.slice(0, MAX_TITLE_LENGTH - 1).join('').trimEnd()}…`;
+  if (characters.length <= MAX_TITLE_LENGTH)
+    return { title: characters.join(''), description: null };
+  const title = `${characters
+    .slice(0, MAX_TITLE_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
   return { title, description: text };
 }
 
 /** Returns undefined for a note without a task. */
-export function createNoteTask(context: WriteContext, meeting: Schemas['Meeting'], note: Note): TaskChange | undefined {
+export function createNoteTask(
+  context: WriteContext,
+  meeting: Schemas['Meeting'],
+  note: Note,
+): TaskChange | undefined {
   if (!note.taskId) return undefined;
   const record = buildTask(context, {
     ...splitNoteText(note.text),
@@ -37,13 +45,25 @@ export function createNoteTask(context: WriteContext, meeting: Schemas['Meeting'
   return { operation: 'create', record };
 }
 
-export function updateNoteTask(task: Task, { text, owner, dueDate, updatedAt }: Partial<Note>): TaskChange {
+export function updateNoteTask(
+  task: Task,
+  { text, owner, dueDate, updatedAt }: Partial<Note>,
+): TaskChange {
   const title = text && splitNoteText(text).title;
-  const fields = selectChangedFields(task, { title, owner: owner ?? undefined, dueDate, updatedAt });
+  const fields = selectChangedFields(task, {
+    title,
+    owner: owner ?? undefined,
+    dueDate,
+    updatedAt,
+  });
   return { operation: 'update', record: task, fields };
 }
 
-export function releaseNoteTask(task: Task, taskAction: Schemas['TaskAction'], updatedAt: string): TaskChange {
+export function releaseNoteTask(
+  task: Task,
+  taskAction: Schemas['TaskAction'],
+  updatedAt: string,
+): TaskChange {
   if (taskAction === 'delete') return { operation: 'delete', record: task };
   const fields: Partial<Task> = taskAction === 'cancel' ? { status: 'cancelled', updatedAt } : {};
   return { operation: 'update', record: task, fields: { ...fields, noteId: null } };

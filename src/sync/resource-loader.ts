@@ -41,7 +41,10 @@ export function createResourceLoader(client: ApiClient, cache: SnapshotCache) {
     const previous = cache.store.getState()[resource.key];
     const snapshot = { resource, etag, data: reuseUnchanged(previous?.data, data) };
     const isUnchanged =
-      previous?.resource.url === resource.url && !previous.isPartial && previous.data === snapshot.data && previous.etag === etag;
+      previous?.resource.url === resource.url &&
+      !previous.isPartial &&
+      previous.data === snapshot.data &&
+      previous.etag === etag;
     if (!isUnchanged) void cache.save(snapshot);
   }
 
@@ -55,7 +58,9 @@ export function createResourceLoader(client: ApiClient, cache: SnapshotCache) {
     const page = (await client.fetchIfChanged(url, null))?.data;
     if (!isPage(page)) return snapshot;
     // A record that moved between the two requests can be on both pages.
-    const itemsById = new Map([...data.items, ...page.items].map((item, index) => [getIdentity(item, index), item]));
+    const itemsById = new Map(
+      [...data.items, ...page.items].map((item, index) => [getIdentity(item, index), item]),
+    );
     const pages = { ...data, items: [...itemsById.values()], nextCursor: page.nextCursor };
     return appendPages({ resource, data: pages, etag: null });
   }
@@ -70,7 +75,8 @@ export function createResourceLoader(client: ApiClient, cache: SnapshotCache) {
   async function runRead(resource: Resource, fetch: () => Promise<Snapshot | null>): Promise<void> {
     const { key } = resource;
     const result = await fetch().catch(convertToApiError);
-    if (staleKeys.delete(key) && !isStopped) return runRead(resource, () => fetchSnapshot(resource));
+    if (staleKeys.delete(key) && !isStopped)
+      return runRead(resource, () => fetchSnapshot(resource));
     reads.delete(key);
     if (isStopped) return;
 
@@ -142,5 +148,15 @@ export function createResourceLoader(client: ApiClient, cache: SnapshotCache) {
     isStopped = true;
   }
 
-  return { errors, load, loadNextPage, refetch, refetchObserved, replace, observe, restartReads, stop };
+  return {
+    errors,
+    load,
+    loadNextPage,
+    refetch,
+    refetchObserved,
+    replace,
+    observe,
+    restartReads,
+    stop,
+  };
 }

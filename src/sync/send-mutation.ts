@@ -12,7 +12,11 @@ function ignoreNotFound(error: unknown): void {
   if (!(error instanceof ApiError && error.status === 404)) throw error;
 }
 
-export function sendMutation({ request }: ApiClient, mutation: Mutation, idempotencyKey: string): Promise<unknown> {
+export function sendMutation(
+  { request }: ApiClient,
+  mutation: Mutation,
+  idempotencyKey: string,
+): Promise<unknown> {
   switch (mutation.type) {
     case 'createNote': {
       const path = { meetingId: mutation.meetingId, noteId: mutation.note.record.id };

@@ -8,13 +8,27 @@ import { getAuthor, getWriteTime, selectChangedFields, type WriteContext } from 
 type Task = Schemas['Task'];
 
 export type TaskFields = Partial<
-  Pick<Task, 'title' | 'description' | 'owner' | 'dueDate' | 'status' | 'remindersEnabled' | 'remindDaysBefore' | 'project' | 'department'>
+  Pick<
+    Task,
+    | 'title'
+    | 'description'
+    | 'owner'
+    | 'dueDate'
+    | 'status'
+    | 'remindersEnabled'
+    | 'remindDaysBefore'
+    | 'project'
+    | 'department'
+  >
 >;
 
 export type NewTask = TaskFields & Pick<Task, 'title'>;
 
 /** The record that the server creates for a task of the current user. */
-export function buildTask(context: WriteContext, fields: Partial<Task> & Pick<Task, 'id' | 'title' | 'createdAt'>): Task {
+export function buildTask(
+  context: WriteContext,
+  fields: Partial<Task> & Pick<Task, 'id' | 'title' | 'createdAt'>,
+): Task {
   const defaults: Task = {
     id: fields.id,
     organizationId: context.user.organization.id,
@@ -40,7 +54,10 @@ export function buildTask(context: WriteContext, fields: Partial<Task> & Pick<Ta
   return { ...defaults, ...selectChangedFields(defaults, fields) };
 }
 
-function buildTaskBody({ owner, project, department, ...values }: TaskFields, updatedAt: string): Schemas['TaskUpdate'] {
+function buildTaskBody(
+  { owner, project, department, ...values }: TaskFields,
+  updatedAt: string,
+): Schemas['TaskUpdate'] {
   return {
     ...values,
     ownerEmail: owner?.email,
@@ -55,7 +72,10 @@ function omitComments({ comments, ...task }: Task & { comments?: unknown }): Tas
   return task;
 }
 
-export function buildCreateTask(context: WriteContext, fields: NewTask): Mutation & { type: 'createTask' } {
+export function buildCreateTask(
+  context: WriteContext,
+  fields: NewTask,
+): Mutation & { type: 'createTask' } {
   const createdAt = getWriteTime(context);
   const record = buildTask(context, { ...fields, id: randomUUID(), createdAt });
   const { title, organizationId } = record;
@@ -64,7 +84,11 @@ export function buildCreateTask(context: WriteContext, fields: NewTask): Mutatio
 }
 
 /** Returns null when no field differs from `task`. */
-export function buildUpdateTask(context: WriteContext, task: Task, fields: TaskFields): Mutation | null {
+export function buildUpdateTask(
+  context: WriteContext,
+  task: Task,
+  fields: TaskFields,
+): Mutation | null {
   const changes = selectChangedFields(task, fields);
   if (Object.keys(changes).length === 0) return null;
   const updatedAt = getWriteTime(context, task.updatedAt);
@@ -79,7 +103,11 @@ export function buildDeleteTask(task: Task): Mutation {
   return { type: 'deleteTask', task: { operation: 'delete', record: omitComments(task) } };
 }
 
-export function buildCreateComment(context: WriteContext, task: Schemas['TaskDetail'], body: string): Mutation {
+export function buildCreateComment(
+  context: WriteContext,
+  task: Schemas['TaskDetail'],
+  body: string,
+): Mutation {
   const createdAt = getWriteTime(context, task.comments.at(-1)?.createdAt);
   const fields = { commentCount: task.commentCount + 1 };
   return {

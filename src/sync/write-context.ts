@@ -10,7 +10,10 @@ export interface WriteContext {
 }
 
 /** The time of a write: the present, but later than each of the displayed `timestamps`. */
-export function getWriteTime({ serverTime }: WriteContext, ...timestamps: (string | undefined)[]): string {
+export function getWriteTime(
+  { serverTime }: WriteContext,
+  ...timestamps: (string | undefined)[]
+): string {
   const minimumTimes = timestamps.map((timestamp) => (timestamp ? Date.parse(timestamp) + 1 : 0));
   return new Date(Math.max(serverTime, ...minimumTimes)).toISOString();
 }
@@ -20,10 +23,14 @@ export function getAuthor({ user }: WriteContext): Schemas['Person'] {
 }
 
 /** Returns the defined values of `fields` that differ from those of `record`. */
-export function selectChangedFields<Fields extends object>(record: object, fields: Fields): Partial<Fields> {
+export function selectChangedFields<Fields extends object>(
+  record: object,
+  fields: Fields,
+): Partial<Fields> {
   const values = new Map(Object.entries(record));
   const changedEntries = Object.entries(fields).filter(
-    ([name, value]) => value !== undefined && reuseUnchanged(values.get(name), value) !== values.get(name),
+    ([name, value]) =>
+      value !== undefined && reuseUnchanged(values.get(name), value) !== values.get(name),
   );
   // `Object.fromEntries` loses the key types.
   return Object.fromEntries(changedEntries) as Partial<Fields>;

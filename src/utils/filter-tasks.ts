@@ -13,7 +13,10 @@ export function isActiveTask(task: Pick<Task, 'status'>): boolean {
   return task.status === 'open' || task.status === 'inProgress';
 }
 
-export function isOverdueTask(task: Pick<Task, 'status' | 'dueDate'>, today: CalendarDate): boolean {
+export function isOverdueTask(
+  task: Pick<Task, 'status' | 'dueDate'>,
+  today: CalendarDate,
+): boolean {
   return isActiveTask(task) && task.dueDate !== null && task.dueDate < today;
 }
 

@@ -24,13 +24,18 @@ export function SyncBanner({ style }: { readonly style?: StyleProp<ViewStyle> })
 
   return (
     <View style={[styles.banners, style]}>
-      {!isOnline && <Banner icon="cloud-off" message={count > 0 ? `${cause} · ${pendingText}` : cause} />}
+      {!isOnline && (
+        <Banner icon="cloud-off" message={count > 0 ? `${cause} · ${pendingText}` : cause} />
+      )}
       {unsavedWrites.length > 0 && (
         <Banner
           icon="error-outline"
           tone="danger"
           message={t('banner.notSaved', { count: unsavedWrites.length })}
-          action={{ label: t('banner.review'), onPress: () => navigation.navigate('UnsavedWrites') }}
+          action={{
+            label: t('banner.review'),
+            onPress: () => navigation.navigate('UnsavedWrites'),
+          }}
         />
       )}
     </View>

@@ -62,10 +62,27 @@ export function UnsavedWriteCard({ write }: { readonly write: UnsavedWrite }) {
       </AppText>
       <View style={styles.actions}>
         {write.error && (
-          <Button label={t('common:retry')} icon="refresh" variant="soft" size="compact" onPress={() => void queue.retry(write.id)} />
+          <Button
+            label={t('common:retry')}
+            icon="refresh"
+            variant="soft"
+            size="compact"
+            onPress={() => void queue.retry(write.id)}
+          />
         )}
-        <Button label={t('common:copy')} variant="text" size="compact" onPress={() => void copyWrite().catch(showError)} />
-        <Button label={t('common:discard')} variant="dangerSoft" size="compact" style={styles.discard} onPress={() => void discardWrite().catch(showError)} />
+        <Button
+          label={t('common:copy')}
+          variant="text"
+          size="compact"
+          onPress={() => void copyWrite().catch(showError)}
+        />
+        <Button
+          label={t('common:discard')}
+          variant="dangerSoft"
+          size="compact"
+          style={styles.discard}
+          onPress={() => void discardWrite().catch(showError)}
+        />
       </View>
     </Card>
   );
