@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { App } from '@/App';
@@ -13,6 +14,7 @@ import { setNetworkConnected } from './device';
 import { createFakeServices } from './fake-services';
 import { flushPromises } from './flush-promises';
 import { createServer } from './server';
+import { SingleScreenApp } from './SingleScreenApp';
 
 type RouteParams = RootStackParamList & TabParamList;
 
@@ -59,7 +61,27 @@ export function advanceTime(durationMs: number) {
 }
 
 /** Renders the real app against an in-memory server, and resolves when its screen has loaded. */
-export async function renderApp(options: RenderOptions = {}) {
+export function renderApp(options: RenderOptions = {}) {
+  return renderRoot(App, options);
+}
+
+/** Renders one component as a signed-in user's only screen. `Other` is an empty second screen. */
+export function renderSignedIn(element: ReactElement, options: RenderOptions = {}) {
+  return renderRoot((props) => <SingleScreenApp {...props}>{element}</SingleScreenApp>, options);
+}
+
+/** `renderSignedIn` for a hook. `results` has one element per render. */
+export async function renderSignedInHook<Result>(useHook: () => Result, options?: RenderOptions) {
+  const results: Result[] = [];
+  function HookCaller() {
+    results.push(useHook());
+    return null;
+  }
+  const app = await renderSignedIn(<HookCaller />, options);
+  return { ...app, results, getResult: () => results.at(-1) as Result };
+}
+
+async function renderRoot(Root: typeof App, options: RenderOptions) {
   const server = options.server ?? createServer({ ...options, user: options.user ?? undefined });
   if (options.user) server.records.user = options.user;
   const services = { ...createFakeServices(), apiAdapter: server.adapter, ...options.services };
@@ -72,7 +94,7 @@ export async function renderApp(options: RenderOptions = {}) {
 
   async function startApp(location: Location) {
     render(
-      <App
+      <Root
         services={services}
         initialNavigationState={buildNavigationState(location)}
         onStoresCreated={(createdStores) => (stores = createdStores)}

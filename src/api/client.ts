@@ -43,7 +43,14 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 export function createApiClient(options: ApiClientOptions) {
   const { baseUrl, adapter, getToken, onUnauthorized, onResponse, onNoResponse } = options;
   const baseURL = `${baseUrl}/api/v1`;
-  const http = createAxios({ baseURL, adapter, validateStatus: null });
+  const http = createAxios({
+    baseURL,
+    adapter,
+    validateStatus: null,
+    responseType: 'json',
+    // A truncated body is then a failed request, not a string in place of a record.
+    transitional: { silentJSONParsing: false },
+  });
 
   function reportNoResponse(code: 'timeout' | 'unreachable', message: string): ApiError {
     onNoResponse(code);
