@@ -1,0 +1,104 @@
+"""Batches: the emails of one sending, one for each participant of a meeting."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from minutebook.accounts.models import User
+from minutebook.core.database import JsonObject, db
+from minutebook.deliveries.schemas import DeliveryStatus
+from minutebook.mail.models import Email, EmailKind, EmailStatus
+from minutebook.mail.outbox import queue_email, require_recipient_allowance
+from minutebook.meetings.models import Meeting, Participant
+
+BATCH_ID = Email.payload["batch_id"].as_string()
+
+
+def queue_deliveries(
+    meeting: Meeting, kind: EmailKind, batch_id: UUID, payload: JsonObject, sender: User
+) -> None:
+    """Queue an email for each participant who has none in the batch. meeting is locked."""
+    recipients = list_missing_recipients(meeting, batch_id)
+    require_recipient_allowance(sender, len(recipients))
+    for recipient in recipients:
+        queue_email(
+            kind,
+            recipient,
+            payload | {"batch_id": str(batch_id)},
+            deduplication_key=build_deduplication_key(str(batch_id), recipient),
+            meeting_id=meeting.id,
+            caused_by=sender,
+        )
+
+
+def build_deduplication_key(batch_id: str, recipient: str) -> str:
+    return f"batch:{batch_id}:{recipient}"
+
+
+def list_recipients(meeting: Meeting) -> list[str]:
+    return [participant.email for participant in meeting.participants if participant.email]
+
+
+def list_missing_recipients(meeting: Meeting, batch_id: UUID) -> list[str]:
+    queued_recipients = {email.recipient for email in list_batch_emails(meeting, batch_id)}
+    return [each for each in list_recipients(meeting) if each not in queued_recipients]
+
+
+def list_batch_emails(meeting: Meeting, batch_id: UUID) -> Sequence[Email]:
+    statement = select(Email).where(Email.meeting_id == meeting.id, str(batch_id) == BATCH_ID)
+    return db.session.scalars(statement.order_by(Email.created_at, Email.recipient)).all()
+
+
+def is_batch_complete(meeting: Meeting, batch_id: UUID) -> bool:
+    final_statuses = (EmailStatus.SENT, EmailStatus.SKIPPED)
+    is_unresolved = exists().where(
+        Email.meeting_id == meeting.id,
+        str(batch_id) == BATCH_ID,
+        Email.status.not_in(final_statuses),
+    )
+    return not db.session.scalar(select(is_unresolved))
+
+
+def is_still_participant(email: Email) -> bool:
+    is_participant = exists().where(
+        Participant.meeting_id == email.meeting_id, Participant.email == email.recipient
+    )
+    return bool(db.session.scalar(select(is_participant)))
+
+
+def describe_latest_batch(meeting: Meeting, kind: EmailKind) -> JsonObject:
+    """Return the values for DeliveryListSchema."""
+    batch_id = db.session.scalar(
+        select(BATCH_ID)
+        .where(Email.meeting_id == meeting.id, Email.kind == kind)
+        .order_by(Email.created_at.desc())
+        .limit(1)
+    )
+    emails = list_batch_emails(meeting, UUID(batch_id)) if batch_id else []
+    participants = {participant.email: participant for participant in meeting.participants}
+    return {"items": [describe_delivery(each, participants.get(each.recipient)) for each in emails]}
+
+
+def describe_delivery(email: Email, participant: Participant | None) -> JsonObject:
+    return {
+        "id": email.id,
+        "email": email.recipient,
+        "name": participant.display_name if participant else None,
+        "status": get_delivery_status(email),
+        "can_correct_address": can_correct_address(email, participant),
+    }
+
+
+def get_delivery_status(email: Email) -> DeliveryStatus:
+    if email.status == EmailStatus.PENDING and email.attempt_count > 1:
+        return DeliveryStatus.DELAYED
+    return DeliveryStatus(email.status)
+
+
+def can_correct_address(email: Email, participant: Participant | None) -> bool:
+    """The organizer's address is that of their account, which never changes."""
+    if participant is None or email.status != EmailStatus.FAILED:
+        return False
+    organizer = participant.meeting.organizer
+    return organizer is None or organizer.email != participant.email

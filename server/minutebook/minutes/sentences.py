@@ -1,0 +1,71 @@
+"""The conventional sentences of minutes, in the language that use_language selects."""
+
+from datetime import date
+
+from minutebook.core.database import JsonObject
+from minutebook.core.date_formats import format_long_date
+from minutebook.core.translation import gettext, ngettext
+from minutebook.minutes.source import ApprovedMinutes
+from minutebook.notes.models import MotionOutcome
+from minutebook.tasks.models import TaskStatus
+
+
+def describe_motion(motion: JsonObject) -> str:
+    """Moved by Ada, seconded by Sam, and carried (5 for, 1 against)."""
+    is_carried = motion["outcome"] == MotionOutcome.CARRIED
+    outcome = gettext("carried") if is_carried else gettext("defeated")
+    votes = describe_votes(motion)
+    if motion["seconder"]:
+        sentence = gettext("Moved by %(mover)s, seconded by %(seconder)s, and %(result)s.")
+    else:
+        sentence = gettext("Moved by %(mover)s and %(result)s.")
+    return sentence % (motion | {"result": f"{outcome} ({votes})" if votes else outcome})
+
+
+def describe_votes(motion: JsonObject) -> str:
+    abstention_count = motion["abstentions"] or 0
+    phrases = {
+        "votes_for": gettext("%(count)d for"),
+        "votes_against": gettext("%(count)d against"),
+        "abstentions": ngettext("%(count)d abstention", "%(count)d abstentions", abstention_count),
+    }
+    return ", ".join(
+        phrase % {"count": motion[name]}
+        for name, phrase in phrases.items()
+        if motion[name] is not None
+    )
+
+
+def describe_quorum(present_count: int, quorum: int) -> str:
+    if present_count >= quorum:
+        sentence = gettext("Met (%(present)d present, %(quorum)d required)")
+    else:
+        sentence = gettext("Not met (%(present)d present, %(quorum)d required)")
+    return sentence % {"present": present_count, "quorum": quorum}
+
+
+def describe_approved_minutes(minutes: ApprovedMinutes) -> str:
+    """The sentence in the minutes of the approving meeting."""
+    if minutes.is_corrected:
+        sentence = gettext("The minutes of “%(title)s” (%(date)s) were approved as corrected.")
+    else:
+        sentence = gettext("The minutes of “%(title)s” (%(date)s) were approved.")
+    return sentence % {"title": minutes.title, "date": minutes.date}
+
+
+def describe_approval(meeting_title: str, approval_date: date, is_corrected: bool) -> str:
+    """The sentence in the approved minutes."""
+    if is_corrected:
+        sentence = gettext("Approved as corrected on %(date)s at “%(title)s”.")
+    else:
+        sentence = gettext("Approved on %(date)s at “%(title)s”.")
+    return sentence % {"title": meeting_title, "date": format_long_date(approval_date)}
+
+
+def describe_task_status(status: TaskStatus) -> str:
+    return {
+        TaskStatus.OPEN: gettext("Open"),
+        TaskStatus.IN_PROGRESS: gettext("In progress"),
+        TaskStatus.DONE: gettext("Done"),
+        TaskStatus.CANCELLED: gettext("Cancelled"),
+    }[status]
