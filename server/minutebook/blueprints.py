@@ -3,7 +3,9 @@ from minutebook.agenda import routes as agenda_routes
 from minutebook.attendance import routes as attendance_routes
 from minutebook.billing import routes as billing_routes
 from minutebook.core import health
+from minutebook.deliveries import routes as delivery_routes
 from minutebook.meetings import routes as meeting_routes
+from minutebook.minutes import routes as minutes_routes
 from minutebook.notes import routes as note_routes
 from minutebook.tasks import routes as task_routes
 
@@ -12,8 +14,10 @@ BLUEPRINTS = [
     agenda_routes.blueprint,
     attendance_routes.blueprint,
     billing_routes.blueprint,
+    delivery_routes.blueprint,
     health.blueprint,
     meeting_routes.blueprint,
+    minutes_routes.blueprint,
     note_routes.blueprint,
     task_routes.blueprint,
 ]

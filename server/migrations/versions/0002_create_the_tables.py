@@ -387,10 +387,18 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("meeting_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
-        sa.Column(
-            "document", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
-        ),
+        sa.Column("document", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approving_meeting_id", sa.Uuid(), nullable=True),
+        sa.Column("is_corrected", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["approving_meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_minutes_versions_approving_meeting_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["meeting_id"],
             ["meetings.id"],
@@ -401,6 +409,19 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "meeting_id", "number", name=op.f("uq_minutes_versions_meeting_id_number")
         ),
+    )
+    op.create_index(
+        op.f("ix_minutes_versions_approving_meeting_id"),
+        "minutes_versions",
+        ["approving_meeting_id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_minutes_versions_approved",
+        "minutes_versions",
+        ["meeting_id"],
+        unique=True,
+        postgresql_where=sa.text("approved_at IS NOT NULL"),
     )
     op.create_table(
         "participants",
@@ -742,6 +763,12 @@ def downgrade() -> None:
     op.drop_table("agenda_items")
     op.drop_index(op.f("ix_participants_email_meeting_id"), table_name="participants")
     op.drop_table("participants")
+    op.drop_index(
+        "uq_minutes_versions_approved",
+        table_name="minutes_versions",
+        postgresql_where=sa.text("approved_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_minutes_versions_approving_meeting_id"), table_name="minutes_versions")
     op.drop_table("minutes_versions")
     op.drop_table("minutes")
     op.drop_index(op.f("ix_emails_recipient"), table_name="emails")

@@ -26,6 +26,7 @@ ErrorCode = Literal[
     "meeting_cancelled",
     "meeting_not_finished",
     "minutes_approved",
+    "minutes_changed",
     "not_found",
     "note_limit",
     "participant_limit",

@@ -19,7 +19,9 @@ NEWEST_FIRST = select(MinutesVersion).order_by(MinutesVersion.number.desc())
 
 
 def list_published_versions(meeting: Meeting) -> Sequence[MinutesVersion]:
-    return db.session.scalars(NEWEST_FIRST.filter_by(meeting_id=meeting.id).where(IS_PUBLISHED)).all()
+    return db.session.scalars(
+        NEWEST_FIRST.filter_by(meeting_id=meeting.id).where(IS_PUBLISHED)
+    ).all()
 
 
 def find_latest_version(meeting: Meeting) -> MinutesVersion | None:
