@@ -143,6 +143,7 @@ def upgrade() -> None:
         sa.Column("department_id", sa.Uuid(), nullable=True),
         sa.Column("previous_meeting_id", sa.Uuid(), nullable=True),
         sa.Column("calendar_event_ref", sa.Text(), nullable=True),
+        sa.Column("calendar_series_ref", sa.Text(), nullable=True),
         sa.Column("agenda_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("minutes_sent_at", sa.DateTime(timezone=True), nullable=True),

@@ -9,6 +9,7 @@ from minutebook.agenda.models import AgendaProposal
 from minutebook.agenda.service import list_agenda_items
 from minutebook.core.database import JsonObject, db
 from minutebook.documents.queries import describe_document, list_documents
+from minutebook.meetings.carry_over import list_uncarried_task_ids
 from minutebook.meetings.models import Meeting, Participant
 from minutebook.meetings.permissions import (
     can_delete_meeting,
@@ -27,6 +28,7 @@ def build_meeting_detail(meeting: Meeting, user: User) -> JsonObject:
     db.session.flush()
     db.session.expire(meeting, ["participants", "project", "department"])
     linked_meetings = list_linked_meetings(meeting, user)
+    can_edit = can_edit_meeting(meeting, user)
     return describe_meeting_header(meeting, user) | {
         "organization_id": meeting.organization_id,
         "description": meeting.description,
@@ -41,13 +43,14 @@ def build_meeting_detail(meeting: Meeting, user: User) -> JsonObject:
         "next_meetings": [
             linked for linked in linked_meetings if linked.previous_meeting_id == meeting.id
         ],
+        "newer_task_count": len(list_uncarried_task_ids(meeting)) if can_edit else 0,
         "participants": [describe_participant(each, meeting) for each in meeting.participants],
         "agenda_items": list_agenda_items(meeting),
         "proposals": list_proposals(meeting, user),
         "notes": list_meeting_notes(meeting, user),
         "tasks": list_meeting_tasks(meeting, user),
         "documents": [describe_document(each, meeting, user) for each in list_documents(meeting)],
-        "can_edit": can_edit_meeting(meeting, user),
+        "can_edit": can_edit,
         "can_delete": can_delete_meeting(meeting, user),
         "can_contribute": not meeting.cancelled_at,
         "can_read_minutes": can_read_minutes(meeting, user),

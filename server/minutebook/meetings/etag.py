@@ -10,6 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     BindParameter,
+    CompoundSelect,
     Select,
     SQLColumnExpression,
     Text,
@@ -56,7 +57,14 @@ def build_etag_statement(meeting_id: BindParameter[UUID], user_id: BindParameter
     )
     project_ids = union(select(meeting.c.project_id), select(tasks.c.project_id))
     department_ids = union(select(meeting.c.department_id), select(tasks.c.department_id))
+    # The organizer's newer_task_count depends on the previous meeting's tasks.
+    previous_id = select(meeting.c.previous_meeting_id).where(meeting.c.organizer_id == user_id)
+    previous_task_ids: CompoundSelect[UUID] = union_all(
+        select(Task.id).where(Task.meeting_id.in_(previous_id)),
+        select(CarriedTask.task_id).where(CarriedTask.meeting_id.in_(previous_id)),
+    )
     versions = union_all(
+        select_row_versions(Task, Task.id.in_(previous_task_ids)),
         select_row_versions(Meeting, Meeting.id.in_(linked_meeting_ids)),
         select_row_versions(Participant, Participant.meeting_id.in_(linked_meeting_ids)),
         select_row_versions(User, User.email.in_(emails)),

@@ -29,7 +29,7 @@ MEETING_ROWS = select(
 
 
 def list_meetings(user: User, query: JsonObject) -> JsonObject:
-    """Upcoming meetings come soonest first, after the undated; the others, newest first."""
+    """Upcoming meetings come soonest first, after the undated; the others, latest first."""
     scope = query["scope"]
     is_visible = Meeting.id.in_(select_visible_meeting_ids(user))
     sort_time = (
@@ -38,7 +38,7 @@ def list_meetings(user: User, query: JsonObject) -> JsonObject:
         else func.coalesce(Meeting.starts_at, EPOCH)
     )
     page = fetch_page(
-        MEETING_ROWS.where(is_visible, match_scope(scope, query["day_start"])),
+        MEETING_ROWS.where(is_visible, match_scope(scope, query["day_start"], user)),
         [sort_time, Meeting.id],
         query,
         list_name=scope,
@@ -50,10 +50,13 @@ def list_meetings(user: User, query: JsonObject) -> JsonObject:
         ],
         "next_cursor": page["next_cursor"],
         "draft_count": db.session.scalar(select(func.count()).where(is_visible, is_draft)),
+        "has_meetings": db.session.scalar(select(select_visible_meeting_ids(user).exists())),
     }
 
 
-def match_scope(scope: MeetingScope, day_start: datetime) -> ColumnElement[bool]:
+def match_scope(scope: MeetingScope, day_start: datetime, user: User) -> ColumnElement[bool]:
+    if scope == MeetingScope.ORGANIZED:
+        return (Meeting.organizer_id == user.id) & ~is_draft
     if scope == MeetingScope.DRAFTS:
         return is_draft
     if scope == MeetingScope.PAST:

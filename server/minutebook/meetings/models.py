@@ -57,7 +57,9 @@ class Meeting(Base):
     previous_meeting_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("meetings.id", ondelete="SET NULL"), index=True
     )
+    # The device calendar's ids of the imported occurrence and of its recurring event.
     calendar_event_ref: Mapped[str | None]
+    calendar_series_ref: Mapped[str | None]
     agenda_sent_at: Mapped[datetime | None]
     finished_at: Mapped[datetime | None]
     minutes_sent_at: Mapped[datetime | None]

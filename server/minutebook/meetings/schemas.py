@@ -1,4 +1,5 @@
 from enum import StrEnum
+from uuid import uuid4
 
 from marshmallow import fields, validate
 
@@ -12,6 +13,7 @@ from minutebook.core.fields import BoundedInteger, Choice, EmailAddress, Instant
 from minutebook.core.schemas import (
     PageQuerySchema,
     PageSchema,
+    PersonSchema,
     RequestSchema,
     ResponseSchema,
 )
@@ -22,12 +24,15 @@ from minutebook.organizations.schemas import CategorySchema
 from minutebook.tasks.schemas import TaskSchema
 
 MAX_NAME_LENGTH = 120
+MAX_CALENDAR_REF_LENGTH = 1000
 
 
 class MeetingScope(StrEnum):
     UPCOMING = "upcoming"
     PAST = "past"
     DRAFTS = "drafts"
+    # The meetings that the user can follow up.
+    ORGANIZED = "organized"
 
 
 class ParticipantSchema(ResponseSchema):
@@ -63,6 +68,21 @@ class MeetingSummarySchema(MeetingHeaderSchema):
 class MeetingPageSchema(PageSchema):
     items = fields.List(fields.Nested(MeetingSummarySchema))
     draft_count = fields.Integer()
+    # Whether any scope has a meeting.
+    has_meetings = fields.Boolean()
+
+
+class ImportedMeetingSchema(MeetingLinkSchema):
+    calendar_event_ref = fields.String()
+    calendar_series_ref = fields.String(allow_none=True)
+
+
+class ImportedMeetingListSchema(ResponseSchema):
+    items = fields.List(fields.Nested(ImportedMeetingSchema))
+
+
+class ContactListSchema(ResponseSchema):
+    items = fields.List(fields.Nested(PersonSchema))
 
 
 class MeetingSchema(MeetingHeaderSchema):
@@ -76,6 +96,8 @@ class MeetingSchema(MeetingHeaderSchema):
     # Only those meetings of the chain that the user sees.
     previous_meeting = fields.Nested(MeetingLinkSchema, allow_none=True)
     next_meetings = fields.List(fields.Nested(MeetingLinkSchema))
+    # The previous meeting's open tasks that the user can still carry into this one.
+    newer_task_count = fields.Integer()
     participants = fields.List(fields.Nested(ParticipantSchema))
     agenda_items = fields.List(fields.Nested(AgendaItemSchema))
     proposals = fields.List(fields.Nested(AgendaProposalSchema))
@@ -96,9 +118,15 @@ class MeetingListQuerySchema(PageQuerySchema):
     day_start = Instant(required=True)
 
 
-class ParticipantInputSchema(RequestSchema):
-    email = EmailAddress(required=True)
+class ParticipantUpdateSchema(RequestSchema):
+    email = EmailAddress()
     name = Text(MAX_NAME_LENGTH, allow_none=True)
+
+
+class ParticipantInputSchema(ParticipantUpdateSchema):
+    # Identifies an existing participant whose email is being corrected.
+    id = fields.UUID(load_default=None)
+    email = EmailAddress(required=True)
 
 
 class MeetingUpdateSchema(RequestSchema):
@@ -113,16 +141,24 @@ class MeetingUpdateSchema(RequestSchema):
     quorum = BoundedInteger(1, MAX_PARTICIPANTS, allow_none=True)
     project_id = fields.UUID(allow_none=True)
     department_id = fields.UUID(allow_none=True)
+    # Replaces every participant except the organizer and guests.
+    participants = fields.List(
+        fields.Nested(ParticipantInputSchema), validate=validate.Length(max=MAX_PARTICIPANTS)
+    )
 
 
 class MeetingCreateSchema(MeetingUpdateSchema):
+    # A request that repeats an id creates no second meeting.
+    id = fields.UUID(load_default=uuid4)
     title = Text(120, required=True)
     duration_min = BoundedInteger(5, 600, required=True)
-    participants = fields.List(
-        fields.Nested(ParticipantInputSchema),
-        load_default=list,
-        validate=validate.Length(max=MAX_PARTICIPANTS),
-    )
+    calendar_event_ref = Text(MAX_CALENDAR_REF_LENGTH, allow_none=True)
+    calendar_series_ref = Text(MAX_CALENDAR_REF_LENGTH, allow_none=True)
+    previous_meeting_id = fields.UUID(load_default=None)
+    # For a follow-up: copy the whole previous agenda, not only its deferred items.
+    repeats_agenda = fields.Boolean(load_default=False)
+    # For a follow-up: add the approval item, which shows the previous minutes to the participants.
+    approves_minutes = fields.Boolean(load_default=False)
     agenda_items = fields.List(
         fields.Nested(AgendaItemCreateSchema),
         load_default=list,
