@@ -1,8 +1,20 @@
 """The filtered task list. src/utils/filter-tasks.ts applies the same filters offline."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import date
+from typing import Any
 
-from sqlalchemy import ColumnElement, and_, func, select, true
+from sqlalchemy import (
+    ColumnElement,
+    RowMapping,
+    Select,
+    SQLColumnExpression,
+    and_,
+    func,
+    select,
+    true,
+)
 
 from minutebook.accounts.models import User
 from minutebook.core.database import JsonObject, db
@@ -15,18 +27,47 @@ from minutebook.tasks.schemas import TaskStatusFilter
 CLOSED_STATUS_FILTERS = (TaskStatusFilter.DONE, TaskStatusFilter.CANCELLED)
 
 
+@dataclass(frozen=True)
+class TaskOrder:
+    name: str
+    sort_keys: Sequence[SQLColumnExpression[Any]]
+    is_descending: bool
+
+
+DUE_DATE_ORDER = TaskOrder(
+    "tasks", [func.coalesce(Task.due_date, date.max), Task.created_at, Task.id], is_descending=False
+)
+LAST_CHANGE_ORDER = TaskOrder("closed", [Task.updated_at, Task.id], is_descending=True)
+
+
 def list_tasks(user: User, query: JsonObject) -> JsonObject:
-    """Return a page by due date, undated last. Closed tasks come most recently changed first."""
-    scope = match_scope_filters(user, query)
-    statement = select_task_rows(user).where(scope, match_status_filters(query))
-    if query.get("status") in CLOSED_STATUS_FILTERS:
-        page = fetch_page(
-            statement, [Task.updated_at, Task.id], query, list_name="closed", is_descending=True
-        )
-    else:
-        due_date = func.coalesce(Task.due_date, date.max)
-        page = fetch_page(statement, [due_date, Task.created_at, Task.id], query, list_name="tasks")
-    return page | {"counts": count_tasks(scope, query["today"])}
+    order = get_task_order(query)
+    page = fetch_page(
+        select_filtered_tasks(user, query),
+        order.sort_keys,
+        query,
+        list_name=order.name,
+        is_descending=order.is_descending,
+    )
+    return page | {"counts": count_tasks(match_scope_filters(user, query), query["today"])}
+
+
+def list_all_tasks(user: User, query: JsonObject) -> Sequence[RowMapping]:
+    order = get_task_order(query)
+    sort_keys = [key.desc() if order.is_descending else key for key in order.sort_keys]
+    statement = select_filtered_tasks(user, query).order_by(*sort_keys)
+    return db.session.execute(statement).mappings().all()
+
+
+def get_task_order(query: JsonObject) -> TaskOrder:
+    """Order by due date, undated last. Closed tasks come most recently changed first."""
+    return LAST_CHANGE_ORDER if query.get("status") in CLOSED_STATUS_FILTERS else DUE_DATE_ORDER
+
+
+def select_filtered_tasks(user: User, query: JsonObject) -> Select[*tuple[Any, ...]]:
+    return select_task_rows(user).where(
+        match_scope_filters(user, query), match_status_filters(query)
+    )
 
 
 def match_scope_filters(user: User, query: JsonObject) -> ColumnElement[bool]:

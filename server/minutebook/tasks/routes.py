@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from flask import Blueprint
+from flask import Blueprint, Response
 
 from minutebook.accounts.sessions import get_current_user
 from minutebook.core.database import JsonObject, db
 from minutebook.core.operation import API_PREFIX, api_operation
-from minutebook.tasks import listing, queries, service
+from minutebook.tasks import csv_export, filter_options, listing, queries, service
 from minutebook.tasks.permissions import (
     lock_visible_task,
     require_task_creator,
@@ -15,6 +15,8 @@ from minutebook.tasks.schemas import (
     CommentCreateSchema,
     TaskCreateSchema,
     TaskDetailSchema,
+    TaskExportQuerySchema,
+    TaskFilterOptionsSchema,
     TaskListQuerySchema,
     TaskPageSchema,
     TaskUpdateSchema,
@@ -28,6 +30,21 @@ blueprint = Blueprint("tasks", __name__, url_prefix=API_PREFIX)
 def list_tasks(query: JsonObject) -> JsonObject:
     """List the tasks that the user sees and that match every given filter."""
     return listing.list_tasks(get_current_user(), query)
+
+
+@blueprint.get("/task-filter-options")
+@api_operation(response=TaskFilterOptionsSchema)
+def get_task_filter_options() -> JsonObject:
+    """List the owners, projects and departments of the tasks that the user sees."""
+    return filter_options.get_filter_options(get_current_user())
+
+
+@blueprint.get("/task-export")
+@api_operation(query=TaskExportQuerySchema, media_type="text/csv")
+def export_tasks(query: JsonObject) -> Response:
+    """Return every page of the filtered task list as CSV."""
+    tasks = listing.list_all_tasks(get_current_user(), query)
+    return Response(csv_export.render_csv(tasks, query["language"]), mimetype="text/csv")
 
 
 @blueprint.get("/tasks/<uuid:task_id>")

@@ -18,6 +18,7 @@ from minutebook.core.schemas import (
     ResponseSchema,
     TimestampedWriteSchema,
 )
+from minutebook.core.translation import Language
 from minutebook.notes.models import MAX_NOTE_LENGTH
 from minutebook.organizations.schemas import CategorySchema
 from minutebook.tasks.models import MAX_COMMENT_LENGTH, MAX_TITLE_LENGTH, CommentChannel, TaskStatus
@@ -101,6 +102,17 @@ class TaskFilterSchema(RequestSchema):
 
 class TaskListQuerySchema(TaskFilterSchema, PageQuerySchema):
     pass
+
+
+class TaskExportQuerySchema(TaskFilterSchema):
+    # The app's language, which is a setting of the device.
+    language = Choice(Language, load_default=Language.ENGLISH)
+
+
+class TaskFilterOptionsSchema(ResponseSchema):
+    owners = fields.List(fields.Nested(PersonSchema))
+    projects = fields.List(fields.Nested(CategorySchema))
+    departments = fields.List(fields.Nested(CategorySchema))
 
 
 class TaskUpdateSchema(TimestampedWriteSchema):
