@@ -4,9 +4,11 @@ from minutebook.attendance import routes as attendance_routes
 from minutebook.billing import routes as billing_routes
 from minutebook.core import health
 from minutebook.deliveries import routes as delivery_routes
+from minutebook.documents import routes as document_routes
 from minutebook.meetings import routes as meeting_routes
 from minutebook.minutes import routes as minutes_routes
 from minutebook.notes import routes as note_routes
+from minutebook.search import routes as search_routes
 from minutebook.tasks import routes as task_routes
 
 BLUEPRINTS = [
@@ -15,9 +17,11 @@ BLUEPRINTS = [
     attendance_routes.blueprint,
     billing_routes.blueprint,
     delivery_routes.blueprint,
+    document_routes.blueprint,
     health.blueprint,
     meeting_routes.blueprint,
     minutes_routes.blueprint,
     note_routes.blueprint,
+    search_routes.blueprint,
     task_routes.blueprint,
 ]

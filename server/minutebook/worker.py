@@ -16,6 +16,7 @@ from minutebook.accounts.throttling import delete_expired_attempts
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
 from minutebook.core.idempotency import delete_expired_keys
+from minutebook.documents.objects import delete_unreferenced_objects
 from minutebook.mail.delivery import deliver_due_emails
 
 JOB_INTERVALS: dict[Callable[[], object], timedelta] = {
@@ -24,6 +25,7 @@ JOB_INTERVALS: dict[Callable[[], object], timedelta] = {
     delete_expired_codes: timedelta(hours=1),
     delete_expired_keys: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),
+    delete_unreferenced_objects: timedelta(minutes=1),
 }
 
 

@@ -518,6 +518,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "stored_objects",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("reserved_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_stored_objects_document_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_stored_objects")),
+        sa.UniqueConstraint("document_id", name=op.f("uq_stored_objects_document_id")),
+    )
+    op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("meeting_id", sa.Uuid(), nullable=False),
@@ -759,6 +773,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notes_author_id"), table_name="notes")
     op.drop_index(op.f("ix_notes_agenda_item_id"), table_name="notes")
     op.drop_table("notes")
+    op.drop_table("stored_objects")
     op.drop_index(op.f("ix_agenda_items_minutes_version_id"), table_name="agenda_items")
     op.drop_index(op.f("ix_agenda_items_meeting_id_position"), table_name="agenda_items")
     op.drop_table("agenda_items")

@@ -101,6 +101,8 @@ def load_arguments(operation: Operation) -> dict[str, Any]:
     if operation.body:
         arguments["body"] = load_json_body(operation.body)
     if operation.form:
+        # Receiving a file can take minutes, during which no connection may stay checked out.
+        db.session.commit()
         arguments["form"] = load_form(operation.form)
     if operation.query:
         arguments["query"] = load_query(operation.query)
