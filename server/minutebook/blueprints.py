@@ -1,4 +1,5 @@
 from minutebook.accounts import routes as account_routes
+from minutebook.action_links import routes as action_link_routes
 from minutebook.agenda import routes as agenda_routes
 from minutebook.attendance import routes as attendance_routes
 from minutebook.billing import routes as billing_routes
@@ -13,6 +14,7 @@ from minutebook.tasks import routes as task_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
+    action_link_routes.blueprint,
     agenda_routes.blueprint,
     attendance_routes.blueprint,
     billing_routes.blueprint,

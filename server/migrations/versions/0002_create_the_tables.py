@@ -75,6 +75,18 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "organization_opt_outs",
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_organization_opt_outs_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("organization_id", "email", name=op.f("pk_organization_opt_outs")),
+    )
+    op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -685,6 +697,32 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
+        "action_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_action_tokens_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_action_tokens_task_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_action_tokens")),
+    )
+    op.create_index(
+        op.f("ix_action_tokens_expires_at"), "action_tokens", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_action_tokens_organization_id"), "action_tokens", ["organization_id"], unique=False
+    )
+    op.create_index(op.f("ix_action_tokens_task_id"), "action_tokens", ["task_id"], unique=False)
+    op.create_table(
         "carried_tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("meeting_id", sa.Uuid(), nullable=False),
@@ -741,15 +779,90 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_comments_task_id_created_at"), "comments", ["task_id", "created_at"], unique=False
     )
+    op.create_table(
+        "overdue_reminders",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_overdue_reminders_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("task_id", name=op.f("pk_overdue_reminders")),
+    )
+    op.create_table(
+        "task_opt_outs",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_opt_outs_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("task_id", "email", name=op.f("pk_task_opt_outs")),
+    )
+    op.create_table(
+        "task_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "assignment",
+                "comment",
+                "status",
+                "due_date",
+                "owner_email",
+                name="taskeventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_email", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_value", sa.Text(), nullable=True),
+        sa.Column("new_value", sa.Text(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("email_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_task_events_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comments.id"],
+            name=op.f("fk_task_events_comment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["email_id"], ["emails.id"], name=op.f("fk_task_events_email_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_events_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_events")),
+    )
+    op.create_index(op.f("ix_task_events_comment_id"), "task_events", ["comment_id"], unique=False)
+    op.create_index(op.f("ix_task_events_email_id"), "task_events", ["email_id"], unique=False)
+    op.create_index(op.f("ix_task_events_recipient"), "task_events", ["recipient"], unique=False)
+    op.create_index(op.f("ix_task_events_task_id"), "task_events", ["task_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_task_events_task_id"), table_name="task_events")
+    op.drop_index(op.f("ix_task_events_recipient"), table_name="task_events")
+    op.drop_index(op.f("ix_task_events_email_id"), table_name="task_events")
+    op.drop_index(op.f("ix_task_events_comment_id"), table_name="task_events")
+    op.drop_table("task_events")
+    op.drop_table("task_opt_outs")
+    op.drop_table("overdue_reminders")
     op.drop_index(op.f("ix_comments_task_id_created_at"), table_name="comments")
     op.drop_index(op.f("ix_comments_author_email"), table_name="comments")
     op.drop_table("comments")
     op.drop_index(op.f("ix_carried_tasks_task_id"), table_name="carried_tasks")
     op.drop_index(op.f("ix_carried_tasks_agenda_item_id"), table_name="carried_tasks")
     op.drop_table("carried_tasks")
+    op.drop_index(op.f("ix_action_tokens_task_id"), table_name="action_tokens")
+    op.drop_index(op.f("ix_action_tokens_organization_id"), table_name="action_tokens")
+    op.drop_index(op.f("ix_action_tokens_expires_at"), table_name="action_tokens")
+    op.drop_table("action_tokens")
     op.drop_index(
         "ix_tasks_search_text",
         table_name="tasks",
@@ -820,6 +933,7 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index("uq_projects_name", table_name="projects")
     op.drop_table("projects")
+    op.drop_table("organization_opt_outs")
     op.drop_index("uq_departments_name", table_name="departments")
     op.drop_table("departments")
     op.drop_table("verification_codes")

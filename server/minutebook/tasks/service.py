@@ -3,12 +3,16 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import delete
+
 from minutebook.accounts.models import User
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.core.merge import clamp_to_database_time, merge_fields
 from minutebook.organizations.category_references import resolve_category_ids
 from minutebook.organizations.models import Member
+from minutebook.reminders.models import OverdueReminder
+from minutebook.task_emails import events
 from minutebook.tasks.models import Comment, CommentChannel, Task
 
 
@@ -32,12 +36,17 @@ def add_task(task: Task, creator: User) -> None:
     task.creator_id = creator.id
     task.updated_at = task.created_at
     db.session.add(task)
+    events.record_assignment(task, creator.email)
 
 
 def update_task(task: Task, changes: JsonObject, actor_email: str, edited_at: datetime) -> None:
     """Merge changes into a task whose row the caller has locked."""
     resolved_changes = resolve_category_ids(changes, task.organization_id)
-    merge_fields(task, resolved_changes, clamp_to_database_time(edited_at))
+    previous_values = events.get_tracked_values(task)
+    applied_changes = merge_fields(task, resolved_changes, clamp_to_database_time(edited_at))
+    events.record_changes(task, previous_values, actor_email)
+    if applied_changes.keys() & {"due_date", "owner_email"}:
+        db.session.execute(delete(OverdueReminder).where(OverdueReminder.task_id == task.id))
 
 
 def create_comment(task: Task, comment_id: UUID, body: JsonObject, user: User) -> None:
@@ -55,3 +64,4 @@ def create_comment(task: Task, comment_id: UUID, body: JsonObject, user: User) -
         created_at=clamp_to_database_time(body["updated_at"]),
     )
     db.session.add(comment)
+    events.record_comment(task, comment, user.email)
