@@ -116,6 +116,7 @@ export function buildMeeting(fields: Fields<'Meeting'> = {}): Schemas['Meeting']
     minutesSentAt: null,
     previousMeeting: null,
     nextMeetings: [],
+    newerTaskCount: 0,
     participants: [
       buildParticipant({ ...ADA, hasAccount: true, isOrganizer: true }),
       buildParticipant(),

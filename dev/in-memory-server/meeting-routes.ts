@@ -54,6 +54,7 @@ export function addMeetingRoutes({ on }: Router, records: Records): void {
       })),
     nextCursor: null,
     draftCount: records.meetings.filter(({ startsAt }) => startsAt === null).length,
+    hasMeetings: records.meetings.length > 0,
   }));
 
   on('get', '/meetings/{meetingId}', ({ path }) => findMeeting(path.meetingId));

@@ -1,10 +1,69 @@
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { Screen } from '@/components/ui/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-export function MeetingScreen() {
+import { MeetingFallback } from '@/components/meetings/MeetingFallback';
+import { MeetingHeader } from '@/components/meetings/MeetingHeader';
+import { MeetingNotices } from '@/components/meetings/MeetingNotices';
+import { MeetingSegmentContent } from '@/components/meetings/MeetingSegmentContent';
+import { MeetingSheets, type MeetingSheetName } from '@/components/meetings/MeetingSheets';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { useMeeting } from '@/hooks/use-meeting';
+import type { MeetingSegment, StackScreenProps } from '@/navigation/types';
+
+const NOTES_POLL_INTERVAL_MS = 2000;
+const DEFAULT_POLL_INTERVAL_MS = 15_000;
+
+export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>) {
+  const { t } = useTranslation(['meetings', 'common']);
+  const { meetingId, noteId, agendaItemId, segment = noteId ? 'notes' : 'agenda' } = route.params;
+  const pollIntervalMs = segment === 'notes' ? NOTES_POLL_INTERVAL_MS : DEFAULT_POLL_INTERVAL_MS;
+  const { data: meeting, error, refresh } = useMeeting(meetingId, pollIntervalMs);
+  const [openSheetName, setOpenSheetName] = useState<MeetingSheetName | null>(null);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  if (!meeting) return <MeetingFallback error={error} onRetry={refresh} />;
+
+  function selectSegment(newSegment: MeetingSegment) {
+    navigation.setParams({ segment: newSegment, noteId: undefined, agendaItemId: undefined });
+  }
+
+  const isCompact = segment === 'notes' || isKeyboardVisible;
   return (
-    <Screen>
-      <HeaderBar />
+    <Screen avoidsKeyboard>
+      <HeaderBar
+        title={isCompact ? meeting.title : undefined}
+        actions={
+          <IconButton
+            icon="more-horiz"
+            label={t('common:moreActions')}
+            onPress={() => setOpenSheetName('menu')}
+          />
+        }
+      />
+      {!isCompact && <MeetingHeader meeting={meeting} onOpenSheet={setOpenSheetName} />}
+      <SegmentedTabs
+        tabs={[
+          { value: 'agenda', label: t('segments.agenda'), count: meeting.agendaItems.length },
+          { value: 'notes', label: t('segments.notes'), count: meeting.notes.length },
+          { value: 'tasks', label: t('segments.tasks'), count: meeting.tasks.length },
+          { value: 'files', label: t('segments.files'), count: meeting.documents.length },
+        ]}
+        value={segment}
+        onChange={selectSegment}
+      />
+      <MeetingNotices meeting={meeting} segment={segment} />
+      <MeetingSegmentContent
+        meeting={meeting}
+        segment={segment}
+        highlightedItemId={agendaItemId}
+        highlightedNoteId={noteId}
+        onTakeNotes={() => selectSegment('notes')}
+      />
+      <MeetingSheets meeting={meeting} openName={openSheetName} onChange={setOpenSheetName} />
     </Screen>
   );
 }

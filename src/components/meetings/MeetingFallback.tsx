@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import type { ApiError } from '@/api/api-error';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
+import type { RootStackParamList } from '@/navigation/types';
+
+interface MeetingFallbackProps {
+  readonly error: ApiError | undefined;
+  readonly onRetry: () => void;
+}
+
+/** The screen of a meeting that is loading, failed to load, or is gone. */
+export function MeetingFallback({ error, onRetry }: MeetingFallbackProps) {
+  const { t } = useTranslation('meetings');
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const contentStyle = useScrollContentStyle('window');
+  const isGone = error?.code === 'not_found';
+  return (
+    <Screen>
+      <HeaderBar />
+      <ScrollView contentContainerStyle={contentStyle}>
+        {!error && <Skeleton rowCounts={[1, 4]} />}
+        {error && !isGone && <ErrorState error={error} onRetry={onRetry} />}
+        {isGone && (
+          <EmptyState
+            icon="event-busy"
+            title={t('unavailable.title')}
+            message={t('unavailable.message')}
+            action={{
+              label: t('unavailable.back'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Meetings' }),
+            }}
+          />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

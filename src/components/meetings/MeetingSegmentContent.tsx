@@ -1,0 +1,26 @@
+import type { Schemas } from '@/api/types';
+import type { MeetingSegment } from '@/navigation/types';
+
+interface MeetingSegmentContentProps {
+  readonly meeting: Schemas['Meeting'];
+  readonly segment: MeetingSegment;
+  readonly highlightedItemId?: string;
+  readonly highlightedNoteId?: string;
+  readonly onTakeNotes: () => void;
+}
+
+export function MeetingSegmentContent(props: MeetingSegmentContentProps) {
+  switch (props.segment) {
+    case 'agenda':
+      return null;
+
+    case 'notes':
+      return null;
+
+    case 'tasks':
+      return null;
+
+    case 'files':
+      return null;
+  }
+}

@@ -1,0 +1,39 @@
+import type { Schemas } from '@/api/types';
+
+import { MeetingDetailsSheet } from './MeetingDetailsSheet';
+import { MeetingMenu } from './MeetingMenu';
+import { PeopleSheet } from './PeopleSheet';
+import { PreviousMeetingSheet } from './PreviousMeetingSheet';
+
+export type MeetingSheetName = 'menu' | 'details' | 'people' | 'attendance' | 'previous';
+
+interface MeetingSheetsProps {
+  readonly meeting: Schemas['Meeting'];
+  readonly openName: MeetingSheetName | null;
+  readonly onChange: (openName: MeetingSheetName | null) => void;
+}
+
+/** The sheets of the Meeting screen, of which at most one is open. */
+export function MeetingSheets({ meeting, openName, onChange }: MeetingSheetsProps) {
+  function getModalProps(name: MeetingSheetName) {
+    return { isVisible: openName === name, onClose: () => onChange(null) };
+  }
+
+  return (
+    <>
+      <MeetingMenu meeting={meeting} onOpenSheet={onChange} {...getModalProps('menu')} />
+      <MeetingDetailsSheet meeting={meeting} {...getModalProps('details')} />
+      <PeopleSheet
+        meeting={meeting}
+        onTakeAttendance={() => onChange('attendance')}
+        {...getModalProps('people')}
+      />
+      {meeting.previousMeeting && (
+        <PreviousMeetingSheet
+          previousMeeting={meeting.previousMeeting}
+          {...getModalProps('previous')}
+        />
+      )}
+    </>
+  );
+}
