@@ -8,7 +8,8 @@ import { loadEnvironmentFile } from './dev/scripts/settings';
 loadEnvironmentFile();
 
 function findChromiumOnPath(): string | undefined {
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, 'chromium'))
     .find((filePath) => existsSync(filePath));

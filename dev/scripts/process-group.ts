@@ -2,6 +2,9 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
+// The server logs every request at this level, which would bury warnings and test results.
+const INFO_LOG_LINE = / INFO /;
+
 export interface Command {
   readonly name: string;
   readonly executable: string;
@@ -24,6 +27,10 @@ export interface ProcessGroup {
   stop(): Promise<void>;
 }
 
+function printLine(processName: string, line: string): void {
+  if (process.env.VERBOSE || !INFO_LOG_LINE.test(line)) console.log(`[${processName}] ${line}`);
+}
+
 function startProcess({ name, executable, args, cwd, env, isInteractive }: Command): ChildProcess {
   const child = spawn(executable, args, {
     cwd,
@@ -31,7 +38,7 @@ function startProcess({ name, executable, args, cwd, env, isInteractive }: Comma
     stdio: isInteractive ? 'inherit' : ['ignore', 'pipe', 'pipe'],
   });
   for (const input of [child.stdout, child.stderr]) {
-    if (input) createInterface({ input }).on('line', (line) => console.log(`[${name}] ${line}`));
+    if (input) createInterface({ input }).on('line', (line) => printLine(name, line));
   }
   return child;
 }
