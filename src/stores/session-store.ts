@@ -28,12 +28,19 @@ export interface SessionState {
   readonly token: string | null;
   /** Stays set, but stopped, after sign-out, for the screens that are still unmounting. */
   readonly account: Account | null;
+  /** The address of the user whom a 401 signed out, until the next sign-in. */
+  readonly expiredEmail: string | null;
 }
 
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
 export function createSessionStore() {
-  return createStore<SessionState>(() => ({ status: 'restoring', token: null, account: null }));
+  return createStore<SessionState>(() => ({
+    status: 'restoring',
+    token: null,
+    account: null,
+    expiredEmail: null,
+  }));
 }
 
 export function getActiveAccount(store: SessionStore): Account | null {
@@ -51,9 +58,9 @@ export function createSessionActions(
     store.getState().account?.values.stop();
   }
 
-  function closeSession(): void {
+  function closeSession(expiredEmail: string | null = null): void {
     stopAccount();
-    store.setState({ status: 'signedOut', token: null });
+    store.setState({ status: 'signedOut', token: null, expiredEmail });
   }
 
   async function openSession({ token, user }: Credentials): Promise<void> {
@@ -61,7 +68,12 @@ export function createSessionActions(
     const values = createUserValuesStore(user.id);
     await Promise.all([sync.restore(), values.restore()]);
     stopAccount();
-    store.setState({ status: 'signedIn', token, account: { user, sync, values } });
+    store.setState({
+      status: 'signedIn',
+      token,
+      account: { user, sync, values },
+      expiredEmail: null,
+    });
   }
 
   /** Opens the stored session without a request. Unreadable storage signs out and erases nothing. */
@@ -105,7 +117,7 @@ export function createSessionActions(
 
   /** Handles a 401. The user's queue and drafts stay stored for their next sign-in. */
   function expireSession(): void {
-    closeSession();
+    closeSession(store.getState().account?.user.email);
     // After a failure the stored token gets another 401 at the next start.
     AsyncStorage.removeItem(STORAGE_KEY).catch(() => undefined);
   }
