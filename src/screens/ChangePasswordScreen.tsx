@@ -1,10 +1,56 @@
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function ChangePasswordScreen() {
+import { NewPasswordField } from '@/components/accounts/NewPasswordField';
+import { SubmitScreen } from '@/components/accounts/SubmitScreen';
+import { AppText } from '@/components/ui/AppText';
+import { TextField } from '@/components/ui/TextField';
+import { useAccountField, validateFields } from '@/hooks/use-account-field';
+import { useApiClient } from '@/hooks/use-api-client';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useToast } from '@/hooks/use-toast';
+import type { StackScreenProps } from '@/navigation/types';
+import { validateCurrentPassword, validateNewPassword } from '@/utils/account-fields';
+
+export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePassword'>) {
+  const { t } = useTranslation(['settings', 'accounts', 'common']);
+  const client = useApiClient();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const currentField = useAccountField(validateCurrentPassword);
+  const newField = useAccountField(validateNewPassword);
+  const { allowLeaving } = useDiscardGuard(newField.value !== '');
+
+  const save = useAsyncAction(async () => {
+    if (!validateFields(currentField, newField)) return;
+    const body = { currentPassword: currentField.value, newPassword: newField.value };
+    await client.request('post', '/me/password', { body });
+    showToast({ message: t('accounts:passwordChanged') });
+    allowLeaving();
+    if (navigation.isFocused()) navigation.goBack();
+  }, currentField.showRequestError);
+
   return (
-    <Screen>
-      <HeaderBar />
-    </Screen>
+    <SubmitScreen
+      title={t('changePassword.title')}
+      submitLabel={t('common:save')}
+      isSubmitting={save.isPending}
+      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      onSubmit={save.run}
+    >
+      <AppText color="textMuted">{t('changePassword.message')}</AppText>
+      <TextField
+        isPassword
+        autoFocus
+        label={t('changePassword.current')}
+        autoComplete="current-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={newField.focusInput}
+        {...currentField.inputProps}
+      />
+      <NewPasswordField label={t('accounts:newPassword')} field={newField} onSubmit={save.run} />
+    </SubmitScreen>
   );
 }

@@ -1,10 +1,63 @@
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function ProfileScreen() {
+import { SubmitScreen } from '@/components/accounts/SubmitScreen';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Field } from '@/components/ui/Field';
+import { TextField } from '@/components/ui/TextField';
+import { useAccountField, validateFields } from '@/hooks/use-account-field';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useCurrentUser } from '@/hooks/use-session';
+import { useUpdateUser } from '@/hooks/use-update-user';
+import type { StackScreenProps } from '@/navigation/types';
+import { validateName } from '@/utils/account-fields';
+
+export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>) {
+  const { t } = useTranslation(['settings', 'accounts', 'common']);
+  const user = useCurrentUser();
+  const updateUser = useUpdateUser();
+  const isOnline = useIsOnline();
+  const savedName = user.name ?? '';
+  const nameField = useAccountField(validateName, savedName);
+  const { allowLeaving } = useDiscardGuard(nameField.value.trim() !== savedName);
+
+  const save = useAsyncAction(async () => {
+    if (!validateFields(nameField)) return;
+    await updateUser({ name: nameField.value });
+    allowLeaving();
+    if (navigation.isFocused()) navigation.goBack();
+  }, nameField.showRequestError);
+
   return (
-    <Screen>
-      <HeaderBar />
-    </Screen>
+    <SubmitScreen
+      title={t('profile.title')}
+      submitLabel={t('common:save')}
+      isSubmitting={save.isPending}
+      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      onSubmit={save.run}
+    >
+      <View style={styles.avatar}>
+        <Avatar person={{ email: user.email, name: nameField.value }} size={80} />
+      </View>
+      <TextField
+        label={t('profile.name')}
+        hint={t('profile.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={() => save.run()}
+        {...nameField.inputProps}
+      />
+      <Field label={t('accounts:email')} hint={t('profile.emailHint')}>
+        <AppText selectable>{user.email}</AppText>
+      </Field>
+    </SubmitScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center' },
+});

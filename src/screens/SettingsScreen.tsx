@@ -1,13 +1,42 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
+import { AboutGroup } from '@/components/settings/AboutGroup';
+import { AccountCard } from '@/components/settings/AccountCard';
+import { PreferencesGroup } from '@/components/settings/PreferencesGroup';
+import { SignOutRow } from '@/components/settings/SignOutRow';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { Screen } from '@/components/ui/Screen';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { SettingsGroup } from '@/components/ui/SettingsGroup';
+import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
+import { useTheme } from '@/hooks/use-theme';
+import type { TabScreenProps } from '@/navigation/types';
 
-export function SettingsScreen() {
-  const { t } = useTranslation();
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
+  const { t } = useTranslation(['settings', 'common']);
+  const { spacing } = useTheme();
+  const contentStyle = useScrollContentStyle('bar');
   return (
     <Screen>
-      <LargeTitle title={t('tabs.settings')} />
+      <LargeTitle title={t('common:tabs.settings')} />
+      <SyncBanner />
+      <ScrollView contentContainerStyle={[contentStyle, { gap: spacing.cardGap }]}>
+        <AccountCard />
+        <PreferencesGroup />
+        <SettingsGroup label={t('account')}>
+          <SettingRow
+            label={t('changePassword.title')}
+            icon="lock"
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        </SettingsGroup>
+        <AboutGroup />
+        <SettingsGroup>
+          <SignOutRow />
+        </SettingsGroup>
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,10 +1,47 @@
+import { ScrollView, View } from 'react-native';
+
+import { PlanHeading } from '@/components/billing/PlanHeading';
+import { ProBenefits } from '@/components/billing/ProBenefits';
+import { UpgradeActions } from '@/components/billing/UpgradeActions';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
+import { useBilling } from '@/hooks/use-billing';
+import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
+import { useCurrentUser } from '@/hooks/use-session';
+import { createStyles } from '@/hooks/use-theme';
+import type { StackScreenProps } from '@/navigation/types';
 
-export function UpgradeScreen() {
+export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>) {
+  const styles = useStyles();
+  const contentStyle = useScrollContentStyle('window');
+  const user = useCurrentUser();
+  const next = route.params?.next;
+
+  function resumeAction() {
+    // The user may have closed this screen while the request was pending.
+    if (!navigation.isFocused()) return;
+    if (next) navigation.replace('MeetingForm', next);
+    else navigation.goBack();
+  }
+
+  const billing = useBilling(resumeAction);
+  const { plan, trialEndsAt } = billing.subscription ?? user;
+
   return (
     <Screen>
       <HeaderBar leading="close" />
+      <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
+        <PlanHeading plan={plan} trialEndsAt={trialEndsAt} />
+        <ProBenefits />
+        <View style={styles.actions}>
+          <UpgradeActions billing={billing} onContinue={next && resumeAction} />
+        </View>
+      </ScrollView>
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { gap: spacing.lg },
+  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
+}));

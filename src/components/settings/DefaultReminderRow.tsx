@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { MAX_REMIND_DAYS_BEFORE } from '@/constants/limits';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { useCurrentUser } from '@/hooks/use-session';
+import { useUpdateUser } from '@/hooks/use-update-user';
+
+import { OptionSettingRow } from './OptionSettingRow';
+
+export function DefaultReminderRow() {
+  const { t } = useTranslation(['settings', 'common']);
+  const { defaultRemindDaysBefore } = useCurrentUser();
+  const updateUser = useUpdateUser();
+  const isOnline = useIsOnline();
+  const [selectedDayCount, setSelectedDayCount] = useState(defaultRemindDaysBefore);
+  const save = useAsyncAction(async (dayCount: number) => {
+    setSelectedDayCount(dayCount);
+    await updateUser({ defaultRemindDaysBefore: dayCount });
+  });
+
+  const options = Array.from({ length: MAX_REMIND_DAYS_BEFORE + 1 }, (_, count) => ({
+    value: count,
+    label: count === 0 ? t('reminders.onDueDate') : t('reminders.daysBefore', { count }),
+  }));
+
+  return (
+    <OptionSettingRow
+      label={t('reminders.title')}
+      icon="notifications"
+      header={
+        <AppText variant="label" color="textMuted">
+          {t('reminders.message')}
+        </AppText>
+      }
+      options={options}
+      value={save.isPending ? selectedDayCount : defaultRemindDaysBefore}
+      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      onSelect={save.run}
+    />
+  );
+}
