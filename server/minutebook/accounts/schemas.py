@@ -18,7 +18,7 @@ from minutebook.organizations.schemas import OrganizationSummarySchema
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
-MAX_NAME_LENGTH = 100
+MAX_NAME_LENGTH = 120
 
 
 class Password(fields.String):

@@ -3,6 +3,7 @@
 import re
 from concurrent.futures import ThreadPoolExecutor
 
+from minutebook.accounts.throttling import record_attempt
 from minutebook.core.database import db
 from minutebook.core.operation import API_PREFIX
 from tests.support.factories import PASSWORD
@@ -33,6 +34,11 @@ def sign_up(client, mailer, email=EMAIL, **values):
 
 def sign_in(client, email=EMAIL, password=PASSWORD, **kwargs):
     return client.post("/auth/sign-in", json={"email": email, "password": password}, **kwargs)
+
+
+def record_attempts(limit, key, attempt_count):
+    for _ in range(attempt_count):
+        record_attempt(limit, key)
 
 
 def post_concurrently(client, path, bodies):

@@ -33,7 +33,10 @@ export function CodeStep({ flow, onComplete, children }: CodeStepProps) {
 
   return (
     <>
-      <BrandHeading title={t('code.title')} message={t('code.message', { email: flow.recipient })} />
+      <BrandHeading
+        title={t('code.title')}
+        message={t('code.message', { email: flow.recipient })}
+      />
       <TextField
         autoFocus
         label={t('code.label')}

@@ -13,7 +13,8 @@ export function PlanBadge() {
   if (plan === 'pro') return <Badge tone="success" label={t('badge.pro')} />;
   if (!trialEndsAt) return <Badge tone="neutral" label={t('badge.free')} />;
   const dayCount = countDaysBetween(today, toCalendarDate(new Date(trialEndsAt)));
-  if (plan === 'free' || dayCount < 0) return <Badge tone="neutral" label={t('badge.trialEnded')} />;
+  if (plan === 'free' || dayCount < 0)
+    return <Badge tone="neutral" label={t('badge.trialEnded')} />;
   const label = dayCount === 0 ? t('badge.trialEndsToday') : t('badge.trial', { count: dayCount });
   return <Badge tone="task" label={label} />;
 }

@@ -10,7 +10,11 @@ export function AboutGroup() {
   const openLegalPage = useLegalPage();
   return (
     <SettingsGroup label={t('about')}>
-      <SettingRow label={t('accounts:terms')} icon="article" onPress={() => openLegalPage('terms')} />
+      <SettingRow
+        label={t('accounts:terms')}
+        icon="article"
+        onPress={() => openLegalPage('terms')}
+      />
       <SettingRow
         label={t('accounts:privacy')}
         icon="privacy-tip"

@@ -15,10 +15,12 @@ interface FormScreenProps {
   readonly children: ReactNode;
   /** A BottomBar; it stays above the keyboard. */
   readonly footer?: ReactNode;
+  /** Extra space to keep visible below the focused field, for a submit button among children. */
+  readonly inlineSubmitHeight?: number;
 }
 
 /** A scrolling screen that spaces its children and keeps the focused field visible. */
-export function FormScreen({ header, children, footer }: FormScreenProps) {
+export function FormScreen({ header, children, footer, inlineSubmitHeight = 0 }: FormScreenProps) {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const contentStyle = useScrollContentStyle(footer ? 'bar' : 'window');
@@ -37,7 +39,7 @@ export function FormScreen({ header, children, footer }: FormScreenProps) {
     <Screen footer={stickyFooter}>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        bottomOffset={footerHeight + inlineSubmitHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, { gap: spacing.lg }]}
       >
