@@ -6,6 +6,7 @@ from minutebook.billing import routes as billing_routes
 from minutebook.core import health
 from minutebook.deliveries import routes as delivery_routes
 from minutebook.documents import routes as document_routes
+from minutebook.legal import routes as legal_routes
 from minutebook.meetings import routes as meeting_routes
 from minutebook.minutes import routes as minutes_routes
 from minutebook.notes import routes as note_routes
@@ -21,6 +22,7 @@ BLUEPRINTS = [
     delivery_routes.blueprint,
     document_routes.blueprint,
     health.blueprint,
+    legal_routes.blueprint,
     meeting_routes.blueprint,
     minutes_routes.blueprint,
     note_routes.blueprint,

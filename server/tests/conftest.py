@@ -10,6 +10,7 @@ from sqlalchemy import make_url, text
 
 from dev.database import create_database, drop_database, get_database_url
 from minutebook import create_app
+from minutebook.core.clock import get_current_time
 from minutebook.core.config import Settings
 from minutebook.core.database import Base, db
 from tests.support.client import ApiClient
@@ -68,6 +69,13 @@ def _isolate_test(app):
         tables = reversed(Base.metadata.sorted_tables)
         db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in tables)))
         db.session.commit()
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Stops the time at the current second. clock.shift(duration) advances it."""
+    time_machine.move_to(get_current_time().replace(microsecond=0), tick=False)
+    return time_machine
 
 
 @pytest.fixture

@@ -20,8 +20,6 @@ from tests.support.mailer import get_html, get_text
 CODE_PATHS = ["/auth/sign-up-code", "/auth/reset-code"]
 
 
-
-
 def request_codes(client, request_count, email=EMAIL):
     return [
         client.post("/auth/sign-up-code", json={"email": email}).status_code

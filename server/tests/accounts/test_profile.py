@@ -1,7 +1,9 @@
 import pytest
 
 
-@pytest.mark.parametrize(("name", "expected_name"), [(" Олена Коваль ", "Олена Коваль"), (" ", None)])
+@pytest.mark.parametrize(
+    ("name", "expected_name"), [(" Олена Коваль ", "Олена Коваль"), (" ", None)]
+)
 def test_name_is_trimmed_and_blank_clears_it(participant_client, name, expected_name):
     participant_client.patch("/me", json={"name": name})
 
