@@ -14,6 +14,7 @@ from minutebook.core.openapi import generate_openapi
 from minutebook.core.request_log import configure_request_log
 from minutebook.core.translation import configure_translation
 from minutebook.mail.mailer import Mailer, SmtpMailer
+from minutebook.reminders.service import send_reminders
 from minutebook.worker import run_worker
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
@@ -45,4 +46,5 @@ def create_app(
     app.cli.add_command(grant_pro)
     app.cli.add_command(revoke_pro)
     app.cli.add_command(run_worker)
+    app.cli.add_command(send_reminders)
     return app

@@ -13,18 +13,26 @@ from flask.cli import with_appcontext
 from minutebook.accounts.codes import delete_expired_codes
 from minutebook.accounts.sessions import delete_expired_sessions
 from minutebook.accounts.throttling import delete_expired_attempts
+from minutebook.action_links.tokens import delete_expired_tokens
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
 from minutebook.core.idempotency import delete_expired_keys
 from minutebook.documents.objects import delete_unreferenced_objects
 from minutebook.mail.delivery import deliver_due_emails
+from minutebook.mail.outbox import delete_old_emails
+from minutebook.reminders.service import queue_reminders
+from minutebook.task_emails.batching import queue_task_emails
 
 JOB_INTERVALS: dict[Callable[[], object], timedelta] = {
     deliver_due_emails: timedelta(seconds=1),
+    queue_task_emails: timedelta(seconds=2),
+    queue_reminders: timedelta(minutes=1),
     delete_expired_attempts: timedelta(hours=1),
     delete_expired_codes: timedelta(hours=1),
     delete_expired_keys: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),
+    delete_expired_tokens: timedelta(hours=1),
+    delete_old_emails: timedelta(hours=1),
     delete_unreferenced_objects: timedelta(minutes=1),
 }
 

@@ -353,6 +353,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_claimed", sa.Boolean(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -370,6 +371,13 @@ def upgrade() -> None:
         "emails",
         ["caused_by_id", "created_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_emails_created_at"),
+        "emails",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("meeting_id IS NULL"),
     )
     op.create_index(op.f("ix_emails_meeting_id"), "emails", ["meeting_id"], unique=False)
     op.create_index(
@@ -907,6 +915,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.drop_index(op.f("ix_emails_meeting_id"), table_name="emails")
+    op.drop_index(
+        op.f("ix_emails_created_at"),
+        table_name="emails",
+        postgresql_where=sa.text("meeting_id IS NULL"),
+    )
     op.drop_index(op.f("ix_emails_caused_by_id_created_at"), table_name="emails")
     op.drop_table("emails")
     op.drop_index(op.f("ix_documents_uploader_id"), table_name="documents")

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from minutebook.core.clock import get_current_time
 from minutebook.core.database import Base
 from minutebook.organizations.models import Organization
 
@@ -26,3 +27,7 @@ class ActionToken(Base):
     used_count: Mapped[int] = mapped_column(default=0)
 
     organization: Mapped[Organization] = relationship()
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= get_current_time()

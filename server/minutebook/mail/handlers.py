@@ -4,8 +4,11 @@ from collections.abc import Callable
 from dataclasses import dataclass
 
 from minutebook.accounts.emails import render_verification_email
+from minutebook.action_links.emails import render_replacement_link
 from minutebook.mail.messages import EmailContent
 from minutebook.mail.models import Email, EmailKind
+from minutebook.reminders.emails import record_overdue_reminders, render_reminder
+from minutebook.task_emails.emails import delete_reported_events, render_task_update
 
 
 @dataclass(frozen=True)
@@ -19,4 +22,7 @@ class EmailHandler:
 
 HANDLERS: dict[EmailKind, EmailHandler] = {
     EmailKind.VERIFICATION_CODE: EmailHandler(render_verification_email),
+    EmailKind.TASK_UPDATE: EmailHandler(render_task_update, delete_reported_events),
+    EmailKind.REMINDER: EmailHandler(render_reminder, record_overdue_reminders),
+    EmailKind.REPLACEMENT_LINK: EmailHandler(render_replacement_link),
 }

@@ -2,7 +2,7 @@
 
 import smtplib
 import ssl
-from contextlib import closing, suppress
+from contextlib import suppress
 from email.message import EmailMessage
 from typing import Protocol
 from urllib.parse import unquote, urlsplit
@@ -12,33 +12,55 @@ from flask import current_app
 SMTP_TIMEOUT_SECONDS = 20
 DEFAULT_PORTS = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 
+AUTHENTICATION_REQUIRED_REPLY_CODE = 530
+# RFC 3463 codes for a bad sender address and for a policy refusal, such as relaying denied.
+SENDER_STATUS_PREFIXES = (b"5.1.7", b"5.1.8", b"5.7.")
+
 
 class PermanentDeliveryError(Exception):
     """The server refused this recipient or message; another attempt would fail too."""
 
 
 class TemporaryDeliveryError(Exception):
-    """The server is unreachable, misconfigured or busy."""
+    """A later attempt can succeed."""
+
+
+class ServerUnavailableError(TemporaryDeliveryError):
+    """The server is unreachable or rejects the login or sender, so no message can be sent."""
 
 
 class Mailer(Protocol):
     def send_message(self, message: EmailMessage) -> None: ...
 
+    def close(self) -> None: ...
+
 
 class SmtpMailer:
+    """Sends every message over one connection until close is called. Not thread-safe."""
+
     def __init__(self, smtp_url: str, timeout_seconds: float = SMTP_TIMEOUT_SECONDS) -> None:
         self.url = urlsplit(smtp_url)
         self.timeout_seconds = timeout_seconds
+        self.connection: smtplib.SMTP | None = None
 
     def send_message(self, message: EmailMessage) -> None:
         try:
-            with closing(self.connect()) as connection:
-                self.authenticate(connection)
-                submit_message(connection, message)
+            if self.connection is None:
+                self.connection = self.open_connection()
+                self.authenticate(self.connection)
+            submit_message(self.connection, message)
         except OSError as error:  # SMTPException is a subclass.
-            raise TemporaryDeliveryError(type(error).__name__) from error
+            self.close()
+            raise ServerUnavailableError(type(error).__name__) from error
 
-    def connect(self) -> smtplib.SMTP:
+    def close(self) -> None:
+        if self.connection:
+            with suppress(OSError):
+                self.connection.quit()
+            self.connection.close()
+            self.connection = None
+
+    def open_connection(self) -> smtplib.SMTP:
         host = self.url.hostname or "localhost"
         port = self.url.port or DEFAULT_PORTS[self.url.scheme]
         if self.url.scheme == "smtps":
@@ -57,19 +79,21 @@ def submit_message(connection: smtplib.SMTP, message: EmailMessage) -> None:
     try:
         connection.send_message(message)
     except smtplib.SMTPRecipientsRefused as error:
-        [(reply_code, _)] = error.recipients.values()
-        raise classify_reply(reply_code) from error
+        [(reply_code, reply_text)] = error.recipients.values()
+        raise classify_reply(reply_code, reply_text) from error
     except smtplib.SMTPDataError as error:
-        raise classify_reply(error.smtp_code) from error
+        raise classify_reply(error.smtp_code, error.smtp_error) from error
     except smtplib.SMTPNotSupportedError as error:
         raise PermanentDeliveryError("The address requires SMTPUTF8") from error
-    # The message is accepted at this point, so a failed QUIT must not cause a second delivery.
-    with suppress(OSError):
-        connection.quit()
 
 
-def classify_reply(reply_code: int) -> Exception:
-    error_type = PermanentDeliveryError if reply_code >= 500 else TemporaryDeliveryError
+def classify_reply(reply_code: int, reply_text: bytes | str) -> Exception:
+    """Some servers, such as Postfix, report a rejected login or sender only after RCPT."""
+    is_sender_refused = reply_code == AUTHENTICATION_REQUIRED_REPLY_CODE or (
+        isinstance(reply_text, bytes) and reply_text.startswith(SENDER_STATUS_PREFIXES)
+    )
+    is_permanent = reply_code >= 500 and not is_sender_refused
+    error_type = PermanentDeliveryError if is_permanent else TemporaryDeliveryError
     return error_type(f"reply_code={reply_code}")
 
 

@@ -33,6 +33,7 @@ class Email(Base):
     __table_args__ = (
         Index(None, "priority", "next_attempt_at", postgresql_where=text("status = 'pending'")),
         Index(None, "caused_by_id", "created_at"),
+        Index(None, "created_at", postgresql_where=text("meeting_id IS NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -49,6 +50,8 @@ class Email(Base):
     priority: Mapped[int]
     status: Mapped[EmailStatus] = mapped_column(default=EmailStatus.PENDING)
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # True while a worker is sending it. next_attempt_at is then the end of the claim.
+    is_claimed: Mapped[bool] = mapped_column(default=False)
     next_attempt_at: Mapped[CreationTime]
     sent_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]

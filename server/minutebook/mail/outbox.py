@@ -3,20 +3,22 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from minutebook.accounts.models import Plan, User
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
-from minutebook.mail.models import Email, EmailKind
+from minutebook.mail.models import Email, EmailKind, EmailStatus
 
 DAILY_RECIPIENT_LIMITS = {Plan.FREE: 50, Plan.TRIAL: 300, Plan.PRO: 3000}
 
 # Someone is waiting for a code; nobody is waiting for a reminder.
 PRIORITIES = {EmailKind.VERIFICATION_CODE: 0, EmailKind.REMINDER: 2}
 DEFAULT_PRIORITY = 1
+
+COMPLETED_EMAIL_RETENTION = timedelta(days=30)
 
 
 def queue_email(
@@ -27,8 +29,8 @@ def queue_email(
     deduplication_key: str | None = None,
     meeting_id: UUID | None = None,
     caused_by: User | None = None,
-) -> None:
-    """Queue an email, unless one with the same deduplication_key exists."""
+) -> UUID | None:
+    """Queue an email and return its id, unless one with the same deduplication_key exists."""
     statement = insert(Email).values(
         kind=kind,
         recipient=recipient,
@@ -38,7 +40,8 @@ def queue_email(
         caused_by_id=caused_by.id if caused_by else None,
         priority=PRIORITIES.get(kind, DEFAULT_PRIORITY),
     )
-    db.session.execute(statement.on_conflict_do_nothing(index_elements=[Email.deduplication_key]))
+    statement = statement.on_conflict_do_nothing(index_elements=[Email.deduplication_key])
+    return db.session.scalar(statement.returning(Email.id))
 
 
 def count_remaining_recipients(user: User) -> int:
@@ -51,7 +54,20 @@ def count_remaining_recipients(user: User) -> int:
 
 
 def require_recipient_allowance(user: User, recipient_count: int) -> None:
+    # The lock lasts until the commit, so parallel requests cannot spend the same allowance.
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(user.id), 0))))
     remaining_count = count_remaining_recipients(user)
     if recipient_count > remaining_count:
         message = f"recipient_count={recipient_count} exceeds the remaining {remaining_count}"
         raise ApiError(429, "recipient_limit", message)
+
+
+def delete_old_emails() -> None:
+    """Delete completed emails. Those of a meeting are its delivery record, and are kept."""
+    db.session.execute(
+        delete(Email).where(
+            Email.meeting_id.is_(None),
+            Email.created_at < get_current_time() - COMPLETED_EMAIL_RETENTION,
+            Email.status != EmailStatus.PENDING,
+        )
+    )

@@ -13,6 +13,9 @@ class RecordingMailer:
             raise error
         self.messages.append(message)
 
+    def close(self):
+        pass
+
     def deliver(self):
         """Run the worker's delivery job and return the messages that this run sent."""
         db.session.commit()
