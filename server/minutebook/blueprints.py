@@ -1,10 +1,12 @@
 from minutebook.accounts import routes as account_routes
 from minutebook.action_links import routes as action_link_routes
 from minutebook.agenda import routes as agenda_routes
+from minutebook.announcements import routes as announcement_routes
 from minutebook.attendance import routes as attendance_routes
 from minutebook.billing import routes as billing_routes
 from minutebook.core import health
 from minutebook.deliveries import routes as delivery_routes
+from minutebook.documents import pages as document_pages
 from minutebook.documents import routes as document_routes
 from minutebook.legal import routes as legal_routes
 from minutebook.meetings import routes as meeting_routes
@@ -17,9 +19,11 @@ BLUEPRINTS = [
     account_routes.blueprint,
     action_link_routes.blueprint,
     agenda_routes.blueprint,
+    announcement_routes.blueprint,
     attendance_routes.blueprint,
     billing_routes.blueprint,
     delivery_routes.blueprint,
+    document_pages.blueprint,
     document_routes.blueprint,
     health.blueprint,
     legal_routes.blueprint,

@@ -5,6 +5,11 @@ from dataclasses import dataclass
 
 from minutebook.accounts.emails import render_verification_email
 from minutebook.action_links.emails import render_replacement_link
+from minutebook.announcements.emails import (
+    record_agenda_delivery,
+    render_agenda_email,
+    render_change_email,
+)
 from minutebook.mail.messages import EmailContent
 from minutebook.mail.models import Email, EmailKind
 from minutebook.reminders.emails import record_overdue_reminders, render_reminder
@@ -22,6 +27,8 @@ class EmailHandler:
 
 HANDLERS: dict[EmailKind, EmailHandler] = {
     EmailKind.VERIFICATION_CODE: EmailHandler(render_verification_email),
+    EmailKind.AGENDA: EmailHandler(render_agenda_email, record_agenda_delivery),
+    EmailKind.MEETING_CHANGE: EmailHandler(render_change_email),
     EmailKind.TASK_UPDATE: EmailHandler(render_task_update, delete_reported_events),
     EmailKind.REMINDER: EmailHandler(render_reminder, record_overdue_reminders),
     EmailKind.REPLACEMENT_LINK: EmailHandler(render_replacement_link),

@@ -19,13 +19,13 @@ from sqlalchemy import (
     null,
     select,
 )
-from sqlalchemy.orm import aliased
 
 from minutebook.accounts.models import User
 from minutebook.agenda.models import AgendaItem
 from minutebook.meetings.models import Meeting
 from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.minutes.models import Minutes, MinutesVersion
+from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.notes.models import Note, NoteKind
 from minutebook.notes.permissions import is_note_visible
 from minutebook.search.schemas import SearchResultKind
@@ -133,17 +133,22 @@ def select_edited_summaries(words: Sequence[str], user: User) -> Source:
 
 
 def select_sent_summaries(words: Sequence[str], user: User) -> Source:
-    """The other participants read the summary of the last version."""
-    later = aliased(MinutesVersion)
-    has_later_version = exists().where(
-        later.meeting_id == MinutesVersion.meeting_id, later.number > MinutesVersion.number
+    """The other participants read the summary of the last published version."""
+    last_version_id = (
+        select(MinutesVersion.id)
+        .where(MinutesVersion.meeting_id == Meeting.id, IS_PUBLISHED)
+        .order_by(MinutesVersion.number.desc())
+        .limit(1)
+        .correlate(Meeting)
+        .scalar_subquery()
     )
     summary = MinutesVersion.document["summary"].as_string()
     return (
         select_source(SearchResultKind.MINUTES, Meeting.id, summary)
         .join_from(MinutesVersion, Meeting, MinutesVersion.meeting_id == Meeting.id)
         .where(is_meeting_visible(user), Meeting.organizer_id.is_distinct_from(user.id))
-        .where(contains_words(MinutesVersion.search_text, words), ~has_later_version)
+        .where(contains_words(MinutesVersion.search_text, words))
+        .where(MinutesVersion.id == last_version_id)
     )
 
 

@@ -1,0 +1,82 @@
+"""Renders the agenda and the notice of a change from the meeting as it is at delivery."""
+
+from minutebook.announcements.document import (
+    build_agenda_document,
+    describe_schedule,
+    describe_title_and_date,
+)
+from minutebook.announcements.printout import build_agenda_subject
+from minutebook.core.database import JsonObject, db
+from minutebook.core.translation import Language, gettext, use_language
+from minutebook.deliveries.service import is_still_participant
+from minutebook.documents.links import LINK_LIFETIME, list_document_links
+from minutebook.mail.messages import EmailContent, render_email
+from minutebook.mail.models import Email, EmailStatus
+from minutebook.meetings.models import Meeting
+
+
+def render_agenda_email(email: Email) -> EmailContent | None:
+    meeting = find_active_meeting(email)
+    if meeting is None:
+        return None
+    with use_language(meeting.organization.language):
+        return render_agenda(email, meeting, build_agenda_subject(meeting), notice=None)
+
+
+def record_agenda_delivery(email: Email) -> None:
+    if email.status == EmailStatus.SENT and (meeting := find_meeting(email)):
+        meeting.agenda_sent_at = email.sent_at
+
+
+def render_change_email(email: Email) -> EmailContent | None:
+    if cancellation := email.payload["cancellation"]:
+        return render_cancellation(email, cancellation)
+    meeting = find_active_meeting(email)
+    if meeting is None:
+        return None
+    with use_language(meeting.organization.language):
+        subject = gettext("Updated: %(title)s") % {"title": describe_title_and_date(meeting)}
+        notice = gettext("This meeting has changed. Please check the date and time below.")
+        return render_agenda(email, meeting, subject, notice)
+
+
+def describe_cancellation(meeting: Meeting) -> JsonObject:
+    """The email stores this, because the organizer may delete the meeting before delivery."""
+    with use_language(meeting.organization.language):
+        return {
+            "language": meeting.organization.language,
+            "subject": gettext("Cancelled: %(title)s")
+            % {"title": describe_title_and_date(meeting)},
+            "title": meeting.title,
+            "schedule": describe_schedule(meeting),
+        }
+
+
+def render_cancellation(email: Email, cancellation: JsonObject) -> EmailContent | None:
+    meeting = find_meeting(email)
+    if meeting and not (meeting.cancelled_at and is_still_participant(email)):
+        return None
+    with use_language(Language(cancellation["language"])):
+        return render_email("cancellation", reply_to=email.payload["reply_to"], **cancellation)
+
+
+def render_agenda(email: Email, meeting: Meeting, subject: str, notice: str | None) -> EmailContent:
+    return render_email(
+        "agenda",
+        subject,
+        reply_to=email.payload["reply_to"],
+        notice=notice,
+        document=build_agenda_document(meeting),
+        document_links=list_document_links(meeting, email.recipient),
+        link_lifetime_days=LINK_LIFETIME.days,
+    )
+
+
+def find_meeting(email: Email) -> Meeting | None:
+    return db.session.get(Meeting, email.meeting_id) if email.meeting_id else None
+
+
+def find_active_meeting(email: Email) -> Meeting | None:
+    """Return the meeting, unless it is cancelled or the recipient has left it."""
+    meeting = find_meeting(email)
+    return meeting if meeting and not meeting.cancelled_at and is_still_participant(email) else None
