@@ -1,10 +1,9 @@
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { Screen } from '@/components/ui/Screen';
+import { CurrentMinutes } from '@/components/minutes/CurrentMinutes';
+import { StoredMinutes } from '@/components/minutes/StoredMinutes';
+import type { StackScreenProps } from '@/navigation/types';
 
-export function MinutesScreen() {
-  return (
-    <Screen>
-      <HeaderBar />
-    </Screen>
-  );
+export function MinutesScreen({ route }: StackScreenProps<'Minutes'>) {
+  const { meetingId, versionId, approvingMeetingId } = route.params;
+  if (versionId) return <StoredMinutes versionId={versionId} />;
+  return <CurrentMinutes meetingId={meetingId} approvingMeetingId={approvingMeetingId} />;
 }

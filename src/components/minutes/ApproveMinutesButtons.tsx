@@ -1,0 +1,61 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { approvePreviousMinutes, getApprovalResource, getMinutesResource } from '@/api/minutes';
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { useApiClient } from '@/hooks/use-api-client';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { usePreviewedMinutesAction } from '@/hooks/use-previewed-minutes-action';
+import { useSnapshots } from '@/hooks/use-resource';
+
+interface ApproveMinutesButtonsProps {
+  readonly meetingId: string;
+  readonly approvingMeetingId: string;
+  readonly minutes: Schemas['Minutes'];
+}
+
+export function ApproveMinutesButtons({
+  meetingId,
+  approvingMeetingId,
+  minutes,
+}: ApproveMinutesButtonsProps) {
+  const { t } = useTranslation(['minutes', 'common']);
+  const navigation = useNavigation();
+  const client = useApiClient();
+  const snapshots = useSnapshots();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+
+  const approve = usePreviewedMinutesAction(meetingId, async () => {
+    const isConfirmed = await confirm({
+      title: t('approval.confirmTitle'),
+      message: t('approval.confirmMessage', { title: minutes.document.title }),
+      confirmLabel: t('approval.confirm'),
+    });
+    if (!isConfirmed) return;
+    const approval = await approvePreviousMinutes(client, approvingMeetingId, minutes.fingerprint);
+    snapshots.replace(getApprovalResource(approvingMeetingId), approval);
+    await snapshots.refetch(getMinutesResource(meetingId));
+  });
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="soft"
+        label={t('approval.correct')}
+        onPress={() =>
+          navigation.dispatch(StackActions.push('Meeting', { meetingId, segment: 'notes' }))
+        }
+      />
+      <Button
+        label={t('approval.approve')}
+        isLoading={approve.isPending}
+        disabledReason={isOnline ? undefined : t('common:needsConnection')}
+        onPress={approve.run}
+      />
+    </ButtonRow>
+  );
+}

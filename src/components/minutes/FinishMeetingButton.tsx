@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getMeetingResource } from '@/api/meetings';
+import { finishMeeting } from '@/api/minutes';
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { useApiClient } from '@/hooks/use-api-client';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useConfirmWritesSaved } from '@/hooks/use-confirm-writes-saved';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { useSnapshots } from '@/hooks/use-resource';
+
+import { AttendanceSheet } from './AttendanceSheet';
+
+/** A header action: Finish for the organizer, then Minutes for everyone who can read them. */
+export function FinishMeetingButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
+  const { t } = useTranslation('minutes');
+  const navigation = useNavigation();
+  const client = useApiClient();
+  const snapshots = useSnapshots();
+  const isOnline = useIsOnline();
+  const confirmWritesSaved = useConfirmWritesSaved(meeting.id);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openMinutes() {
+    navigation.navigate('Minutes', { meetingId: meeting.id });
+  }
+
+  const finish = useAsyncAction(async () => {
+    if (!(await confirmWritesSaved())) return;
+    snapshots.replace(getMeetingResource(meeting.id), await finishMeeting(client, meeting.id));
+    setIsSheetVisible(false);
+    openMinutes();
+  });
+
+  return (
+    <>
+      {meeting.canReadMinutes && (
+        <Button variant="text" size="compact" label={t('title')} onPress={openMinutes} />
+      )}
+      {meeting.canEdit && !meeting.finishedAt && (
+        <Button
+          variant="text"
+          size="compact"
+          label={t('finish.short')}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      <AttendanceSheet
+        meeting={meeting}
+        title={t('finish.title')}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        footer={
+          <Button
+            icon="check"
+            label={t('finish.confirm')}
+            isLoading={finish.isPending}
+            disabledReason={isOnline ? undefined : t('finish.offline')}
+            onPress={finish.run}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getMeetingResource } from '@/api/meetings';
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { PromptDialog } from '@/components/ui/PromptDialog';
+import { MAX_PARTICIPANTS } from '@/constants/limits';
+import { useApiClient } from '@/hooks/use-api-client';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { useSnapshots } from '@/hooks/use-resource';
+
+export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
+  const { t } = useTranslation(['minutes', 'common']);
+  const client = useApiClient();
+  const snapshots = useSnapshots();
+  const isOnline = useIsOnline();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const label = t(meeting.quorum ? 'quorum.change' : 'quorum.set');
+
+  function validateQuorum(text: string): string | null {
+    const quorum = Number(text);
+    const isValid = Number.isInteger(quorum) && quorum >= 1 && quorum <= MAX_PARTICIPANTS;
+    return text === '' || isValid ? null : t('quorum.invalid', { limit: MAX_PARTICIPANTS });
+  }
+
+  async function saveQuorum(text: string) {
+    const quorum = text === '' ? null : Number(text);
+    const updatedMeeting = await client.request('patch', '/meetings/{meetingId}', {
+      path: { meetingId: meeting.id },
+      body: { quorum },
+    });
+    snapshots.replace(getMeetingResource(meeting.id), updatedMeeting);
+  }
+
+  return (
+    <>
+      <Button
+        variant="text"
+        size="compact"
+        icon="how-to-vote"
+        label={label}
+        disabledReason={isOnline ? undefined : t('common:needsConnection')}
+        onPress={() => setIsDialogVisible(true)}
+      />
+      <PromptDialog
+        isOptional
+        isVisible={isDialogVisible}
+        title={label}
+        message={t('quorum.message')}
+        label={t('quorum.label')}
+        initialValue={meeting.quorum?.toString()}
+        inputProps={{ keyboardType: 'number-pad' }}
+        validate={validateQuorum}
+        onSubmit={saveQuorum}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { getDeliveriesResource } from '@/api/deliveries';
+import { getMinutesResource, sendMinutes } from '@/api/minutes';
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { useApiClient } from '@/hooks/use-api-client';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { usePreviewedMinutesAction } from '@/hooks/use-previewed-minutes-action';
+import { useSnapshots } from '@/hooks/use-resource';
+
+interface SendMinutesButtonProps {
+  readonly meetingId: string;
+  readonly minutes: Schemas['Minutes'];
+  /** Called when the server has queued the emails. */
+  readonly onQueued: () => void;
+}
+
+export function SendMinutesButton({ meetingId, minutes, onQueued }: SendMinutesButtonProps) {
+  const { t } = useTranslation(['minutes', 'common']);
+  const client = useApiClient();
+  const snapshots = useSnapshots();
+  const isOnline = useIsOnline();
+
+  const send = usePreviewedMinutesAction(meetingId, async () => {
+    const sentMinutes = await sendMinutes(client, meetingId, minutes.fingerprint);
+    // Otherwise the results of the previous sending would be shown first.
+    await snapshots.refetch(getDeliveriesResource(meetingId, 'minutes'));
+    snapshots.replace(getMinutesResource(meetingId), sentMinutes);
+    onQueued();
+  });
+
+  function getLabel(): string {
+    const count = minutes.unsentRecipientCount;
+    const latestVersion = minutes.versions[0];
+    if (!latestVersion) return t('send.first', { count });
+    if (!latestVersion.sentAt) return t('send.approved');
+    return minutes.hasChangedSinceSent ? t('send.updated') : t('send.newRecipients', { count });
+  }
+
+  return (
+    <Button
+      icon="send"
+      label={getLabel()}
+      isLoading={send.isPending}
+      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      onPress={send.run}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getMinutesResource, resetSummary, updateSummary } from '@/api/minutes';
+import type { Schemas } from '@/api/types';
+import type { ModalProps } from '@/components/ui/BaseModal';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_SUMMARY_LENGTH } from '@/constants/limits';
+import { useApiClient } from '@/hooks/use-api-client';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { useConfirmDiscard } from '@/hooks/use-discard-guard';
+import { useSnapshots } from '@/hooks/use-resource';
+import { createStyles } from '@/hooks/use-theme';
+
+interface SummarySheetProps extends Omit<ModalProps, 'onClosed'> {
+  readonly meetingId: string;
+  readonly minutes: Schemas['Minutes'];
+}
+
+export function SummarySheet({ meetingId, minutes, isVisible, onClose }: SummarySheetProps) {
+  const styles = useStyles();
+  const { t } = useTranslation(['minutes', 'common']);
+  const client = useApiClient();
+  const snapshots = useSnapshots();
+  const isOnline = useIsOnline();
+  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
+  const [editedText, setEditedText] = useState<string | null>(null);
+  const text = editedText ?? minutes.document.summary;
+  const isDirty = text !== minutes.document.summary;
+  const isTooLong = text.trim().length > MAX_SUMMARY_LENGTH;
+  const resource = getMinutesResource(meetingId);
+
+  // An unchanged text is not saved, so that a generated summary keeps following the notes.
+  const save = useAsyncAction(async () => {
+    if (isDirty) snapshots.replace(resource, await updateSummary(client, meetingId, text));
+    onClose();
+  });
+
+  const reset = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('summary.resetTitle'),
+      message: t('summary.resetMessage'),
+      confirmLabel: t('summary.resetConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    snapshots.replace(resource, await resetSummary(client, meetingId));
+    onClose();
+  });
+
+  async function handleDismiss() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('summary.edit')}
+      isVisible={isVisible}
+      onClose={handleDismiss}
+      onClosed={() => setEditedText(null)}
+      footer={
+        <Button
+          label={t('common:save')}
+          isLoading={save.isPending}
+          isDisabled={isTooLong}
+          disabledReason={isOnline ? undefined : t('common:needsConnection')}
+          onPress={save.run}
+        />
+      }
+    >
+      <TextField
+        autoFocus
+        multiline
+        label={t('summary.label')}
+        value={text}
+        hint={minutes.isSummaryEdited ? undefined : t('summary.generatedHint')}
+        error={isTooLong ? t('common:tooLong', { limit: MAX_SUMMARY_LENGTH }) : null}
+        style={styles.input}
+        onChangeText={setEditedText}
+      />
+      {minutes.isSummaryEdited && (
+        <Button
+          variant="text"
+          size="compact"
+          icon="autorenew"
+          label={t('summary.reset')}
+          isLoading={reset.isPending}
+          isDisabled={!isOnline}
+          onPress={reset.run}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({ typography }) => ({
+  input: { minHeight: 7 * typography.body.lineHeight, maxHeight: 9 * typography.body.lineHeight },
+}));

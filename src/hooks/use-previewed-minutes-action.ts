@@ -1,0 +1,25 @@
+import { getMinutesResource } from '@/api/minutes';
+
+import { useAsyncAction } from './use-async-action';
+import { useConfirmWritesSaved } from './use-confirm-writes-saved';
+import { useSnapshots } from './use-resource';
+import { useErrorToast } from './use-toast';
+
+/**
+ * Runs an action on the minutes as previewed, once the meeting's queued writes are saved.
+ * A failure reloads the preview, because the server refuses minutes that have changed since.
+ */
+export function usePreviewedMinutesAction(meetingId: string, action: () => Promise<void>) {
+  const confirmWritesSaved = useConfirmWritesSaved(meetingId);
+  const snapshots = useSnapshots();
+  const showError = useErrorToast();
+  return useAsyncAction(
+    async () => {
+      if (await confirmWritesSaved()) await action();
+    },
+    (error) => {
+      showError(error);
+      void snapshots.refetch(getMinutesResource(meetingId));
+    },
+  );
+}
