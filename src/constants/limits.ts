@@ -18,6 +18,8 @@ export const MAX_ITEM_MINUTES = 240;
 export const MAX_NOTES = 5000;
 export const MAX_NOTE_LENGTH = 4000;
 
+export const MAX_SUMMARY_LENGTH = 4000;
+
 export const MAX_TASK_TITLE_LENGTH = 200;
 export const MAX_COMMENT_LENGTH = 2000;
 export const MAX_REMIND_DAYS_BEFORE = 30;

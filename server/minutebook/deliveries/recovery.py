@@ -4,12 +4,17 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from minutebook.accounts.models import User
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.deliveries.schemas import DeliveryKind
+from minutebook.deliveries.service import build_deduplication_key, can_correct_address
 from minutebook.mail.handlers import HANDLERS
 from minutebook.mail.models import Email, EmailStatus
+from minutebook.meetings.models import Meeting
+from minutebook.meetings.participants import update_participant
+from minutebook.meetings.permissions import require_not_cancelled
 
 
 def lock_delivery(meeting_id: UUID, delivery_id: UUID) -> Email:
@@ -34,6 +39,19 @@ def retry_delivery(email: Email) -> None:
         email.status = EmailStatus.PENDING
         email.attempt_count = 0
         email.next_attempt_at = get_current_time()
+
+
+def correct_address(email: Email, meeting: Meeting, address: str, organizer: User) -> None:
+    """Change the address of a failed email and of the participant whom it is for."""
+    require_not_cancelled(meeting)
+    participant = next(
+        (each for each in meeting.participants if each.email == email.recipient), None
+    )
+    if participant is None or not can_correct_address(email, participant):
+        raise ApiError(409, "conflict", f"The address of delivery_id={email.id} cannot be changed")
+    update_participant(participant, {"email": address}, organizer)
+    email.recipient = address
+    email.deduplication_key = build_deduplication_key(email.payload["batch_id"], address)
 
 
 def skip_delivery(email: Email) -> None:

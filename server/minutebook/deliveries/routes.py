@@ -31,7 +31,10 @@ def list_deliveries(meeting_id: UUID, query: JsonObject) -> JsonObject:
 def retry_delivery(meeting_id: UUID, delivery_id: UUID, body: JsonObject) -> JsonObject:
     """Attempt an undelivered email again, after correcting the participant's address if given."""
     email = recovery.lock_delivery(meeting_id, delivery_id)
-    meeting = lock_organized_meeting(meeting_id, get_current_user())
+    user = get_current_user()
+    meeting = lock_organized_meeting(meeting_id, user)
+    if body["email"]:
+        recovery.correct_address(email, meeting, body["email"], user)
     recovery.retry_delivery(email)
     return describe_latest_batch(meeting, email.kind)
 

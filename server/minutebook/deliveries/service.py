@@ -100,5 +100,6 @@ def can_correct_address(email: Email, participant: Participant | None) -> bool:
     """The organizer's address is that of their account, which never changes."""
     if participant is None or email.status != EmailStatus.FAILED:
         return False
-    organizer = participant.meeting.organizer
-    return organizer is None or organizer.email != participant.email
+    meeting = participant.meeting
+    is_organizer = meeting.organizer is not None and meeting.organizer.email == participant.email
+    return not is_organizer and not meeting.cancelled_at

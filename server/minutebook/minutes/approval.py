@@ -44,7 +44,7 @@ def get_approval_item(meeting: Meeting) -> AgendaItem:
 
 def describe_approval_state(meeting: Meeting, user: User) -> JsonObject:
     """Return the values for ApprovalSchema."""
-    item = get_approval_item(meeting)
+    get_approval_item(meeting)
     previous_meeting = db.session.scalar(select(Meeting).filter_by(id=meeting.previous_meeting_id))
     can_manage = (
         previous_meeting is not None
@@ -56,7 +56,6 @@ def describe_approval_state(meeting: Meeting, user: User) -> JsonObject:
     is_status_visible = can_manage or status == ApprovalStatus.APPROVED
     return {
         "status": status if is_status_visible else ApprovalStatus.PENDING,
-        "shared_version_id": item.minutes_version_id,
         "managed_meeting_id": meeting.previous_meeting_id if can_manage else None,
     }
 

@@ -1,11 +1,9 @@
 """Builds the minutes. build_document reads neither the database nor the clock."""
 
 from collections import defaultdict
-from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from minutebook.core.date_formats import format_local_time, format_long_date, format_short_date
+from minutebook.core.date_formats import format_local_time, format_long_date
 from minutebook.core.translation import gettext, use_language
 from minutebook.meetings.models import Attendance
 from minutebook.minutes import sentences
@@ -22,12 +20,10 @@ from minutebook.minutes.source import MinutesSource, SourceItem, SourceNote
 from minutebook.minutes.summary import build_summary, is_adopted_decision
 from minutebook.notes.models import MotionOutcome, NoteKind
 
-NO_DUE_DATE = "–"
-
 
 def build_document(source: MinutesSource) -> MinutesDocument:
     with use_language(source.language):
-        local_start = source.starts_at.astimezone(ZoneInfo(source.time_zone))
+        local_start = source.local_start
         long_date = format_long_date(local_start.date())
         time = f"{format_local_time(local_start, source.time_zone)} {local_start.tzname()}"
         summary = build_summary(source) if source.edited_summary is None else source.edited_summary
@@ -64,18 +60,24 @@ def build_attendance(source: MinutesSource) -> list[AttendanceLine]:
 
 
 def build_sections(source: MinutesSource) -> list[Section]:
+    year = source.local_start.year
     paragraphs: dict[UUID | None, list[Paragraph]] = defaultdict(list)
     for note in source.notes:
         if note.kind != NoteKind.TASK and not is_withdrawn_motion(note):
             paragraphs[note.agenda_item_id].append(build_paragraph(note))
     sections = [
-        build_item_section(number, item, paragraphs[item.id])
+        build_item_section(number, item, paragraphs[item.id], year)
         for number, item in enumerate(source.items, start=1)
     ]
     if paragraphs[None]:
         sections.append(Section(heading=gettext("Other"), paragraphs=paragraphs[None], table=None))
     task_rows = [
-        TaskRow(title=note.text, owner=note.owner, due=format_due_date(note.due_date), status=None)
+        TaskRow(
+            title=note.text,
+            owner=note.owner,
+            due=sentences.format_due_date(note.due_date, year),
+            status=None,
+        )
         for note in source.notes
         if note.kind == NoteKind.TASK
     ]
@@ -84,7 +86,9 @@ def build_sections(source: MinutesSource) -> list[Section]:
     return sections
 
 
-def build_item_section(number: int, item: SourceItem, paragraphs: list[Paragraph]) -> Section:
+def build_item_section(
+    number: int, item: SourceItem, paragraphs: list[Paragraph], year: int
+) -> Section:
     remarks = []
     if item.approved_minutes:
         remarks.append(build_remark(sentences.describe_approved_minutes(item.approved_minutes)))
@@ -94,7 +98,7 @@ def build_item_section(number: int, item: SourceItem, paragraphs: list[Paragraph
         TaskRow(
             title=task.title,
             owner=task.owner,
-            due=format_due_date(task.due_date),
+            due=sentences.format_due_date(task.due_date, year),
             status=sentences.describe_task_status(task.status),
         )
         for task in item.carried_tasks
@@ -136,7 +140,3 @@ def build_table(rows: list[TaskRow]) -> TaskTable | None:
         status=gettext("Status") if rows[0]["status"] else None,
     )
     return TaskTable(header=header, rows=rows)
-
-
-def format_due_date(due_date: date | None) -> str:
-    return format_short_date(due_date) if due_date else NO_DUE_DATE

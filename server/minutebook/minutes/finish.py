@@ -6,6 +6,7 @@ from minutebook.accounts.people import select_person_name
 from minutebook.agenda.models import CarriedTask
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
+from minutebook.meetings.follow_ups import forward_deferred_items
 from minutebook.meetings.models import Attendance, Meeting
 from minutebook.notes.models import Note
 from minutebook.tasks.models import Task
@@ -20,6 +21,7 @@ def finish_meeting(meeting: Meeting) -> None:
     meeting.finished_at = now
     complete_attendance(meeting)
     store_carried_task_states(meeting)
+    forward_deferred_items(meeting)
 
 
 def find_first_note_time(meeting: Meeting) -> datetime | None:

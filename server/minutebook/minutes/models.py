@@ -54,3 +54,4 @@ class MinutesVersion(Base):
     )
     # For an approved version: whether it differs from the version that preceded it.
     is_corrected: Mapped[bool] = mapped_column(default=False)
+    search_text: Mapped[str] = declare_search_text("document ->> 'summary'")

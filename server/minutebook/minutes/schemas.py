@@ -93,6 +93,5 @@ class MinutesConfirmationSchema(RequestSchema):
 
 class ApprovalSchema(ResponseSchema):
     status = Choice(ApprovalStatus)
-    shared_version_id = fields.UUID(allow_none=True)
     # The previous meeting, if the user can share, correct and approve its minutes.
     managed_meeting_id = fields.UUID(allow_none=True)

@@ -2,8 +2,10 @@
 
 from datetime import date
 
+from babel.dates import format_skeleton
+
 from minutebook.core.database import JsonObject
-from minutebook.core.date_formats import format_long_date
+from minutebook.core.date_formats import format_long_date, format_short_date, get_babel_locale
 from minutebook.core.translation import gettext, ngettext
 from minutebook.minutes.source import ApprovedMinutes
 from minutebook.notes.models import MotionOutcome
@@ -69,3 +71,12 @@ def describe_task_status(status: TaskStatus) -> str:
         TaskStatus.DONE: gettext("Done"),
         TaskStatus.CANCELLED: gettext("Cancelled"),
     }[status]
+
+
+def format_due_date(due_date: date | None, meeting_year: int) -> str:
+    """The year is stated only when it differs from the meeting's."""
+    if due_date is None:
+        return "–"
+    if due_date.year == meeting_year:
+        return format_skeleton("MMMd", due_date, locale=get_babel_locale())
+    return format_short_date(due_date)

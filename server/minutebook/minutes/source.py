@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from minutebook.core.database import JsonObject
 from minutebook.core.translation import Language
@@ -69,3 +70,7 @@ class MinutesSource:
     items: list[SourceItem] = field(default_factory=list)
     # In the order in which they were written, without the private ones.
     notes: list[SourceNote] = field(default_factory=list)
+
+    @property
+    def local_start(self) -> datetime:
+        return self.starts_at.astimezone(ZoneInfo(self.time_zone))

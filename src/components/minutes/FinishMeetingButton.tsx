@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMeetingResource } from '@/api/meetings';
 import { finishMeeting } from '@/api/minutes';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +9,7 @@ import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirmWritesSaved } from '@/hooks/use-confirm-writes-saved';
 import { useIsOnline } from '@/hooks/use-connectivity';
-import { useSnapshots } from '@/hooks/use-resource';
+import { useStoreMeeting } from '@/hooks/use-store-meeting';
 
 import { AttendanceSheet } from './AttendanceSheet';
 
@@ -19,7 +18,7 @@ export function FinishMeetingButton({ meeting }: { readonly meeting: Schemas['Me
   const { t } = useTranslation('minutes');
   const navigation = useNavigation();
   const client = useApiClient();
-  const snapshots = useSnapshots();
+  const storeMeeting = useStoreMeeting();
   const isOnline = useIsOnline();
   const confirmWritesSaved = useConfirmWritesSaved(meeting.id);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -30,7 +29,7 @@ export function FinishMeetingButton({ meeting }: { readonly meeting: Schemas['Me
 
   const finish = useAsyncAction(async () => {
     if (!(await confirmWritesSaved())) return;
-    snapshots.replace(getMeetingResource(meeting.id), await finishMeeting(client, meeting.id));
+    storeMeeting(await finishMeeting(client, meeting.id));
     setIsSheetVisible(false);
     openMinutes();
   });

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMeetingResource } from '@/api/meetings';
+import { updateMeeting } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { PromptDialog } from '@/components/ui/PromptDialog';
 import { MAX_PARTICIPANTS } from '@/constants/limits';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useIsOnline } from '@/hooks/use-connectivity';
-import { useSnapshots } from '@/hooks/use-resource';
+import { useStoreMeeting } from '@/hooks/use-store-meeting';
 
 export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const { t } = useTranslation(['minutes', 'common']);
   const client = useApiClient();
-  const snapshots = useSnapshots();
+  const storeMeeting = useStoreMeeting();
   const isOnline = useIsOnline();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const label = t(meeting.quorum ? 'quorum.change' : 'quorum.set');
@@ -26,11 +26,7 @@ export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting']
 
   async function saveQuorum(text: string) {
     const quorum = text === '' ? null : Number(text);
-    const updatedMeeting = await client.request('patch', '/meetings/{meetingId}', {
-      path: { meetingId: meeting.id },
-      body: { quorum },
-    });
-    snapshots.replace(getMeetingResource(meeting.id), updatedMeeting);
+    storeMeeting(await updateMeeting(client, meeting.id, { quorum }));
   }
 
   return (
