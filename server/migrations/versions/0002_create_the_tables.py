@@ -414,6 +414,12 @@ def upgrade() -> None:
         sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("approving_meeting_id", sa.Uuid(), nullable=True),
         sa.Column("is_corrected", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_text(document ->> 'summary')", persisted=True),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["approving_meeting_id"],
             ["meetings.id"],

@@ -34,9 +34,11 @@ def lock_delivery(meeting_id: UUID, delivery_id: UUID) -> Email:
 
 
 def retry_delivery(email: Email) -> None:
-    """Make the email due now. One that was sent is left unchanged."""
-    if email.status in (EmailStatus.FAILED, EmailStatus.SKIPPED):
-        email.status = EmailStatus.PENDING
+    """Make the email due now, unless it was sent or a worker is sending it."""
+    if email.status == EmailStatus.SENT:
+        return
+    email.status = EmailStatus.PENDING
+    if not email.is_claimed:
         email.attempt_count = 0
         email.next_attempt_at = get_current_time()
 

@@ -91,7 +91,8 @@ def describe_delivery(email: Email, participant: Participant | None) -> JsonObje
 
 
 def get_delivery_status(email: Email) -> DeliveryStatus:
-    if email.status == EmailStatus.PENDING and email.attempt_count > 1:
+    completed_attempt_count = email.attempt_count - 1 if email.is_claimed else email.attempt_count
+    if email.status == EmailStatus.PENDING and completed_attempt_count > 0:
         return DeliveryStatus.DELAYED
     return DeliveryStatus(email.status)
 
