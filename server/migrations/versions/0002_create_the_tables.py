@@ -693,6 +693,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tasks_creator_id"), "tasks", ["creator_id"], unique=False)
     op.create_index(op.f("ix_tasks_department_id"), "tasks", ["department_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_due_date"),
+        "tasks",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'inProgress') AND reminders_enabled"),
+    )
     op.create_index(op.f("ix_tasks_meeting_id"), "tasks", ["meeting_id"], unique=False)
     op.create_index(
         op.f("ix_tasks_organization_id_is_standalone"),
@@ -887,6 +894,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_owner_email"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_organization_id_is_standalone"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_meeting_id"), table_name="tasks")
+    op.drop_index(
+        op.f("ix_tasks_due_date"),
+        table_name="tasks",
+        postgresql_where=sa.text("status IN ('open', 'inProgress') AND reminders_enabled"),
+    )
     op.drop_index(op.f("ix_tasks_department_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_creator_id"), table_name="tasks")
     op.drop_table("tasks")

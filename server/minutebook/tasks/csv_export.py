@@ -8,7 +8,7 @@ from io import StringIO
 from sqlalchemy import RowMapping
 
 from minutebook.core.translation import Language, gettext, use_language
-from minutebook.tasks.models import TaskStatus
+from minutebook.minutes.sentences import describe_task_status
 
 # Excel decodes a CSV file as UTF-8 only when it starts with this character.
 BYTE_ORDER_MARK = "\ufeff"
@@ -47,7 +47,7 @@ def build_row(task: RowMapping) -> list[str]:
     owner = task["owner"]
     return [
         task["title"],
-        get_status_label(task["status"]),
+        describe_task_status(task["status"]),
         task["due_date"].isoformat() if task["due_date"] else "",
         owner["name"] or owner["email"],
         owner["email"],
@@ -56,15 +56,6 @@ def build_row(task: RowMapping) -> list[str]:
         task["meeting"]["title"] if task["meeting"] else "",
         task["description"] or "",
     ]
-
-
-def get_status_label(status: TaskStatus) -> str:
-    return {
-        TaskStatus.OPEN: gettext("Open"),
-        TaskStatus.IN_PROGRESS: gettext("In progress"),
-        TaskStatus.DONE: gettext("Done"),
-        TaskStatus.CANCELLED: gettext("Cancelled"),
-    }[status]
 
 
 def escape_formulas(value: str) -> str:

@@ -2,7 +2,7 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from minutebook.accounts.models import User
@@ -40,6 +40,11 @@ class Task(FieldTimestamps, Base):
     __tablename__ = "tasks"
     __table_args__ = (
         Index(None, "organization_id", "is_standalone"),
+        Index(
+            None,
+            "due_date",
+            postgresql_where=text("status IN ('open', 'inProgress') AND reminders_enabled"),
+        ),
         declare_search_index("tasks"),
         CheckConstraint("remind_days_before BETWEEN 0 AND 30", "remind_days_range"),
         CheckConstraint("NOT is_standalone OR meeting_id IS NULL", "standalone_has_no_meeting"),

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import { MeetingTasksSegment } from '@/components/tasks/MeetingTasksSegment';
 import type { MeetingSegment } from '@/navigation/types';
 
 interface MeetingSegmentContentProps {
@@ -18,7 +19,7 @@ export function MeetingSegmentContent(props: MeetingSegmentContentProps) {
       return null;
 
     case 'tasks':
-      return null;
+      return <MeetingTasksSegment meeting={props.meeting} />;
 
     case 'files':
       return null;

@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Field } from '@/components/ui/Field';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SearchField } from '@/components/ui/SearchField';
+import { useContacts } from '@/hooks/use-contacts';
 import { useResource } from '@/hooks/use-resource';
 import { useCurrentUser } from '@/hooks/use-session';
 import { getDisplayName } from '@/utils/person';
@@ -30,8 +31,11 @@ export function OwnerPickerSheet({ people = [], onSelect, ...sheetProps }: Owner
   const user = useCurrentUser();
   const [query, setQuery] = useState('');
   const { isVisible } = sheetProps;
+  const contacts = useContacts();
   const taskOwners = useResource(isVisible ? getTaskFilterOptionsResource() : null).data?.owners;
-  const owners = isVisible ? listDistinctOwners([user, ...people, ...(taskOwners ?? [])]) : [];
+  const owners = isVisible
+    ? listDistinctOwners([user, ...people, ...contacts, ...(taskOwners ?? [])])
+    : [];
   const matches = searchOwners(owners, query);
 
   function describeOwner(owner: Person): string | undefined {
