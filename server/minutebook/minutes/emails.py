@@ -42,12 +42,14 @@ def render_minutes_email(email: Email) -> EmailContent | None:
 
 
 def complete_minutes_email(email: Email) -> None:
-    """Set the status to minutesSent when this is the last unresolved email of its batch."""
+    if version := find_current_version(email):
+        update_meeting_status(version)
     if email.status == EmailStatus.SENT:
         mark_tasks_delivered([UUID(each) for each in email.payload["task_ids"]], email.recipient)
-    version = find_current_version(email)
-    if version is None:
-        return
+
+
+def update_meeting_status(version: MinutesVersion) -> None:
+    """Set the status to minutesSent if every email of version is sent or skipped."""
     # Without the lock, two workers that finish together would each see the other's email pending.
     meeting = db.session.get_one(Meeting, version.meeting_id, with_for_update={"key_share": True})
     if is_batch_complete(meeting, version.id):
