@@ -6,6 +6,5 @@
 <section class="card card-accent">
   <h1>{{ title }}</h1>
   <p class="muted">{{ message }}</p>
-  {% block actions %}{% endblock %}
 </section>
 {% endblock %}

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { runPythonModule } from '@dev/scripts/server';
+
+import { createAccount, createEmailAddress } from '../support/accounts';
+import { captureScreen } from '../support/capture-screen';
+import { assignTaskByEmail, createTask, getRelativeDate } from '../support/emailed-tasks';
+import { expect, test } from '../support/fixtures';
+import { waitForEmail } from '../support/inbox';
+import { getTestEnvironment, runFlaskCommand } from '../support/test-environment';
+
+const DESCRIPTION = 'Ask for the big room, from 10:00 to 16:00.\nPrices: https://example.com/hall';
+
+async function captureEmail(page: Page, address: string, subject: RegExp, name: string) {
+  const { html } = await waitForEmail(address, subject);
+  // The action page's Content-Security-Policy would block the email's inline styles.
+  await page.goto('about:blank');
+  await page.setContent(html);
+  await captureScreen(page, `email-${name}`);
+}
+
+async function submitForm(page: Page, buttonName: string, name: string) {
+  const pageLoad = page.waitForEvent('load');
+  await page.getByRole('button', { name: buttonName }).click();
+  await pageLoad;
+  await captureScreen(page, `action-${name}`);
+}
+
+async function capturePage(page: Page, url: string, name: string) {
+  await page.goto(url);
+  await captureScreen(page, `action-${name}`);
+}
+
+test('a task from assignment to done', async ({ page }) => {
+  const { creator, ownerEmail, taskOptions, link } = await assignTaskByEmail({
+    dueDate: getRelativeDate(4),
+    description: DESCRIPTION,
+  });
+  await captureEmail(page, ownerEmail, /^New task/, 'task-assignment');
+  await capturePage(page, link, 'open');
+  await creator.api.PUT('/tasks/{taskId}/comments/{commentId}', {
+    params: { path: { ...taskOptions.params.path, commentId: randomUUID() } },
+    body: { body: 'Could we have it before the bank call?', updatedAt: new Date().toISOString() },
+  });
+  await submitForm(page, 'I’m working on it', 'in-progress');
+  await page.getByLabel('Comment').fill('Yes, I am calling them today. '.repeat(70));
+  await submitForm(page, 'Send comment', 'comment-error');
+  await page.getByLabel('Comment').fill('Yes, I am calling them today.');
+  await submitForm(page, 'Send comment', 'comment-saved');
+  await submitForm(page, 'Mark as done', 'done');
+  await captureEmail(page, ownerEmail, /^Task update/, 'task-comment');
+  await captureEmail(page, creator.email, /^Task update/, 'task-change');
+});
+
+test('a reminder of several tasks', async ({ page }) => {
+  const creator = await createAccount();
+  const ownerEmail = createEmailAddress('june');
+  await Promise.all([
+    createTask(creator, {
+      ownerEmail,
+      title: 'Get three roof quotes',
+      dueDate: getRelativeDate(-3),
+    }),
+    createTask(creator, { ownerEmail, dueDate: getRelativeDate(1), description: DESCRIPTION }),
+  ]);
+  await captureEmail(page, ownerEmail, /2 new tasks/, 'task-assignments');
+  await runFlaskCommand('send-reminders');
+  await captureEmail(page, ownerEmail, /^Reminder/, 'task-reminder');
+});
+
+test('email settings and links that no longer work', async ({ page }) => {
+  const { creator, ownerEmail, taskOptions, link } = await assignTaskByEmail();
+  await capturePage(page, `${link}/emails`, 'emails');
+  await submitForm(page, 'Stop all task emails', 'emails-stopped');
+  await capturePage(page, link.slice(0, -5), 'invalid');
+  await runPythonModule(['dev.expire_links', ownerEmail], getTestEnvironment().serverEnvironment);
+  await capturePage(page, link, 'expired');
+  await captureEmail(page, ownerEmail, /^Your new link/, 'task-new-link');
+  await creator.api.PATCH('/tasks/{taskId}', {
+    ...taskOptions,
+    body: { ownerEmail: creator.email, updatedAt: new Date().toISOString() },
+  });
+  await capturePage(page, link, 'reassigned');
+  await creator.api.DELETE('/tasks/{taskId}', taskOptions);
+  await capturePage(page, link, 'deleted');
+});
+
+test('an overdue task with a long title at 320 px', async ({ page }) => {
+  const { ownerEmail, link } = await assignTaskByEmail({
+    title: `Compare <b>roof</b> quotes in ${'Dachsanierung'.repeat(4)}.pdf`,
+    dueDate: getRelativeDate(-3),
+  });
+  await page.setViewportSize({ width: 320, height: 844 });
+  await captureEmail(page, ownerEmail, /^New task/, 'task-narrow');
+  await capturePage(page, link, 'narrow');
+  await expect(page.locator('html')).toHaveJSProperty('scrollWidth', 320);
+});

@@ -1,0 +1,64 @@
+import { readBody } from './support/accounts';
+import { assignTaskByEmail, getRelativeDate } from './support/emailed-tasks';
+import { expect, test } from './support/fixtures';
+import { listEmails, waitForEmail } from './support/inbox';
+import { runFlaskCommand } from './support/test-environment';
+
+test('acceptance check 8: an owner without an account marks a task done from the email', async ({
+  page,
+}) => {
+  const { creator, taskOptions, link } = await assignTaskByEmail();
+
+  await page.goto(link);
+  await page.getByRole('button', { name: 'Mark as done' }).click();
+
+  await expect(page.getByRole('status')).toHaveText('Marked as done. Thank you!');
+  expect(await readBody(creator.api.GET('/tasks/{taskId}', taskOptions))).toMatchObject({
+    status: 'done',
+    comments: [{ body: 'Marked as done.', via: 'email' }],
+  });
+});
+
+test('acceptance check 9: a task due tomorrow gets one reminder from two runs', async () => {
+  const { ownerEmail } = await assignTaskByEmail({
+    dueDate: getRelativeDate(1),
+    remindDaysBefore: 1,
+  });
+
+  await runFlaskCommand('send-reminders');
+  await waitForEmail(ownerEmail, /^Reminder/);
+  await runFlaskCommand('send-reminders');
+  // This email takes the task email delay, in which a second reminder would have been delivered.
+  await assignTaskByEmail();
+
+  expect(await listEmails(ownerEmail, /^Reminder/)).toHaveLength(1);
+});
+
+test.describe('at 320 px without JavaScript', () => {
+  test.use({ javaScriptEnabled: false, viewport: { width: 320, height: 640 } });
+
+  test('the creator is emailed the owner’s new date and comment', async ({ page }) => {
+    const { creator, link } = await assignTaskByEmail({ dueDate: '2127-03-03' });
+    await page.goto(link);
+
+    await page.getByLabel('Need more time?').fill('2127-03-10');
+    await page.getByRole('button', { name: 'Change date' }).click();
+    await page.getByLabel('Comment').fill('The hall is closed that week.');
+    await page.getByRole('button', { name: 'Send comment' }).click();
+
+    await expect
+      .poll(async () => (await listEmails(creator.email)).map(({ text }) => text).join())
+      .toMatch(/due date to Monday, 10 March 2127[^]+The hall is closed that week/);
+  });
+
+  test('the owner stops the emails for a task and turns them back on', async ({ page }) => {
+    await page.goto((await assignTaskByEmail()).link);
+
+    await page.getByRole('link', { name: 'Stop emails' }).click();
+    await page.getByRole('button', { name: 'Stop emails for this task' }).click();
+    await expect(page.getByText('Emails off')).toBeVisible();
+    await page.getByRole('button', { name: 'Turn emails back on' }).click();
+
+    await expect(page.getByText('Emails on')).toHaveCount(2);
+  });
+});
