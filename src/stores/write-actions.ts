@@ -2,12 +2,7 @@
 // rejects when storage fails. A caller keeps the user's input until the action resolves.
 import { getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
-import {
-  buildAddGuest,
-  buildRemoveGuest,
-  buildSetAttendance,
-  type AttendanceEntry,
-} from '@/sync/attendance-mutations';
+import { buildAddGuest, buildRemoveGuest, buildSetAttendance } from '@/sync/attendance-mutations';
 import { getDisplayedData } from '@/sync/displayed-data';
 import type { Mutation } from '@/sync/mutations';
 import {
@@ -26,6 +21,7 @@ import {
   type TaskFields,
 } from '@/sync/task-mutations';
 import type { WriteContext } from '@/sync/write-context';
+import type { AttendanceEntry } from '@/utils/attendance';
 
 import type { Stores } from './create-stores';
 import { getActiveAccount, type Account } from './session-store';

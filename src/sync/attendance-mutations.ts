@@ -1,16 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Schemas } from '@/api/types';
+import type { AttendanceEntry } from '@/utils/attendance';
 
 import type { Mutation } from './mutations';
 import { getWriteTime, type WriteContext } from './write-context';
 
 type Participant = Schemas['Participant'];
-
-export interface AttendanceEntry {
-  readonly participant: Participant;
-  readonly attendance: Schemas['Attendance'];
-}
 
 /** Returns null when no entry differs from its participant's attendance. */
 export function buildSetAttendance(

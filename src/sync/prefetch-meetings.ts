@@ -3,12 +3,14 @@ import { addCalendarDays, getToday, toCalendarDate } from '@/utils/calendar-date
 
 import type { Sync } from './create-sync';
 import { getDisplayedData } from './displayed-data';
+import { prefetchPreviousMinutes } from './prefetch-previous-minutes';
 
 const PREFETCH_DAY_COUNT = 7;
 
 /** Caches everything that the meeting needs offline. */
 async function prefetchMeeting(sync: Sync, meetingId: string): Promise<void> {
   await sync.loader.load(getMeetingResource(meetingId));
+  await prefetchPreviousMinutes(sync, meetingId);
 }
 
 /** Caches the meetings of today and the next seven days, so that they open offline. */

@@ -22,8 +22,6 @@ interface WriteQueueOptions {
   readonly onFlushed: () => void;
 }
 
-export type WriteQueue = ReturnType<typeof createWriteQueue>;
-
 /** One user's writes. An entry leaves only when the server acknowledges it or the user discards it. */
 export function createWriteQueue({ userId, send, onAcknowledged, onFlushed }: WriteQueueOptions) {
   const keyPrefix = getKeyPrefix(userId, 'queue');
