@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from minutebook.accounts.models import User
 from minutebook.agenda.models import AgendaProposal
@@ -17,7 +17,7 @@ from minutebook.meetings.permissions import (
     is_organizer,
     select_visible_meeting_ids,
 )
-from minutebook.minutes.models import MinutesVersion
+from minutebook.minutes.permissions import can_read_minutes
 from minutebook.notes.queries import list_meeting_notes
 from minutebook.tasks.queries import list_meeting_tasks
 
@@ -98,10 +98,3 @@ def list_proposals(meeting: Meeting, user: User) -> Sequence[AgendaProposal]:
     if not is_organizer(meeting, user):
         statement = statement.where(AgendaProposal.proposer_id == user.id)
     return db.session.scalars(statement.order_by(AgendaProposal.created_at)).all()
-
-
-def can_read_minutes(meeting: Meeting, user: User) -> bool:
-    if not meeting.finished_at:
-        return False
-    has_version = exists().where(MinutesVersion.meeting_id == meeting.id)
-    return is_organizer(meeting, user) or bool(db.session.scalar(select(has_version)))

@@ -12,6 +12,7 @@ from minutebook.core.database import db
 from minutebook.core.translation import gettext, use_language
 from minutebook.meetings.carry_over import list_uncarried_task_ids
 from minutebook.meetings.models import Meeting
+from minutebook.minutes.approval import add_approval_item
 
 OPEN_TASKS_MINUTES = 10
 
@@ -33,7 +34,7 @@ def build_follow_up_agenda(
 
     append_agenda_items(meeting, copies[:opening_count])
     if approves_minutes:
-        pass
+        add_approval_item(meeting, previous)
     carry_open_tasks(meeting)
     append_agenda_items(meeting, copies[opening_count:])
 

@@ -157,7 +157,7 @@ class MeetingCreateSchema(MeetingUpdateSchema):
     previous_meeting_id = fields.UUID(load_default=None)
     # For a follow-up: copy the whole previous agenda, not only its deferred items.
     repeats_agenda = fields.Boolean(load_default=False)
-    # For a follow-up: add the approval item, which shows the previous minutes to the participants.
+    # For a follow-up: add the item "Approve the previous minutes".
     approves_minutes = fields.Boolean(load_default=False)
     agenda_items = fields.List(
         fields.Nested(AgendaItemCreateSchema),

@@ -166,3 +166,11 @@ def test_finished_meeting_is_offered_no_newer_tasks(organizer_client, previous):
     )
 
     assert organizer_client.get(f"/meetings/{meeting.id}").json["newerTaskCount"] == 0
+
+
+def test_approval_item_precedes_open_tasks(organizer_client, previous):
+    create_task(previous)
+
+    response = post_follow_up(organizer_client, previous.id, approvesMinutes=True)
+
+    assert list_item_titles(response) == ["Approve the previous minutes", "Open tasks"]
