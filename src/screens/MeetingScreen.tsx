@@ -7,6 +7,7 @@ import { MeetingHeader } from '@/components/meetings/MeetingHeader';
 import { MeetingNotices } from '@/components/meetings/MeetingNotices';
 import { MeetingSegmentContent } from '@/components/meetings/MeetingSegmentContent';
 import { MeetingSheets, type MeetingSheetName } from '@/components/meetings/MeetingSheets';
+import { FinishMeetingButton } from '@/components/minutes/FinishMeetingButton';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -37,11 +38,14 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
       <HeaderBar
         title={isCompact ? meeting.title : undefined}
         actions={
-          <IconButton
-            icon="more-horiz"
-            label={t('common:moreActions')}
-            onPress={() => setOpenSheetName('menu')}
-          />
+          <>
+            <FinishMeetingButton meeting={meeting} />
+            <IconButton
+              icon="more-horiz"
+              label={t('common:moreActions')}
+              onPress={() => setOpenSheetName('menu')}
+            />
+          </>
         }
       />
       {!isCompact && <MeetingHeader meeting={meeting} onOpenSheet={setOpenSheetName} />}

@@ -1,13 +1,67 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
+import { MeetingListHeader, type ListScope } from '@/components/meetings/MeetingListHeader';
+import { MeetingRow } from '@/components/meetings/MeetingRow';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { FloatingButton } from '@/components/ui/FloatingButton';
 import { LargeTitle } from '@/components/ui/LargeTitle';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useCreateMeeting } from '@/hooks/use-create-meeting';
+import { useMeetingList } from '@/hooks/use-meeting';
+import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
+import { buildDayRows } from '@/utils/day-rows';
 
 export function MeetingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['meetings', 'common']);
+  const createMeeting = useCreateMeeting();
+  const [scope, setScope] = useState<ListScope>('upcoming');
+  const { data, error, refresh, loadMore, isLoadingMore } = useMeetingList(scope);
+  const rows = useMemo(() => buildDayRows(data?.items ?? []), [data?.items]);
+  const isFirstUse = data?.hasMeetings === false && scope === 'upcoming';
+  const contentStyle = useScrollContentStyle(isFirstUse ? 'bar' : 'floatingButton');
+  const createAction = { label: t('list.new'), onPress: () => createMeeting() };
+
+  function renderEmptyList() {
+    if (!data) return error ? <ErrorState error={error} onRetry={refresh} /> : <Skeleton />;
+    const name = isFirstUse ? 'all' : scope;
+    return (
+      <EmptyState
+        title={t(`empty.${name}.title`)}
+        message={t(`empty.${name}.message`)}
+        action={isFirstUse ? { ...createAction, icon: 'add' } : undefined}
+      />
+    );
+  }
+
   return (
     <Screen>
-      <LargeTitle title={t('tabs.meetings')} />
+      <LargeTitle title={t('common:tabs.meetings')} />
+      {!isFirstUse && (
+        <MeetingListHeader
+          scope={scope}
+          draftCount={data?.draftCount ?? 0}
+          onChangeScope={setScope}
+        />
+      )}
+      <FlatList
+        key={scope}
+        data={rows}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: row }) => <MeetingRow {...row} />}
+        contentContainerStyle={contentStyle}
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        onEndReached={loadMore}
+        ListHeaderComponent={<SyncBanner />}
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={isLoadingMore ? <Skeleton rowCounts={[1]} /> : null}
+      />
+      {!isFirstUse && <FloatingButton {...createAction} />}
     </Screen>
   );
 }

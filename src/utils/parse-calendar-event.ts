@@ -10,6 +10,7 @@ import { findVideoLink, unwrapLinks } from './calendar-event/links';
 import { getPhysicalLocation } from './calendar-event/location';
 import { getParticipants, type EventParticipant } from './calendar-event/participants';
 import type { ParsedAgendaItem } from './parse-agenda';
+import { truncateText } from './truncate-text';
 
 interface CalendarEventInput extends Pick<CalendarOccurrence, 'platform' | 'event' | 'attendees'> {
   /** The signed-in user's address, which can differ from the calendar account's. */
@@ -48,7 +49,5 @@ export function parseCalendarEvent(input: CalendarEventInput): ParsedCalendarEve
 // Android returns no title for an untitled event, although expo-calendar declares a string.
 function formatTitle(rawTitle: string | null): string {
   const title = cleanLine((rawTitle ?? '').replace(/\s+/g, ' ')).trim();
-  if (title.length <= MAX_MEETING_TITLE_LENGTH) return title;
-  const prefix = title.slice(0, MAX_MEETING_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '');
-  return `${prefix.trimEnd()}…`;
+  return truncateText(title, MAX_MEETING_TITLE_LENGTH);
 }

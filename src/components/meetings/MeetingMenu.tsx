@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { useIsOnline } from '@/hooks/use-connectivity';
+import { useCreateMeeting } from '@/hooks/use-create-meeting';
 import { useMeetingCommands } from '@/hooks/use-meeting-commands';
 
 interface MeetingMenuProps extends ModalProps {
@@ -15,6 +16,7 @@ interface MeetingMenuProps extends ModalProps {
 export function MeetingMenu({ meeting, onOpenSheet, isVisible, onClose }: MeetingMenuProps) {
   const { t } = useTranslation(['meetings', 'common']);
   const navigation = useNavigation();
+  const createMeeting = useCreateMeeting();
   const commands = useMeetingCommands(meeting);
   const disabledReason = useIsOnline() ? undefined : t('common:needsConnection');
   const { id, canEdit, canDelete, isOrganizer, status } = meeting;
@@ -42,7 +44,7 @@ export function MeetingMenu({ meeting, onOpenSheet, isVisible, onClose }: Meetin
             label: t('menu.followUp'),
             icon: 'event-repeat',
             disabledReason,
-            onPress: () => navigation.navigate('MeetingForm', { previousMeetingId: id }),
+            onPress: () => createMeeting({ previousMeetingId: id }),
           },
         { label: t('details.copy'), icon: 'content-copy', onPress: commands.copyDetails },
         isOrganizer &&

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import { AttendanceSheet } from '@/components/minutes/AttendanceSheet';
 
 import { MeetingDetailsSheet } from './MeetingDetailsSheet';
 import { MeetingMenu } from './MeetingMenu';
@@ -28,6 +29,7 @@ export function MeetingSheets({ meeting, openName, onChange }: MeetingSheetsProp
         onTakeAttendance={() => onChange('attendance')}
         {...getModalProps('people')}
       />
+      {meeting.canEdit && <AttendanceSheet meeting={meeting} {...getModalProps('attendance')} />}
       {meeting.previousMeeting && (
         <PreviousMeetingSheet
           previousMeeting={meeting.previousMeeting}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { TimeGutter } from '@/components/ui/TimeGutter';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useNow } from '@/hooks/use-now';
+import { createStyles, useTheme } from '@/hooks/use-theme';
+import type { DayRow } from '@/utils/day-rows';
+import { joinDetails } from '@/utils/formatters';
+import { getMinutesUntilNotes } from '@/utils/meeting-times';
+import { getProjectColor } from '@/utils/palette';
+
+import { DayCardRow } from './DayCardRow';
+import { MeetingStatusBadge } from './MeetingStatusBadge';
+
+type MeetingSummary = Schemas['MeetingSummary'];
+
+export const MeetingRow = memo(function MeetingRow({
+  item: meeting,
+  ...dayProps
+}: DayRow<MeetingSummary>) {
+  const { t } = useTranslation('meetings');
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { formatTime, formatDuration } = useFormatters();
+  const { id, startsAt, project, agendaItemCount, openTaskCount } = meeting;
+  return (
+    <DayCardRow {...dayProps}>
+      <Row
+        hasDivider={!dayProps.isFirst}
+        gutter={
+          <TimeGutter
+            time={startsAt ? formatTime(startsAt) : undefined}
+            duration={formatDuration(meeting.durationMin)}
+          />
+        }
+        stripeColor={project ? getProjectColor(project.id) : colors.border}
+        title={meeting.title}
+        subtitle={joinDetails([
+          agendaItemCount > 0 && t('list.itemCount', { count: agendaItemCount }),
+          openTaskCount > 0 && t('list.openTaskCount', { count: openTaskCount }),
+          meeting.location ?? (meeting.videoLink && t('videoCall')),
+        ])}
+        accessory={<MeetingStatusBadge status={meeting.status} />}
+        onPress={() => navigation.navigate('Meeting', { meetingId: id })}
+      />
+      {meeting.status === 'scheduled' && <TakeNotesButton meeting={meeting} />}
+    </DayCardRow>
+  );
+});
+
+function TakeNotesButton({ meeting }: { readonly meeting: MeetingSummary }) {
+  const styles = useStyles();
+  const { t } = useTranslation('meetings');
+  const navigation = useNavigation();
+  const minutes = getMinutesUntilNotes(meeting, useNow());
+  if (minutes === null) return null;
+  return (
+    <Button
+      variant="soft"
+      size="compact"
+      icon="edit-note"
+      label={minutes > 0 ? t('list.takeNotesSoon', { minutes }) : t('list.takeNotesNow')}
+      onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id, segment: 'notes' })}
+      style={styles.button}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  button: { marginBottom: spacing.md },
+}));

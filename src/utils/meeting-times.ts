@@ -1,0 +1,77 @@
+import {
+  addDays,
+  addMinutes,
+  addMonths,
+  addWeeks,
+  differenceInCalendarDays,
+  roundToNearestMinutes,
+  setDate,
+} from 'date-fns';
+
+import type { Schemas } from '@/api/types';
+
+const NOTES_LEAD_MINUTES = 30;
+const NOTES_OVERRUN_MINUTES = 15;
+const DAYS_PER_WEEK = 7;
+
+export interface FollowUpDate {
+  readonly interval: 'oneWeek' | 'twoWeeks' | 'oneMonth';
+  readonly startsAt: string;
+}
+
+/** Returns the minutes until the start, 0 while the meeting runs, and null when it is not imminent. */
+export function getMinutesUntilNotes(
+  {
+    status,
+    startsAt,
+    durationMin,
+  }: Pick<Schemas['Meeting'], 'status' | 'startsAt' | 'durationMin'>,
+  now: Date,
+): number | null {
+  if (status !== 'scheduled' || !startsAt) return null;
+  const minutes = Math.ceil((Date.parse(startsAt) - now.getTime()) / 60_000);
+  const isOver = -minutes >= durationMin + NOTES_OVERRUN_MINUTES;
+  return minutes > NOTES_LEAD_MINUTES || isOver ? null : Math.max(minutes, 0);
+}
+
+/** The next half hour after `now`. */
+export function getDefaultStart(now: Date): string {
+  const options = { nearestTo: 30, roundingMethod: 'ceil' } as const;
+  return roundToNearestMinutes(addMinutes(now, 1), options).toISOString();
+}
+
+/** Each date keeps the weekday and the local time of `previousStart`. */
+export function listFollowUpDates(previousStart: string): FollowUpDate[] {
+  const start = new Date(previousStart);
+  return [
+    { interval: 'oneWeek', startsAt: addWeeks(start, 1).toISOString() },
+    { interval: 'twoWeeks', startsAt: addWeeks(start, 2).toISOString() },
+    { interval: 'oneMonth', startsAt: addMonthKeepingWeekday(start).toISOString() },
+  ];
+}
+
+/** Returns the future follow-up date that best continues the chain's rhythm, if there is one. */
+export function suggestFollowUpStart(
+  { startsAt, previousMeeting }: Pick<Schemas['Meeting'], 'startsAt' | 'previousMeeting'>,
+  now: Date,
+): string | undefined {
+  if (!startsAt) return undefined;
+  const lastIntervalMs = Date.parse(startsAt) - Date.parse(previousMeeting?.startsAt ?? startsAt);
+  const expectedTime = Date.parse(startsAt) + lastIntervalMs;
+  const getDeviation = (start: string) => Math.abs(Date.parse(start) - expectedTime);
+  return listFollowUpDates(startsAt)
+    .map((date) => date.startsAt)
+    .filter((start) => new Date(start) > now)
+    .sort((first, second) => getDeviation(first) - getDeviation(second))[0];
+}
+
+/** The second Monday becomes next month's second Monday; a fifth becomes the last. */
+function addMonthKeepingWeekday(date: Date): Date {
+  const monthStart = addMonths(setDate(date, 1), 1);
+  const weekdayOffset = (date.getDay() - monthStart.getDay() + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekIndex = Math.floor((date.getDate() - 1) / DAYS_PER_WEEK);
+  const result = addDays(monthStart, weekdayOffset + weekIndex * DAYS_PER_WEEK);
+  const dayInMonth = result.getMonth() === monthStart.getMonth() ? result : addWeeks(result, -1);
+  // Built from `date`, since the intermediate days can fall in a daylight saving gap.
+  return addDays(date, differenceInCalendarDays(dayInMonth, date));
+}
