@@ -45,9 +45,12 @@ function useLocalTasks(isNeeded: boolean) {
 }
 
 /** Also opens a task that exists only in the queue, or only in a cached meeting or list. */
-export function useTask(taskId: string): ResourceResult<Schemas['TaskDetail']> & Completeness {
+export function useTask(
+  taskId: string,
+  pollIntervalMs?: number,
+): ResourceResult<Schemas['TaskDetail']> & Completeness {
   const resource = getTaskResource(taskId);
-  const result = useResource(resource);
+  const result = useResource(resource, pollIntervalMs);
   const isPartial = useStore(useSync().cache.store, (state) => state[resource.key]?.isPartial);
   const local = useLocalTasks(result.data === undefined);
   const isUnknownToServer = result.error?.status === 404;

@@ -24,24 +24,33 @@ export type TaskFields = Partial<
 
 export type NewTask = TaskFields & Pick<Task, 'title'>;
 
+/** The values that the server gives to the fields that a new task of `user` omits. */
+export function getDefaultTaskFields(
+  user: Schemas['User'],
+): Required<Omit<TaskFields, 'title' | 'description'>> {
+  return {
+    owner: getAuthor({ user }),
+    dueDate: null,
+    status: 'open',
+    remindersEnabled: true,
+    remindDaysBefore: user.defaultRemindDaysBefore,
+    project: null,
+    department: null,
+  };
+}
+
 /** The record that the server creates for a task of the current user. */
 export function buildTask(
   context: WriteContext,
   fields: Partial<Task> & Pick<Task, 'id' | 'title' | 'createdAt'>,
 ): Task {
   const defaults: Task = {
+    ...getDefaultTaskFields(context.user),
     id: fields.id,
     organizationId: context.user.organization.id,
     title: fields.title,
     description: null,
-    owner: getAuthor(context),
     creator: getAuthor(context),
-    dueDate: null,
-    status: 'open',
-    remindersEnabled: true,
-    remindDaysBefore: context.user.defaultRemindDaysBefore,
-    project: null,
-    department: null,
     meeting: null,
     noteId: null,
     isStandalone: true,

@@ -18,7 +18,7 @@ export function getWriteTime(
   return new Date(Math.max(serverTime, ...minimumTimes)).toISOString();
 }
 
-export function getAuthor({ user }: WriteContext): Schemas['Person'] {
+export function getAuthor({ user }: Pick<WriteContext, 'user'>): Schemas['Person'] {
   return { email: user.email, name: user.name };
 }
 
