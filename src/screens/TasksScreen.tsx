@@ -1,13 +1,98 @@
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
 
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { GroupedTaskRow } from '@/components/tasks/GroupedTaskRow';
+import { TaskCountFilters } from '@/components/tasks/TaskCountFilters';
+import { TaskFilterChips } from '@/components/tasks/TaskFilterChips';
+import { TaskListFooter } from '@/components/tasks/TaskListFooter';
+import { TaskListMenu } from '@/components/tasks/TaskListMenu';
+import { TaskListPlaceholder } from '@/components/tasks/TaskListPlaceholder';
+import { FloatingButton } from '@/components/ui/FloatingButton';
 import { LargeTitle } from '@/components/ui/LargeTitle';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
+import { useToday } from '@/hooks/use-now';
+import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
+import { useStoredValue } from '@/hooks/use-stored-value';
+import { useTaskList } from '@/hooks/use-task';
+import { createStyles } from '@/hooks/use-theme';
+import { useToggledTasks } from '@/hooks/use-toggled-tasks';
+import type { TabScreenProps } from '@/navigation/types';
+import {
+  buildTaskFilters,
+  DEFAULT_SELECTION,
+  type FilterSelection,
+} from '@/utils/task-filter-selection';
+import { groupListedTasks } from '@/utils/task-groups';
 
-export function TasksScreen() {
-  const { t } = useTranslation();
+export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
+  const styles = useStyles();
+  const { t } = useTranslation(['tasks', 'common']);
+  const contentStyle = useScrollContentStyle('floatingButton');
+  const today = useToday();
+  const [selection, storeSelection] = useStoredValue('task-filters', DEFAULT_SELECTION);
+  const filters = buildTaskFilters(selection);
+  const list = useTaskList(filters);
+  const { toggledTasks, addToggledTask, clearToggledTasks } = useToggledTasks();
+  const tasks = list.data?.items;
+  const rows = useMemo(
+    () => groupListedTasks(tasks ?? [], toggledTasks, { status: selection.status, today }),
+    [tasks, toggledTasks, selection.status, today],
+  );
+
+  const changeSelection = useCallback(
+    (nextSelection: FilterSelection) => {
+      clearToggledTasks();
+      storeSelection(nextSelection);
+    },
+    [clearToggledTasks, storeSelection],
+  );
+
   return (
     <Screen>
-      <LargeTitle title={t('tabs.tasks')} />
+      <LargeTitle title={t('common:tabs.tasks')} actions={<TaskListMenu filters={filters} />} />
+      <SyncBanner style={styles.banner} />
+      <FlatList
+        data={rows}
+        keyExtractor={({ task }) => task.id}
+        renderItem={({ item }) => (
+          <GroupedTaskRow
+            {...item}
+            isJustToggled={toggledTasks.includes(item.task)}
+            onToggle={addToggledTask}
+          />
+        )}
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+        onEndReached={list.loadMore}
+        ListHeaderComponent={
+          <View style={styles.filters}>
+            <TaskCountFilters
+              counts={list.data?.counts}
+              selection={selection}
+              onChange={changeSelection}
+            />
+            <TaskFilterChips selection={selection} onChange={changeSelection} />
+          </View>
+        }
+        ListEmptyComponent={
+          <TaskListPlaceholder
+            list={list}
+            selection={selection}
+            onClearFilters={() => changeSelection(DEFAULT_SELECTION)}
+          />
+        }
+        ListFooterComponent={<TaskListFooter list={list} />}
+      />
+      <FloatingButton label={t('addTask')} onPress={() => navigation.navigate('NewTask')} />
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  banner: { marginHorizontal: spacing.screen },
+  filters: { gap: spacing.sm, marginBottom: spacing.sm },
+}));

@@ -3,6 +3,8 @@ import { isSameISOWeek } from 'date-fns';
 import type { Schemas } from '@/api/types';
 
 import { type CalendarDate, countDaysBetween, toLocalDate } from './calendar-date';
+import { compareTasks } from './filter-tasks';
+import { isClosedStatus, type StatusFilter } from './task-filter-selection';
 
 type Task = Schemas['Task'];
 type DueDateGroup = 'overdue' | 'today' | 'tomorrow' | 'thisWeek' | 'later' | 'undated';
@@ -27,7 +29,7 @@ export function getDueDateGroup(dueDate: CalendarDate | null, today: CalendarDat
 }
 
 /** Tasks of the same group must be adjacent in `tasks`. */
-export function groupTasks(
+function groupTasks(
   tasks: readonly Task[],
   getGroup: (task: Task) => TaskGroup,
 ): GroupedTask[] {
@@ -46,5 +48,21 @@ export function groupMeetingTasks(meeting: Schemas['Meeting']): GroupedTask[] {
   const carriedTasks = meeting.tasks.filter((task) => !isRaised(task));
   return groupTasks([...carriedTasks, ...meeting.tasks.filter(isRaised)], (task) =>
     isRaised(task) ? 'raised' : 'carried',
+  );
+}
+
+/** Groups a filtered list. A toggled task that has left `tasks` keeps its position. */
+export function groupListedTasks(
+  tasks: readonly Task[],
+  toggledTasks: readonly Task[],
+  query: { readonly status: StatusFilter; readonly today: CalendarDate },
+): GroupedTask[] {
+  const { status, today } = query;
+  const retainedTasks = toggledTasks.filter(({ id }) => tasks.every((task) => task.id !== id));
+  const sortedTasks = [...tasks, ...retainedTasks].sort((first, second) =>
+    compareTasks(first, second, query),
+  );
+  return groupTasks(sortedTasks, ({ dueDate }) =>
+    isClosedStatus(status) ? status : getDueDateGroup(dueDate, today),
   );
 }

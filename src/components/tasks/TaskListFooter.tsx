@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import type { useTaskList } from '@/hooks/use-task';
+
+/** Says that the list is incomplete offline. Online, it repeats a page request that has failed. */
+export function TaskListFooter({ list }: { readonly list: ReturnType<typeof useTaskList> }) {
+  const { t } = useTranslation('tasks');
+  const isOnline = useIsOnline();
+  if (list.isPartial || (list.hasMore && !isOnline)) {
+    return (
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('list.partial')}
+      </AppText>
+    );
+  }
+  if (!list.hasMore) return null;
+  return (
+    <Button
+      variant="text"
+      label={t('list.loadMore')}
+      isLoading={list.isLoadingMore}
+      onPress={list.loadMore}
+    />
+  );
+}

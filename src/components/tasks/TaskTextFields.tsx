@@ -1,0 +1,39 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { TextField } from '@/components/ui/TextField';
+import type { useTaskText } from '@/hooks/use-task-text';
+
+export type TaskTextField = 'title' | 'description';
+
+interface TaskTextFieldsProps {
+  readonly form: ReturnType<typeof useTaskText>;
+  readonly focusedField: TaskTextField | null;
+}
+
+export function TaskTextFields({ form, focusedField }: TaskTextFieldsProps) {
+  const { t } = useTranslation('tasks');
+  const descriptionRef = useRef<TextInput>(null);
+  return (
+    <>
+      <TextField
+        {...form.titleField}
+        label={t('fields.title')}
+        placeholder={t('form.titlePlaceholder')}
+        autoFocus={focusedField === 'title'}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => descriptionRef.current?.focus()}
+      />
+      <TextField
+        {...form.descriptionField}
+        ref={descriptionRef}
+        label={t('fields.description')}
+        placeholder={t('form.descriptionPlaceholder')}
+        autoFocus={focusedField === 'description'}
+        multiline
+      />
+    </>
+  );
+}
