@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { FONT_WEIGHTS } from '@/constants/theme';
+import { useActiveTasks } from '@/hooks/use-active-tasks';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import { MeetingsScreen } from '@/screens/MeetingsScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
@@ -16,6 +17,7 @@ import { TemplatesScreen } from '@/screens/TemplatesScreen';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -31,9 +33,14 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 
 export function TabNavigator() {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'tasks']);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const overdueCount = useActiveTasks()?.counts.overdue ?? 0;
+  const badgeOptions: BottomTabNavigationOptions = {
+    tabBarBadge: overdueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : overdueCount,
+    tabBarAccessibilityLabel: t('tasks:list.tabLabel', { count: overdueCount }),
+  };
   return (
     <Tab.Navigator
       screenOptions={{
@@ -54,7 +61,10 @@ export function TabNavigator() {
       <Tab.Screen
         name="Tasks"
         component={TasksScreen}
-        options={createTabOptions(t('tabs.tasks'), 'check-circle')}
+        options={{
+          ...createTabOptions(t('tabs.tasks'), 'check-circle'),
+          ...(overdueCount > 0 && badgeOptions),
+        }}
       />
       <Tab.Screen
         name="Templates"

@@ -11,17 +11,15 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { MAX_REMIND_DAYS_BEFORE } from '@/constants/limits';
 import { useDueDateLabel } from '@/hooks/use-due-date-label';
 import { useToday } from '@/hooks/use-now';
+import { useRemindDayOptions } from '@/hooks/use-remind-day-options';
 import type { TaskFields } from '@/sync/task-mutations';
 import { isOverdueTask } from '@/utils/filter-tasks';
 import { getDisplayName } from '@/utils/person';
 
 import { DueDateSheet } from './DueDateSheet';
 import { OwnerPickerSheet } from './OwnerPickerSheet';
-
-const REMIND_DAY_COUNTS = Array.from({ length: MAX_REMIND_DAYS_BEFORE + 1 }, (_, index) => index);
 
 type SheetName = 'owner' | 'dueDate' | 'remindDaysBefore';
 
@@ -44,6 +42,7 @@ export function TaskFieldRows({
   const { t } = useTranslation(['tasks', 'common']);
   const navigation = useNavigation();
   const formatDueDate = useDueDateLabel();
+  const remindDayOptions = useRemindDayOptions();
   const isOverdue = isOverdueTask(values, useToday());
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const { owner, dueDate, remindersEnabled, remindDaysBefore } = values;
@@ -58,10 +57,6 @@ export function TaskFieldRows({
 
   function getSheetProps(name: SheetName) {
     return { isVisible: openSheet === name, onClose: () => setOpenSheet(null) };
-  }
-
-  function formatRemindDays(count: number): string {
-    return count === 0 ? t('reminders.sameDay') : t('reminders.daysBefore', { count });
   }
 
   function openMeeting(meetingId: string) {
@@ -107,7 +102,7 @@ export function TaskFieldRows({
           <SettingRow
             icon="schedule"
             label={t('reminders.start')}
-            value={formatRemindDays(remindDaysBefore)}
+            value={remindDayOptions.find(({ value }) => value === remindDaysBefore)?.label}
             onPress={createSheetOpener('remindDaysBefore')}
           />
         )}
@@ -135,7 +130,7 @@ export function TaskFieldRows({
         {...getSheetProps('remindDaysBefore')}
         title={t('reminders.start')}
         value={remindDaysBefore}
-        options={REMIND_DAY_COUNTS.map((value) => ({ value, label: formatRemindDays(value) }))}
+        options={remindDayOptions}
         onSelect={(dayCount) => onChange({ remindDaysBefore: dayCount })}
       />
     </>

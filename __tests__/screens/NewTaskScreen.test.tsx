@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildUser } from '@tests/support/factories';
+import { renderApp, runAndSettle } from '@tests/support/render-app';
+import { getButton } from '@tests/support/tasks';
+
+it('says who will see the task', async () => {
+  await renderApp({ route: 'NewTask' });
+
+  expect(screen.getByText(/everyone in Riverside Club can see this task/)).toBeOnTheScreen();
+});
+
+it('creates a task on the free plan, with a pasted title on one line', async () => {
+  const { user, server } = await renderApp({ route: 'NewTask', user: buildUser({ plan: 'free' }) });
+  await user.paste(screen.getByLabelText('Title'), ' Book\nthe hall ');
+
+  await user.press(getButton('Save task'));
+  await runAndSettle();
+
+  expect(server.records.tasks).toMatchObject([{ title: 'Book the hall' }]);
+});
+
+it.each([
+  [' ', 'Fill in this field.'],
+  ['x'.repeat(201), 'Use at most 200 characters.'],
+])('rejects invalid title %#', async (title, message) => {
+  const { user, server } = await renderApp({ route: 'NewTask' });
+  await user.paste(screen.getByLabelText('Title'), title);
+
+  await user.press(getButton('Save task'));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(server.records.tasks).toEqual([]);
+});
+
+it('lists a task created offline as pending', async () => {
+  const { user, goOffline } = await renderApp({ route: 'Tasks' });
+  await goOffline();
+  await user.press(getButton('Add task'));
+  await user.paste(screen.getByLabelText('Title'), 'Book the hall');
+
+  await user.press(getButton('Save task'));
+
+  expect(await screen.findByRole('checkbox', { name: 'Book the hall' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Saved on this phone')).toBeOnTheScreen();
+});
+
+it('asks before discarding input', async () => {
+  const { user } = await renderApp({ route: 'NewTask' });
+  await user.paste(screen.getByLabelText('Title'), 'Book the hall');
+
+  await user.press(getButton('Cancel'));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
