@@ -72,16 +72,21 @@ test('a reminder of several tasks', async ({ page }) => {
 
 test('email settings and links that no longer work', async ({ page }) => {
   const { creator, ownerEmail, taskOptions, link } = await assignTaskByEmail();
+  const updateTask = (values: { status?: 'cancelled'; ownerEmail?: string }) =>
+    creator.api.PATCH('/tasks/{taskId}', {
+      ...taskOptions,
+      body: { ...values, updatedAt: new Date().toISOString() },
+    });
   await capturePage(page, `${link}/emails`, 'emails');
   await submitForm(page, 'Stop all task emails', 'emails-stopped');
   await capturePage(page, link.slice(0, -5), 'invalid');
+  await updateTask({ status: 'cancelled' });
+  await capturePage(page, link, 'cancelled');
   await runPythonModule(['dev.expire_links', ownerEmail], getTestEnvironment().serverEnvironment);
-  await capturePage(page, link, 'expired');
+  await page.getByLabel('Comment').fill('The hall is booked.');
+  await submitForm(page, 'Send comment', 'expired');
   await captureEmail(page, ownerEmail, /^Your new link/, 'task-new-link');
-  await creator.api.PATCH('/tasks/{taskId}', {
-    ...taskOptions,
-    body: { ownerEmail: creator.email, updatedAt: new Date().toISOString() },
-  });
+  await updateTask({ ownerEmail: creator.email });
   await capturePage(page, link, 'reassigned');
   await creator.api.DELETE('/tasks/{taskId}', taskOptions);
   await capturePage(page, link, 'deleted');

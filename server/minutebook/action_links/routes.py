@@ -4,7 +4,7 @@ from typing import Any
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
-from flask import Blueprint, abort, redirect, request, url_for
+from flask import Blueprint, abort, current_app, redirect, request, url_for
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug import Response
@@ -96,6 +96,7 @@ def render_oversized_form(error: Exception) -> Response:
 @blueprint.errorhandler(OperationalError)
 @blueprint.errorhandler(PoolTimeoutError)
 def render_outage(error: Exception) -> Response:
+    current_app.logger.warning("The action page failed with %s", type(error).__name__)
     with use_language(get_browser_language()):
         return render_page(
             "link_error", 503, reason="unavailable", unsent_comment=request.form.get("body")

@@ -37,7 +37,7 @@ def render_reminder(email: Email) -> EmailContent | None:
         ) % {"count": len(cards)}
         summary = cards[0].task.title if len(cards) == 1 else heading
         subject = gettext("Reminder: %(summary)s") % {"summary": summary}
-        sections = [TaskSection(card, describe_time_left(card)) for card in cards]
+        sections = [TaskSection(card, time_left=describe_time_left(card)) for card in cards]
         creator_emails = {get_creator_email(card) for card in cards}
         reply_to = creator_emails.pop() if len(creator_emails) == 1 else None
         return render_task_email(email.recipient, subject, heading, sections, reply_to)

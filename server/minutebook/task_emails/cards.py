@@ -32,6 +32,13 @@ class TaskCard:
     def is_overdue(self) -> bool:
         return self.is_active and self.task.due_date is not None and self.task.due_date < self.today
 
+    def format_ownership(self, reader_email: str) -> str:
+        if self.task.owner_email != reader_email:
+            return gettext("Task for %(name)s") % {"name": self.owner_name}
+        if self.task.creator and self.task.creator.email != reader_email:
+            return gettext("Your task from %(name)s") % {"name": self.creator_name}
+        return gettext("Your task")
+
     def format_status(self) -> str:
         return {
             TaskStatus.OPEN: gettext("Open"),

@@ -17,8 +17,10 @@ class ActivityLine:
 @dataclass(frozen=True)
 class TaskSection:
     card: TaskCard
+    # Replaces the line that says whose task it is.
     overline: str | None = None
     activity: Sequence[ActivityLine] = ()
+    time_left: str | None = None
 
 
 def render_task_email(

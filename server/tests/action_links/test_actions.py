@@ -1,9 +1,11 @@
 from datetime import date, datetime
+from unittest.mock import Mock
 from urllib.parse import urlsplit
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
 from minutebook.action_links.service import MAX_DAILY_ACTIONS
 from minutebook.action_links.tokens import create_task_link
@@ -126,6 +128,16 @@ def test_oversized_form_gets_a_page(browser, link_path):
     response = browser.post(link_path, data=build_comment_form("a" * 2_000_000))
 
     assert (response.status_code, response.mimetype) == (413, "text/html")
+
+
+def test_database_outage_returns_the_unsent_comment(browser, link_path, monkeypatch):
+    error = OperationalError("SELECT", None, ConnectionError())
+    monkeypatch.setattr("minutebook.action_links.routes.get_action_token", Mock(side_effect=error))
+
+    response = browser.post(link_path, data=build_comment_form())
+
+    assert response.status_code == 503
+    assert ">The hall is booked.</textarea>" in response.text
 
 
 def test_actions_past_the_daily_limit_are_refused(browser, task, link_path):

@@ -8,16 +8,18 @@
 {% set card = section.card %}
 {% set task = card.task %}
 <div class="ruled" style="margin-top:16px;padding-top:16px;border-top:1px solid #e9ecef">
-  {% if section.overline %}{{ overline(section.overline) }}{% endif %}
+  {{ overline(section.overline or card.format_ownership(recipient)) }}
   <h2 dir="auto" style="margin:0 0 4px;font-size:18px;line-height:24px">{{ task.title }}</h2>
   <p class="muted" style="margin:0 0 12px;color:#5c656b;font-size:14px;line-height:20px">
-    {% if card.is_overdue %}
+    {% if section.time_left %}
+    {% set tone, color = ("danger", "#b92222") if card.is_overdue else ("accent", "#076583") %}
+    <strong class="{{ tone }}" style="color:{{ color }}">{{ section.time_left }}</strong> · {{ task.due_date | format_long_date }}
+    {% elif card.is_overdue %}
     <strong class="danger" style="color:#b92222">{{ card.format_due_date() }}</strong>
     {% else %}
     {{ card.format_due_date() }}
     {% endif %}
     {% if task.status != "open" %} · {{ card.format_status() }}{% endif %}
-    {% if task.owner_email != recipient %}<br>{{ _("Owner: %(name)s", name=card.owner_name) }}{% endif %}
     {% if task.meeting %}<br>{{ _("From %(meeting)s", meeting=task.meeting.title) }}{% endif %}
   </p>
   {% if task.description %}

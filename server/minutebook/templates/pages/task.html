@@ -34,15 +34,7 @@
 
 <section class="card card-accent task task-{{ task.status }}">
   <div class="task-header">
-    <p class="overline">
-      {% if not is_owner %}
-      {{ _("Task for %(name)s", name=card.owner_name) }}
-      {% elif card.creator_name and not is_creator %}
-      {{ _("Your task from %(name)s", name=card.creator_name) }}
-      {% else %}
-      {{ _("Your task") }}
-      {% endif %}
-    </p>
+    <p class="overline">{{ card.format_ownership(link.email) }}</p>
     <span class="badge badge-{{ task.status }}">{{ card.format_status() }}</span>
   </div>
   <h1 dir="auto">{{ task.title }}</h1>
@@ -71,11 +63,11 @@
 <form class="card stack" method="post" action="{{ page_url }}">
   <input type="hidden" name="action" value="due_date">
   <label for="due-date">{{ _("Need more time?") if task.due_date and is_owner else _("Due date") }}</label>
+  {{ error("due_date") }}
   <div class="inline-fields">
     <input id="due-date" type="date" name="due_date" required value="{{ request.form.get('due_date', task.due_date or '') }}"{{ error_attributes("due_date") }}>
     <button class="button button-secondary">{{ _("Change date") if task.due_date else _("Set date") }}</button>
   </div>
-  {{ error("due_date") }}
 </form>
 {% endif %}
 
@@ -105,10 +97,10 @@
   <input type="hidden" name="action" value="comment">
   <input type="hidden" name="form_id" value="{{ form_id }}">
   <label for="comment-body">{{ _("Comment") }}</label>
+  {{ error("comment") }}
   {% set reader_name = card.owner_name if not is_owner else (none if is_creator else card.creator_name) %}
   {# There is no maxlength, since browsers would cut pasted text without saying so. #}
   <textarea id="comment-body" name="body" rows="3" required dir="auto" placeholder="{{ _('%(name)s will get your comment by email', name=reader_name) if reader_name else _('Write a comment') }}"{{ error_attributes("comment") }}>{{ request.form.body }}</textarea>
-  {{ error("comment") }}
   <button class="button button-secondary">{{ _("Send comment") }}</button>
 </form>
 {% endblock %}
