@@ -67,6 +67,7 @@ def hold_second_meeting(club: Club, previous_meeting: JsonObject) -> JsonObject:
         build_item(FEES, 10, "Ada"),
     ]
     meeting = create_board_meeting(club, -31, agenda, previous_meeting)
+    ada.request("POST", f"/meetings/{meeting['id']}/approval", json={})
     ada.add_note(meeting, TREASURER, "Reserves cover four months of running costs.")
     ada.add_decision(meeting, TREASURER, "Budget freeze on new equipment until April.")
     budget_id = ada.add_task_note(meeting, TREASURER, "Send the revised budget", PRIYA, get_date(4))
