@@ -1,6 +1,7 @@
 from minutebook.accounts import routes as account_routes
 from minutebook.action_links import routes as action_link_routes
 from minutebook.agenda import routes as agenda_routes
+from minutebook.agenda_templates import routes as template_routes
 from minutebook.announcements import routes as announcement_routes
 from minutebook.attendance import routes as attendance_routes
 from minutebook.billing import routes as billing_routes
@@ -32,4 +33,5 @@ BLUEPRINTS = [
     note_routes.blueprint,
     search_routes.blueprint,
     task_routes.blueprint,
+    template_routes.blueprint,
 ]

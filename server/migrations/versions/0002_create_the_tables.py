@@ -258,6 +258,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
+        "templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_templates_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_templates")),
+    )
+    op.create_index(op.f("ix_templates_owner_id"), "templates", ["owner_id"], unique=False)
+    op.create_table(
         "agenda_proposals",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("meeting_id", sa.Uuid(), nullable=False),
@@ -946,6 +959,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_agenda_proposals_proposer_id"), table_name="agenda_proposals")
     op.drop_index(op.f("ix_agenda_proposals_meeting_id"), table_name="agenda_proposals")
     op.drop_table("agenda_proposals")
+    op.drop_index(op.f("ix_templates_owner_id"), table_name="templates")
+    op.drop_table("templates")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")

@@ -14,6 +14,8 @@ from minutebook.core.database import (
 )
 
 MAX_AGENDA_ITEMS = 200
+# Counts the unanswered proposals for one meeting.
+MAX_PROPOSALS_PER_PARTICIPANT = 10
 
 
 class AgendaItemKind(StrEnum):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from marshmallow import fields, validate
 
 from minutebook.agenda.models import MAX_AGENDA_ITEMS, AgendaItemKind
@@ -32,9 +34,30 @@ class AgendaItemCreateSchema(RequestSchema):
     minutes = BoundedInteger(0, MAX_ITEM_MINUTES)
 
 
+class AgendaItemAppendSchema(AgendaItemCreateSchema):
+    # A request that repeats an id creates no second item.
+    id = fields.UUID(load_default=uuid4)
+
+
 class AgendaItemsCreateSchema(RequestSchema):
     items = fields.List(
-        fields.Nested(AgendaItemCreateSchema),
+        fields.Nested(AgendaItemAppendSchema),
         required=True,
         validate=validate.Length(1, MAX_AGENDA_ITEMS),
     )
+
+
+class AgendaItemUpdateSchema(AgendaItemCreateSchema):
+    title = Text(MAX_ITEM_TITLE_LENGTH)
+    is_deferred = fields.Boolean()
+
+
+class AgendaItemMoveSchema(RequestSchema):
+    # Null moves the item to the start of the agenda.
+    after_item_id = fields.UUID(required=True, allow_none=True)
+
+
+class AgendaProposalCreateSchema(RequestSchema):
+    # A request that repeats the id of an unanswered proposal creates no second one.
+    id = fields.UUID(load_default=uuid4)
+    title = Text(MAX_ITEM_TITLE_LENGTH, required=True)

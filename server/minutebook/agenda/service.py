@@ -1,10 +1,11 @@
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from minutebook.agenda.models import MAX_AGENDA_ITEMS, AgendaItem
-from minutebook.core.database import db
+from minutebook.agenda.models import MAX_AGENDA_ITEMS, AgendaItem, AgendaItemKind
+from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
 
@@ -19,6 +20,13 @@ def list_agenda_items(meeting: Meeting) -> Sequence[AgendaItem]:
     return db.session.scalars(statement).unique().all()
 
 
+def get_agenda_item(meeting: Meeting, item_id: UUID) -> AgendaItem:
+    item = db.session.scalar(select(AgendaItem).filter_by(id=item_id, meeting_id=meeting.id))
+    if item is None:
+        raise ApiError(404, "not_found", f"item_id={item_id} was not found")
+    return item
+
+
 def append_agenda_items(meeting: Meeting, new_items: Sequence[AgendaItem]) -> None:
     items = [*list_agenda_items(meeting), *new_items]
     if len(items) > MAX_AGENDA_ITEMS:
@@ -28,3 +36,36 @@ def append_agenda_items(meeting: Meeting, new_items: Sequence[AgendaItem]) -> No
         item.meeting_id = meeting.id
         item.position = position
     db.session.add_all(new_items)
+
+
+def add_agenda_items(meeting: Meeting, item_values: Sequence[JsonObject]) -> None:
+    """Append the items whose ids the agenda does not contain yet."""
+    values_by_id = {values["id"]: values for values in item_values}
+    for item in list_agenda_items(meeting):
+        values_by_id.pop(item.id, None)
+    append_agenda_items(meeting, [AgendaItem(**values) for values in values_by_id.values()])
+
+
+def update_agenda_item(item: AgendaItem, values: JsonObject) -> None:
+    # A follow-up generates its own item of each other kind.
+    if values.get("is_deferred") and item.kind != AgendaItemKind.REGULAR:
+        raise ApiError(409, "conflict", f"An item of kind={item.kind} cannot be deferred")
+    for name, value in values.items():
+        setattr(item, name, value)
+
+
+def move_agenda_item(meeting: Meeting, item: AgendaItem, after_item_id: UUID | None) -> None:
+    """Move one item relative to another, which keeps any item that the client has not seen."""
+    items = [each for each in list_agenda_items(meeting) if each is not item]
+    preceding_ids = [None, *(each.id for each in items)]
+    if after_item_id not in preceding_ids:
+        message = f"after_item_id={after_item_id} is not another item of the agenda"
+        raise ApiError(409, "conflict", message)
+    items.insert(preceding_ids.index(after_item_id), item)
+    for position, each in enumerate(items):
+        each.position = position
+
+
+def delete_agenda_item(item: AgendaItem) -> None:
+    """The foreign keys clear agenda_item_id on the item's notes and keep its carried tasks."""
+    db.session.delete(item)
