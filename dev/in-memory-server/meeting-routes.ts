@@ -46,7 +46,10 @@ export function addMeetingRoutes({ on }: Router, records: Records): void {
 
   on('get', '/meetings', ({ query }) => ({
     items: records.meetings
-      .filter((meeting) => getScope(meeting, query.dayStart ?? '') === query.scope)
+      .filter(
+        (meeting) =>
+          query.scope === 'organized' || getScope(meeting, query.dayStart ?? '') === query.scope,
+      )
       .map((meeting) => ({
         ...meeting,
         agendaItemCount: meeting.agendaItems.length,

@@ -21,6 +21,10 @@ export function getImportedMeetingsResource() {
   return createResource('/imported-meetings');
 }
 
+export function fetchMeeting(client: ApiClient, meetingId: string) {
+  return client.request('get', '/meetings/{meetingId}', { path: { meetingId } });
+}
+
 export function createMeeting(client: ApiClient, body: Schemas['MeetingCreate']) {
   return client.request('post', '/meetings', { body });
 }

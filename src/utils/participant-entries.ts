@@ -1,10 +1,14 @@
+import type { Schemas } from '@/api/types';
 import { MAX_PERSON_NAME_LENGTH } from '@/constants/limits';
 
 import { foldText } from './fold-text';
 import { parseParticipants } from './parse-participants';
-import type { PersonIdentity } from './person';
+import { truncateText } from './truncate-text';
 
 const MAX_SUGGESTION_COUNT = 8;
+// The length of the shortest address, a@b.co. Fast typing arrives in smaller steps.
+const MIN_PASTED_LENGTH = 6;
+const LIST_SEPARATOR_AT_END = /[,;]$/;
 
 /** A chip of the meeting form. For an invalid entry, `email` is the text as it was entered. */
 export interface ParticipantEntry {
@@ -17,7 +21,7 @@ export interface ParticipantEntry {
 }
 
 export interface EntryContext {
-  readonly contacts: readonly PersonIdentity[];
+  readonly contacts: readonly Schemas['Person'][];
   readonly organizerEmail: string;
 }
 
@@ -32,8 +36,10 @@ export function mergeEntries(
   for (const addition of additions.filter(({ email }) => email !== organizerEmail)) {
     const entry = entriesByEmail.get(addition.email) ?? addition;
     const name = entry.name ?? addition.name ?? contactNames.get(entry.email);
-    const shortenedName = name && [...name].slice(0, MAX_PERSON_NAME_LENGTH).join('');
-    entriesByEmail.set(entry.email, { ...entry, name: shortenedName ?? null });
+    entriesByEmail.set(entry.email, {
+      ...entry,
+      name: name ? truncateText(name, MAX_PERSON_NAME_LENGTH) : null,
+    });
   }
   return [...entriesByEmail.values()];
 }
@@ -48,11 +54,11 @@ export function parseEntries(text: string): ParticipantEntry[] {
 }
 
 /** Returns the first contacts that match `query` by name or address and are not entries yet. */
-export function suggestContacts<Contact extends PersonIdentity>(
-  contacts: readonly Contact[],
+export function suggestContacts(
+  contacts: readonly Schemas['Person'][],
   entries: readonly ParticipantEntry[],
   query: string,
-): Contact[] {
+): Schemas['Person'][] {
   const usedEmails = new Set(entries.map(({ email }) => email));
   const foldedQuery = foldText(query.trim());
   return contacts
@@ -61,4 +67,13 @@ export function suggestContacts<Contact extends PersonIdentity>(
       ({ email, name }) => !foldedQuery || foldText(`${name ?? ''} ${email}`).includes(foldedQuery),
     )
     .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Whether an edit of the input ends an address with a separator, or pastes whole addresses. */
+export function isEntryComplete(text: string, previousText: string): boolean {
+  if (text.includes('\n')) return true;
+  if (!text.includes('@')) return false;
+  if (LIST_SEPARATOR_AT_END.test(text)) return true;
+  const isPasted = text.length - previousText.length >= MIN_PASTED_LENGTH;
+  return (isPasted || text.endsWith(' ')) && parseParticipants(text).participants.length > 0;
 }

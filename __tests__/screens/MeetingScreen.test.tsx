@@ -1,0 +1,158 @@
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import type { MeetingSegment } from '@/navigation/types';
+import { findDialogButton } from '@tests/support/dialog';
+import { buildAgendaItem, buildMeeting, buildNote } from '@tests/support/factories';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+
+const MEETING_ROUTE = '/meetings/{meetingId}';
+
+async function renderMeeting(
+  fields: Partial<Schemas['Meeting']> = {},
+  { segment, others = [] }: { segment?: MeetingSegment; others?: Schemas['Meeting'][] } = {},
+) {
+  const meeting = buildMeeting(fields);
+  const params = { meetingId: meeting.id, segment };
+  const app = await renderApp({ route: 'Meeting', params, meetings: [meeting, ...others] });
+  return {
+    ...app,
+    meeting,
+    async selectAction(name: string) {
+      await app.user.press(screen.getByRole('button', { name: 'More actions' }));
+      await app.user.press(await findDialogButton(name));
+      await advanceTime(1000);
+    },
+  };
+}
+
+it.each([
+  ['notes', 15],
+  ['agenda', 2],
+] as const)('polls the %s segment %i times in 30 s', async (segment, expectedCount) => {
+  const { server } = await renderMeeting({}, { segment });
+  const initialCount = server.getRequests('get', MEETING_ROUTE).length;
+
+  await advanceTime(30_000);
+
+  expect(server.getRequests('get', MEETING_ROUTE)).toHaveLength(initialCount + expectedCount);
+});
+
+it('says so when the meeting is deleted or access is removed', async () => {
+  const { server, refetch } = await renderMeeting();
+
+  server.records.meetings = [];
+  await refetch();
+
+  expect(screen.getByText('This meeting isn’t available')).toBeOnTheScreen();
+});
+
+it('offers a participant no action of the organizer', async () => {
+  const { user } = await renderMeeting({ isOrganizer: false, canEdit: false });
+
+  await user.press(screen.getByRole('button', { name: 'More actions' }));
+
+  expect(await findDialogButton('Copy details')).toBeOnTheScreen();
+  expect(screen.queryByText(/Edit meeting|Cancel meeting|follow-up/)).not.toBeOnTheScreen();
+});
+
+it('copies the details with the agenda', async () => {
+  const fields = { startsAt: null, location: 'Library', agendaItems: [buildAgendaItem()] };
+  const { selectAction } = await renderMeeting(fields);
+
+  await selectAction('Copy details');
+
+  expect(setStringAsync).toHaveBeenCalledWith('Board meeting\nLibrary\n\n1. Spring fair');
+});
+
+it('opens the video link', async () => {
+  const { user } = await renderMeeting({ videoLink: 'https://meet.example.com/board' });
+
+  await user.press(screen.getByRole('button', { name: 'Join call' }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://meet.example.com/board');
+});
+
+it('cancels the meeting after a confirmation', async () => {
+  const { user, server, meeting, selectAction } = await renderMeeting();
+  server.on('post', `${MEETING_ROUTE}/cancel`, () => ({
+    ...meeting,
+    status: 'cancelled',
+    canEdit: false,
+  }));
+
+  await selectAction('Cancel meeting');
+  await user.press(await findDialogButton('Cancel meeting'));
+
+  expect(await screen.findByText('This meeting is cancelled and read-only.')).toBeOnTheScreen();
+});
+
+it('restores a cancelled meeting', async () => {
+  const { user, server, meeting } = await renderMeeting({ status: 'cancelled', canEdit: false });
+  server.on('post', `${MEETING_ROUTE}/restore`, () => ({ ...meeting, status: 'scheduled' }));
+
+  await user.press(screen.getByRole('button', { name: 'Restore' }));
+
+  expect(await screen.findByText('Scheduled')).toBeOnTheScreen();
+});
+
+it('deletes a draft and returns to the list', async () => {
+  const { user, server, selectAction } = await renderMeeting({ status: 'draft', canDelete: true });
+  server.on('delete', MEETING_ROUTE, () => void server.records.meetings.pop());
+
+  await selectAction('Delete meeting');
+  await user.press(await findDialogButton('Delete'));
+
+  expect(await screen.findByText('No meetings yet')).toBeOnTheScreen();
+});
+
+it('corrects an address from the people sheet', async () => {
+  const { user, server, meeting } = await renderMeeting();
+  const route = `${MEETING_ROUTE}/participants/{participantId}` as const;
+  server.on('patch', route, () => meeting);
+
+  await user.press(screen.getByRole('button', { name: /2 people/ }));
+  await user.press(await findDialogButton('Edit Sam Reyes'));
+  await user.paste(await screen.findByLabelText('Email'), ' Sam.Reyes@test.example');
+  await user.press(await findDialogButton('Save'));
+  await advanceTime(0);
+
+  expect(server.getRequests('patch', route)).toMatchObject([
+    { body: { email: 'sam.reyes@test.example' } },
+  ]);
+});
+
+it('adds the newer tasks of the previous meeting', async () => {
+  const { user, server, meeting } = await renderMeeting({ newerTaskCount: 2 });
+  server.on('post', `${MEETING_ROUTE}/carried-tasks`, () => ({ ...meeting, newerTaskCount: 0 }));
+
+  await user.press(screen.getByRole('button', { name: 'Add 2 newer tasks' }));
+  await advanceTime(0);
+
+  expect(screen.queryByText('Add 2 newer tasks')).not.toBeOnTheScreen();
+});
+
+it('shows the decisions of the previous meeting in one tap', async () => {
+  const notes = [
+    buildNote({ kind: 'decision', text: 'Budget freeze' }),
+    buildNote({ text: 'Chat' }),
+  ];
+  const previousMeeting = buildMeeting({ notes });
+  const { user } = await renderMeeting({ previousMeeting }, { others: [previousMeeting] });
+
+  await user.press(screen.getByRole('button', { name: 'Previous meeting' }));
+
+  expect(await screen.findByText('Budget freeze')).toBeOnTheScreen();
+  expect(screen.queryByText('Chat')).not.toBeOnTheScreen();
+});
+
+it('opens the next meeting of the chain', async () => {
+  const nextMeeting = buildMeeting({ title: 'February board' });
+  const { user } = await renderMeeting({ nextMeetings: [nextMeeting] }, { others: [nextMeeting] });
+
+  await user.press(screen.getByRole('button', { name: /^Next:/ }));
+
+  expect(await screen.findByRole('heading', { name: 'February board' })).toBeOnTheScreen();
+});

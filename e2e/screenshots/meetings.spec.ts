@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { createAccount, getSeededAccount, signIn } from '../support/accounts';
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/fixtures';
+import {
+  createMeeting,
+  pressButton,
+  raiseTask,
+  selectMeetingAction,
+} from '../support/meeting-steps';
+import { goOffline } from '../support/offline';
+
+const LIST_URL = '**/api/v1/meetings?*';
+const PARTICIPANTS = [
+  { email: 'sam.lind@test.example', name: 'Sam Lind' },
+  { email: 'priya.nair@test.example', name: 'Priya Nair' },
+  { email: 'tomas@test.example' },
+];
+
+test.describe.configure({ timeout: 180_000 });
+
+async function captureWithText(page: Page, text: string, name: string) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function closeSheet(page: Page) {
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('the Meetings tab', async ({ page }) => {
+  await signIn(page, await getSeededAccount('ada'));
+  await captureWithText(page, 'Scheduled', 'meetings-upcoming');
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await captureWithText(page, 'Minutes sent', 'meetings-past');
+  await page.getByRole('radio', { name: /Drafts/ }).click();
+  await captureWithText(page, 'No date yet', 'meetings-drafts');
+  await page.getByRole('radio', { name: 'Upcoming' }).click();
+  await goOffline(page);
+  await captureWithText(page, 'Offline', 'meetings-offline');
+});
+
+test('the Meetings tab while loading, failed and empty', async ({ page }) => {
+  await page.route(LIST_URL, () => undefined);
+  await signIn(page, await createAccount());
+  await captureScreen(page, 'meetings-loading');
+  await page.route(LIST_URL, (route) => route.abort());
+  await page.reload();
+  await captureWithText(page, 'This didn’t load', 'meetings-error');
+  await page.unroute(LIST_URL);
+  await page.reload();
+  await captureWithText(page, 'No meetings yet', 'meetings-empty');
+});
+
+test('the meeting form', async ({ page }) => {
+  const account = await createAccount();
+  await createMeeting(account, { participants: PARTICIPANTS });
+  await signIn(page, account, '/?calendar=denied');
+  await pressButton(page, 'New meeting');
+  await captureWithText(page, 'Sam Lind', 'meeting-form');
+  await pressButton(page, /Duration/);
+  await captureWithText(page, 'Or enter the minutes', 'meeting-form-duration');
+  await closeSheet(page);
+  await page.getByLabel('Title').fill('February board meeting');
+  await page
+    .getByRole('textbox', { name: 'Participants' })
+    .fill('sam.lind@test.example, priya.nair@test.example, june@');
+  await captureWithText(page, 'isn’t a complete email address', 'meeting-form-invalid');
+  await pressButton(page, 'Edit june@');
+  await captureWithText(page, 'Edit participant', 'meeting-form-participant');
+  await pressButton(page, 'Remove');
+  await pressButton(page, 'Import from calendar');
+  await captureWithText(page, 'Open Settings', 'meeting-form-calendar-denied');
+  await pressButton(page, 'Open Settings');
+  await pressButton(page, 'Import from calendar');
+  await captureWithText(page, 'Finance review', 'meeting-form-calendar');
+  await pressButton(page, /Finance review/);
+  await page.getByLabel('Quorum').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'meeting-form-imported');
+  await page.getByRole('radio', { name: 'Follow-up' }).click();
+  await captureWithText(page, 'Follow up which meeting?', 'meeting-form-previous');
+});
+
+test('a meeting and its follow-up', async ({ page }) => {
+  const account = await createAccount();
+  const previous = await createMeeting(account, {
+    location: 'Library, room 2',
+    videoLink: 'https://meet.example.com/riverside',
+    participants: PARTICIPANTS,
+    agendaItems: [
+      { title: 'Treasurer’s report', minutes: 20 },
+      { title: 'Spring fair', minutes: 15 },
+    ],
+    description: 'Please read the December accounts first: riverside.example/accounts',
+  });
+  await raiseTask(account, previous.id, 'Get three roof quotes');
+  await account.api.PUT('/meetings/{meetingId}/notes/{noteId}', {
+    params: { path: { meetingId: previous.id, noteId: randomUUID() } },
+    body: {
+      kind: 'decision',
+      text: 'Budget freeze on new equipment until April.',
+      agendaItemId: previous.agendaItems[0]?.id,
+      updatedAt: new Date().toISOString(),
+    },
+  });
+  await signIn(page, account);
+  await pressButton(page, /Board meeting/);
+  await captureWithText(page, 'Join call', 'meeting');
+  await pressButton(page, 'Details');
+  await captureWithText(page, 'Copy details', 'meeting-details');
+  await closeSheet(page);
+  await pressButton(page, /4 people/);
+  await captureWithText(page, 'Take attendance', 'meeting-people');
+  await closeSheet(page);
+  await pressButton(page, 'More actions');
+  await captureWithText(page, 'Schedule follow-up', 'meeting-menu');
+  await pressButton(page, /Schedule follow-up/);
+  await captureWithText(page, 'carries over', 'meeting-form-follow-up');
+  await pressButton(page, 'Save meeting');
+  await expect(page.getByRole('button', { name: 'Previous meeting' })).toBeVisible();
+  await raiseTask(account, previous.id, 'Book the hall');
+  await page.getByRole('tab', { name: /Notes/ }).click();
+  await page.waitForResponse(/api\/v1\/meetings\//);
+  await page.getByRole('tab', { name: /Agenda/ }).click();
+  await captureWithText(page, 'Add 1 newer task', 'meeting-follow-up');
+  await pressButton(page, 'Previous meeting');
+  await captureWithText(page, 'Budget freeze', 'meeting-previous-decisions');
+});
+
+test('a meeting with long text that is cancelled and deleted', async ({ page }) => {
+  const account = await createAccount();
+  const meeting = await createMeeting(account, {
+    title:
+      'Extraordinary general meeting on the lease of the riverside pavilion and the adjoining playing fields',
+    location: 'St Bartholomew’s community hall, upstairs committee room, entrance on Wharf Lane',
+    participants: Array.from({ length: 199 }, (_, index) => ({
+      email: `member.${index}@riverside-community-trust.example`,
+    })),
+  });
+  await signIn(page, account);
+  await captureWithText(page, 'Take notes', 'meetings-long-text');
+  await pressButton(page, /Extraordinary/);
+  await selectMeetingAction(page, 'Cancel meeting');
+  await captureWithText(page, 'Keep meeting', 'meeting-cancel-dialog');
+  await pressButton(page, 'Cancel meeting');
+  await captureWithText(page, 'cancelled and read-only', 'meeting-cancelled');
+  await page.getByRole('tab', { name: /Notes/ }).click();
+  await account.api.DELETE('/meetings/{meetingId}', {
+    params: { path: { meetingId: meeting.id } },
+  });
+  await captureWithText(page, 'This meeting isn’t available', 'meeting-unavailable');
+});

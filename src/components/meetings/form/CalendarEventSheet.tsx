@@ -1,0 +1,95 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { DayCardRow } from '@/components/meetings/DayCardRow';
+import { Badge } from '@/components/ui/Badge';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { TimeGutter } from '@/components/ui/TimeGutter';
+import { useFormatters } from '@/hooks/use-formatters';
+import { createStyles } from '@/hooks/use-theme';
+import type { CalendarOccurrence } from '@/services/types';
+import { getEventSchedule } from '@/utils/calendar-event/event-schedule';
+import { getPhysicalLocation } from '@/utils/calendar-event/location';
+import { findImportedMeeting } from '@/utils/calendar-imports';
+import { buildDayRows } from '@/utils/day-rows';
+
+interface CalendarEventSheetProps {
+  /** Null closes the sheet. */
+  readonly occurrences: readonly CalendarOccurrence[] | null;
+  readonly importedMeetings: readonly Schemas['ImportedMeeting'][];
+  readonly onSelect: (occurrence: CalendarOccurrence) => void;
+  readonly onClose: () => void;
+}
+
+export function CalendarEventSheet({
+  occurrences,
+  importedMeetings,
+  onSelect,
+  onClose,
+}: CalendarEventSheetProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('calendar');
+  const { formatTime, formatDuration } = useFormatters();
+  const rows = useMemo(
+    () =>
+      buildDayRows(
+        (occurrences ?? []).map((occurrence) => ({
+          ...occurrence,
+          ...getEventSchedule(occurrence.event, occurrence.platform),
+        })),
+      ),
+    [occurrences],
+  );
+
+  return (
+    <Sheet
+      isVisible={occurrences !== null}
+      title={t('import')}
+      isScrollable={false}
+      onClose={onClose}
+    >
+      <FlatList
+        data={rows}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: { item, ...dayProps } }) => (
+          <DayCardRow {...dayProps}>
+            <Row
+              hasDivider={!dayProps.isFirst}
+              gutter={
+                item.event.allDay ? (
+                  <TimeGutter duration={t('allDay')} />
+                ) : (
+                  <TimeGutter
+                    time={formatTime(item.startsAt)}
+                    duration={formatDuration(item.durationMin)}
+                  />
+                )
+              }
+              title={item.event.title.trim() || t('untitled')}
+              subtitle={getPhysicalLocation(item.event.location ?? '') ?? undefined}
+              accessory={
+                findImportedMeeting(importedMeetings, item.id) && (
+                  <Badge label={t('imported')} tone="success" />
+                )
+              }
+              onPress={() => onSelect(item)}
+            />
+          </DayCardRow>
+        )}
+        ListEmptyComponent={<EmptyState title={t('emptyTitle')} message={t('emptyMessage')} />}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  // The cards need the screen's background to stand out from the sheet.
+  list: { flexGrow: 0, marginHorizontal: -spacing.screen, backgroundColor: colors.background },
+  content: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+}));

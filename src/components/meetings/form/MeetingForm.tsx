@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { TextField } from '@/components/ui/TextField';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { useFieldErrorMessage } from '@/hooks/use-field-error-message';
+import { useMeetingForm } from '@/hooks/use-meeting-form';
+import { usePrefillContext } from '@/hooks/use-prefill-context';
+import { useCurrentUser } from '@/hooks/use-session';
+import { applyFollowUp, applyTemplate } from '@/utils/meeting-form/prefill';
+import {
+  convertMeetingToValues,
+  createBlankValues,
+  type AgendaTemplate,
+} from '@/utils/meeting-form/values';
+
+import { AgendaSourceField } from './AgendaSourceField';
+import { CalendarImportField } from './CalendarImportField';
+import { DetailFields } from './DetailFields';
+import { OptionalFields } from './OptionalFields';
+import { ParticipantsField } from './ParticipantsField';
+
+interface MeetingFormProps {
+  /** The meeting to edit. Without it the form creates one, from `previous` or `template` if given. */
+  readonly meeting?: Schemas['Meeting'];
+  readonly previous?: Schemas['Meeting'];
+  readonly template?: AgendaTemplate;
+}
+
+export function MeetingForm({ meeting, previous, template }: MeetingFormProps) {
+  const { t } = useTranslation(['meetings', 'common']);
+  const { organization } = useCurrentUser();
+  const context = usePrefillContext();
+  const getMessage = useFieldErrorMessage();
+  const isOnline = useIsOnline();
+  const form = useMeetingForm(meeting, context, () => {
+    if (meeting) return convertMeetingToValues(meeting);
+    const values = createBlankValues(organization.id, context.now);
+    if (previous) return applyFollowUp(values, previous, context);
+    return template ? applyTemplate(values, template) : values;
+  });
+  const { values, errors, setFields } = form;
+  const isDraft = !values.startsAt && !meeting?.agendaSentAt;
+
+  return (
+    <FormScreen
+      header={<HeaderBar leading="cancel" title={t(meeting ? 'menu.edit' : 'list.new')} />}
+      footer={
+        <BottomBar>
+          <Button
+            label={t(isDraft ? 'form.saveDraft' : 'form.save')}
+            isLoading={form.isSaving}
+            disabledReason={isOnline ? undefined : t('common:needsConnection')}
+            onPress={form.save}
+          />
+        </BottomBar>
+      }
+    >
+      {!meeting && !previous && <CalendarImportField form={form} />}
+      <TextField
+        label={t('fields.title')}
+        placeholder={t('form.titlePlaceholder')}
+        value={values.title}
+        error={getMessage(errors.title)}
+        onChangeText={(title) => setFields({ title })}
+        returnKeyType="done"
+      />
+      {previous && <AgendaSourceField form={form} />}
+      <DetailFields form={form} isStartRequired={Boolean(meeting?.finishedAt)} />
+      <ParticipantsField form={form} />
+      {!meeting && !previous && <AgendaSourceField form={form} />}
+      <OptionalFields form={form} />
+    </FormScreen>
+  );
+}
