@@ -49,7 +49,7 @@ it('asks before discarding input', async () => {
   const { user } = await renderApp({ route: 'NewTask' });
   await user.paste(screen.getByLabelText('Title'), 'Book the hall');
 
-  await user.press(getButton('Cancel'));
+  await user.press(getButton('Close'));
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

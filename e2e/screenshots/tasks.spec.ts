@@ -28,12 +28,16 @@ test('the Tasks tab and its filters', async ({ page }) => {
   await page.getByRole('checkbox', { name: /^Done:/ }).click();
   await page.getByRole('heading', { name: 'Done' }).waitFor();
   await captureScreen(page, 'tasks-done');
+  await page.getByRole('checkbox', { name: /^Open:/ }).click();
+  await selectFilter(page, 'Person', 'Sam Lind');
+  await selectFilter(page, 'Project', 'Board');
+  await captureScreen(page, 'tasks-filtered');
 });
 
 test('a seeded task with comments', async ({ page }) => {
   await openTasksTab(page, await getSeededAccount('ada'));
   await page
-    .getByRole('button', { name: /\d comments/ })
+    .getByRole('button', { name: /\d\scomments/ })
     .first()
     .click();
   await page.getByText('via email').first().waitFor();

@@ -46,7 +46,7 @@ export function NewTaskScreen({ navigation }: StackScreenProps<'NewTask'>) {
 
   return (
     <FormScreen
-      header={<HeaderBar title={t('form.title')} leading="cancel" />}
+      header={<HeaderBar title={t('form.title')} leading="close" />}
       footer={
         <BottomBar>
           <Button label={t('form.save')} isLoading={save.isPending} onPress={save.run} />

@@ -100,3 +100,16 @@ export function mergeFilterOptions(
     ]),
   };
 }
+
+/** Replaces the remembered project and department with their current records, if still listed. */
+export function refreshCategoryNames(
+  selection: FilterSelection,
+  { projects, departments }: Schemas['TaskFilterOptions'],
+): FilterSelection {
+  const { project, department } = selection;
+  return {
+    ...selection,
+    project: projects.find(({ id }) => id === project?.id) ?? project,
+    department: departments.find(({ id }) => id === department?.id) ?? department,
+  };
+}

@@ -10,18 +10,18 @@ const MIN_SEARCHABLE_OPTION_COUNT = 10;
 
 interface FilterChipProps<Value extends string> {
   readonly name: string;
-  /** The label of the filter's value; undefined while the filter is not set. */
-  readonly selectedLabel: string | undefined;
-  /** The label of the option that leaves the filter unset. */
+  /** Null while the filter is not set. */
+  readonly value: Value | null;
+  /** The label of the option that unsets the filter. */
   readonly defaultLabel: string;
   readonly options: readonly SheetOption<Value>[];
   readonly onChange: (value: Value | null) => void;
 }
 
-/** Opens a list of options while unset. Once set, it shows the value, and one press clears it. */
+/** A chip that opens the options of one filter. */
 export function FilterChip<Value extends string>({
   name,
-  selectedLabel,
+  value,
   defaultLabel,
   options,
   onChange,
@@ -38,22 +38,11 @@ export function FilterChip<Value extends string>({
 
   return (
     <>
-      {selectedLabel === undefined ? (
-        <Chip label={name} trailingIcon="expand-more" onPress={() => setIsSheetVisible(true)} />
-      ) : (
-        <Chip
-          role="button"
-          isSelected
-          label={selectedLabel}
-          aria-label={t('filters.clearOne', { value: selectedLabel })}
-          trailingIcon="close"
-          onPress={() => onChange(null)}
-        />
-      )}
+      <Chip label={name} trailingIcon="expand-more" onPress={() => setIsSheetVisible(true)} />
       <OptionSheet
         isVisible={isSheetVisible}
         title={name}
-        value={null}
+        value={value}
         options={listedOptions}
         emptyMessage={t('filters.noResults')}
         header={

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { PendingMark } from '@/components/sync/PendingMark';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AppText } from '@/components/ui/AppText';
 import { HeaderBar } from '@/components/ui/HeaderBar';
@@ -56,7 +57,12 @@ export function TaskDetail({ task, onRefresh }: TaskDetailProps) {
     <Screen avoidsKeyboard footer={<CommentComposer task={task} onAdd={requestScroll} />}>
       <HeaderBar
         title={t('detail.title')}
-        actions={<TaskMenu task={task} onEdit={() => setEditedField('title')} />}
+        actions={
+          <>
+            <PendingMark recordId={task.id} />
+            <TaskMenu task={task} onEdit={() => setEditedField('title')} />
+          </>
+        }
       />
       <SyncBanner style={styles.banner} />
       <FlatList

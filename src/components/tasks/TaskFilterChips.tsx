@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getTaskFilterOptionsResource } from '@/api/tasks';
 import type { Schemas } from '@/api/types';
@@ -12,9 +13,11 @@ import { getDisplayName } from '@/utils/person';
 import {
   type FilterSelection,
   mergeFilterOptions,
+  refreshCategoryNames,
   selectStatus,
 } from '@/utils/task-filter-selection';
 
+import { AppliedFilterChips } from './AppliedFilterChips';
 import { FilterChip } from './FilterChip';
 
 const STATUS_OPTIONS = ['open', 'inProgress', 'done', 'cancelled'] as const;
@@ -32,22 +35,19 @@ export const TaskFilterChips = memo(function TaskFilterChips({
   const user = useCurrentUser();
   const serverOptions = useResource(getTaskFilterOptionsResource()).data;
   const activeTasks = useActiveTasks()?.items;
-  const { owners, projects, departments } = useMemo(
+  const options = useMemo(
     () => mergeFilterOptions(user, serverOptions, activeTasks ?? []),
     [user, serverOptions, activeTasks],
   );
+  const { owners, projects, departments } = options;
   const { owner, status } = selection;
 
-  function getOwnerLabel(person: Schemas['Person']): string {
-    return person.email === user.email ? t('me') : getDisplayName(person);
-  }
-
   function renderCategoryChip(kind: 'project' | 'department', categories: Schemas['Category'][]) {
-    const findCategory = (id?: string | null) => categories.find((category) => category.id === id);
+    const findCategory = (id: string | null) => categories.find((category) => category.id === id);
     return (
       <FilterChip
         name={t(`fields.${kind}`)}
-        selectedLabel={(findCategory(selection[kind]?.id) ?? selection[kind])?.name}
+        value={selection[kind]?.id ?? null}
         defaultLabel={t(kind === 'project' ? 'filters.allProjects' : 'filters.allDepartments')}
         options={categories.map(({ id, name }) => ({ value: id, label: name }))}
         onChange={(id) => onChange({ ...selection, [kind]: findCategory(id) ?? null })}
@@ -56,30 +56,39 @@ export const TaskFilterChips = memo(function TaskFilterChips({
   }
 
   return (
-    <ChipRow label={t('filters.label')}>
-      <FilterChip
-        name={t('filters.person')}
-        selectedLabel={owner ? getOwnerLabel(owner) : undefined}
-        defaultLabel={t('filters.everyone')}
-        options={owners.map((person) => ({
-          value: person.email,
-          label: getOwnerLabel(person),
-          description: person.name ? person.email : undefined,
-          leading: <Avatar person={person} size={32} />,
-        }))}
-        onChange={(email) =>
-          onChange({ ...selection, owner: owners.find((person) => person.email === email) ?? null })
-        }
+    <View>
+      <ChipRow label={t('filters.label')}>
+        <FilterChip
+          name={t('filters.person')}
+          value={owner?.email ?? null}
+          defaultLabel={t('filters.everyone')}
+          options={owners.map((person) => ({
+            value: person.email,
+            label: person.email === user.email ? t('me') : getDisplayName(person),
+            description: person.name ? person.email : undefined,
+            leading: <Avatar person={person} size={32} />,
+          }))}
+          onChange={(email) =>
+            onChange({
+              ...selection,
+              owner: owners.find((person) => person.email === email) ?? null,
+            })
+          }
+        />
+        {renderCategoryChip('project', projects)}
+        {renderCategoryChip('department', departments)}
+        <FilterChip
+          name={t('fields.status')}
+          value={status === 'active' ? null : status}
+          defaultLabel={t('filters.status.active')}
+          options={STATUS_OPTIONS.map((value) => ({ value, label: t(`filters.status.${value}`) }))}
+          onChange={(value) => onChange(selectStatus(selection, value ?? 'active'))}
+        />
+      </ChipRow>
+      <AppliedFilterChips
+        selection={refreshCategoryNames(selection, options)}
+        onChange={onChange}
       />
-      {renderCategoryChip('project', projects)}
-      {renderCategoryChip('department', departments)}
-      <FilterChip
-        name={t('fields.status')}
-        selectedLabel={status === 'active' ? undefined : t(`filters.status.${status}`)}
-        defaultLabel={t('filters.status.active')}
-        options={STATUS_OPTIONS.map((value) => ({ value, label: t(`filters.status.${value}`) }))}
-        onChange={(value) => onChange(selectStatus(selection, value ?? 'active'))}
-      />
-    </ChipRow>
+    </View>
   );
 });

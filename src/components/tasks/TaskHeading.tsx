@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { PendingMark } from '@/components/sync/PendingMark';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { LinkedText } from '@/components/ui/LinkedText';
@@ -25,7 +24,6 @@ export function TaskHeading({ task, onEdit }: TaskHeadingProps) {
         <AppText role="heading" variant="cardTitle" selectable style={styles.title}>
           {task.title}
         </AppText>
-        <PendingMark recordId={task.id} />
         {task.canEdit && (
           <View style={styles.editButton}>
             <IconButton

@@ -27,12 +27,16 @@ export function TaskSummary({ task, isInMeeting, isJustToggled }: TaskSummaryPro
   function describeTask(): string {
     if (isJustToggled && task.status === 'done') return t('doneJustNow');
     const hasDueDateLabel = isActiveTask(task) && lateDayCount === 0;
+    const progress = joinDetails([
+      task.status !== 'open' && t(`status.${task.status}`),
+      task.commentCount > 0 && t('commentCount', { count: task.commentCount }),
+    ]);
+    const hasMeetingLabel = !isInMeeting && (!progress || !isActiveTask(task));
     return joinDetails([
       isInMeeting && getFirstName(task.owner),
       hasDueDateLabel && task.dueDate && formatDueDate(task.dueDate),
-      task.status !== 'open' && t(`status.${task.status}`),
-      task.commentCount > 0 && t('commentCount', { count: task.commentCount }),
-      !isInMeeting && task.meeting?.title,
+      progress,
+      hasMeetingLabel && task.meeting?.title,
     ]);
   }
 

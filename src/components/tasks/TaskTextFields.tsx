@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
 import type { useTaskText } from '@/hooks/use-task-text';
+import { useTheme } from '@/hooks/use-theme';
 
 export type TaskTextField = 'title' | 'description';
 
@@ -14,6 +15,7 @@ interface TaskTextFieldsProps {
 
 export function TaskTextFields({ form, focusedField }: TaskTextFieldsProps) {
   const { t } = useTranslation('tasks');
+  const { sizes } = useTheme();
   const descriptionRef = useRef<TextInput>(null);
   return (
     <>
@@ -22,6 +24,8 @@ export function TaskTextFields({ form, focusedField }: TaskTextFieldsProps) {
         label={t('fields.title')}
         placeholder={t('form.titlePlaceholder')}
         autoFocus={focusedField === 'title'}
+        multiline
+        style={{ minHeight: sizes.touchTarget }}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => descriptionRef.current?.focus()}

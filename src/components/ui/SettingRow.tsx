@@ -92,6 +92,6 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
   },
   labels: { flexShrink: 1 },
   labelsAlone: { flex: 1 },
-  value: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  value: { flexShrink: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   valueText: { flexShrink: 1 },
 }));
