@@ -20,7 +20,7 @@ from minutebook.accounts.models import User
 from minutebook.core.database import JsonObject, db
 from minutebook.core.pagination import fetch_page
 from minutebook.tasks.models import ACTIVE_STATUSES, Task, TaskStatus
-from minutebook.tasks.permissions import is_task_visible
+from minutebook.tasks.permissions import is_task_visible, restrict_to_visible_tasks
 from minutebook.tasks.queries import select_task_rows
 from minutebook.tasks.schemas import TaskStatusFilter
 
@@ -49,7 +49,7 @@ def list_tasks(user: User, query: JsonObject) -> JsonObject:
         list_name=order.name,
         is_descending=order.is_descending,
     )
-    return page | {"counts": count_tasks(match_scope_filters(user, query), query["today"])}
+    return page | {"counts": count_tasks(user, query)}
 
 
 def list_all_tasks(user: User, query: JsonObject) -> Sequence[RowMapping]:
@@ -65,15 +65,14 @@ def get_task_order(query: JsonObject) -> TaskOrder:
 
 
 def select_filtered_tasks(user: User, query: JsonObject) -> Select[*tuple[Any, ...]]:
-    return select_task_rows(user).where(
-        match_scope_filters(user, query), match_status_filters(query)
-    )
+    filters = (match_scope_filters(query), match_status_filters(query))
+    return select_task_rows(user).where(is_task_visible(user, *filters))
 
 
-def match_scope_filters(user: User, query: JsonObject) -> ColumnElement[bool]:
+def match_scope_filters(query: JsonObject) -> ColumnElement[bool]:
     columns = (Task.owner_email, Task.project_id, Task.department_id)
     filters = [column == query[column.key] for column in columns if column.key in query]
-    return and_(is_task_visible(user), *filters)
+    return and_(true(), *filters)
 
 
 def match_status_filters(query: JsonObject) -> ColumnElement[bool]:
@@ -89,13 +88,16 @@ def is_overdue(today: date) -> ColumnElement[bool]:
     return Task.status.in_(ACTIVE_STATUSES) & (Task.due_date < today)
 
 
-def count_tasks(scope: ColumnElement[bool], today: date) -> JsonObject:
+def count_tasks(user: User, query: JsonObject) -> JsonObject:
     conditions = {
         "active": Task.status.in_(ACTIVE_STATUSES),
-        "overdue": is_overdue(today),
+        "overdue": is_overdue(query["today"]),
         "in_progress": Task.status == TaskStatus.IN_PROGRESS,
         "done": Task.status == TaskStatus.DONE,
         "cancelled": Task.status == TaskStatus.CANCELLED,
     }
-    counts = [func.count().filter(condition).label(name) for name, condition in conditions.items()]
-    return dict(db.session.execute(select(*counts).where(scope)).mappings().one())
+    flags = [condition.label(name) for name, condition in conditions.items()]
+    statement = select(Task.id, *flags).where(match_scope_filters(query))
+    tasks = select(restrict_to_visible_tasks(statement, user).subquery()).distinct().subquery()
+    counts = [func.count().filter(tasks.c[name]).label(name) for name in conditions]
+    return dict(db.session.execute(select(*counts)).mappings().one())

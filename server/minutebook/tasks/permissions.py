@@ -1,6 +1,7 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Select, exists, func, or_, select, union_all
 
 from minutebook.accounts.models import User
 from minutebook.agenda.models import CarriedTask
@@ -12,19 +13,28 @@ from minutebook.organizations.models import Member, Role
 from minutebook.tasks.models import Task
 
 
-def is_task_visible(user: User) -> ColumnElement[bool]:
-    """The one rule for who sees a task. A union lets each branch use its index; OR would not."""
+def restrict_to_visible_tasks(
+    statement: Select[*tuple[Any, ...]], user: User
+) -> CompoundSelect[*tuple[Any, ...]]:
+    """The one rule for who sees a task. A task is returned once per branch that it matches.
+
+    A union lets each branch use its index; OR would not.
+    """
     meeting_ids = select_visible_meeting_ids(user)
     organization_ids = select(Member.organization_id).where(Member.user_id == user.id)
-    return Task.id.in_(
-        union_all(
-            select(Task.id).where(Task.owner_email == user.email),
-            select(Task.id).where(Task.creator_id == user.id),
-            select(Task.id).where(Task.meeting_id.in_(meeting_ids)),
-            select(Task.id).where(Task.is_standalone, Task.organization_id.in_(organization_ids)),
-            select(CarriedTask.task_id).where(CarriedTask.meeting_id.in_(meeting_ids)),
-        )
+    carried_task_ids = select(CarriedTask.task_id).where(CarriedTask.meeting_id.in_(meeting_ids))
+    return union_all(
+        statement.where(Task.owner_email == user.email),
+        statement.where(Task.creator_id == user.id),
+        statement.where(Task.meeting_id.in_(meeting_ids)),
+        statement.where(Task.is_standalone, Task.organization_id.in_(organization_ids)),
+        statement.where(Task.id.in_(carried_task_ids)),
     )
+
+
+def is_task_visible(user: User, *filters: ColumnElement[bool]) -> ColumnElement[bool]:
+    """filters are applied inside each branch, so that fewer ids are joined back to their rows."""
+    return Task.id.in_(restrict_to_visible_tasks(select(Task.id).where(*filters), user))
 
 
 def can_edit_task(user: User) -> ColumnElement[bool]:

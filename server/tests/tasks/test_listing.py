@@ -103,3 +103,11 @@ def test_filter_options_list_categories_of_visible_tasks(organizer_client, parti
 
     assert [project["name"] for project in options["projects"]] == ["Fair"]
     assert [department["name"] for department in options["departments"]] == ["Finance"]
+
+
+def test_task_visible_for_several_reasons_is_counted_once(organizer_client):
+    create_task(create_meeting(organizer_client.user))
+
+    page = get_task_page(organizer_client).json
+
+    assert (len(page["items"]), page["counts"]["active"]) == (1, 1)
