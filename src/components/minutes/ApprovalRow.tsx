@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -46,7 +46,7 @@ export function ApprovalRow({ meeting, item }: ApprovalRowProps) {
         <Button
           {...buttonProps}
           label={t('approval.openPrevious')}
-          onPress={() => navigation.navigate('Meeting', { meetingId })}
+          onPress={() => navigation.dispatch(StackActions.push('Meeting', { meetingId }))}
         />
       );
     }

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { components } from '@/api/schema';
+
+import { readBody, type Account } from './accounts';
+
+type Schemas = components['schemas'];
+type Meeting = Schemas['Meeting'];
+
+export function getMeetingOptions({ id }: Meeting) {
+  return { params: { path: { meetingId: id } } };
+}
+
+/** Creates a meeting that starts now, so that it is the first on the Meetings tab. */
+export function createBoardMeeting(organizer: Account, values: Partial<Schemas['MeetingCreate']>) {
+  const defaults = {
+    title: 'January board meeting',
+    startsAt: new Date().toISOString(),
+    durationMin: 60,
+  };
+  return readBody(organizer.api.POST('/meetings', { body: { ...defaults, ...values } }));
+}
+
+/** Adds the notes in order, under the agenda item with the title `itemTitle`. */
+export async function addNotes(
+  author: Account,
+  meeting: Meeting,
+  itemTitle: string,
+  notes: readonly (Partial<Schemas['NoteCreate']> & { text: string })[],
+): Promise<void> {
+  const agendaItemId = meeting.agendaItems.find(({ title }) => title === itemTitle)?.id;
+  for (const note of notes) {
+    const updatedAt = new Date().toISOString();
+    await author.api.PUT('/meetings/{meetingId}/notes/{noteId}', {
+      params: { path: { meetingId: meeting.id, noteId: randomUUID() } },
+      body: { kind: 'note', agendaItemId, taskId: randomUUID(), updatedAt, ...note },
+    });
+  }
+}
+
+export async function deferItem(organizer: Account, meeting: Meeting, itemTitle: string) {
+  const itemId = meeting.agendaItems.find(({ title }) => title === itemTitle)?.id ?? '';
+  await organizer.api.PATCH('/meetings/{meetingId}/agenda-items/{itemId}', {
+    params: { path: { meetingId: meeting.id, itemId } },
+    body: { isDeferred: true },
+  });
+}
+
+export function buildCarriedMotion(mover: string, seconder: string): Schemas['Motion'] {
+  return { mover, seconder, votesFor: 3, votesAgainst: 1, abstentions: null, outcome: 'carried' };
+}
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Restarts the app, and opens the meeting from the Meetings tab. */
+export async function openMeeting(page: Page, { title }: Meeting, tab?: 'Past'): Promise<void> {
+  await page.reload();
+  if (tab) await page.getByRole('tab', { name: tab }).click();
+  await page.getByRole('button', { name: title }).first().click();
+}
+
+export async function finishOpenMeeting(page: Page): Promise<void> {
+  await pressButton(page, 'Finish');
+  await pressButton(page, 'Finish meeting');
+}
