@@ -7,7 +7,7 @@
     .decision strong { color: #6244b5; }
     .remark { font-style: italic; }
     .empty { break-after: auto; }
-    .approval { margin-top: 24pt; break-inside: avoid; }
+    .approval { margin-top: 24pt; break-before: avoid; break-inside: avoid; }
     .signatures { display: flex; gap: 18pt; margin-top: 40pt; }
     .signatures span { flex: 2; padding-top: 3pt; border-top: 0.5pt solid #11181c; font-size: 9pt; }
     .signatures span:last-child { flex: 1; }
