@@ -9,7 +9,7 @@ from minutebook.accounts.models import User
 from minutebook.core.database import JsonObject, db
 from minutebook.deliveries.schemas import DeliveryStatus
 from minutebook.mail.models import Email, EmailKind, EmailStatus
-from minutebook.mail.outbox import queue_email, require_recipient_allowance
+from minutebook.mail.outbox import DEFAULT_PRIORITY, require_recipient_allowance
 from minutebook.meetings.models import Meeting, Participant
 
 BATCH_ID = Email.payload["batch_id"].as_string()
@@ -21,15 +21,18 @@ def queue_deliveries(
     """Queue an email for each participant who has none in the batch. meeting is locked."""
     recipients = list_missing_recipients(meeting, batch_id)
     require_recipient_allowance(sender, len(recipients))
-    for recipient in recipients:
-        queue_email(
-            kind,
-            recipient,
-            payload | {"batch_id": str(batch_id)},
+    db.session.add_all(
+        Email(
+            kind=kind,
+            recipient=recipient,
+            payload=payload | {"batch_id": str(batch_id)},
             deduplication_key=build_deduplication_key(str(batch_id), recipient),
             meeting_id=meeting.id,
-            caused_by=sender,
+            caused_by_id=sender.id,
+            priority=DEFAULT_PRIORITY,
         )
+        for recipient in recipients
+    )
 
 
 def build_deduplication_key(batch_id: str, recipient: str) -> str:
