@@ -59,7 +59,7 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 /** Restarts the app, and opens the meeting from the Meetings tab. */
 export async function openMeeting(page: Page, { title }: Meeting, tab?: 'Past'): Promise<void> {
   await page.reload();
-  if (tab) await page.getByRole('tab', { name: tab }).click();
+  if (tab) await page.getByRole('radio', { name: tab }).click();
   await page.getByRole('button', { name: title }).first().click();
 }
 

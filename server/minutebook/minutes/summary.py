@@ -16,13 +16,11 @@ def build_summary(source: MinutesSource) -> str:
     decisions = [note.text for note in source.notes if is_adopted_decision(note)]
     tasks = [note for note in source.notes if note.kind == NoteKind.TASK]
     deferred_titles = [item.title for item in source.items if item.is_deferred]
-    return "\n".join(
-        [
-            *summarize_decisions(decisions),
-            *summarize_tasks(tasks),
-            *summarize_deferrals(deferred_titles),
-        ]
-    )
+    paragraphs = [
+        summarize_decisions(decisions),
+        [*summarize_tasks(tasks), *summarize_deferrals(deferred_titles)],
+    ]
+    return "\n\n".join("\n".join(lines) for lines in paragraphs if lines)
 
 
 def is_adopted_decision(note: SourceNote) -> bool:

@@ -132,6 +132,7 @@ def test_summary_states_decisions_tasks_and_deferrals():
     assert summary.splitlines() == [
         "1 decision was made:",
         "• The fair is on 24 April.",
+        "",
         "2 tasks were assigned to Sam and June. Next due date: 15 Jan 2027.",
         "Deferred: Car park",
     ]
