@@ -1,15 +1,14 @@
 import { createAccount, createEmailAddress, readBody, signIn } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { listEmails, waitForEmail } from './support/inbox';
+import { createMeeting, pressButton } from './support/meeting-steps';
 import {
   addNotes,
   buildCarriedMotion,
-  createBoardMeeting,
   deferItem,
   finishOpenMeeting,
   getMeetingOptions,
   openMeeting,
-  pressButton,
 } from './support/minutes';
 
 const MOTION_SENTENCE = 'Moved by Ada, seconded by June, and carried (3 for, 1 against).';
@@ -17,7 +16,8 @@ const MOTION_SENTENCE = 'Moved by Ada, seconded by June, and carried (3 for, 1 a
 async function createMeetingWithNotes() {
   const organizer = await createAccount();
   const june = { email: createEmailAddress('june'), name: 'June Park' };
-  const meeting = await createBoardMeeting(organizer, {
+  const meeting = await createMeeting(organizer, {
+    title: 'January board meeting',
     participants: [june],
     agendaItems: [{ title: 'Finance' }, { title: 'Car park' }],
   });
@@ -66,7 +66,7 @@ test('three monthly board meetings in a chain', async ({ page, secondPage }) => 
   async function createFollowUp(title: string, previousMeetingId: string) {
     const participants = [june, { email: newMember.email }];
     const values = { title, previousMeetingId, participants, approvesMinutes: true };
-    const followUp = await createBoardMeeting(organizer, values);
+    const followUp = await createMeeting(organizer, values);
     await openMeeting(page, followUp);
     return followUp;
   }

@@ -4,19 +4,24 @@ import type { Page } from '@playwright/test';
 
 import type { components } from '@/api/schema';
 
-import { createAccount, createEmailAddress, readBody, signIn } from '../support/accounts';
+import {
+  createAccount,
+  createEmailAddress,
+  getSeededAccount,
+  readBody,
+  signIn,
+} from '../support/accounts';
 import { captureScreen, SCREENSHOT_DIRECTORY } from '../support/capture-screen';
 import { getRelativeDate } from '../support/emailed-tasks';
 import { expect, test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
+import { createMeeting, pressButton } from '../support/meeting-steps';
 import {
   addNotes,
   buildCarriedMotion,
-  createBoardMeeting,
   deferItem,
   getMeetingOptions,
   openMeeting,
-  pressButton,
 } from '../support/minutes';
 import { goOffline } from '../support/offline';
 
@@ -29,13 +34,10 @@ async function createTrustMeeting() {
     createAccount(),
     createAccount({ name: 'Sam Lind', plan: 'free' }),
   ]);
-  await organizer.api.PATCH('/organizations/{organizationId}', {
-    params: { path: { organizationId: organizer.user.organization.id } },
-    body: { name: 'Riverside Community Trust' },
-  });
   const priya = { name: 'Priya Nair', email: createEmailAddress('priya') };
   const olena = { name: 'Олена Коваль', email: createEmailAddress('olena') };
-  const meeting = await createBoardMeeting(organizer, {
+  const meeting = await createMeeting(organizer, {
+    title: 'January board meeting',
     location: 'Library, room 2',
     participants: [{ email: sam.email }, priya, olena],
     agendaItems: ['Treasurer’s report', 'Spring fair', 'Car park'].map((title) => ({ title })),
@@ -79,6 +81,17 @@ function replaceDeliveryStatus(page: Page, status: components['schemas']['Delive
     await route.fulfill({ response, json });
   });
 }
+
+test('the seeded club’s minutes', async ({ page }) => {
+  const ada = await getSeededAccount('ada');
+  const query = { scope: 'past', dayStart: new Date().toISOString() } as const;
+  const { items } = await readBody(ada.api.GET('/meetings', { params: { query } }));
+  const [meeting] = items.filter(({ status }) => status === 'minutesSent');
+  await signIn(page, ada);
+  await openMeeting(page, meeting, 'Past');
+  await pressButton(page, 'Minutes');
+  await captureWithText(page, 'Present:', 'seeded');
+});
 
 test('finishing and sending', async ({ page }) => {
   const { organizer, priya, meeting } = await createTrustMeeting();
@@ -173,7 +186,7 @@ test('approval, and the approved minutes as a PDF', async ({ page }) => {
   const decision = { kind: 'decision', text: '预算冻结' } as const;
   await addNotes(organizer, meeting, 'Treasurer’s report', [...discussion, decision]);
   await addNotes(organizer, meeting, 'Spring fair', [...discussion, ...discussion, ...tasks]);
-  const followUp = await createBoardMeeting(organizer, {
+  const followUp = await createMeeting(organizer, {
     title: 'February board meeting',
     previousMeetingId: meeting.id,
     approvesMinutes: true,

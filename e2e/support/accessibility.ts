@@ -5,6 +5,8 @@ import { expect, type Page } from '@playwright/test';
 export async function expectAccessible(page: Page, description = 'the page'): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    // react-native-web removes the role, but not aria-modal, from a modal that another one covers.
+    .exclude('[aria-modal]:not([role])')
     // The preview has no iframe, and the default mode opens an extra page for each analysis.
     .setLegacyMode()
     .analyze();

@@ -4,23 +4,14 @@ import type { Page } from '@playwright/test';
 
 import type { components } from '@/api/schema';
 
-import { readBody, type Account } from './accounts';
+import type { Account } from './accounts';
+import { pressButton } from './meeting-steps';
 
 type Schemas = components['schemas'];
 type Meeting = Schemas['Meeting'];
 
 export function getMeetingOptions({ id }: Meeting) {
   return { params: { path: { meetingId: id } } };
-}
-
-/** Creates a meeting that starts now, so that it is the first on the Meetings tab. */
-export function createBoardMeeting(organizer: Account, values: Partial<Schemas['MeetingCreate']>) {
-  const defaults = {
-    title: 'January board meeting',
-    startsAt: new Date().toISOString(),
-    durationMin: 60,
-  };
-  return readBody(organizer.api.POST('/meetings', { body: { ...defaults, ...values } }));
 }
 
 /** Adds the notes in order, under the agenda item with the title `itemTitle`. */
@@ -52,12 +43,12 @@ export function buildCarriedMotion(mover: string, seconder: string): Schemas['Mo
   return { mover, seconder, votesFor: 3, votesAgainst: 1, abstentions: null, outcome: 'carried' };
 }
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Restarts the app, and opens the meeting from the Meetings tab. */
-export async function openMeeting(page: Page, { title }: Meeting, tab?: 'Past'): Promise<void> {
+export async function openMeeting(
+  page: Page,
+  { title }: { title: string },
+  tab?: 'Past',
+): Promise<void> {
   await page.reload();
   if (tab) await page.getByRole('radio', { name: tab }).click();
   await page.getByRole('button', { name: title }).first().click();
