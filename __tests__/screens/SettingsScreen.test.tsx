@@ -1,0 +1,172 @@
+import { screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
+
+import type { Schemas } from '@/api/types';
+import { createTaskActions } from '@/stores/write-actions';
+import { createAccountServer, fillFields, getButton, pressButton } from '@tests/support/accounts';
+import { findDialogButton } from '@tests/support/dialog';
+import { buildTask } from '@tests/support/factories';
+import { renderApp, runAndSettle } from '@tests/support/render-app';
+
+function renderSettings(subscription: Partial<Schemas['Subscription']> = {}) {
+  return renderApp({ route: 'Settings', server: createAccountServer(subscription) });
+}
+
+async function selectOption(rowName: RegExp, optionName: string) {
+  const app = await renderSettings();
+  await pressButton(app.user, rowName);
+  await app.user.press(await screen.findByRole('radio', { name: optionName }));
+  await runAndSettle();
+  return app;
+}
+
+it.each([
+  ['trial', 23, 'Trial · 23 days left'],
+  ['trial', 0, 'Trial · ends today'],
+  ['trial', -1, 'Trial ended'],
+  ['free', -1, 'Trial ended'],
+  ['pro', 23, 'Pro'],
+] as const)('labels plan %s with a trial ending in %i days', async (plan, dayCount, label) => {
+  await renderSettings({ plan, trialEndsAt: addDays(new Date(), dayCount).toISOString() });
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
+it('opens the privacy page in the app’s language', async () => {
+  const { user, services } = await renderSettings();
+
+  await pressButton(user, /Privacy/);
+
+  expect(services.openBrowser).toHaveBeenCalledWith(`${services.apiBaseUrl}/privacy?language=en`);
+});
+
+describe('preferences', () => {
+  it('saves the default reminder', async () => {
+    const { server } = await selectOption(/Reminders/, '3 days before');
+
+    expect(server.records.user.defaultRemindDaysBefore).toBe(3);
+  });
+
+  it('disables the default reminder while offline', async () => {
+    const { goOffline } = await renderSettings();
+
+    await goOffline();
+
+    expect(getButton(/Reminders/)).toBeDisabled();
+  });
+
+  it('keeps the appearance after a restart', async () => {
+    const { restartApp } = await selectOption(/Appearance/, 'Dark');
+
+    await restartApp();
+
+    expect(getButton(/Appearance/)).toHaveTextContent(/Dark/);
+  });
+
+  it('resizes the sample without closing the sheet', async () => {
+    await selectOption(/Text size/, 'Largest');
+
+    expect(screen.getByText('The spring fair moves to May')).toHaveStyle({ fontSize: 21 });
+  });
+
+  it('changes the language at once', async () => {
+    await selectOption(/Language/, 'Français');
+
+    expect(await screen.findByRole('heading', { name: 'Réglages' })).toBeOnTheScreen();
+  });
+});
+
+describe('profile', () => {
+  async function editName(name: string) {
+    const app = await renderSettings();
+    await pressButton(app.user, /Ada Okafor/);
+    await fillFields(app.user, { Name: name });
+    return app;
+  }
+
+  it('shows the saved name', async () => {
+    const { user } = await editName('Ada Lind');
+
+    await pressButton(user, 'Save');
+
+    expect(getButton(/Ada Lind/)).toBeOnTheScreen();
+  });
+
+  it('names the length limit', async () => {
+    const { user } = await editName('x'.repeat(121));
+
+    await pressButton(user, 'Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Use at most 120 characters.');
+  });
+
+  it('asks before dropping an edited name', async () => {
+    const { user } = await editName('Ada Lind');
+
+    await pressButton(user, 'Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('change password', () => {
+  async function fillPasswords() {
+    const app = await renderSettings();
+    await pressButton(app.user, /Change password/);
+    await fillFields(app.user, { 'Current password': 'previous', 'New password': 'long password' });
+    return app;
+  }
+
+  it('sends both passwords', async () => {
+    const { user, server } = await fillPasswords();
+
+    await pressButton(user, 'Save');
+
+    expect(server.getRequests('post', '/me/password')).toMatchObject([
+      { body: { currentPassword: 'previous', newPassword: 'long password' } },
+    ]);
+  });
+
+  it('shows a wrong current password beside its field', async () => {
+    const { user, server } = await fillPasswords();
+    server.fail('post', '/me/password', { status: 403, code: 'wrong_password' });
+
+    await pressButton(user, 'Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('That password isn’t right.');
+  });
+});
+
+describe('sign-out', () => {
+  async function signOutWithUnsentWrite() {
+    const app = await renderSettings();
+    await app.goOffline();
+    await runAndSettle(() => createTaskActions(app.getStores()).deleteTask(buildTask()));
+    await pressButton(app.user, 'Sign out');
+    return app;
+  }
+
+  it('returns to Sign in without the expiry notice', async () => {
+    const { user } = await renderSettings();
+
+    await pressButton(user, 'Sign out');
+
+    expect(getButton('Sign in')).toBeOnTheScreen();
+    expect(screen.queryByText(/You’ve been signed out/)).not.toBeOnTheScreen();
+  });
+
+  it('asks about an unsent write', async () => {
+    const { getStores } = await signOutWithUnsentWrite();
+
+    expect(await screen.findByText('1 change hasn’t been sent')).toBeOnTheScreen();
+    expect(getStores().session.getState().status).toBe('signedIn');
+  });
+
+  it('signs out once the user discards the write', async () => {
+    const { user } = await signOutWithUnsentWrite();
+
+    await user.press(await findDialogButton('Discard and sign out'));
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+
+import { clickButton, fillFields } from './support/account-forms';
+import { createAccount, readBody, signIn } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import { runFlaskCommand } from './support/test-environment';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+async function openUpgrade(page: Page) {
+  const account = await createAccount({ plan: 'free' });
+  await signIn(page, account);
+  await clickButton(page, 'New meeting');
+  return account;
+}
+
+test('acceptance check 1: a free user is blocked from creating meetings', async ({ page }) => {
+  const { api } = await openUpgrade(page);
+
+  await expect(page.getByRole('heading', { name: 'Run your own meetings with Pro' })).toBeVisible();
+  await clickButton(page, 'Close');
+  await expect(page.getByText('No meetings yet')).toBeVisible();
+  expect((await readBody(api.GET('/me'))).plan).toBe('free');
+});
+
+test('acceptance check 2: the trial unlocks meeting creation', async ({ page }) => {
+  const { api } = await openUpgrade(page);
+
+  await clickButton(page, 'Start 30-day free trial');
+  await fillFields(page, { Title: 'January board meeting' });
+  await clickButton(page, 'Save meeting');
+
+  await expect(page.getByRole('tab', { name: /Agenda/ })).toBeVisible();
+  const { plan, trialEndsAt } = await readBody(api.GET('/me'));
+  expect(plan).toBe('trial');
+  expect((Date.parse(trialEndsAt ?? '') - Date.now()) / DAY_MS).toBeCloseTo(30, 1);
+});
+
+test('a purchase grants Pro and continues to the meeting form', async ({ page }) => {
+  const { api } = await openUpgrade(page);
+
+  await clickButton(page, 'Buy Pro');
+
+  await expect(page.getByRole('button', { name: 'Save meeting' })).toBeVisible();
+  expect((await readBody(api.GET('/me'))).plan).toBe('pro');
+});
+
+test('Pro from the operator reaches an app that is already open', async ({ page }) => {
+  const { email } = await openUpgrade(page);
+  await clickButton(page, 'Close');
+
+  await runFlaskCommand('grant-pro', email);
+  await clickButton(page, 'New meeting');
+  await clickButton(page, 'Continue');
+
+  await expect(page.getByRole('button', { name: 'Save meeting' })).toBeVisible();
+});
