@@ -11,7 +11,7 @@ async function renderCodeStep(code: string) {
     server: createAccountServer(),
   });
   await pressButton(app.user, 'Send code');
-  await fillFields(app.user, { '6-digit code': code, 'New password': 'long password' });
+  await fillFields({ '6-digit code': code, 'New password': 'long password' });
   return app;
 }
 

@@ -80,7 +80,7 @@ describe('profile', () => {
   async function editName(name: string) {
     const app = await renderSettings();
     await pressButton(app.user, /Ada Okafor/);
-    await fillFields(app.user, { Name: name });
+    await fillFields({ Name: name });
     return app;
   }
 
@@ -113,7 +113,7 @@ describe('change password', () => {
   async function fillPasswords() {
     const app = await renderSettings();
     await pressButton(app.user, /Change password/);
-    await fillFields(app.user, { 'Current password': 'previous', 'New password': 'long password' });
+    await fillFields({ 'Current password': 'previous', 'New password': 'long password' });
     return app;
   }
 

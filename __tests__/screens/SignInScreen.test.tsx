@@ -7,7 +7,7 @@ const CREDENTIALS = { Email: ' Ada@Example.com ', Password: ' pässword 長い '
 
 async function renderFilledForm(fields = CREDENTIALS) {
   const app = await renderApp({ user: null });
-  await fillFields(app.user, fields);
+  await fillFields(fields);
   return app;
 }
 

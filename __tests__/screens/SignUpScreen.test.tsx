@@ -7,15 +7,15 @@ const DETAILS = { 'Name (optional)': 'Ada', Email: 'ada@example.com', Password: 
 
 async function submitDetails(details = DETAILS) {
   const app = await renderApp({ user: null, route: 'SignUp', server: createAccountServer() });
-  await fillFields(app.user, details);
+  await fillFields(details);
   await pressButton(app.user, 'Continue');
   return app;
 }
 
 it('creates the account as soon as the code is complete', async () => {
-  const { user, server } = await submitDetails();
+  const { server } = await submitDetails();
 
-  await fillFields(user, { '6-digit code': '012 345' });
+  await fillFields({ '6-digit code': '012 345' });
 
   expect(server.getRequests('post', '/auth/sign-up').map(({ body }) => body)).toEqual([
     {
@@ -38,10 +38,10 @@ it('refuses a short password before it requests a code', async () => {
 });
 
 it('shows a wrong code beside the field', async () => {
-  const { user, server } = await submitDetails();
+  const { server } = await submitDetails();
   server.fail('post', '/auth/sign-up', { status: 400, code: 'invalid_code' });
 
-  await fillFields(user, { '6-digit code': '012345' });
+  await fillFields({ '6-digit code': '012345' });
 
   expect(screen.getByRole('alert')).toHaveTextContent(/That code is wrong or has expired/);
 });
@@ -60,7 +60,7 @@ it.each([
 ])('requests another code only for a changed address: %s', async (email, requestCount) => {
   const { user, server } = await submitDetails();
   await pressButton(user, 'Use another address');
-  await fillFields(user, { Email: email });
+  await fillFields({ Email: email });
 
   await pressButton(user, 'Continue');
 

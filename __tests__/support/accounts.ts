@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 
@@ -19,12 +19,10 @@ export async function pressButton(user: UserEvent, name: string | RegExp) {
   await runAndSettle();
 }
 
-/** Pastes each text into the input with that label. */
-export async function fillFields(user: UserEvent, textsByLabel: Record<string, string>) {
+export async function fillFields(textsByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    await user.paste(screen.getByLabelText(label), text);
+    await runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
   }
-  await runAndSettle();
 }
 
 /** A server that accepts every account and billing request. */
