@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { PlanHeading } from '@/components/billing/PlanHeading';
 import { ProBenefits } from '@/components/billing/ProBenefits';
@@ -8,12 +8,17 @@ import { Screen } from '@/components/ui/Screen';
 import { useBilling } from '@/hooks/use-billing';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { useCurrentUser } from '@/hooks/use-session';
-import { createStyles } from '@/hooks/use-theme';
+import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { StackScreenProps } from '@/navigation/types';
+
+// In a shorter window the benefits follow the buttons, which they would push out of view.
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>) {
   const styles = useStyles();
   const contentStyle = useScrollContentStyle('window');
+  const isWindowTall =
+    useWindowDimensions().height / useTheme().fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const user = useCurrentUser();
   const next = route.params?.next;
 
@@ -32,10 +37,11 @@ export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>
       <HeaderBar leading="close" />
       <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
         <PlanHeading plan={plan} trialEndsAt={trialEndsAt} />
-        <ProBenefits />
+        {isWindowTall && <ProBenefits />}
         <View style={styles.actions}>
           <UpgradeActions billing={billing} onContinue={next && resumeAction} />
         </View>
+        {!isWindowTall && <ProBenefits />}
       </ScrollView>
     </Screen>
   );

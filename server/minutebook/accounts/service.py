@@ -2,6 +2,8 @@ from datetime import timedelta
 from functools import cache
 from zoneinfo import available_timezones
 
+from sqlalchemy import select
+
 from minutebook.accounts.codes import build_invalid_code_error, consume_code
 from minutebook.accounts.models import CodePurpose, User, UserSession
 from minutebook.accounts.passwords import hash_password, verify_password
@@ -46,7 +48,8 @@ def authenticate_user(email: str, password: str, client_ip: str) -> User:
     ip_attempt_id = record_attempt(SIGN_IN_IP_LIMIT, client_ip)
     db.session.commit()
 
-    user = find_user(email)
+    # The lock makes a concurrent password change wait, and then delete the session started here.
+    user = db.session.scalar(select(User).filter_by(email=email).with_for_update(read=True))
     is_correct = verify_password(password, user.password_hash if user else None)
     if user is None or not is_correct:
         raise ApiError(401, "invalid_credentials", "The email or the password is wrong")

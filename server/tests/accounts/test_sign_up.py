@@ -4,10 +4,13 @@ import pytest
 from sqlalchemy import select
 
 from minutebook.core.database import db
+from minutebook.meetings.models import Meeting
 from minutebook.organizations.models import Member, Role
 from tests.support.accounts import EMAIL, post_sign_up, receive_code, sign_in, sign_up
-from tests.support.factories import create_meeting, create_task, create_user
+from tests.support.factories import create_task, format_timestamp
+from tests.support.meetings import post_meeting
 
+MIXED_CASE_EMAIL = "Ada.Okafor@Example.com"
 UNICODE_PASSWORD = "pässword 長い phrase"
 
 
@@ -77,12 +80,29 @@ def test_address_in_another_letter_case_gets_no_second_account(anonymous_client,
     assert (message["To"], message["Subject"]) == (EMAIL, "You already have a Minutebook account")
 
 
-def test_new_user_sees_earlier_invitation_and_task(anonymous_client, mailer):
-    meeting = create_meeting(create_user(), [EMAIL])
-    task = create_task(meeting, owner_email=EMAIL)
+@pytest.fixture
+def task(organizer_client):
+    """A task for an invited address, which was typed in another letter case."""
+    meeting_id = post_meeting(organizer_client, participants=[{"email": MIXED_CASE_EMAIL}]).json[
+        "id"
+    ]
+    task = create_task(db.session.get(Meeting, meeting_id))
+    body = {"ownerEmail": MIXED_CASE_EMAIL, "updatedAt": format_timestamp()}
+    organizer_client.patch(f"/tasks/{task.id}", json=body)
+    return task
 
-    response = sign_up(anonymous_client, mailer, email="Ada.Okafor@Example.com")
 
-    anonymous_client.token = response.json["token"]
-    assert anonymous_client.get(f"/meetings/{meeting.id}").status_code == 200
-    assert anonymous_client.get(f"/tasks/{task.id}").status_code == 200
+def test_new_user_sees_earlier_invitation_and_task(anonymous_client, mailer, task):
+    anonymous_client.token = sign_up(anonymous_client, mailer).json["token"]
+
+    assert anonymous_client.get(f"/meetings/{task.meeting_id}").status_code == 200
+    assert anonymous_client.get(f"/tasks/{task.id}").json["owner"]["email"] == EMAIL
+
+
+def test_person_filter_lists_new_user_once(anonymous_client, organizer_client, mailer, task):
+    sign_up(anonymous_client, mailer)
+    create_task(task.meeting, owner_email=EMAIL)
+
+    owners = organizer_client.get("/task-filter-options").json["owners"]
+
+    assert [owner["email"].lower() for owner in owners].count(EMAIL) == 1
