@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { MAX_REMIND_DAYS_BEFORE } from '@/constants/limits';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIsOnline } from '@/hooks/use-connectivity';
+import { useRemindDayOptions } from '@/hooks/use-remind-day-options';
 import { useCurrentUser } from '@/hooks/use-session';
 import { useUpdateUser } from '@/hooks/use-update-user';
 
@@ -14,17 +14,13 @@ export function DefaultReminderRow() {
   const { t } = useTranslation(['settings', 'common']);
   const { defaultRemindDaysBefore } = useCurrentUser();
   const updateUser = useUpdateUser();
+  const options = useRemindDayOptions();
   const isOnline = useIsOnline();
   const [selectedDayCount, setSelectedDayCount] = useState(defaultRemindDaysBefore);
   const save = useAsyncAction(async (dayCount: number) => {
     setSelectedDayCount(dayCount);
     await updateUser({ defaultRemindDaysBefore: dayCount });
   });
-
-  const options = Array.from({ length: MAX_REMIND_DAYS_BEFORE + 1 }, (_, count) => ({
-    value: count,
-    label: count === 0 ? t('reminders.onDueDate') : t('reminders.daysBefore', { count }),
-  }));
 
   return (
     <OptionSettingRow
