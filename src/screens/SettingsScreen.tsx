@@ -21,7 +21,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   return (
     <Screen>
       <LargeTitle title={t('common:tabs.settings')} />
-      <SyncBanner />
+      <SyncBanner style={{ marginHorizontal: spacing.screen }} />
       <ScrollView contentContainerStyle={[contentStyle, { gap: spacing.cardGap }]}>
         <AccountCard />
         <PreferencesGroup />
