@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import { NotesSegment } from '@/components/notes/NotesSegment';
 import { MeetingTasksSegment } from '@/components/tasks/MeetingTasksSegment';
 import type { MeetingSegment } from '@/navigation/types';
 
@@ -16,7 +17,7 @@ export function MeetingSegmentContent(props: MeetingSegmentContentProps) {
       return null;
 
     case 'notes':
-      return null;
+      return <NotesSegment meeting={props.meeting} highlightedNoteId={props.highlightedNoteId} />;
 
     case 'tasks':
       return <MeetingTasksSegment meeting={props.meeting} />;

@@ -1,0 +1,142 @@
+import { memo, useMemo, useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Field } from '@/components/ui/Field';
+import { MessageInput } from '@/components/ui/MessageInput';
+import { MAX_NOTE_LENGTH, MAX_NOTES } from '@/constants/limits';
+import { useNoteDraft } from '@/hooks/notes/use-note-draft';
+import { useTaskParser } from '@/hooks/notes/use-task-parser';
+import { useLengthError } from '@/hooks/use-length-error';
+import type { NewNote } from '@/sync/note-mutations';
+import type { NoteDraft } from '@/utils/notes/note-draft';
+import { truncateText } from '@/utils/truncate-text';
+
+import { KindControl } from './KindControl';
+import { MentionChips } from './MentionChips';
+import { MotionButton } from './MotionButton';
+import { PrivacyToggle } from './PrivacyToggle';
+import { TaskChips } from './TaskChips';
+import { TaskSuggestion } from './TaskSuggestion';
+
+// Keeps the placeholder on one line at the default text size.
+const MAX_PLACEHOLDER_TITLE_LENGTH = 20;
+
+interface NoteComposerProps {
+  readonly meetingId: string;
+  /** The item that notes are added to; null for "Other". */
+  readonly item: Schemas['AgendaItem'] | null;
+  readonly people: readonly Schemas['Person'][];
+  readonly isFull: boolean;
+  readonly inputRef: RefObject<TextInput | null>;
+  /** Called when a note is begun and when it is added, to show where it goes. */
+  readonly onWrite: () => void;
+}
+
+/** Owns the draft, so that a keystroke renders nothing outside this component. */
+export const NoteComposer = memo(function NoteComposer({
+  meetingId,
+  item,
+  people,
+  isFull,
+  inputRef,
+  onWrite,
+}: NoteComposerProps) {
+  const { t } = useTranslation('notes');
+  const { draft, changeDraft, submitDraft } = useNoteDraft(meetingId);
+  const { text, kind, isPrivate, motion = null } = draft;
+  const [cursorIndex, setCursorIndex] = useState(text.length);
+  const lengthError = useLengthError(text, MAX_NOTE_LENGTH);
+  const error = isFull ? t('noteLimit', { limit: MAX_NOTES }) : lengthError;
+
+  const parseTask = useTaskParser(people);
+  const parsedTask = useMemo(
+    () => (kind === 'decision' || isPrivate ? null : parseTask(text, kind === 'task')),
+    [parseTask, text, kind, isPrivate],
+  );
+  const { owner = parsedTask?.owner ?? null, dueDate = parsedTask?.dueDate ?? null } = draft;
+
+  function changeText(newText: string) {
+    if (text === '') onWrite();
+    changeDraft({ text: newText });
+  }
+
+  function changeAndFocus(changes: Partial<NoteDraft>) {
+    changeDraft(changes);
+    inputRef.current?.focus();
+  }
+
+  function addNote(note: NewNote) {
+    void submitDraft({ ...note, agendaItemId: item?.id ?? null });
+    onWrite();
+    inputRef.current?.focus();
+  }
+
+  const title = item?.title ?? t('other');
+  return (
+    <BottomBar>
+      <MentionChips
+        text={text}
+        cursorIndex={cursorIndex}
+        people={people}
+        onInsert={(result) => {
+          setCursorIndex(result.cursorIndex);
+          changeAndFocus({ text: result.text });
+        }}
+      />
+      {kind === 'note' && parsedTask && !error && (
+        <TaskSuggestion
+          task={parsedTask}
+          onAccept={() => addNote({ kind: 'task', ...parsedTask })}
+          onAdjust={() => changeAndFocus({ kind: 'task', ...parsedTask })}
+        />
+      )}
+      {kind === 'task' && (
+        <TaskChips people={people} owner={owner} dueDate={dueDate} onChange={changeDraft} />
+      )}
+      <KindControl
+        value={kind}
+        isPrivate={isPrivate}
+        onChange={(newKind) => changeAndFocus({ kind: newKind })}
+      />
+      <Field error={error}>
+        <MessageInput
+          ref={inputRef}
+          label={t('kind.note')}
+          accessibilityHint={t(`placeholder.${kind}`, { title })}
+          placeholder={t(`placeholder.${kind}`, {
+            title: truncateText(title, MAX_PLACEHOLDER_TITLE_LENGTH),
+          })}
+          sendLabel={t('addNote')}
+          value={text}
+          submitBehavior="submit"
+          returnKeyType="send"
+          isInvalid={error !== null}
+          isSendDisabled={error !== null}
+          onChangeText={changeText}
+          onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
+          onSend={() => addNote({ kind, text: text.trim(), isPrivate, owner, dueDate, motion })}
+          trailing={
+            <>
+              {kind === 'note' && (
+                <PrivacyToggle
+                  isPrivate={isPrivate}
+                  onChange={(value) => changeAndFocus({ isPrivate: value })}
+                />
+              )}
+              {kind === 'decision' && (
+                <MotionButton
+                  people={people}
+                  value={motion}
+                  onChange={(value) => changeDraft({ motion: value })}
+                />
+              )}
+            </>
+          }
+        />
+      </Field>
+    </BottomBar>
+  );
+});

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTaskCaption } from '@/hooks/notes/use-task-caption';
+import type { ParsedTask } from '@/hooks/notes/use-task-parser';
+import { useCurrentUser } from '@/hooks/use-session';
+import { createStyles } from '@/hooks/use-theme';
+
+interface TaskSuggestionProps {
+  readonly task: ParsedTask;
+  readonly onAccept: () => void;
+  /** Moves the suggestion into the composer, to change its owner or date first. */
+  readonly onAdjust: () => void;
+}
+
+export function TaskSuggestion({ task, onAccept, onAdjust }: TaskSuggestionProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('notes');
+  const user = useCurrentUser();
+  const owner = task.owner ?? user;
+  const caption = useTaskCaption(owner, task.dueDate);
+  return (
+    <View style={styles.suggestion}>
+      <Touchable accessibilityHint={t('suggestion.adjust')} onPress={onAdjust} style={styles.task}>
+        <Avatar person={owner} />
+        <View style={styles.texts}>
+          <AppText variant="label" weight="semibold" numberOfLines={2}>
+            {task.text}
+          </AppText>
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {caption}
+          </AppText>
+        </View>
+      </Touchable>
+      <Button variant="task" size="compact" label={t('suggestion.accept')} onPress={onAccept} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, sizes, fontScale }) => ({
+  suggestion: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    padding: 6,
+    paddingLeft: 10,
+    borderRadius: radii.control,
+    backgroundColor: colors.taskSoft,
+  },
+  task: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130 * fontScale,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  texts: { flex: 1 },
+}));

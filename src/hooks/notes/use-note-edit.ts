@@ -1,0 +1,43 @@
+// An edit is stored like a draft, so it survives row recycling, leaving the screen and a restart.
+// The note and the changes are separate values, so that a keystroke does not render the list.
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { MAX_NOTE_LENGTH } from '@/constants/limits';
+import type { NoteFields } from '@/sync/note-mutations';
+import { selectChangedFields } from '@/sync/write-context';
+
+import { useLengthError } from '../use-length-error';
+import { useStoredValue } from '../use-stored-value';
+
+import { useReadableValue } from './use-readable-value';
+
+const NO_CHANGES: NoteFields = {};
+
+/** The note that is being edited, as it was when editing began. */
+export function useEditedNote(meetingId: string) {
+  return useStoredValue<Schemas['Note'] | null>(`edited-note:${meetingId}`, null);
+}
+
+/** `changes` has only the fields that differ from `original`. */
+export function useNoteEdit(meetingId: string, original: Schemas['Note']) {
+  const { t } = useTranslation();
+  const [fields, setFields, getFields] = useReadableValue(`note-edit:${meetingId}`, NO_CHANGES);
+  const [, setEditedNote] = useEditedNote(meetingId);
+  const values = { ...original, ...fields };
+  const text = values.text.trim();
+  const lengthError = useLengthError(text, MAX_NOTE_LENGTH);
+  const changes: NoteFields = selectChangedFields(original, { ...fields, text });
+
+  function changeFields(newFields: NoteFields): void {
+    setFields({ ...getFields(), ...newFields });
+  }
+
+  function closeEditor(): void {
+    setEditedNote(undefined);
+    setFields(undefined);
+  }
+
+  const textError = text === '' ? t('required') : lengthError;
+  return { values, changes, textError, changeFields, closeEditor };
+}

@@ -1,0 +1,12 @@
+import type { Schemas } from '@/api/types';
+import { joinDetails } from '@/utils/formatters';
+import { getFirstName } from '@/utils/person';
+
+import { useDueDateLabel } from '../use-due-date-label';
+
+/** "Sam · Fri 15 Jan". An owner without a name is shown by the full address. */
+export function useTaskCaption(owner: Schemas['Person'] | null, dueDate: string | null): string {
+  const formatDueDate = useDueDateLabel();
+  const ownerLabel = owner?.name ? getFirstName(owner) : owner?.email;
+  return joinDetails([ownerLabel, dueDate && formatDueDate(dueDate)]);
+}
