@@ -79,7 +79,7 @@ test('the meeting form', async ({ page }) => {
   await pressButton(page, 'Import from calendar');
   await captureWithText(page, 'Finance review', 'meeting-form-calendar');
   await pressButton(page, /Finance review/);
-  await page.getByLabel('Quorum').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Set a quorum' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'meeting-form-imported');
   await page.getByRole('radio', { name: 'Follow-up' }).click();
   await captureWithText(page, 'Follow up which meeting?', 'meeting-form-previous');

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MeetingFallback } from '@/components/meetings/MeetingFallback';
@@ -13,10 +14,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useMeeting } from '@/hooks/use-meeting';
+import { useTheme } from '@/hooks/use-theme';
 import type { MeetingSegment, StackScreenProps } from '@/navigation/types';
 
 const NOTES_POLL_INTERVAL_MS = 2000;
 const DEFAULT_POLL_INTERVAL_MS = 15_000;
+// In a shorter window, or with larger text, the large header leaves the segment no room.
+const MIN_LARGE_HEADER_HEIGHT = 560;
 
 export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>) {
   const { t } = useTranslation(['meetings', 'common']);
@@ -25,6 +29,8 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
   const { data: meeting, error, refresh } = useMeeting(meetingId, pollIntervalMs);
   const [openSheetName, setOpenSheetName] = useState<MeetingSheetName | null>(null);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { height } = useWindowDimensions();
+  const { fontScale } = useTheme();
 
   if (!meeting) return <MeetingFallback error={error} onRetry={refresh} />;
 
@@ -32,7 +38,8 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
     navigation.setParams({ segment: newSegment, noteId: undefined, agendaItemId: undefined });
   }
 
-  const isCompact = segment === 'notes' || isKeyboardVisible;
+  const isCompact =
+    segment === 'notes' || isKeyboardVisible || height / fontScale < MIN_LARGE_HEADER_HEIGHT;
   return (
     <Screen avoidsKeyboard>
       <HeaderBar
@@ -67,7 +74,12 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
         highlightedNoteId={noteId}
         onTakeNotes={() => selectSegment('notes')}
       />
-      <MeetingSheets meeting={meeting} openName={openSheetName} onChange={setOpenSheetName} />
+      <MeetingSheets
+        meeting={meeting}
+        isHeaderCompact={isCompact}
+        openName={openSheetName}
+        onChange={setOpenSheetName}
+      />
     </Screen>
   );
 }

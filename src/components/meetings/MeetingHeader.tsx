@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,10 +8,10 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DayNumber } from '@/components/ui/DayNumber';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCreateMeeting } from '@/hooks/use-create-meeting';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useMeetingCommands } from '@/hooks/use-meeting-commands';
+import { useMeetingShortcuts } from '@/hooks/use-meeting-shortcuts';
 import { createStyles } from '@/hooks/use-theme';
-import type { RootStackParamList } from '@/navigation/types';
 import { joinDetails } from '@/utils/formatters';
 
 import type { MeetingSheetName } from './MeetingSheets';
@@ -70,30 +68,24 @@ export function MeetingHeader({ meeting, onOpenSheet }: MeetingHeaderProps) {
 function MeetingShortcuts({ meeting, onOpenSheet }: MeetingHeaderProps) {
   const styles = useStyles();
   const { t } = useTranslation('meetings');
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
-  const { formatDayAndMonth } = useFormatters();
-  const { joinCall } = useMeetingCommands(meeting);
-  const { videoLink, description, previousMeeting, nextMeetings } = meeting;
-  if (!videoLink && !description && !previousMeeting && nextMeetings.length === 0) return null;
+  const createMeeting = useCreateMeeting();
+  const shortcuts = useMeetingShortcuts(meeting, () => onOpenSheet('previous'));
+  const { id, description, isOrganizer, finishedAt, nextMeetings } = meeting;
+  const offersFollowUp = isOrganizer && finishedAt !== null && nextMeetings.length === 0;
+  if (shortcuts.length === 0 && !description && !offersFollowUp) return null;
 
   return (
     <View style={styles.shortcuts}>
       <ChipRow>
-        {videoLink && <Chip icon="videocam" label={t('details.join')} onPress={joinCall} />}
-        {previousMeeting && (
+        {offersFollowUp && (
           <Chip
-            icon="history"
-            label={t('chain.previous')}
-            onPress={() => onOpenSheet('previous')}
+            icon="event-repeat"
+            label={t('menu.followUp')}
+            onPress={() => createMeeting({ previousMeetingId: id })}
           />
         )}
-        {nextMeetings.map(({ id, title, startsAt }) => (
-          <Chip
-            key={id}
-            icon="update"
-            label={t('chain.next', { date: startsAt ? formatDayAndMonth(startsAt) : title })}
-            onPress={() => navigation.push('Meeting', { meetingId: id })}
-          />
+        {shortcuts.map((shortcut, index) => (
+          <Chip key={index} {...shortcut} />
         ))}
         {description && (
           <Chip icon="notes" label={t('details.title')} onPress={() => onOpenSheet('details')} />

@@ -2,24 +2,38 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { ActionSheet } from '@/components/ui/ActionSheet';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { useIsOnline } from '@/hooks/use-connectivity';
 import { useCreateMeeting } from '@/hooks/use-create-meeting';
 import { useMeetingCommands } from '@/hooks/use-meeting-commands';
+import { useMeetingShortcuts } from '@/hooks/use-meeting-shortcuts';
 
 interface MeetingMenuProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];
-  readonly onOpenSheet: (name: 'people' | 'previous') => void;
+  /** The menu then also offers what the large header does. */
+  readonly isHeaderCompact: boolean;
+  readonly onOpenSheet: (name: 'details' | 'people' | 'previous') => void;
 }
 
-export function MeetingMenu({ meeting, onOpenSheet, isVisible, onClose }: MeetingMenuProps) {
+export function MeetingMenu({
+  meeting,
+  isHeaderCompact,
+  onOpenSheet,
+  isVisible,
+  onClose,
+}: MeetingMenuProps) {
   const { t } = useTranslation(['meetings', 'common']);
   const navigation = useNavigation();
   const createMeeting = useCreateMeeting();
   const commands = useMeetingCommands(meeting);
   const disabledReason = useIsOnline() ? undefined : t('common:needsConnection');
   const { id, canEdit, canDelete, isOrganizer, status } = meeting;
+  const headerActions: SheetAction[] = [
+    ...useMeetingShortcuts(meeting, () => onOpenSheet('previous')),
+    { label: t('fields.participants'), icon: 'group', onPress: () => onOpenSheet('people') },
+    { label: t('details.title'), icon: 'notes', onPress: () => onOpenSheet('details') },
+  ];
 
   return (
     <ActionSheet
@@ -33,12 +47,7 @@ export function MeetingMenu({ meeting, onOpenSheet, isVisible, onClose }: Meetin
           disabledReason,
           onPress: () => navigation.navigate('MeetingForm', { meetingId: id }),
         },
-        { label: t('fields.participants'), icon: 'group', onPress: () => onOpenSheet('people') },
-        meeting.previousMeeting !== null && {
-          label: t('chain.previous'),
-          icon: 'history',
-          onPress: () => onOpenSheet('previous'),
-        },
+        ...(isHeaderCompact ? headerActions : []),
         isOrganizer &&
           status !== 'draft' && {
             label: t('menu.followUp'),

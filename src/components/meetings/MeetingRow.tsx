@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { TimeGutter } from '@/components/ui/TimeGutter';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { DayRow } from '@/utils/day-rows';
@@ -16,6 +14,7 @@ import { getProjectColor } from '@/utils/palette';
 
 import { DayCardRow } from './DayCardRow';
 import { MeetingStatusBadge } from './MeetingStatusBadge';
+import { ScheduleGutter } from './ScheduleGutter';
 
 type MeetingSummary = Schemas['MeetingSummary'];
 
@@ -26,18 +25,12 @@ export const MeetingRow = memo(function MeetingRow({
   const { t } = useTranslation('meetings');
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { formatTime, formatDuration } = useFormatters();
   const { id, startsAt, project, agendaItemCount, openTaskCount } = meeting;
   return (
     <DayCardRow {...dayProps}>
       <Row
         hasDivider={!dayProps.isFirst}
-        gutter={
-          <TimeGutter
-            time={startsAt ? formatTime(startsAt) : undefined}
-            duration={formatDuration(meeting.durationMin)}
-          />
-        }
+        gutter={<ScheduleGutter startsAt={startsAt} durationMin={meeting.durationMin} />}
         stripeColor={project ? getProjectColor(project.id) : colors.border}
         title={meeting.title}
         subtitle={joinDetails([

@@ -10,19 +10,30 @@ export type MeetingSheetName = 'menu' | 'details' | 'people' | 'attendance' | 'p
 
 interface MeetingSheetsProps {
   readonly meeting: Schemas['Meeting'];
+  readonly isHeaderCompact: boolean;
   readonly openName: MeetingSheetName | null;
   readonly onChange: (openName: MeetingSheetName | null) => void;
 }
 
 /** The sheets of the Meeting screen, of which at most one is open. */
-export function MeetingSheets({ meeting, openName, onChange }: MeetingSheetsProps) {
+export function MeetingSheets({
+  meeting,
+  isHeaderCompact,
+  openName,
+  onChange,
+}: MeetingSheetsProps) {
   function getModalProps(name: MeetingSheetName) {
     return { isVisible: openName === name, onClose: () => onChange(null) };
   }
 
   return (
     <>
-      <MeetingMenu meeting={meeting} onOpenSheet={onChange} {...getModalProps('menu')} />
+      <MeetingMenu
+        meeting={meeting}
+        isHeaderCompact={isHeaderCompact}
+        onOpenSheet={onChange}
+        {...getModalProps('menu')}
+      />
       <MeetingDetailsSheet meeting={meeting} {...getModalProps('details')} />
       <PeopleSheet
         meeting={meeting}

@@ -92,7 +92,7 @@ function ParticipantForm({
         value={emailText}
         onChangeText={setEmailText}
         hint={participant.id && isEmailChanged ? t('participant.tasksMove') : undefined}
-        error={isSubmitted ? emailError : null}
+        error={isSubmitted || (participant.isInvalid && !isEmailChanged) ? emailError : null}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}

@@ -4,12 +4,12 @@ import { FlatList } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { DayCardRow } from '@/components/meetings/DayCardRow';
+import { ScheduleGutter } from '@/components/meetings/ScheduleGutter';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { TimeGutter } from '@/components/ui/TimeGutter';
-import { useFormatters } from '@/hooks/use-formatters';
 import { createStyles } from '@/hooks/use-theme';
 import type { CalendarOccurrence } from '@/services/types';
 import { getEventSchedule } from '@/utils/calendar-event/event-schedule';
@@ -33,7 +33,6 @@ export function CalendarEventSheet({
 }: CalendarEventSheetProps) {
   const styles = useStyles();
   const { t } = useTranslation('calendar');
-  const { formatTime, formatDuration } = useFormatters();
   const rows = useMemo(
     () =>
       buildDayRows(
@@ -65,10 +64,7 @@ export function CalendarEventSheet({
                 item.event.allDay ? (
                   <TimeGutter duration={t('allDay')} />
                 ) : (
-                  <TimeGutter
-                    time={formatTime(item.startsAt)}
-                    duration={formatDuration(item.durationMin)}
-                  />
+                  <ScheduleGutter startsAt={item.startsAt} durationMin={item.durationMin} />
                 )
               }
               title={item.event.title.trim() || t('untitled')}

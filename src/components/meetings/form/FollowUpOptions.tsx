@@ -5,9 +5,9 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useFormatters } from '@/hooks/use-formatters';
 import { useMeeting } from '@/hooks/use-meeting';
 import type { MeetingFormState } from '@/hooks/use-meeting-form';
+import { isActiveTask } from '@/utils/filter-tasks';
 import { joinDetails } from '@/utils/formatters';
 import { applyStart } from '@/utils/meeting-form/prefill';
 import type { FollowUpSource } from '@/utils/meeting-form/values';
@@ -20,12 +20,9 @@ interface FollowUpOptionsProps {
 
 export function FollowUpOptions({ form, source }: FollowUpOptionsProps) {
   const { t } = useTranslation('meetings');
-  const { formatDayAndMonth } = useFormatters();
   const { values, context, setValues, setFields } = form;
   const previous = useMeeting(source.previous.id).data ?? source.previous;
-  const taskCount = previous.tasks.filter(
-    ({ status }) => status === 'open' || status === 'inProgress',
-  ).length;
+  const taskCount = previous.tasks.filter(isActiveTask).length;
   const items = previous.agendaItems.filter(({ kind }) => kind === 'regular');
   const deferredCount = items.filter(({ isDeferred }) => isDeferred).length;
 
@@ -39,11 +36,11 @@ export function FollowUpOptions({ form, source }: FollowUpOptionsProps) {
         ])}
       </AppText>
       {previous.startsAt && !values.calendarImport && (
-        <ChipRow label={t('followUp.dates')}>
+        <ChipRow isWrapping label={t('followUp.dates')}>
           {listFollowUpDates(previous.startsAt).map(({ interval, startsAt }) => (
             <Chip
               key={interval}
-              label={joinDetails([t(`followUp.${interval}`), formatDayAndMonth(startsAt)])}
+              label={t(`followUp.${interval}`)}
               isSelected={startsAt === values.startsAt}
               onPress={() => setValues((current) => applyStart(current, startsAt, context.locale))}
             />

@@ -69,10 +69,9 @@ export function MeetingForm({ meeting, previous, template }: MeetingFormProps) {
         onChangeText={(title) => setFields({ title })}
         returnKeyType="done"
       />
-      {previous && <AgendaSourceField form={form} />}
+      {!meeting && <AgendaSourceField form={form} />}
       <DetailFields form={form} isStartRequired={Boolean(meeting?.finishedAt)} />
       <ParticipantsField form={form} />
-      {!meeting && !previous && <AgendaSourceField form={form} />}
       <OptionalFields form={form} />
     </FormScreen>
   );

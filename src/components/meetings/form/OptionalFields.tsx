@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,41 +7,26 @@ import { TextField } from '@/components/ui/TextField';
 import { useFieldErrorMessage } from '@/hooks/use-field-error-message';
 import type { MeetingFormState } from '@/hooks/use-meeting-form';
 
-/** The description and the quorum, behind a button until either has a value. */
 export function OptionalFields({ form }: { readonly form: MeetingFormState }) {
   const { t } = useTranslation('meetings');
   const getMessage = useFieldErrorMessage();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { values, errors, setFields } = form;
-
-  if (!isExpanded && !values.description && !values.quorum) {
-    return (
-      <Button
-        variant="text"
-        size="compact"
-        icon="add"
-        label={t('form.more')}
-        onPress={() => setIsExpanded(true)}
-        style={styles.button}
-      />
-    );
-  }
   return (
     <>
-      <TextField
+      <CollapsedField
         multiline
+        buttonLabel={t('form.addDescription')}
         label={t('fields.description')}
         value={values.description}
         error={getMessage(errors.description)}
-        onFocus={() => setIsExpanded(true)}
         onChangeText={(description) => setFields({ description })}
       />
-      <TextField
+      <CollapsedField
+        buttonLabel={t('form.addQuorum')}
         label={t('fields.quorum')}
         hint={t('form.quorumHint')}
         value={values.quorum}
         error={getMessage(errors.quorum)}
-        onFocus={() => setIsExpanded(true)}
         onChangeText={(quorum) => setFields({ quorum })}
         inputMode="numeric"
       />
@@ -49,6 +34,29 @@ export function OptionalFields({ form }: { readonly form: MeetingFormState }) {
   );
 }
 
+interface CollapsedFieldProps extends ComponentProps<typeof TextField> {
+  readonly buttonLabel: string;
+}
+
+/** A text field that is a button until it is pressed or has a value. */
+function CollapsedField({ buttonLabel, ...fieldProps }: CollapsedFieldProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const expand = () => setIsExpanded(true);
+  if (isExpanded || fieldProps.value) {
+    return <TextField autoFocus={isExpanded} onFocus={expand} {...fieldProps} />;
+  }
+  return (
+    <Button
+      variant="text"
+      size="compact"
+      icon="add"
+      label={buttonLabel}
+      onPress={expand}
+      style={styles.button}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', maxWidth: '100%' },
+  button: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: -8 },
 });

@@ -85,6 +85,7 @@ export function ParticipantsField({ form }: { readonly form: MeetingFormState })
           <Input
             isInline
             multiline
+            numberOfLines={1}
             label={t('fields.participants')}
             placeholder={t('form.participantPlaceholder')}
             value={participantText}
