@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from minutebook.accounts.models import User
@@ -62,3 +62,21 @@ class Department(Category):
 
 Index("uq_projects_name", Project.organization_id, func.lower(Project.name), unique=True)
 Index("uq_departments_name", Department.organization_id, func.lower(Department.name), unique=True)
+
+
+class Invitation(Base):
+    """An offer of membership to an address. Accepting, declining or revoking deletes the row."""
+
+    __tablename__ = "invitations"
+    __table_args__ = (UniqueConstraint("organization_id", "email"),)
+
+    id: Mapped[UuidPrimaryKey]
+    organization_id: Mapped[UUID] = mapped_column(
+        ForeignKey("organizations.id", ondelete="CASCADE")
+    )
+    email: Mapped[str] = mapped_column(index=True)
+    inviter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    created_at: Mapped[CreationTime]
+
+    organization: Mapped[Organization] = relationship(lazy="joined", innerjoin=True)
+    inviter: Mapped[User] = relationship(lazy="joined", innerjoin=True)

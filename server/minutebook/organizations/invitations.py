@@ -1,0 +1,90 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy.dialects.postgresql import insert
+
+from minutebook.accounts.models import User
+from minutebook.core.database import db
+from minutebook.core.errors import ApiError
+from minutebook.core.translation import gettext, use_language
+from minutebook.mail.messages import EmailContent, render_email
+from minutebook.mail.models import Email, EmailKind
+from minutebook.mail.outbox import queue_email, require_recipient_allowance
+from minutebook.organizations.models import Invitation, Member, Role
+from minutebook.organizations.permissions import lock_organization
+
+
+def list_sent_invitations(organization_id: UUID) -> Sequence[Invitation]:
+    statement = select(Invitation).filter_by(organization_id=organization_id)
+    return db.session.scalars(statement.order_by(Invitation.email)).all()
+
+
+def list_received_invitations(user: User) -> Sequence[Invitation]:
+    statement = select(Invitation).filter_by(email=user.email)
+    return db.session.scalars(statement.order_by(Invitation.created_at)).all()
+
+
+def create_invitation(admin: Member, email: str) -> None:
+    """Invite email, whether or not it has an account. A repeated invitation sends nothing."""
+    is_member = exists().where(
+        Member.organization_id == admin.organization_id,
+        Member.user_id == User.id,
+        User.email == email,
+    )
+    if db.session.scalar(select(is_member)):
+        message = f"organization_id={admin.organization_id} has a member with that email"
+        raise ApiError(409, "already_member", message, {"email": message})
+    invitation_id = db.session.scalar(
+        insert(Invitation)
+        .values(organization_id=admin.organization_id, email=email, inviter_id=admin.user_id)
+        .on_conflict_do_nothing()
+        .returning(Invitation.id)
+    )
+    if invitation_id:
+        require_recipient_allowance(admin.user, 1)
+        payload = {"invitation_id": str(invitation_id)}
+        queue_email(EmailKind.INVITATION, email, payload, caused_by=admin.user)
+
+
+def delete_invitation(invitation_id: UUID, is_visible: ColumnElement[bool]) -> UUID:
+    """Return the deleted invitation's organization_id."""
+    statement = delete(Invitation).where(Invitation.id == invitation_id, is_visible)
+    organization_id = db.session.scalar(statement.returning(Invitation.organization_id))
+    if organization_id is None:
+        raise ApiError(404, "not_found", f"invitation_id={invitation_id} was not found")
+    return organization_id
+
+
+def revoke_invitation(invitation_id: UUID, admin: Member) -> None:
+    delete_invitation(invitation_id, Invitation.organization_id == admin.organization_id)
+
+
+def decline_invitation(invitation_id: UUID, user: User) -> None:
+    delete_invitation(invitation_id, Invitation.email == user.email)
+
+
+def accept_invitation(invitation_id: UUID, user: User) -> None:
+    """Add user as a member and make the organization their current one."""
+    # The organization is locked before the invitation, in the same order as in a revocation.
+    if invitation := db.session.get(Invitation, invitation_id):
+        lock_organization(invitation.organization_id)
+    organization_id = delete_invitation(invitation_id, Invitation.email == user.email)
+    member = Member(organization_id=organization_id, user=user, role=Role.MEMBER)
+    db.session.add(member)
+    db.session.flush()
+    user.organization = member.organization
+
+
+def render_invitation_email(email: Email) -> EmailContent | None:
+    invitation = db.session.get(Invitation, UUID(email.payload["invitation_id"]))
+    if invitation is None:
+        return None
+    inviter, organization = invitation.inviter, invitation.organization
+    names = {"inviter": inviter.name or inviter.email, "organization": organization.name}
+    with use_language(organization.language):
+        if organization.name:
+            subject = gettext("%(inviter)s invited you to %(organization)s") % names
+        else:
+            subject = gettext("%(inviter)s invited you to their team") % names
+        return render_email("invitation", subject, reply_to=inviter.email, invitation=invitation)

@@ -1,0 +1,43 @@
+"""The time zones that an organization can select, with their names from CLDR."""
+
+from functools import cache
+from zoneinfo import ZoneInfo, available_timezones
+
+from babel import Locale
+from babel.core import get_global
+from babel.dates import get_timezone_location, get_timezone_name
+
+from minutebook.core.clock import get_current_time
+from minutebook.core.database import JsonObject
+from minutebook.core.translation import Language
+
+list_time_zones = cache(available_timezones)
+
+
+def describe_time_zones(language: Language) -> list[JsonObject]:
+    """Return the values for TimeZoneSchema: UTC, and each zone that belongs to a country."""
+    now = get_current_time()
+    return [
+        values | {"offset": f"UTC{now.astimezone(zone):%:z}"}
+        for zone, values in list_named_zones(language)
+    ]
+
+
+@cache
+def list_named_zones(language: Language) -> list[tuple[ZoneInfo, JsonObject]]:
+    locale = Locale(language)
+    territories = get_global("zone_territories")
+    zone_ids = {"UTC"} | {each for each in territories if not each.startswith("Etc/")}
+    zones = [ZoneInfo(each) for each in sorted(zone_ids & list_time_zones())]
+    return [
+        (
+            zone,
+            {
+                "id": zone.key,
+                "city": get_timezone_location(zone, locale, return_city=True),
+                "country": locale.territories.get(territories.get(zone.key, "")),
+                "name": get_timezone_name(zone, locale=locale),
+            },
+        )
+        for zone in zones
+    ]
