@@ -9,10 +9,13 @@ from minutebook.core import health
 from minutebook.deliveries import routes as delivery_routes
 from minutebook.documents import pages as document_pages
 from minutebook.documents import routes as document_routes
+from minutebook.hand_over import routes as hand_over_routes
 from minutebook.legal import routes as legal_routes
 from minutebook.meetings import routes as meeting_routes
 from minutebook.minutes import routes as minutes_routes
 from minutebook.notes import routes as note_routes
+from minutebook.organizations import category_routes
+from minutebook.organizations import routes as organization_routes
 from minutebook.search import routes as search_routes
 from minutebook.tasks import routes as task_routes
 
@@ -23,14 +26,17 @@ BLUEPRINTS = [
     announcement_routes.blueprint,
     attendance_routes.blueprint,
     billing_routes.blueprint,
+    category_routes.blueprint,
     delivery_routes.blueprint,
     document_pages.blueprint,
     document_routes.blueprint,
+    hand_over_routes.blueprint,
     health.blueprint,
     legal_routes.blueprint,
     meeting_routes.blueprint,
     minutes_routes.blueprint,
     note_routes.blueprint,
+    organization_routes.blueprint,
     search_routes.blueprint,
     task_routes.blueprint,
     template_routes.blueprint,

@@ -10,9 +10,11 @@ from minutebook.announcements.emails import (
     render_agenda_email,
     render_change_email,
 )
+from minutebook.hand_over.service import render_hand_over_email
 from minutebook.mail.messages import EmailContent
 from minutebook.mail.models import Email, EmailKind
 from minutebook.minutes.emails import complete_minutes_email, render_minutes_email
+from minutebook.organizations.invitations import render_invitation_email
 from minutebook.reminders.emails import record_overdue_reminders, render_reminder
 from minutebook.task_emails.emails import delete_reported_events, render_task_update
 
@@ -28,8 +30,10 @@ class EmailHandler:
 
 HANDLERS: dict[EmailKind, EmailHandler] = {
     EmailKind.VERIFICATION_CODE: EmailHandler(render_verification_email),
+    EmailKind.INVITATION: EmailHandler(render_invitation_email),
     EmailKind.AGENDA: EmailHandler(render_agenda_email, record_agenda_delivery),
     EmailKind.MEETING_CHANGE: EmailHandler(render_change_email),
+    EmailKind.HAND_OVER: EmailHandler(render_hand_over_email),
     EmailKind.MINUTES: EmailHandler(render_minutes_email, complete_minutes_email),
     EmailKind.TASK_UPDATE: EmailHandler(render_task_update, delete_reported_events),
     EmailKind.REMINDER: EmailHandler(render_reminder, record_overdue_reminders),

@@ -13,6 +13,7 @@ class EmailKind(StrEnum):
     INVITATION = "invitation"
     AGENDA = "agenda"
     MEETING_CHANGE = "meetingChange"
+    HAND_OVER = "handOver"
     MINUTES = "minutes"
     TASK_UPDATE = "taskUpdate"
     REMINDER = "reminder"

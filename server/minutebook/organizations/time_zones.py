@@ -1,5 +1,6 @@
 """The time zones that an organization can select, with their names from CLDR."""
 
+from datetime import timedelta, timezone
 from functools import cache
 from zoneinfo import ZoneInfo, available_timezones
 
@@ -18,7 +19,7 @@ def describe_time_zones(language: Language) -> list[JsonObject]:
     """Return the values for TimeZoneSchema: UTC, and each zone that belongs to a country."""
     now = get_current_time()
     return [
-        values | {"offset": f"UTC{now.astimezone(zone):%:z}"}
+        values | {"offset": str(timezone(now.astimezone(zone).utcoffset() or timedelta()))}
         for zone, values in list_named_zones(language)
     ]
 
@@ -34,9 +35,9 @@ def list_named_zones(language: Language) -> list[tuple[ZoneInfo, JsonObject]]:
             zone,
             {
                 "id": zone.key,
-                "city": get_timezone_location(zone, locale, return_city=True),
+                "city": get_timezone_location(zone, locale, return_city=True).split("/")[-1],
                 "country": locale.territories.get(territories.get(zone.key, "")),
-                "name": get_timezone_name(zone, locale=locale),
+                "name": get_timezone_name(zone, locale=locale, zone_variant="generic"),
             },
         )
         for zone in zones

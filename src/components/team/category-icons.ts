@@ -1,0 +1,1 @@
+export const CATEGORY_ICONS = { project: 'folder', department: 'apartment' } as const;
