@@ -37,7 +37,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['**/e2e/screenshots/**', '**/e2e/benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1, timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
