@@ -14,6 +14,10 @@ export const MAX_AGENDA_ITEMS = 200;
 export const MAX_ITEM_TITLE_LENGTH = 200;
 export const MAX_PRESENTER_LENGTH = 120;
 export const MAX_ITEM_MINUTES = 240;
+export const MAX_PROPOSALS_PER_PARTICIPANT = 10;
+
+export const MAX_TEMPLATES = 100;
+export const MAX_TEMPLATE_NAME_LENGTH = 120;
 
 export const MAX_NOTES = 5000;
 export const MAX_NOTE_LENGTH = 4000;

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { getTemplatesResource } from '@/api/templates';
+import type { Schemas } from '@/api/types';
+import { Banner } from '@/components/ui/Banner';
+import type { ModalProps } from '@/components/ui/BaseModal';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { useResource } from '@/hooks/use-resource';
+import { useItemSummary, useReadyMadeTemplates } from '@/hooks/use-templates';
+import { joinDetails } from '@/utils/formatters';
+
+interface TemplatePickerProps extends ModalProps {
+  readonly selectedId?: string;
+  readonly onSelect: (template: Schemas['Template']) => void;
+}
+
+export function TemplatePicker({ selectedId, onSelect, ...modalProps }: TemplatePickerProps) {
+  const { t } = useTranslation(['templates', 'common']);
+  const { data, error, refresh } = useResource(getTemplatesResource());
+  const summarizeItems = useItemSummary();
+  const ownTemplates = data?.items ?? [];
+  const templates = [...ownTemplates, ...useReadyMadeTemplates()];
+
+  function handleSelect(templateId: string) {
+    const template = templates.find(({ id }) => id === templateId);
+    if (template) onSelect(template);
+  }
+
+  return (
+    <OptionSheet
+      {...modalProps}
+      title={t('choose')}
+      header={
+        error &&
+        !data && (
+          <Banner
+            message={t('loadFailed')}
+            action={{ label: t('common:retry'), onPress: refresh }}
+          />
+        )
+      }
+      options={templates.map(({ id, name, items }, index) => ({
+        value: id,
+        label: name,
+        description: joinDetails([index < ownTemplates.length && t('own'), summarizeItems(items)]),
+      }))}
+      value={selectedId}
+      onSelect={handleSelect}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { sendAgendaChange } from '@/api/agenda';
+import type { Schemas } from '@/api/types';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { buildDeferToggle, canDeferItem } from '@/utils/agenda-changes';
+
+import { useApiClient } from './use-api-client';
+import { useAsyncAction } from './use-async-action';
+import { useIsOnline } from './use-connectivity';
+import { useStoreMeeting } from './use-store-meeting';
+
+/** Returns getDeferAction: the menu entry that toggles an item's deferral, or false without one. */
+export function useDeferAction(
+  meeting: Schemas['Meeting'],
+): (item: Schemas['AgendaItem']) => SheetAction | false {
+  const { t } = useTranslation(['agenda', 'common']);
+  const client = useApiClient();
+  const storeMeeting = useStoreMeeting();
+  const isOnline = useIsOnline();
+  const toggle = useAsyncAction(async (item: Schemas['AgendaItem']) =>
+    storeMeeting(await sendAgendaChange(client, meeting.id, buildDeferToggle(item))),
+  );
+  return (item) =>
+    canDeferItem(meeting, item) && {
+      label: t(item.isDeferred ? 'defer.undo' : 'defer.action'),
+      icon: item.isDeferred ? 'undo' : 'redo',
+      disabledReason: isOnline ? undefined : t('common:needsConnection'),
+      onPress: () => toggle.run(item),
+    };
+}
