@@ -19,11 +19,11 @@ test('acceptance check 5: the task of a task note is listed under its owner', as
     .click();
   await page.getByRole('tab', { name: /^Notes/ }).click();
   await page.getByRole('radio', { name: 'Task', exact: true }).click();
-  await page.getByRole('textbox').fill('Book the hall');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Book the hall');
   await page.getByRole('button', { name: 'Someone else' }).click();
   await page.getByLabel('Name or email address').fill('x@test.example');
   await page.getByRole('dialog').getByRole('radio', { name: 'x@test.example' }).click();
-  await page.getByRole('button', { name: 'Add task' }).click();
+  await page.getByRole('button', { name: 'Add note' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('tab', { name: /^Tasks/ }).click();

@@ -75,10 +75,31 @@ describe('fields', () => {
     expect(await getSavedTask()).toMatchObject({ dueDate });
   });
 
+  it.each([
+    ['project', /Project/],
+    ['department', /Department/],
+  ])('saves the %s', async (kind, rowName) => {
+    const category = { id: 'finance', name: 'Finance' };
+    const { user, server, refetch, getSavedTask } = await renderTask();
+    server.on('get', '/organizations/{organizationId}/categories', () => ({
+      projects: [category],
+      departments: [category],
+      canEdit: true,
+    }));
+    await refetch();
+    await user.press(getButton(rowName));
+
+    await user.press(await findOption('Finance'));
+
+    expect(await getSavedTask()).toMatchObject({ [kind]: { id: 'finance' } });
+  });
+
   it('turns reminders off', async () => {
     const { getSavedTask } = await renderTask();
 
-    await runAndSettle(() => fireEvent(screen.getByRole('switch'), 'valueChange', false));
+    await runAndSettle(() =>
+      fireEvent(screen.getByLabelText('Email reminders'), 'valueChange', false),
+    );
 
     expect(await getSavedTask()).toMatchObject({ remindersEnabled: false });
   });

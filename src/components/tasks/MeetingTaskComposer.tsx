@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { TaskChips } from '@/components/notes/TaskChips';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Field } from '@/components/ui/Field';
 import { MessageInput } from '@/components/ui/MessageInput';
@@ -11,9 +11,7 @@ import { useSubmittableDraft } from '@/hooks/use-submittable-draft';
 import { useNoteActions } from '@/hooks/use-write-actions';
 import { playLightHaptic } from '@/services/haptics';
 import type { CalendarDate } from '@/utils/calendar-date';
-
-import { DueDateChips } from './DueDateChips';
-import { OwnerChips } from './OwnerChips';
+import { listDistinctOwners } from '@/utils/task-owners';
 
 interface TaskDraft {
   readonly text: string;
@@ -48,17 +46,12 @@ export function MeetingTaskComposer({ meeting, onAdd }: MeetingTaskComposerProps
   return (
     <BottomBar>
       {draft.text !== '' && (
-        <View>
-          <OwnerChips
-            people={meeting.participants}
-            value={draft.owner}
-            onChange={(owner) => setDraft({ ...draft, owner })}
-          />
-          <DueDateChips
-            value={draft.dueDate}
-            onChange={(dueDate) => setDraft({ ...draft, dueDate })}
-          />
-        </View>
+        <TaskChips
+          people={listDistinctOwners(meeting.participants)}
+          owner={draft.owner}
+          dueDate={draft.dueDate}
+          onChange={(changes) => setDraft({ ...draft, ...changes })}
+        />
       )}
       <Field error={error}>
         <MessageInput

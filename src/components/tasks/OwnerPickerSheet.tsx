@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTaskFilterOptionsResource } from '@/api/tasks';
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
 import { Field } from '@/components/ui/Field';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SearchField } from '@/components/ui/SearchField';
-import { useContacts } from '@/hooks/use-contacts';
-import { useResource } from '@/hooks/use-resource';
+import { useKnownOwners } from '@/hooks/use-known-owners';
 import { useCurrentUser } from '@/hooks/use-session';
 import { getDisplayName } from '@/utils/person';
-import { listDistinctOwners, type OwnerCandidate, searchOwners } from '@/utils/task-owners';
+import { type OwnerCandidate, searchOwners } from '@/utils/task-owners';
 
 type Person = Schemas['Person'];
 
@@ -30,12 +28,7 @@ export function OwnerPickerSheet({ people = [], onSelect, ...sheetProps }: Owner
   const { t } = useTranslation('tasks');
   const user = useCurrentUser();
   const [query, setQuery] = useState('');
-  const { isVisible } = sheetProps;
-  const contacts = useContacts();
-  const taskOwners = useResource(isVisible ? getTaskFilterOptionsResource() : null).data?.owners;
-  const owners = isVisible
-    ? listDistinctOwners([user, ...people, ...contacts, ...(taskOwners ?? [])])
-    : [];
+  const owners = useKnownOwners(people, sheetProps.isVisible);
   const matches = searchOwners(owners, query);
 
   function describeOwner(owner: Person): string | undefined {

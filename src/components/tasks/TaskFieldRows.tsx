@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { CategoryRow } from '@/components/team/CategoryRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -80,7 +81,14 @@ export function TaskFieldRows({
           onPress={createSheetOpener('dueDate')}
         />
         {(['project', 'department'] as const).map((kind) => (
-          <SettingRow key={kind} label={t(`fields.${kind}`)} value={values[kind]?.name ?? t('common:none')} />
+          <CategoryRow
+            key={kind}
+            kind={kind}
+            organizationId={organizationId}
+            value={values[kind]}
+            isReadOnly={isReadOnly}
+            onChange={(category) => onChange({ [kind]: category })}
+          />
         ))}
         <SwitchRow
           icon="notifications"
