@@ -134,7 +134,7 @@ test('finishing and sending', async ({ page }) => {
 test('delivery problems and updated minutes', async ({ page }) => {
   const { organizer, meeting } = await createFinishedMeeting();
   await signIn(page, organizer);
-  await openMeeting(page, meeting, 'Past');
+  await openMeeting(page, meeting);
   await pressButton(page, 'Minutes');
   await replaceDeliveryStatus(page, 'pending');
   await pressButton(page, /^Send minutes/);
@@ -146,7 +146,7 @@ test('delivery problems and updated minutes', async ({ page }) => {
   await pressButton(page, 'Correct address');
   await captureWithText(page, /^The new address/, 'correct-address');
   await addNotes(organizer, meeting, 'Spring fair', [{ text: DISCUSSION }]);
-  await openMeeting(page, meeting, 'Past');
+  await openMeeting(page, meeting);
   await pressButton(page, 'Minutes');
   await captureWithText(page, 'Send updated minutes', 'changed');
   await pressButton(page, 'More actions');
@@ -157,17 +157,17 @@ test('a participant’s states', async ({ page }) => {
   const { organizer, sam, meeting, options } = await createFinishedMeeting();
   await organizer.api.POST('/meetings/{meetingId}/minutes/send', { ...options, body: {} });
   await signIn(page, sam);
-  await openMeeting(page, meeting, 'Past');
+  await openMeeting(page, meeting);
   await page.route(MINUTES_URL, () => undefined);
   await pressButton(page, 'Minutes');
   await captureScreen(page, 'minutes-loading');
   await page.unrouteAll();
   await page.route(MINUTES_URL, (route) => route.abort());
-  await openMeeting(page, meeting, 'Past');
+  await openMeeting(page, meeting);
   await pressButton(page, 'Minutes');
   await captureWithText(page, 'This didn’t load', 'error');
   await page.unrouteAll();
-  await openMeeting(page, meeting, 'Past');
+  await openMeeting(page, meeting);
   await pressButton(page, 'Minutes');
   await captureWithText(page, /^Sent /, 'participant');
   await goOffline(page);
