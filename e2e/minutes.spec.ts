@@ -9,6 +9,7 @@ import {
   finishOpenMeeting,
   getMeetingOptions,
   openMeeting,
+  openMeetingNotes,
 } from './support/minutes';
 
 const MOTION_SENTENCE = 'Moved by Ada, seconded by June, and carried (3 for, 1 against).';
@@ -67,7 +68,7 @@ test('three monthly board meetings in a chain', async ({ page, secondPage }) => 
     const participants = [june, { email: newMember.email }];
     const values = { title, previousMeetingId, participants, approvesMinutes: true };
     const followUp = await createMeeting(organizer, values);
-    await openMeeting(page, followUp);
+    await openMeetingNotes(page, followUp);
     return followUp;
   }
 
@@ -101,7 +102,7 @@ test('three monthly board meetings in a chain', async ({ page, secondPage }) => 
     await pressButton(page, 'Share minutes');
     await expect(page.getByText('Everyone in this meeting can read them.')).toBeVisible();
     await signIn(secondPage, newMember);
-    await openMeeting(secondPage, february);
+    await openMeetingNotes(secondPage, february);
     await pressButton(secondPage, 'Read minutes');
     await expect(secondPage.getByText(MOTION_SENTENCE)).toBeVisible();
   });

@@ -22,6 +22,7 @@ import {
   deferItem,
   getMeetingOptions,
   openMeeting,
+  openMeetingNotes,
 } from '../support/minutes';
 import { goOffline } from '../support/offline';
 
@@ -192,7 +193,7 @@ test('approval, and the approved minutes as a PDF', async ({ page }) => {
     approvesMinutes: true,
   });
   await signIn(page, organizer);
-  await openMeeting(page, followUp);
+  await openMeetingNotes(page, followUp);
   await captureWithText(page, /never sent/, 'approval-row');
   await pressButton(page, 'Share');
   await captureWithText(page, 'Share the previous minutes?', 'approval-share');

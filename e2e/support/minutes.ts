@@ -54,6 +54,11 @@ export async function openMeeting(
   await page.getByRole('button', { name: title }).first().click();
 }
 
+export async function openMeetingNotes(page: Page, meeting: Meeting): Promise<void> {
+  await openMeeting(page, meeting);
+  await page.getByRole('tab', { name: /^Notes/ }).click();
+}
+
 export async function finishOpenMeeting(page: Page): Promise<void> {
   await pressButton(page, 'Finish');
   await pressButton(page, 'Finish meeting');
