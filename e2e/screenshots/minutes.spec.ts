@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import type { components } from '@/api/schema';
 
@@ -87,7 +87,9 @@ test('the seeded club’s minutes', async ({ page }) => {
   const ada = await getSeededAccount('ada');
   const query = { scope: 'past', dayStart: new Date().toISOString() } as const;
   const { items } = await readBody(ada.api.GET('/meetings', { params: { query } }));
-  const [meeting] = items.filter(({ status }) => status === 'minutesSent');
+  const [meeting] = items.filter(
+    ({ status, isOrganizer }) => isOrganizer && status === 'minutesSent',
+  );
   await signIn(page, ada);
   await openMeeting(page, meeting, 'Past');
   await pressButton(page, 'Minutes');
@@ -159,13 +161,15 @@ test('a participant’s states', async ({ page }) => {
   await organizer.api.POST('/meetings/{meetingId}/minutes/send', { ...options, body: {} });
   await signIn(page, sam);
   await openMeeting(page, meeting);
-  await page.route(MINUTES_URL, () => undefined);
+  const heldRoutes: Route[] = [];
+  await page.route(MINUTES_URL, (route) => void heldRoutes.push(route));
   await pressButton(page, 'Minutes');
   await captureScreen(page, 'minutes-loading');
-  await page.unrouteAll();
-  await page.route(MINUTES_URL, (route) => route.abort());
-  await openMeeting(page, meeting);
-  await pressButton(page, 'Minutes');
+  const error = { code: 'internal_error', message: '', fields: {} };
+  const headers = { 'x-server-time': String(Date.now()) };
+  await Promise.all(
+    heldRoutes.map((route) => route.fulfill({ status: 500, headers, json: { error } })),
+  );
   await captureWithText(page, 'This didn’t load', 'error');
   await page.unrouteAll();
   await openMeeting(page, meeting);

@@ -88,6 +88,6 @@ export function ApprovalRow({ meeting, item }: ApprovalRowProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { gap: spacing.sm, paddingBottom: spacing.md },
+  row: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 }));

@@ -42,6 +42,8 @@ export function MinutesList({ document, onRefresh, onEditSummary }: MinutesListP
   return (
     <FlatList
       data={rows}
+      // Read-only minutes contain no control, so a hardware keyboard needs the list itself to focus.
+      tabIndex={0}
       initialNumToRender={20}
       contentContainerStyle={contentStyle}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
