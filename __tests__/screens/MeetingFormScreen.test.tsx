@@ -86,6 +86,17 @@ describe('a new meeting', () => {
     expect(secondBody).toMatchObject({ id: firstBody.id });
   });
 
+  it('takes its agenda from a ready-made template', async () => {
+    const { user, save, getCreateBodies } = await renderMeetingForm();
+
+    await user.press(screen.getByRole('radio', { name: 'Template' }));
+    await user.press(await screen.findByRole('radio', { name: /One-on-one/ }));
+    await save();
+
+    const firstItems = expect.arrayContaining([expect.objectContaining({ title: 'Check-in' })]);
+    expect(getCreateBodies()).toMatchObject([{ title: 'One-on-one', agendaItems: firstItems }]);
+  });
+
   it('cannot be saved offline', async () => {
     const { goOffline } = await renderTitledForm();
 

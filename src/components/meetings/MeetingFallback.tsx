@@ -13,7 +13,7 @@ import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import type { RootStackParamList } from '@/navigation/types';
 
 interface MeetingFallbackProps {
-  readonly error: ApiError | undefined;
+  readonly error?: ApiError;
   readonly onRetry: () => void;
 }
 

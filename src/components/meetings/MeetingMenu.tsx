@@ -13,7 +13,7 @@ interface MeetingMenuProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];
   /** The menu then also offers what the large header does. */
   readonly isHeaderCompact: boolean;
-  readonly onOpenSheet: (name: 'details' | 'people' | 'previous') => void;
+  readonly onOpenSheet: (name: 'details' | 'people' | 'previous' | 'template' | 'handOver') => void;
 }
 
 export function MeetingMenu({
@@ -23,7 +23,7 @@ export function MeetingMenu({
   isVisible,
   onClose,
 }: MeetingMenuProps) {
-  const { t } = useTranslation(['meetings', 'common']);
+  const { t } = useTranslation(['meetings', 'common', 'templates', 'team']);
   const navigation = useNavigation();
   const createMeeting = useCreateMeeting();
   const commands = useMeetingCommands(meeting);
@@ -56,6 +56,19 @@ export function MeetingMenu({
             onPress: () => createMeeting({ previousMeetingId: id }),
           },
         { label: t('details.copy'), icon: 'content-copy', onPress: commands.copyDetails },
+        meeting.agendaItems.some(({ kind }) => kind === 'regular') && {
+          label: t('templates:saveAs'),
+          icon: 'sticky-note-2',
+          disabledReason,
+          onPress: () => onOpenSheet('template'),
+        },
+        canEdit &&
+          meeting.participants.length > 1 && {
+            label: t('team:handOver.title'),
+            icon: 'swap-horiz',
+            disabledReason,
+            onPress: () => onOpenSheet('handOver'),
+          },
         isOrganizer &&
           status === 'cancelled' && {
             label: t('menu.restore'),

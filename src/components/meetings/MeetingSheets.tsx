@@ -1,12 +1,15 @@
 import type { Schemas } from '@/api/types';
 import { AttendanceSheet } from '@/components/minutes/AttendanceSheet';
+import { HandOverSheet } from '@/components/team/HandOverSheet';
+import { SaveAsTemplateDialog } from '@/components/templates/SaveAsTemplateDialog';
 
 import { MeetingDetailsSheet } from './MeetingDetailsSheet';
 import { MeetingMenu } from './MeetingMenu';
 import { PeopleSheet } from './PeopleSheet';
 import { PreviousMeetingSheet } from './PreviousMeetingSheet';
 
-export type MeetingSheetName = 'menu' | 'details' | 'people' | 'attendance' | 'previous';
+export type MeetingSheetName =
+  'menu' | 'details' | 'people' | 'attendance' | 'previous' | 'template' | 'handOver';
 
 interface MeetingSheetsProps {
   readonly meeting: Schemas['Meeting'];
@@ -41,6 +44,8 @@ export function MeetingSheets({
         {...getModalProps('people')}
       />
       {meeting.canEdit && <AttendanceSheet meeting={meeting} {...getModalProps('attendance')} />}
+      <SaveAsTemplateDialog meeting={meeting} {...getModalProps('template')} />
+      {meeting.canEdit && <HandOverSheet meeting={meeting} {...getModalProps('handOver')} />}
       {meeting.previousMeeting && (
         <PreviousMeetingSheet
           previousMeeting={meeting.previousMeeting}

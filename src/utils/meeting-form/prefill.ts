@@ -3,11 +3,12 @@
 import type { Schemas } from '@/api/types';
 import { MAX_MEETING_MINUTES, MIN_MEETING_MINUTES } from '@/constants/limits';
 
+import { sumMinutes } from '../agenda-schedule';
 import type { CalendarEvent } from '../calendar-imports';
 import { suggestFollowUpStart } from '../meeting-times';
 import { mergeEntries, type EntryContext } from '../participant-entries';
 
-import { convertMeetingToValues, type AgendaTemplate, type MeetingFormValues } from './values';
+import { convertMeetingToValues, type MeetingFormValues } from './values';
 
 const WORD = /\p{L}+/gu;
 
@@ -18,11 +19,11 @@ export interface PrefillContext extends EntryContext {
 
 export function applyTemplate(
   values: MeetingFormValues,
-  template: AgendaTemplate,
+  template: Schemas['Template'],
 ): MeetingFormValues {
   const { source, title } = values;
   const isTitleSuggested = source.kind === 'template' && title === source.template.name;
-  const totalMinutes = template.items.reduce((sum, item) => sum + item.minutes, 0);
+  const totalMinutes = sumMinutes(template.items);
   const setsDuration = !values.isDurationChosen && totalMinutes >= MIN_MEETING_MINUTES;
   return {
     ...values,

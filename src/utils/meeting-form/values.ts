@@ -13,15 +13,9 @@ export interface FollowUpSource {
   readonly approvesMinutes: boolean;
 }
 
-export interface AgendaTemplate {
-  readonly id: string;
-  readonly name: string;
-  readonly items: readonly { readonly title: string; readonly minutes: number }[];
-}
-
 export type AgendaSource =
   | { readonly kind: 'blank' }
-  | { readonly kind: 'template'; readonly template: AgendaTemplate }
+  | { readonly kind: 'template'; readonly template: Schemas['Template'] }
   | FollowUpSource;
 
 export interface CalendarImport {

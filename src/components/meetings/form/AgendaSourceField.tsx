@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TemplatePicker } from '@/components/templates/TemplatePicker';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -9,7 +10,7 @@ import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { MeetingFormState } from '@/hooks/use-meeting-form';
 import { joinDetails } from '@/utils/formatters';
-import { applyFollowUp } from '@/utils/meeting-form/prefill';
+import { applyFollowUp, applyTemplate } from '@/utils/meeting-form/prefill';
 import type { AgendaSource } from '@/utils/meeting-form/values';
 
 import { FollowUpOptions } from './FollowUpOptions';
@@ -66,6 +67,12 @@ export function AgendaSourceField({ form }: { readonly form: MeetingFormState })
           />
         </SettingsGroup>
       )}
+      <TemplatePicker
+        isVisible={pickerKind === 'template'}
+        onClose={closePicker}
+        selectedId={source.kind === 'template' ? source.template.id : undefined}
+        onSelect={(template) => setValues((current) => applyTemplate(current, template))}
+      />
       <PreviousMeetingPicker
         isVisible={pickerKind === 'followUp'}
         onClose={closePicker}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CategoryRow } from '@/components/team/CategoryRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { useFieldErrorMessage } from '@/hooks/use-field-error-message';
 import type { MeetingFormState } from '@/hooks/use-meeting-form';
@@ -47,6 +48,18 @@ export function DetailFields({ form, isStartRequired }: DetailFieldsProps) {
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
+      />
+      <CategoryRow
+        kind="project"
+        organizationId={values.organizationId}
+        value={values.project}
+        onChange={(project) => setFields({ project })}
+      />
+      <CategoryRow
+        kind="department"
+        organizationId={values.organizationId}
+        value={values.department}
+        onChange={(department) => setFields({ department })}
       />
     </SettingsGroup>
   );

@@ -12,11 +12,7 @@ import { useMeetingForm } from '@/hooks/use-meeting-form';
 import { usePrefillContext } from '@/hooks/use-prefill-context';
 import { useCurrentUser } from '@/hooks/use-session';
 import { applyFollowUp, applyTemplate } from '@/utils/meeting-form/prefill';
-import {
-  convertMeetingToValues,
-  createBlankValues,
-  type AgendaTemplate,
-} from '@/utils/meeting-form/values';
+import { convertMeetingToValues, createBlankValues } from '@/utils/meeting-form/values';
 
 import { AgendaSourceField } from './AgendaSourceField';
 import { CalendarImportField } from './CalendarImportField';
@@ -28,7 +24,7 @@ interface MeetingFormProps {
   /** The meeting to edit. Without it the form creates one, from `previous` or `template` if given. */
   readonly meeting?: Schemas['Meeting'];
   readonly previous?: Schemas['Meeting'];
-  readonly template?: AgendaTemplate;
+  readonly template?: Schemas['Template'];
 }
 
 export function MeetingForm({ meeting, previous, template }: MeetingFormProps) {
