@@ -1,5 +1,6 @@
 """One SELECT for each searched table, restricted by the rule that also guards its detail."""
 
+import re
 from collections.abc import Sequence
 from typing import Any
 
@@ -8,6 +9,7 @@ from sqlalchemy import (
     Double,
     Select,
     SQLColumnExpression,
+    Subquery,
     Text,
     Uuid,
     and_,
@@ -35,14 +37,43 @@ from minutebook.tasks.permissions import is_task_visible
 Expression = SQLColumnExpression[Any]
 Source = Select[*tuple[Any, ...]]
 
-MEETING_TIME = func.coalesce(Meeting.starts_at, Meeting.created_at)
+TRIGRAM = re.compile(r"[^\W_]{3}")
+KIND_RANKS = {kind.value: rank for rank, kind in enumerate(SearchResultKind)}
+
+
+def select_meetings(user: User) -> Subquery:
+    """The user's meetings, computed once for all sources.
+
+    They are sorted like the results, so a search for a common word ends after the newest few.
+    """
+    visible = (
+        select(
+            Meeting.id,
+            Meeting.title,
+            Meeting.search_text,
+            Meeting.organizer_id,
+            func.coalesce(Meeting.starts_at, Meeting.created_at).label("time"),
+        )
+        .where(Meeting.id.in_(select_visible_meeting_ids(user)))
+        .cte()
+    )
+    return select(visible).order_by(visible.c.time.desc(), visible.c.id.desc()).subquery()
 
 
 def contains_words(search_text: Expression, words: Sequence[str]) -> ColumnElement[bool]:
-    return and_(*(search_text.contains(word, autoescape=True) for word in words))
+    """LIKE can use a trigram index, but for a word without a trigram it would read all of it."""
+    return and_(
+        *(
+            search_text.contains(word, autoescape=True)
+            if TRIGRAM.search(word)
+            else func.strpos(search_text, word) > 0
+            for word in words
+        )
+    )
 
 
 def select_source(
+    meetings: Subquery,
     kind: Expression | SearchResultKind,
     source_id: Expression,
     text: Expression,
@@ -50,13 +81,16 @@ def select_source(
     **overrides: Expression,
 ) -> Source:
     """Select the columns that the sources share. position orders one kind within a meeting."""
+    kind_text = cast(kind, Text)
     columns: dict[str, Expression] = {
-        "kind": cast(kind, Text),
-        "id": source_id,
-        "text": text,
+        "group_time": meetings.c.time,
+        "group_id": meetings.c.id,
+        "rank": case(KIND_RANKS, value=kind_text),
         "position": cast(position, Double),
-        "group_time": MEETING_TIME,
-        "meeting_id": Meeting.id,
+        "id": source_id,
+        "kind": kind_text,
+        "text": text,
+        "meeting_id": meetings.c.id,
         "agenda_item_id": cast(null(), Uuid),
         "is_private": false(),
         "owner_email": cast(null(), Text),
@@ -65,17 +99,12 @@ def select_source(
     return select(*(column.label(name) for name, column in (columns | overrides).items()))
 
 
-def is_meeting_visible(user: User) -> ColumnElement[bool]:
-    return Meeting.id.in_(select_visible_meeting_ids(user))
+def select_meeting_titles(meetings: Subquery, words: Sequence[str], user: User) -> Source:
+    source = select_source(meetings, SearchResultKind.MEETING, meetings.c.id, meetings.c.title)
+    return source.where(contains_words(meetings.c.search_text, words))
 
 
-def select_meeting_titles(words: Sequence[str], user: User) -> Source:
-    return select_source(SearchResultKind.MEETING, Meeting.id, Meeting.title).where(
-        is_meeting_visible(user), contains_words(Meeting.search_text, words)
-    )
-
-
-def select_notes(words: Sequence[str], user: User) -> Source:
+def select_notes(meetings: Subquery, words: Sequence[str], user: User) -> Source:
     """A task note is omitted when its task matches too, so that the two are one result."""
     is_task_note = Note.kind == NoteKind.TASK
     has_matching_task = exists().where(
@@ -83,6 +112,7 @@ def select_notes(words: Sequence[str], user: User) -> Source:
     )
     return (
         select_source(
+            meetings,
             Note.kind,
             Note.id,
             Note.text,
@@ -91,73 +121,67 @@ def select_notes(words: Sequence[str], user: User) -> Source:
             is_private=Note.is_private,
             owner_email=case((is_task_note, Note.owner_email)),
         )
-        .join_from(Note, Meeting)
-        .where(is_meeting_visible(user), is_note_visible(user.id))
+        .where(Note.meeting_id == meetings.c.id, is_note_visible(user.id))
         .where(contains_words(Note.search_text, words), ~is_task_note | ~has_matching_task)
     )
 
 
-def select_tasks(words: Sequence[str], user: User) -> Source:
+def select_tasks(meetings: Subquery, words: Sequence[str], user: User) -> Source:
     """A task's meeting is omitted unless the user sees it, since its date is not theirs to know."""
     return (
         select_source(
+            meetings,
             SearchResultKind.TASK,
             Task.id,
             func.concat_ws(" · ", Task.title, Task.description),
             func.date_part("epoch", Task.created_at),
-            group_time=func.coalesce(MEETING_TIME, Task.created_at),
+            group_time=func.coalesce(meetings.c.time, Task.created_at),
+            group_id=func.coalesce(meetings.c.id, Task.id),
             owner_email=Task.owner_email,
             task_status=cast(Task.status, Text),
         )
-        .outerjoin_from(Task, Meeting, (Meeting.id == Task.meeting_id) & is_meeting_visible(user))
+        .outerjoin_from(Task, meetings, meetings.c.id == Task.meeting_id)
         .where(is_task_visible(user), contains_words(Task.search_text, words))
     )
 
 
-def select_agenda_items(words: Sequence[str], user: User) -> Source:
-    kind = SearchResultKind.AGENDA_ITEM
-    return (
-        select_source(kind, AgendaItem.id, AgendaItem.title, AgendaItem.position)
-        .join_from(AgendaItem, Meeting)
-        .where(is_meeting_visible(user), contains_words(AgendaItem.search_text, words))
-    )
+def select_agenda_items(meetings: Subquery, words: Sequence[str], user: User) -> Source:
+    return select_source(
+        meetings, SearchResultKind.AGENDA_ITEM, AgendaItem.id, AgendaItem.title, AgendaItem.position
+    ).where(AgendaItem.meeting_id == meetings.c.id, contains_words(AgendaItem.search_text, words))
 
 
-def select_edited_summaries(words: Sequence[str], user: User) -> Source:
+def select_edited_summaries(meetings: Subquery, words: Sequence[str], user: User) -> Source:
     """The organizer reads the summary as it is now."""
     return (
-        select_source(SearchResultKind.MINUTES, Meeting.id, Minutes.edited_summary)
-        .join_from(Minutes, Meeting)
-        .where(Meeting.organizer_id == user.id, contains_words(Minutes.search_text, words))
+        select_source(meetings, SearchResultKind.MINUTES, meetings.c.id, Minutes.edited_summary)
+        .where(Minutes.meeting_id == meetings.c.id, meetings.c.organizer_id == user.id)
+        .where(contains_words(Minutes.search_text, words))
     )
 
 
-def select_sent_summaries(words: Sequence[str], user: User) -> Source:
+def select_sent_summaries(meetings: Subquery, words: Sequence[str], user: User) -> Source:
     """The other participants read the summary of the last published version."""
-    last_version_id = (
-        select(MinutesVersion.id)
-        .where(MinutesVersion.meeting_id == Meeting.id, IS_PUBLISHED)
-        .order_by(MinutesVersion.number.desc())
-        .limit(1)
-        .correlate(Meeting)
+    last_number = (
+        select(func.max(MinutesVersion.number))
+        .where(MinutesVersion.meeting_id == meetings.c.id, IS_PUBLISHED)
+        .correlate(meetings)
         .scalar_subquery()
     )
     summary = MinutesVersion.document["summary"].as_string()
     return (
-        select_source(SearchResultKind.MINUTES, Meeting.id, summary)
-        .join_from(MinutesVersion, Meeting, MinutesVersion.meeting_id == Meeting.id)
-        .where(is_meeting_visible(user), Meeting.organizer_id.is_distinct_from(user.id))
+        select_source(meetings, SearchResultKind.MINUTES, meetings.c.id, summary)
+        .where(MinutesVersion.meeting_id == meetings.c.id, MinutesVersion.number == last_number)
+        .where(meetings.c.organizer_id.is_distinct_from(user.id))
         .where(contains_words(MinutesVersion.search_text, words))
-        .where(MinutesVersion.id == last_version_id)
     )
 
 
-def list_sources(words: Sequence[str], user: User) -> list[Source]:
-    return [
-        select_meeting_titles(words, user),
-        select_notes(words, user),
-        select_tasks(words, user),
-        select_agenda_items(words, user),
-        select_edited_summaries(words, user),
-        select_sent_summaries(words, user),
-    ]
+SOURCE_BUILDERS = (
+    select_meeting_titles,
+    select_notes,
+    select_tasks,
+    select_agenda_items,
+    select_edited_summaries,
+    select_sent_summaries,
+)
