@@ -1,12 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { documents } from '@/services/documents';
 import { clearFileCache } from '@/services/file-cache';
 import { shareTextFile } from '@/services/text-file';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const REMOTE_DOCUMENT = {
@@ -28,6 +31,10 @@ function stubPickedFile(assetFields = {}) {
 function getSharedFile() {
   return new File(jest.mocked(shareAsync).mock.lastCall[0]);
 }
+
+beforeEach(() => {
+  jest.mocked(startActivityAsync).mockRejectedValue(new Error('No Activity found'));
+});
 
 afterEach(async () => {
   jest.restoreAllMocks();
@@ -75,7 +82,24 @@ describe('openDocument', () => {
     ]);
   });
 
-  it('opens the download under its own name', async () => {
+  it('prefers a viewer to the share sheet on Android only', async () => {
+    jest.mocked(startActivityAsync).mockResolvedValue({ resultCode: 0 });
+    const intent = expect.objectContaining({ type: 'application/pdf', flags: 1 });
+
+    await documents.openDocument(REMOTE_DOCUMENT);
+
+    expect({
+      intents: jest.mocked(startActivityAsync).mock.calls,
+      shareCount: jest.mocked(shareAsync).mock.calls.length,
+    }).toEqual(
+      Platform.select({
+        android: { intents: [['android.intent.action.VIEW', intent]], shareCount: 0 },
+        ios: { intents: [], shareCount: 1 },
+      }),
+    );
+  });
+
+  it('shares the download under its own name when there is no viewer', async () => {
     await documents.openDocument(REMOTE_DOCUMENT);
 
     expect(getSharedFile()).toMatchObject({ name: 'Протокол #1.pdf', exists: true });

@@ -1,11 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { prepareCacheFile } from './file-cache';
 import type { DocumentService } from './types';
 
 export const DEFAULT_MIME_TYPE = 'application/octet-stream';
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 export const documents: DocumentService = {
   async pickDocument() {
@@ -30,6 +33,21 @@ export const documents: DocumentService = {
       headers: { Authorization: `Bearer ${token}` },
       idempotent: true,
     });
+    if (Platform.OS === 'android' && (await openInAndroidViewer(file, mimeType))) return;
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
 };
+
+/** Android's share sheet may list no viewer. Resolves to false when no app opens `mimeType`. */
+async function openInAndroidViewer(file: File, mimeType: string): Promise<boolean> {
+  try {
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: file.contentUri,
+      type: mimeType,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -7,6 +7,7 @@ import { createSync, type Sync } from '@/sync/create-sync';
 import { reuseUnchanged } from '@/sync/reuse-unchanged';
 import { removeUserKeys, throwStorageError } from '@/sync/storage-keys';
 
+import { createUploadStore, type UploadStore } from './upload-store';
 import { createUserValuesStore } from './user-values-store';
 
 const STORAGE_KEY = 'session';
@@ -20,6 +21,7 @@ interface Credentials {
 export interface Account {
   readonly user: Schemas['User'];
   readonly sync: Sync;
+  readonly uploads: UploadStore;
   readonly values: ReturnType<typeof createUserValuesStore>;
 }
 
@@ -55,6 +57,7 @@ export function createSessionActions(
 ) {
   function stopAccount(): void {
     store.getState().account?.sync.stop();
+    store.getState().account?.uploads.stop();
     store.getState().account?.values.stop();
   }
 
@@ -71,7 +74,7 @@ export function createSessionActions(
     store.setState({
       status: 'signedIn',
       token,
-      account: { user, sync, values },
+      account: { user, sync, uploads: createUploadStore(client, sync.loader), values },
       expiredEmail: null,
     });
   }

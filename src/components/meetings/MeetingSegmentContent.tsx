@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import { FilesSegment } from '@/components/documents/FilesSegment';
 import { NotesSegment } from '@/components/notes/NotesSegment';
 import { MeetingTasksSegment } from '@/components/tasks/MeetingTasksSegment';
 import type { MeetingSegment } from '@/navigation/types';
@@ -23,6 +24,6 @@ export function MeetingSegmentContent(props: MeetingSegmentContentProps) {
       return <MeetingTasksSegment meeting={props.meeting} />;
 
     case 'files':
-      return null;
+      return <FilesSegment meeting={props.meeting} />;
   }
 }

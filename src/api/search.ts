@@ -1,0 +1,8 @@
+import { createResource } from './resource';
+import type { Schemas } from './types';
+
+const PAGE_SIZE = 30;
+
+export function getSearchResource(q: string, kind: Schemas['SearchResultKind'] | undefined) {
+  return createResource('/search', { query: { q, kind, limit: PAGE_SIZE }, isTransient: true });
+}
