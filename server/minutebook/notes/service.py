@@ -33,9 +33,9 @@ def lock_editable_note(meeting: Meeting, note_id: UUID, user: User) -> Note:
 
 def create_note(meeting: Meeting, note_id: UUID, body: JsonObject, user: User) -> None:
     existing_note = db.session.get(Note, note_id)
-    if existing_note and existing_note.author_id == user.id:
-        return
     if existing_note:
+        if existing_note.author_id == user.id and existing_note.meeting_id == meeting.id:
+            return
         raise ApiError(409, "conflict", f"note_id={note_id} is in use")
     require_note_capacity(meeting, user)
 
