@@ -8,7 +8,7 @@ import { useLengthError } from './use-length-error';
 
 export type TaskText = Pick<Schemas['Task'], 'title' | 'description'>;
 
-const WHITESPACE_RUN = /\s+/g;
+const LINE_BREAKS = /[\r\n]+/g;
 
 /** The title and description fields. A field follows `savedText` until the user edits it. */
 export function useTaskText(savedText: TaskText) {
@@ -19,7 +19,7 @@ export function useTaskText(savedText: TaskText) {
   const title = editedTitle ?? savedText.title;
   const description = editedDescription ?? savedText.description ?? '';
   const text: TaskText = {
-    title: title.replace(WHITESPACE_RUN, ' ').trim(),
+    title: title.replace(LINE_BREAKS, ' ').trim(),
     description: description.trim() || null,
   };
   const titleLengthError = useLengthError(text.title, MAX_TASK_TITLE_LENGTH);

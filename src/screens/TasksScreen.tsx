@@ -24,6 +24,7 @@ import {
   buildTaskFilters,
   DEFAULT_SELECTION,
   type FilterSelection,
+  getEmptyListReason,
 } from '@/utils/task-filter-selection';
 import { groupListedTasks } from '@/utils/task-groups';
 
@@ -41,6 +42,7 @@ export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
     () => groupListedTasks(tasks ?? [], toggledTasks, { status: selection.status, today }),
     [tasks, toggledTasks, selection.status, today],
   );
+  const hasNoTasks = list.data && getEmptyListReason(selection, list.data.counts) === 'noTasks';
 
   const changeSelection = useCallback(
     (nextSelection: FilterSelection) => {
@@ -49,6 +51,10 @@ export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
     },
     [clearToggledTasks, storeSelection],
   );
+
+  function addTask() {
+    navigation.navigate('NewTask');
+  }
 
   return (
     <Screen>
@@ -69,25 +75,28 @@ export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
         refreshControl={<PullToRefresh onRefresh={list.refresh} />}
         onEndReached={list.loadMore}
         ListHeaderComponent={
-          <View style={styles.filters}>
-            <TaskCountFilters
-              counts={list.data?.counts}
-              selection={selection}
-              onChange={changeSelection}
-            />
-            <TaskFilterChips selection={selection} onChange={changeSelection} />
-          </View>
+          hasNoTasks ? null : (
+            <View style={styles.filters}>
+              <TaskCountFilters
+                counts={list.data?.counts}
+                selection={selection}
+                onChange={changeSelection}
+              />
+              <TaskFilterChips selection={selection} onChange={changeSelection} />
+            </View>
+          )
         }
         ListEmptyComponent={
           <TaskListPlaceholder
             list={list}
             selection={selection}
+            onAddTask={addTask}
             onClearFilters={() => changeSelection(DEFAULT_SELECTION)}
           />
         }
         ListFooterComponent={<TaskListFooter list={list} />}
       />
-      <FloatingButton label={t('addTask')} onPress={() => navigation.navigate('NewTask')} />
+      {!hasNoTasks && <FloatingButton label={t('addTask')} onPress={addTask} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CATEGORY_ICONS } from '@/components/team/category-icons';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useCurrentUser } from '@/hooks/use-session';
@@ -20,8 +21,8 @@ export function AppliedFilterChips({ selection, onChange }: AppliedFilterChipsPr
   const hasNoCount = status === 'open' || status === 'cancelled';
   const chips = [
     { name: 'owner', icon: 'person', label: owner?.email === user.email ? t('me') : ownerName },
-    { name: 'project', icon: 'folder', label: project?.name },
-    { name: 'department', icon: 'apartment', label: department?.name },
+    { name: 'project', icon: CATEGORY_ICONS.project, label: project?.name },
+    { name: 'department', icon: CATEGORY_ICONS.department, label: department?.name },
     { name: 'status', icon: 'flag', label: hasNoCount && t(`filters.status.${status}`) },
   ] as const;
   if (chips.every(({ label }) => !label)) return null;
