@@ -87,9 +87,8 @@ test('the seeded club’s minutes', async ({ page }) => {
   const ada = await getSeededAccount('ada');
   const query = { scope: 'past', dayStart: new Date().toISOString() } as const;
   const { items } = await readBody(ada.api.GET('/meetings', { params: { query } }));
-  const [meeting] = items.filter(
-    ({ status, isOrganizer }) => isOrganizer && status === 'minutesSent',
-  );
+  const meeting = items.find(({ status, isOrganizer }) => isOrganizer && status === 'minutesSent');
+  if (!meeting) throw new Error('The seed has no meeting with status minutesSent.');
   await signIn(page, ada);
   await openMeeting(page, meeting, 'Past');
   await pressButton(page, 'Minutes');
