@@ -29,10 +29,7 @@ export function getDueDateGroup(dueDate: CalendarDate | null, today: CalendarDat
 }
 
 /** Tasks of the same group must be adjacent in `tasks`. */
-function groupTasks(
-  tasks: readonly Task[],
-  getGroup: (task: Task) => TaskGroup,
-): GroupedTask[] {
+function groupTasks(tasks: readonly Task[], getGroup: (task: Task) => TaskGroup): GroupedTask[] {
   return tasks
     .map((task) => ({ task, group: getGroup(task) }))
     .map((row, index, rows) => ({
