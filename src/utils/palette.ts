@@ -13,6 +13,7 @@ export function getProjectColor(projectId: string): string {
   return selectColor(PROJECT_COLORS, projectId);
 }
 
-export function getTemplateColor(templateId: string): string {
-  return selectColor(TEMPLATE_COLORS, templateId);
+/** Cycles by index, so that neighbouring notes differ. */
+export function getTemplateColor(index: number): string {
+  return TEMPLATE_COLORS[index % TEMPLATE_COLORS.length] ?? TEMPLATE_COLORS[0];
 }

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import { AgendaSegment } from '@/components/agenda/AgendaSegment';
 import { FilesSegment } from '@/components/documents/FilesSegment';
 import { NotesSegment } from '@/components/notes/NotesSegment';
 import { MeetingTasksSegment } from '@/components/tasks/MeetingTasksSegment';
@@ -15,7 +16,13 @@ interface MeetingSegmentContentProps {
 export function MeetingSegmentContent(props: MeetingSegmentContentProps) {
   switch (props.segment) {
     case 'agenda':
-      return null;
+      return (
+        <AgendaSegment
+          meeting={props.meeting}
+          highlightedItemId={props.highlightedItemId}
+          onTakeNotes={props.onTakeNotes}
+        />
+      );
 
     case 'notes':
       return <NotesSegment meeting={props.meeting} highlightedNoteId={props.highlightedNoteId} />;

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getTemplatesResource } from '@/api/templates';
 import type { Schemas } from '@/api/types';
-import { Banner } from '@/components/ui/Banner';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useResource } from '@/hooks/use-resource';
 import { useItemSummary, useReadyMadeTemplates } from '@/hooks/use-templates';
 import { joinDetails } from '@/utils/formatters';
+
+import { TemplateLoadError } from './TemplateLoadError';
 
 interface TemplatePickerProps extends ModalProps {
   readonly selectedId?: string;
@@ -15,7 +16,7 @@ interface TemplatePickerProps extends ModalProps {
 }
 
 export function TemplatePicker({ selectedId, onSelect, ...modalProps }: TemplatePickerProps) {
-  const { t } = useTranslation(['templates', 'common']);
+  const { t } = useTranslation('templates');
   const { data, error, refresh } = useResource(getTemplatesResource());
   const summarizeItems = useItemSummary();
   const ownTemplates = data?.items ?? [];
@@ -30,15 +31,7 @@ export function TemplatePicker({ selectedId, onSelect, ...modalProps }: Template
     <OptionSheet
       {...modalProps}
       title={t('choose')}
-      header={
-        error &&
-        !data && (
-          <Banner
-            message={t('loadFailed')}
-            action={{ label: t('common:retry'), onPress: refresh }}
-          />
-        )
-      }
+      header={error && !data && <TemplateLoadError onRetry={refresh} />}
       options={templates.map(({ id, name, items }, index) => ({
         value: id,
         label: name,

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/hooks/use-connectivity';
+import type { ItemEditor } from '@/hooks/use-item-editor';
+import { useStoredValue } from '@/hooks/use-stored-value';
+
+import { ItemComposer } from './ItemComposer';
+
+interface AgendaComposerProps {
+  readonly meetingId: string;
+  readonly editor: ItemEditor;
+  readonly onFocusChange: (isFocused: boolean) => void;
+}
+
+/** ItemComposer with a stored draft. Holding the draft here keeps typing from rendering the list. */
+export function AgendaComposer({ meetingId, ...composerProps }: AgendaComposerProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [text, setText] = useStoredValue(`agenda-draft:${meetingId}`, '');
+  return (
+    <ItemComposer
+      {...composerProps}
+      hasPresenters
+      text={text}
+      onChangeText={(newText) => setText(newText || undefined)}
+      disabledReason={isOnline ? undefined : t('needsConnection')}
+    />
+  );
+}

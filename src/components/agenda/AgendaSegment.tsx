@@ -1,0 +1,131 @@
+import { addMinutes } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { getMeetingResource } from '@/api/meetings';
+import type { Schemas } from '@/api/types';
+import { ApprovalRow } from '@/components/minutes/ApprovalRow';
+import { CarriedTaskList } from '@/components/tasks/CarriedTaskList';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useAgendaChanges } from '@/hooks/use-agenda-changes';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useItemEditor } from '@/hooks/use-item-editor';
+import { useSnapshots } from '@/hooks/use-resource';
+import { useStoredValue } from '@/hooks/use-stored-value';
+import type { ItemEdit } from '@/utils/agenda-item-input';
+import { listStartOffsets } from '@/utils/agenda-schedule';
+
+import { AgendaComposer } from './AgendaComposer';
+import { AgendaItemEditForm } from './AgendaItemEditForm';
+import { FailedChangeList } from './FailedChangeList';
+import { ItemList } from './ItemList';
+import { ItemRow } from './ItemRow';
+import { PlannedTime } from './PlannedTime';
+import { ProposalSection } from './ProposalSection';
+
+interface AgendaSegmentProps {
+  readonly meeting: Schemas['Meeting'];
+  readonly highlightedItemId?: string;
+  readonly onTakeNotes: () => void;
+}
+
+export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: AgendaSegmentProps) {
+  const { t } = useTranslation('agenda');
+  const { formatTime } = useFormatters();
+  const { refetch } = useSnapshots();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { id: meetingId, canEdit, canContribute, startsAt } = meeting;
+  const isEditable = useIsOnline() && canEdit;
+  const { items, submitChange, failedChanges, retryChange, discardChange } =
+    useAgendaChanges(meeting);
+  const [storedEdit, storeEdit] = useStoredValue<ItemEdit | null>(`agenda-edit:${meetingId}`, null);
+  const editor = useItemEditor({
+    items,
+    submitChange,
+    edit: isEditable ? storedEdit : null,
+    setEdit: (edit) => storeEdit(edit ?? undefined),
+  });
+  const startOffsets = listStartOffsets(items);
+
+  /** An item that follows one without a duration has no start time of its own. */
+  function formatStartTime(index: number): string | undefined {
+    if (!startsAt || items[index - 1]?.minutes === 0) return undefined;
+    return formatTime(addMinutes(startsAt, startOffsets[index] ?? 0));
+  }
+
+  function renderItem(item: Schemas['AgendaItem'], index: number) {
+    const { edit } = editor;
+    if (edit?.itemId === item.id) {
+      return <AgendaItemEditForm {...{ meeting, item, index, editor, edit, submitChange }} />;
+    }
+    return (
+      <>
+        <ItemRow
+          item={item}
+          index={index}
+          startTime={formatStartTime(index)}
+          editor={isEditable ? editor : undefined}
+        />
+        {item.kind === 'openTasks' && <CarriedTaskList meeting={meeting} item={item} />}
+        {item.kind === 'approveMinutes' && <ApprovalRow meeting={meeting} item={item} />}
+      </>
+    );
+  }
+
+  function handleTakeNotes() {
+    editor.finishEdit();
+    onTakeNotes();
+  }
+
+  return (
+    <>
+      <ItemList
+        editor={editor}
+        renderItem={renderItem}
+        hasComposer={canEdit}
+        highlightedItemId={highlightedItemId}
+        onRefresh={() => refetch(getMeetingResource(meetingId))}
+        header={
+          items.length > 0 ? (
+            <PlannedTime meeting={meeting} items={items} />
+          ) : (
+            <EmptyState
+              icon="format-list-numbered"
+              title={t('empty.title')}
+              message={t(canEdit ? 'empty.organizer' : 'empty.readOnly')}
+            />
+          )
+        }
+        renderFooter={(onFocusChange) => (
+          <>
+            {canEdit && (
+              <AgendaComposer meetingId={meetingId} editor={editor} onFocusChange={onFocusChange} />
+            )}
+            <FailedChangeList
+              changes={failedChanges}
+              canRetry={isEditable}
+              onRetry={retryChange}
+              onDiscard={discardChange}
+            />
+            <ProposalSection meeting={meeting} onFocusChange={onFocusChange} />
+          </>
+        )}
+      />
+      {!isKeyboardVisible && (
+        <BottomBar>
+          <ButtonRow>
+            <Button
+              icon="edit-note"
+              label={t(canContribute ? 'takeNotes' : 'readNotes')}
+              onPress={handleTakeNotes}
+            />
+          </ButtonRow>
+        </BottomBar>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { CardSegment } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { MAX_AGENDA_ITEMS } from '@/constants/limits';
+import type { ItemEditor } from '@/hooks/use-item-editor';
+import { useItemErrorMessage } from '@/hooks/use-item-error-message';
+import { parseItemLine, validateItemInput } from '@/utils/agenda-item-input';
+
+import { EntryRow } from './EntryRow';
+import { PasteSheet } from './PasteSheet';
+
+interface ItemComposerProps {
+  readonly editor: ItemEditor;
+  readonly hasPresenters: boolean;
+  readonly text: string;
+  readonly onChangeText: (text: string) => void;
+  readonly onFocusChange: (isFocused: boolean) => void;
+  readonly disabledReason?: string;
+}
+
+/** The last segment of an ItemList's card: "Add an item" and "Paste a list". */
+export function ItemComposer({
+  editor,
+  hasPresenters,
+  text,
+  onChangeText,
+  onFocusChange,
+  disabledReason,
+}: ItemComposerProps) {
+  const { t } = useTranslation(['agenda', 'errors']);
+  const [isPasting, setIsPasting] = useState(false);
+  const input = parseItemLine(text, hasPresenters);
+  const error = useItemErrorMessage(text.trim() ? validateItemInput(input) : null);
+  const itemCount = editor.items.length;
+  const capacity = MAX_AGENDA_ITEMS - itemCount;
+
+  function handleSubmit() {
+    editor.addItems([input]);
+    onChangeText('');
+  }
+
+  function handleFocusChange(isFocused: boolean) {
+    if (isFocused && !disabledReason) editor.finishEdit();
+    onFocusChange(isFocused);
+  }
+
+  return (
+    <CardSegment isFirst={itemCount === 0} isLast>
+      {itemCount > 0 && <Divider />}
+      <EntryRow
+        label={t('add.label')}
+        submitLabel={t('add.submit')}
+        example={t('add.example')}
+        text={text}
+        error={error}
+        disabledReason={capacity > 0 ? disabledReason : t('errors:agenda_item_limit')}
+        onChangeText={onChangeText}
+        onSubmit={handleSubmit}
+        onFocusChange={handleFocusChange}
+        secondaryAction={
+          <Button
+            variant="text"
+            size="compact"
+            icon="content-paste"
+            label={t('paste.title')}
+            onPress={() => setIsPasting(true)}
+          />
+        }
+      />
+      <PasteSheet
+        isVisible={isPasting}
+        hasPresenters={hasPresenters}
+        capacity={capacity}
+        onAdd={editor.addItems}
+        onClose={() => setIsPasting(false)}
+      />
+    </CardSegment>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
+
+import type { Schemas } from '@/api/types';
+import { CardSegment } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { useDragGesture } from '@/hooks/use-drag-gesture';
+import type { ItemEditor } from '@/hooks/use-item-editor';
+import { useItemListScroll } from '@/hooks/use-item-list-scroll';
+import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
+import { createStyles } from '@/hooks/use-theme';
+import { playLightHaptic } from '@/services/haptics';
+
+type AgendaItem = Schemas['AgendaItem'];
+
+interface ItemListProps {
+  readonly editor: ItemEditor;
+  /** Renders an ItemRow or an ItemEditForm, and any details below it. */
+  readonly renderItem: (item: AgendaItem, index: number) => ReactNode;
+  readonly header: ReactElement;
+  /** An entry row calls `onFocusChange`, so that the list keeps it above the keyboard. */
+  readonly renderFooter: (onFocusChange: (isFocused: boolean) => void) => ReactElement;
+  /** Whether the footer begins with an ItemComposer, which closes the card. */
+  readonly hasComposer: boolean;
+  readonly highlightedItemId?: string;
+  readonly onRefresh?: () => Promise<void>;
+}
+
+/** The reorderable card of an agenda's or a template's items. */
+export function ItemList({
+  editor,
+  renderItem,
+  header,
+  renderFooter,
+  hasComposer,
+  highlightedItemId,
+  onRefresh,
+}: ItemListProps) {
+  const styles = useStyles();
+  const contentStyle = useScrollContentStyle('bar');
+  const { items, edit } = editor;
+  const { dragProps, isDragging } = useDragGesture();
+  const { listRef, scrollProps, setComposerFocused } = useItemListScroll<AgendaItem>({
+    editedIndex: items.findIndex(({ id }) => id === edit?.itemId),
+    highlightedIndex: items.findIndex(({ id }) => id === highlightedItemId),
+  });
+
+  function handleReorder({ from, to }: ReorderableListReorderEvent) {
+    const item = items[from];
+    if (item) editor.moveItem(item.id, to);
+    playLightHaptic();
+  }
+
+  return (
+    <ReorderableList
+      {...dragProps}
+      {...scrollProps}
+      ref={listRef}
+      data={[...items]}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <CardSegment
+          isFirst={index === 0}
+          isLast={!hasComposer && index === items.length - 1}
+          style={item.id === highlightedItemId && styles.highlighted}
+        >
+          {index > 0 && <Divider />}
+          {renderItem(item, index)}
+        </CardSegment>
+      )}
+      onReorder={handleReorder}
+      windowSize={7}
+      contentContainerStyle={contentStyle}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <PullToRefresh enabled={!isDragging} onRefresh={onRefresh} />}
+      ListHeaderComponent={header}
+      ListFooterComponent={renderFooter(setComposerFocused)}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  highlighted: { backgroundColor: colors.accentSoft },
+}));

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { Badge } from '@/components/ui/Badge';
+import { Row } from '@/components/ui/Row';
+import { TimeGutter } from '@/components/ui/TimeGutter';
+import type { ItemEditor } from '@/hooks/use-item-editor';
+
+import { DragHandle } from './DragHandle';
+
+interface ItemRowProps {
+  readonly item: Schemas['AgendaItem'];
+  readonly index: number;
+  readonly startTime?: string;
+  /** Without it the row is read-only. */
+  readonly editor?: ItemEditor;
+}
+
+export function ItemRow({ item, index, startTime, editor }: ItemRowProps) {
+  const { t } = useTranslation(['agenda', 'common']);
+  const { id, title, presenter, minutes, isDeferred } = item;
+  const duration = minutes > 0 ? t('common:duration.minutes', { minutes }) : undefined;
+  return (
+    <Row
+      title={`${index + 1}. ${title}`}
+      subtitle={presenter ?? undefined}
+      gutter={<TimeGutter time={startTime} duration={duration} />}
+      accessory={isDeferred && <Badge tone="task" label={t('defer.badge')} />}
+      accessibilityHint={t('item.editHint')}
+      onPress={editor && (() => editor.startEdit(item))}
+      trailingControl={
+        editor && (
+          <DragHandle
+            title={title}
+            onPress={() => editor.startEdit(item)}
+            onMove={(indexOffset) => editor.moveItem(id, index + indexOffset)}
+          />
+        )
+      }
+    />
+  );
+}

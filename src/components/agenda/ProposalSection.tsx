@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+
+import { ProposalComposer } from './ProposalComposer';
+import { ProposalRow } from './ProposalRow';
+
+// The rows are in the agenda list's footer, so they are not virtualized.
+const COLLAPSED_ROW_COUNT = 10;
+
+interface ProposalSectionProps {
+  readonly meeting: Schemas['Meeting'];
+  readonly onFocusChange: (isFocused: boolean) => void;
+}
+
+/** The organizer's proposals to answer, or a participant's own with a row to add one. */
+export function ProposalSection({ meeting, onFocusChange }: ProposalSectionProps) {
+  const { t } = useTranslation('agenda');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { proposals, isOrganizer, canContribute, finishedAt } = meeting;
+  const canPropose = canContribute && !isOrganizer && !finishedAt;
+  const hasProposals = proposals.length > 0;
+  if (!hasProposals && !canPropose) return null;
+
+  const visibleProposals = isExpanded ? proposals : proposals.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <>
+      {hasProposals && (
+        <SectionLabel>{t(isOrganizer ? 'proposals.received' : 'proposals.own')}</SectionLabel>
+      )}
+      <Card edgeColor="border">
+        {visibleProposals.map((proposal, index) => (
+          <ProposalRow
+            key={proposal.id}
+            meeting={meeting}
+            proposal={proposal}
+            hasDivider={index > 0}
+          />
+        ))}
+        {visibleProposals.length < proposals.length && (
+          <Button
+            variant="text"
+            size="compact"
+            label={t('proposals.showAll', { total: proposals.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {canPropose && hasProposals && <Divider />}
+        {canPropose && <ProposalComposer meeting={meeting} onFocusChange={onFocusChange} />}
+      </Card>
+    </>
+  );
+}

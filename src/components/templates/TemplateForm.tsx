@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { ItemComposer } from '@/components/agenda/ItemComposer';
+import { ItemEditForm } from '@/components/agenda/ItemEditForm';
+import { ItemList } from '@/components/agenda/ItemList';
+import { ItemRow } from '@/components/agenda/ItemRow';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { TextField } from '@/components/ui/TextField';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useIsOnline } from '@/hooks/use-connectivity';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useTemplateForm } from '@/hooks/use-template-form';
+import { useItemSummary, useSaveTemplate } from '@/hooks/use-templates';
+import { createStyles } from '@/hooks/use-theme';
+
+interface TemplateFormProps {
+  /** The initial values, if any. */
+  readonly template?: Schemas['Template'];
+  /** Saves a new template instead of replacing `template`. */
+  readonly isNew: boolean;
+}
+
+export function TemplateForm({ template, isNew }: TemplateFormProps) {
+  const styles = useStyles();
+  const { t } = useTranslation(['templates', 'common']);
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const saveTemplate = useSaveTemplate();
+  const summarizeItems = useItemSummary();
+  const form = useTemplateForm(template, isNew);
+  const { editor } = form;
+  const { allowLeaving } = useDiscardGuard(form.isDirty);
+
+  const save = useAsyncAction(async () => {
+    const validTemplate = form.validate();
+    if (!validTemplate) return;
+    await saveTemplate(validTemplate);
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      avoidsKeyboard
+      footer={
+        <BottomBar>
+          <Button
+            label={t('save')}
+            isLoading={save.isPending}
+            disabledReason={isOnline ? undefined : t('common:needsConnection')}
+            onPress={save.run}
+          />
+        </BottomBar>
+      }
+    >
+      <HeaderBar leading="cancel" title={t(isNew ? 'create' : 'edit')} />
+      <ItemList
+        editor={editor}
+        hasComposer
+        header={
+          <View style={styles.header}>
+            <TextField
+              autoFocus={!template}
+              label={t('name')}
+              value={form.name}
+              error={form.nameError}
+              returnKeyType="done"
+              onChangeText={form.setName}
+            />
+            <SectionLabel>
+              {editor.items.length > 0 ? summarizeItems(editor.items) : t('itemsLabel')}
+            </SectionLabel>
+          </View>
+        }
+        renderItem={(item, index) =>
+          editor.edit?.itemId === item.id ? (
+            <ItemEditForm
+              editor={editor}
+              edit={editor.edit}
+              index={index}
+              onDelete={() => editor.deleteItem(item.id)}
+            />
+          ) : (
+            <ItemRow item={item} index={index} editor={editor} />
+          )
+        }
+        renderFooter={(onFocusChange) => (
+          <Field error={form.itemsError}>
+            <ItemComposer
+              editor={editor}
+              hasPresenters={false}
+              text={form.entryText}
+              onChangeText={form.setEntryText}
+              onFocusChange={onFocusChange}
+            />
+          </Field>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { gap: spacing.lg },
+}));

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, useWindowDimensions, View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
+import { useReadyMadeTemplates } from '@/hooks/use-templates';
+import { createStyles, useTheme } from '@/hooks/use-theme';
+import { getTemplateColor } from '@/utils/palette';
+
+import { TemplateNote } from './TemplateNote';
+
+type Template = Schemas['Template'];
+
+const MIN_COLUMN_WIDTH = 160;
+
+interface TemplateGridProps {
+  readonly ownTemplates: readonly Template[];
+  /** Shown while `ownTemplates` is empty. */
+  readonly placeholder: ReactElement;
+  readonly onSelect: (template: Template) => void;
+  readonly onRefresh: () => Promise<void>;
+}
+
+/** Splits `templates` into rows of `columnCount` cells, and pads the last row with undefined. */
+function splitIntoRows(templates: readonly Template[], columnCount: number) {
+  return Array.from({ length: Math.ceil(templates.length / columnCount) }, (_, rowIndex) =>
+    Array.from(
+      { length: columnCount },
+      (_, columnIndex) => templates[rowIndex * columnCount + columnIndex],
+    ),
+  );
+}
+
+export function TemplateGrid({
+  ownTemplates,
+  placeholder,
+  onSelect,
+  onRefresh,
+}: TemplateGridProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('templates');
+  const { fontScale, sizes } = useTheme();
+  const contentStyle = useScrollContentStyle('floatingButton');
+  const readyMadeTemplates = useReadyMadeTemplates();
+  const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
+  const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
+  const allTemplates = [...ownTemplates, ...readyMadeTemplates];
+
+  return (
+    <SectionList
+      sections={[
+        { key: 'own', title: t('own'), data: splitIntoRows(ownTemplates, columnCount) },
+        {
+          key: 'readyMade',
+          title: t('readyMade'),
+          data: splitIntoRows(readyMadeTemplates, columnCount),
+        },
+      ]}
+      keyExtractor={(row, index) => row[0]?.id ?? String(index)}
+      renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
+      renderSectionFooter={({ section }) =>
+        section.data.length === 0 ? <View style={styles.placeholder}>{placeholder}</View> : null
+      }
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map((template, columnIndex) => (
+            <View key={columnIndex} style={styles.cell}>
+              {template && (
+                <TemplateNote
+                  template={template}
+                  color={getTemplateColor(allTemplates.indexOf(template))}
+                  onPress={() => onSelect(template)}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      )}
+      initialNumToRender={12}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={contentStyle}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', gap: spacing.cardGap, marginBottom: spacing.cardGap },
+  cell: { flex: 1 },
+  placeholder: { marginBottom: spacing.cardGap },
+}));
