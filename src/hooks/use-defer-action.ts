@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { sendAgendaChange } from '@/api/agenda';
 import type { Schemas } from '@/api/types';
-import type { SheetAction } from '@/components/ui/ActionSheet';
 import { buildDeferToggle, canDeferItem } from '@/utils/agenda-changes';
 
 import { useApiClient } from './use-api-client';
@@ -10,10 +9,8 @@ import { useAsyncAction } from './use-async-action';
 import { useIsOnline } from './use-connectivity';
 import { useStoreMeeting } from './use-store-meeting';
 
-/** Returns getDeferAction: the menu entry that toggles an item's deferral, or false without one. */
-export function useDeferAction(
-  meeting: Schemas['Meeting'],
-): (item: Schemas['AgendaItem']) => SheetAction | false {
+/** Returns getDeferAction: the ActionSheet entry that toggles an item's deferral (or false). */
+export function useDeferAction(meeting: Schemas['Meeting']) {
   const { t } = useTranslation(['agenda', 'common']);
   const client = useApiClient();
   const storeMeeting = useStoreMeeting();
@@ -21,10 +18,10 @@ export function useDeferAction(
   const toggle = useAsyncAction(async (item: Schemas['AgendaItem']) =>
     storeMeeting(await sendAgendaChange(client, meeting.id, buildDeferToggle(item))),
   );
-  return (item) =>
+  return (item: Schemas['AgendaItem']) =>
     canDeferItem(meeting, item) && {
       label: t(item.isDeferred ? 'defer.undo' : 'defer.action'),
-      icon: item.isDeferred ? 'undo' : 'redo',
+      icon: item.isDeferred ? ('undo' as const) : ('redo' as const),
       disabledReason: isOnline ? undefined : t('common:needsConnection'),
       onPress: () => toggle.run(item),
     };
