@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
+import { SendAgendaButton } from '@/components/announcements/SendAgendaButton';
 import { ApprovalRow } from '@/components/minutes/ApprovalRow';
 import { CarriedTaskList } from '@/components/tasks/CarriedTaskList';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -118,6 +119,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
       {!isKeyboardVisible && (
         <BottomBar>
           <ButtonRow>
+            {canEdit && <SendAgendaButton meeting={meeting} />}
             <Button
               icon="edit-note"
               label={t(canContribute ? 'takeNotes' : 'readNotes')}
