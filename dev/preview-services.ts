@@ -8,10 +8,12 @@ import { CALENDAR_STATES, createCalendar } from './stand-ins/calendar';
 import { documents, downloadTextFile } from './stand-ins/files';
 import { createMailComposer, MAIL_COMPOSERS } from './stand-ins/mail-composer';
 import { emulateMultilineInput } from './stand-ins/multiline-input';
+import { emulateNextKey } from './stand-ins/next-key';
 import { pdf } from './stand-ins/pdf';
 
 export function createPreviewServices(): Services {
   emulateMultilineInput();
+  emulateNextKey();
   const query = new URLSearchParams(window.location.search);
   return {
     apiBaseUrl: resolveApiOrigin(window.location.origin),

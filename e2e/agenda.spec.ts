@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+
+import { createAccount, readBody, type Account } from './support/accounts';
+import { getItemTitles, openAgenda, openTemplates, typeEntries } from './support/agenda';
+import { expect, test } from './support/fixtures';
+import { createMeeting, pressButton, selectMeetingAction } from './support/meeting-steps';
+
+const ITEMS = ['Welcome', 'Budget', 'Fair'].map((title) => ({ title, minutes: 15 }));
+
+async function listStoredItems({ api }: Account, meetingId: string) {
+  const params = { path: { meetingId } };
+  return (await readBody(api.GET('/meetings/{meetingId}', { params }))).agendaItems;
+}
+
+async function dragItem(page: Page, title: string, distance: number) {
+  const handle = page.getByRole('button', { name: `Reorder “${title}”` });
+  const box = await handle.boundingBox();
+  if (!box) throw new Error(`The handle of title=${title} is not visible.`);
+  await handle.hover();
+  await page.mouse.down();
+  // The drag starts after a long press.
+  await page.waitForTimeout(600);
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2 + distance, { steps: 20 });
+  await page.mouse.up();
+}
+
+test('acceptance check 3: a meeting from a template has its items in order', async ({ page }) => {
+  await openTemplates(page, await createAccount());
+  await pressButton(page, 'New template');
+  await page.getByRole('textbox', { name: 'Template name' }).fill('Fair planning');
+  await typeEntries(page, 'Add an item', ['Stalls (20 min)', 'Volunteers (15 min)', 'Publicity']);
+  await pressButton(page, 'Save template');
+
+  await pressButton(page, /^Fair planning/);
+  await pressButton(page, 'Start a meeting');
+  await pressButton(page, 'Save meeting');
+
+  await expect(page.getByRole('tab', { name: /Agenda/ })).toBeVisible();
+  await expect(getItemTitles(page)).toHaveText(['1. Stalls', '2. Volunteers', '3. Publicity']);
+});
+
+test('typed, pasted and edited items are stored in order', async ({ page }) => {
+  const account = await createAccount();
+  const meeting = await createMeeting(account);
+  await openAgenda(page, account);
+
+  await typeEntries(page, 'Add an item', ['Welcome', 'Budget (10 min)']);
+  await pressButton(page, 'Paste a list');
+  await page.getByRole('textbox', { name: 'Your list' }).fill('a) Fair (1 hour)\nb) Roof');
+  await pressButton(page, 'Check the items');
+  await pressButton(page, 'Add 2 items');
+  await pressButton(page, /2\. Budget/);
+  await pressButton(page, 'Ada Okafor');
+  await pressButton(page, 'Done');
+
+  await expect
+    .poll(() => listStoredItems(account, meeting.id))
+    .toMatchObject([
+      { title: 'Welcome', minutes: 0 },
+      { title: 'Budget', minutes: 10, presenter: 'Ada Okafor' },
+      { title: 'Fair', minutes: 60 },
+      { title: 'Roof' },
+    ]);
+});
+
+test('dragging an item reorders the agenda', async ({ page }) => {
+  const account = await createAccount();
+  const meeting = await createMeeting(account, { agendaItems: ITEMS });
+  await openAgenda(page, account);
+
+  await dragItem(page, 'Welcome', 110);
+
+  await expect(getItemTitles(page)).toHaveText(['1. Budget', '2. Fair', '3. Welcome']);
+  await expect
+    .poll(() => listStoredItems(account, meeting.id))
+    .toMatchObject([{ title: 'Budget' }, { title: 'Fair' }, { title: 'Welcome' }]);
+});
+
+test('an agenda is saved as a template', async ({ page }) => {
+  const account = await createAccount();
+  await createMeeting(account, { agendaItems: ITEMS });
+  await openAgenda(page, account);
+
+  await selectMeetingAction(page, 'Save as template');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Template saved')).toBeVisible();
+  const { items } = await readBody(account.api.GET('/templates'));
+  expect(items).toMatchObject([{ name: 'Board meeting', items: ITEMS }]);
+});
+
+test('the organizer accepts a proposed item', async ({ page, secondPage }) => {
+  const organizer = await createAccount();
+  const participant = await createAccount({ name: 'Sam Lind', plan: 'free' });
+  await createMeeting(organizer, { participants: [{ email: participant.email }] });
+  await openAgenda(secondPage, participant);
+  await typeEntries(secondPage, 'Propose an item', ['Bike racks']);
+  await expect(secondPage.getByText('Waiting for the organizer')).toBeVisible();
+
+  await openAgenda(page, organizer);
+  await pressButton(page, 'Accept “Bike racks”');
+
+  await expect(page.getByRole('button', { name: /1\. Bike racks.*Sam Lind/ })).toBeVisible();
+});
+
+test('the last of 200 items can be edited', async ({ page }) => {
+  const account = await createAccount();
+  const agendaItems = Array.from({ length: 200 }, (_, index) => ({ title: `Topic ${index + 1}` }));
+  await createMeeting(account, { agendaItems });
+  await openAgenda(page, account);
+
+  await page.getByText('1. Topic 1', { exact: true }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('200. Topic 200')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+  await pressButton(page, /200\. Topic 200/);
+
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport();
+});
