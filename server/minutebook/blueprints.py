@@ -18,6 +18,7 @@ from minutebook.organizations import category_routes
 from minutebook.organizations import routes as organization_routes
 from minutebook.search import routes as search_routes
 from minutebook.tasks import routes as task_routes
+from minutebook.user_data import routes as user_data_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
@@ -39,5 +40,6 @@ BLUEPRINTS = [
     organization_routes.blueprint,
     search_routes.blueprint,
     task_routes.blueprint,
+    user_data_routes.blueprint,
     template_routes.blueprint,
 ]

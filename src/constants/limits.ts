@@ -28,6 +28,7 @@ export const MAX_TASK_TITLE_LENGTH = 200;
 export const MAX_COMMENT_LENGTH = 2000;
 export const MAX_REMIND_DAYS_BEFORE = 30;
 
+export const MAX_ORGANIZATION_NAME_LENGTH = 120;
 export const MAX_CATEGORY_NAME_LENGTH = 60;
 
 export const MAX_DOCUMENTS = 100;

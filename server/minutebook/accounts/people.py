@@ -5,6 +5,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, case, func, select
 from sqlalchemy.orm import aliased
 
+from minutebook.accounts.anonymous import ANONYMOUS_NAMES_BY_EMAIL
 from minutebook.accounts.models import User
 from minutebook.meetings.models import Participant
 
@@ -24,6 +25,7 @@ def select_person_name(email: Expression, meeting_id: Expression) -> ColumnEleme
     return func.coalesce(
         account_name.correlate_except(account).scalar_subquery(),
         participant_name.correlate_except(participant).scalar_subquery(),
+        case(ANONYMOUS_NAMES_BY_EMAIL, value=email),
     )
 
 

@@ -1,6 +1,4 @@
 from datetime import timedelta
-from functools import cache
-from zoneinfo import available_timezones
 
 from sqlalchemy import select
 
@@ -19,12 +17,11 @@ from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.core.translation import Language
 from minutebook.organizations.models import Member, Organization, Role
+from minutebook.organizations.time_zones import list_time_zones
 
 SIGN_IN_EMAIL_LIMIT = RateLimit("sign_in_by_email", 10, timedelta(minutes=15))
 SIGN_IN_IP_LIMIT = RateLimit("sign_in_by_ip", 100, timedelta(minutes=15))
 PASSWORD_CONFIRMATION_LIMIT = RateLimit("password_confirmation", 10, timedelta(minutes=15))
-
-list_time_zones = cache(available_timezones)
 
 
 def sign_up(

@@ -97,7 +97,7 @@ class TimeZoneSchema(ResponseSchema):
     id = fields.String()
     city = fields.String()
     country = fields.String(allow_none=True)
-    # Such as "Central European Time".
+    # A search term, such as "Central European Time".
     name = fields.String()
     # The current offset, such as "UTC+05:30".
     offset = fields.String()

@@ -10,9 +10,9 @@ import { SearchField } from '@/components/ui/SearchField';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCategories } from '@/hooks/use-categories';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useLengthError } from '@/hooks/use-length-error';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { findCategoryByName, normalizeCategoryName, searchCategories } from '@/utils/categories';
 
 export interface CategoryPickerProps {
@@ -31,7 +31,7 @@ export function CategorySheet({
   ...modalProps
 }: CategoryPickerProps & ModalProps) {
   const { t } = useTranslation(['team', 'common']);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const getErrorMessage = useErrorMessage();
   const {
     categories: loadedCategories,
@@ -84,7 +84,7 @@ export function CategorySheet({
             icon="add"
             label={t('categories.addNamed', { name })}
             isLoading={submission.isPending}
-            disabledReason={isOnline ? undefined : t('common:needsConnection')}
+            disabledReason={offlineReason}
             onPress={submission.run}
           />
         )

@@ -20,6 +20,8 @@
 
 <h2>{{ _("Exporting and deleting") }}</h2>
 <p>{{ _("You can export your data or delete your account in Settings. Meetings that you finished with other account holders, and minutes that were already sent, stay with those people.") }}</p>
+<p>{{ _("In the meetings and tasks that stay, deletion removes your name and address as participant, author and task owner. Text that people typed, the files that you added there and minutes that were already sent remain as they are.") }}</p>
+<p>{{ _("If you stopped task emails through a link, your address is kept with that choice so that they stay stopped.") }}</p>
 <p>{{ _("If you had a free trial, a hash of your email address is kept after deletion so that the trial is given only once.") }}</p>
 <p>{{ _("If you get emails about a task and have no account, the link in each email lets you stop them.") }}</p>
 {% endblock %}

@@ -1,0 +1,107 @@
+"""Which records an account's deletion removes. The preview and the deletion share these rules."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, exists, func, or_, select
+
+from minutebook.accounts.models import User
+from minutebook.agenda.models import CarriedTask
+from minutebook.agenda_templates.models import Template
+from minutebook.core.database import Base, JsonObject, db
+from minutebook.documents.models import Document
+from minutebook.meetings.models import Meeting, Participant
+from minutebook.meetings.permissions import select_visible_meeting_ids
+from minutebook.minutes.models import MinutesVersion
+from minutebook.minutes.permissions import IS_PUBLISHED
+from minutebook.notes.models import Note
+from minutebook.organizations.members import list_other_members, needs_successor
+from minutebook.organizations.models import Member
+from minutebook.organizations.queries import describe_member
+from minutebook.tasks.models import Task
+from minutebook.tasks.permissions import is_task_visible
+
+
+def has_other_account_holder(user: User) -> ColumnElement[bool]:
+    return exists().where(
+        Participant.meeting_id == Meeting.id, Participant.email == User.email, User.id != user.id
+    )
+
+
+def select_deleted_meeting_ids(user: User) -> Select[UUID]:
+    """The meetings of user, or of no organizer, except those finished with an account holder."""
+    return (
+        select(Meeting.id)
+        .where(
+            Meeting.id.in_(select_visible_meeting_ids(user)),
+            (Meeting.organizer_id == user.id) | Meeting.organizer_id.is_(None),
+            Meeting.finished_at.is_(None) | ~has_other_account_holder(user),
+        )
+        .correlate(None)
+    )
+
+
+def is_task_deleted(user: User) -> ColumnElement[bool]:
+    """The condition on a task that no other account would see after the deletion."""
+    meeting_ids = select_deleted_meeting_ids(user)
+    has_teammate = exists().where(
+        Member.organization_id == Task.organization_id, Member.user_id != user.id
+    )
+    is_kept = or_(
+        exists().where(User.email == Task.owner_email, User.id != user.id),
+        Task.creator_id.is_not(None) & (Task.creator_id != user.id),
+        Task.meeting_id.is_not(None) & Task.meeting_id.not_in(meeting_ids),
+        exists().where(CarriedTask.task_id == Task.id, CarriedTask.meeting_id.not_in(meeting_ids)),
+        Task.is_standalone & has_teammate,
+    )
+    return is_task_visible(user) & ~is_kept
+
+
+def is_own_private_note(user: User) -> ColumnElement[bool]:
+    return Note.is_private & (Note.author_id == user.id)
+
+
+def list_own_memberships(user: User) -> Sequence[Member]:
+    statement = select(Member).filter_by(user_id=user.id).order_by(Member.organization_id)
+    return db.session.scalars(statement).all()
+
+
+def describe_deletion(user: User) -> JsonObject:
+    """Return the values for DeletionPreviewSchema."""
+    meeting_ids = select_deleted_meeting_ids(user)
+    is_deleted = Meeting.id.in_(meeting_ids)
+    is_kept = Meeting.id.in_(select_visible_meeting_ids(user)) & ~is_deleted
+    has_minutes = exists().where(MinutesVersion.meeting_id == Meeting.id, IS_PUBLISHED)
+    return {
+        "meeting_count": count_rows(Meeting, is_deleted),
+        "transferable_meeting_count": count_rows(
+            Meeting, is_deleted, Meeting.cancelled_at.is_(None), has_other_account_holder(user)
+        ),
+        "task_count": count_rows(Task, is_task_deleted(user)),
+        "document_count": count_rows(Document, Document.meeting_id.in_(meeting_ids)),
+        "private_note_count": count_rows(Note, is_own_private_note(user)),
+        "template_count": count_rows(Template, Template.owner_id == user.id),
+        "kept_meeting_count": count_rows(Meeting, is_kept),
+        "unsent_minutes_count": count_rows(
+            Meeting, is_kept, Meeting.organizer_id == user.id, ~has_minutes
+        ),
+        "successions": list_successions(user),
+    }
+
+
+def count_rows(model: type[Base], *conditions: ColumnElement[bool]) -> int:
+    statement = select(func.count()).select_from(model).where(*conditions)
+    return db.session.execute(statement).scalar_one()
+
+
+def list_successions(user: User) -> list[JsonObject]:
+    successions = []
+    for member in list_own_memberships(user):
+        other_members = list_other_members(member)
+        if needs_successor(member, other_members):
+            organization = member.organization
+            candidates = [describe_member(each) for each in other_members]
+            successions.append(
+                {"id": organization.id, "name": organization.name, "candidates": candidates}
+            )
+    return successions

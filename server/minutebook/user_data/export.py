@@ -1,0 +1,140 @@
+"""The JSON export: one array for each kind of record, restricted to what the user can see."""
+
+import json
+from collections.abc import Mapping
+from datetime import date
+from typing import IO, Any
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+
+from minutebook.accounts.models import User
+from minutebook.accounts.people import select_person_by_user_id, select_person_name
+from minutebook.accounts.schemas import UserSchema
+from minutebook.agenda.models import AgendaItem, AgendaProposal, CarriedTask
+from minutebook.agenda_templates.models import Template
+from minutebook.core.clock import get_current_time
+from minutebook.core.database import db
+from minutebook.core.schemas import convert_to_camel_case
+from minutebook.documents.models import Document
+from minutebook.meetings.models import Meeting, Participant
+from minutebook.meetings.permissions import select_visible_meeting_ids
+from minutebook.minutes.models import Minutes, MinutesVersion
+from minutebook.minutes.permissions import IS_PUBLISHED
+from minutebook.notes.models import Note
+from minutebook.notes.permissions import is_note_visible
+from minutebook.notes.queries import NOTE_ROWS
+from minutebook.organizations.category_references import select_category
+from minutebook.organizations.models import Department, Member, Organization, Project
+from minutebook.tasks.models import Comment, Task
+from minutebook.tasks.permissions import is_task_visible
+from minutebook.tasks.queries import COMMENT_ROWS, select_task_rows
+
+BATCH_ROW_COUNT = 200
+
+Rows = Select[*tuple[Any, ...]]
+
+
+def select_columns(model: Any, names: str) -> Rows:
+    """names is a space-separated list. A column that it omits is never exported."""
+    return select(*(getattr(model, name) for name in names.split()))
+
+
+def select_organization_sections(user: User) -> dict[str, Rows]:
+    organization_ids = select(Member.organization_id).filter_by(user_id=user.id)
+    return {
+        "organizations": select_columns(Organization, "id name time_zone language").where(
+            Organization.id.in_(organization_ids)
+        ),
+        "members": select(Member.organization_id, User.email, User.name, Member.role)
+        .join(Member.user)
+        .where(Member.organization_id.in_(organization_ids)),
+        **{
+            model.__tablename__: select_columns(model, "id organization_id name").where(
+                model.organization_id.in_(organization_ids)
+            )
+            for model in (Project, Department)
+        },
+    }
+
+
+def select_meeting_sections(user: User) -> dict[str, Rows]:
+    meeting_ids = select_visible_meeting_ids(user).correlate(None)
+    organized_ids = select(Meeting.id).filter_by(organizer_id=user.id)
+
+    def select_children(model: Any, names: str) -> Rows:
+        return select_columns(model, f"meeting_id {names}").where(model.meeting_id.in_(meeting_ids))
+
+    meeting_columns = """
+        id organization_id title description starts_at duration_min location video_link quorum
+        agenda_sent_at finished_at minutes_sent_at cancelled_at
+    """
+    participant_name = select_person_name(Participant.email, Participant.meeting_id)
+    return {
+        "meetings": select_columns(Meeting, meeting_columns)
+        .add_columns(
+            select_person_by_user_id(Meeting.organizer_id, Meeting.id).label("organizer"),
+            select_category(Project, Meeting.project_id).label("project"),
+            select_category(Department, Meeting.department_id).label("department"),
+        )
+        .where(Meeting.id.in_(meeting_ids))
+        .order_by(Meeting.created_at),
+        "participants": select_children(Participant, "email attendance")
+        .add_columns(func.coalesce(participant_name, Participant.name).label("name"))
+        .order_by(Participant.sequence_number),
+        "agenda_items": select_children(
+            AgendaItem, "id position kind title presenter minutes is_deferred"
+        ).order_by(AgendaItem.meeting_id, AgendaItem.position),
+        "agenda_proposals": select_children(AgendaProposal, "title created_at").where(
+            (AgendaProposal.proposer_id == user.id) | AgendaProposal.meeting_id.in_(organized_ids)
+        ),
+        "carried_tasks": select_children(CarriedTask, "agenda_item_id task_id"),
+        "notes": NOTE_ROWS.add_columns(Note.meeting_id).where(
+            Note.meeting_id.in_(meeting_ids), is_note_visible(user.id)
+        ),
+        "documents": select_children(Document, "id file_name size_bytes mime created_at"),
+        "minutes": select_children(MinutesVersion, "sent_at approved_at document")
+        .where(IS_PUBLISHED)
+        .order_by(MinutesVersion.created_at),
+        "minutes_summaries": select_columns(Minutes, "meeting_id edited_summary").where(
+            Minutes.meeting_id.in_(organized_ids)
+        ),
+    }
+
+
+def select_sections(user: User) -> dict[str, Rows]:
+    return {
+        **select_organization_sections(user),
+        **select_meeting_sections(user),
+        "tasks": select_task_rows(user).where(is_task_visible(user)).order_by(Task.created_at),
+        "comments": COMMENT_ROWS.add_columns(Comment.task_id).where(is_task_visible(user)),
+        "templates": select_columns(Template, "id name items").filter_by(owner_id=user.id),
+    }
+
+
+def convert_keys(value: Any) -> Any:
+    """Return value with the keys of every nested object in camelCase."""
+    if isinstance(value, Mapping):
+        return {convert_to_camel_case(key): convert_keys(each) for key, each in value.items()}
+    return [convert_keys(each) for each in value] if isinstance(value, list) else value
+
+
+def format_scalar(value: date | UUID) -> str:
+    return value.isoformat() if isinstance(value, date) else str(value)
+
+
+def encode_json(value: Any) -> bytes:
+    return json.dumps(value, default=format_scalar, ensure_ascii=False).encode()
+
+
+def write_export(user: User, file: IO[bytes]) -> None:
+    """Write one record per line, with at most BATCH_ROW_COUNT rows in memory."""
+    file.write(b'{\n"exportedAt": %b,\n' % encode_json(get_current_time()))
+    file.write(b'"user": %b' % encode_json(UserSchema().dump(user)))
+    for name, statement in select_sections(user).items():
+        file.write(b",\n%b: [" % encode_json(convert_to_camel_case(name)))
+        rows = db.session.execute(statement.execution_options(yield_per=BATCH_ROW_COUNT))
+        for index, row in enumerate(rows.mappings()):
+            file.write((b",\n  " if index else b"\n  ") + encode_json(convert_keys(row)))
+        file.write(b"\n]")
+    file.write(b"\n}\n")

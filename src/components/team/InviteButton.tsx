@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { PromptDialog } from '@/components/ui/PromptDialog';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
+import { useOrganizationActions } from '@/hooks/use-organization';
+import { useToast } from '@/hooks/use-toast';
+import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
+
+interface InviteButtonProps {
+  readonly invitations: readonly Schemas['SentInvitation'][];
+}
+
+export function InviteButton({ invitations }: InviteButtonProps) {
+  const { t } = useTranslation(['team', 'accounts']);
+  const { inviteMember } = useOrganizationActions();
+  const showToast = useToast();
+  const offlineReason = useOfflineReason();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  function validateAddress(text: string): string | null {
+    const email = normalizeEmailAddress(text);
+    if (!isValidEmailAddress(email)) return t('accounts:fieldErrors.invalidEmail');
+    return invitations.some((sent) => sent.email === email) ? t('invite.duplicate') : null;
+  }
+
+  async function sendInvitation(text: string) {
+    const email = normalizeEmailAddress(text);
+    await inviteMember(email);
+    showToast({ message: t('invite.done', { email }) });
+  }
+
+  return (
+    <>
+      <Button
+        icon="person-add"
+        label={t('invite.title')}
+        disabledReason={offlineReason}
+        onPress={() => setIsDialogVisible(true)}
+      />
+      <PromptDialog
+        isVisible={isDialogVisible}
+        title={t('invite.title')}
+        message={t('invite.message')}
+        label={t('accounts:email')}
+        submitLabel={t('invite.send')}
+        inputProps={{
+          keyboardType: 'email-address',
+          autoCapitalize: 'none',
+          autoCorrect: false,
+          returnKeyType: 'send',
+        }}
+        validate={validateAddress}
+        onSubmit={sendInvitation}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { useApiClient } from '@/hooks/use-api-client';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
+import { useCurrentUser, useSessionActions } from '@/hooks/use-session';
+import { useToast } from '@/hooks/use-toast';
+import { joinDetails } from '@/utils/formatters';
+
+interface SwitchOrganizationRowProps {
+  readonly memberships: readonly Schemas['Membership'][];
+}
+
+export function SwitchOrganizationRow({ memberships }: SwitchOrganizationRowProps) {
+  const { t } = useTranslation('team');
+  const client = useApiClient();
+  const currentId = useCurrentUser().organization.id;
+  const { setUser } = useSessionActions();
+  const showToast = useToast();
+  const offlineReason = useOfflineReason();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const selection = useAsyncAction(async (organizationId: string) => {
+    const path = { organizationId };
+    const user = await client.request('post', '/organizations/{organizationId}/select', { path });
+    setUser(user);
+    const name = user.organization.name ?? t('organization.unnamed');
+    showToast({ message: t('switch.done', { name }) });
+  });
+
+  return (
+    <>
+      <SettingRow
+        icon="swap-horiz"
+        label={t('switch.title')}
+        description={offlineReason}
+        isDisabled={Boolean(offlineReason)}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title={t('switch.title')}
+        value={currentId}
+        onSelect={selection.run}
+        onClose={() => setIsSheetVisible(false)}
+        header={
+          <AppText variant="label" color="textMuted">
+            {t('switch.message')}
+          </AppText>
+        }
+        options={memberships.map(({ id, name, role, memberCount }) => ({
+          value: id,
+          label: name ?? t('organization.unnamed'),
+          description: joinDetails([
+            t(`roles.${role}`),
+            t('members.count', { count: memberCount }),
+          ]),
+        }))}
+      />
+    </>
+  );
+}
