@@ -112,6 +112,7 @@ export function buildMeeting(fields: Fields<'Meeting'> = {}): Schemas['Meeting']
     department: null,
     quorum: null,
     agendaSentAt: null,
+    hasUnannouncedChange: false,
     finishedAt: null,
     minutesSentAt: null,
     previousMeeting: null,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { AgendaExportButton } from '@/components/announcements/AgendaExportButton';
 import { MeetingFallback } from '@/components/meetings/MeetingFallback';
 import { MeetingHeader } from '@/components/meetings/MeetingHeader';
 import { MeetingNotices } from '@/components/meetings/MeetingNotices';
@@ -47,6 +48,7 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
         actions={
           <>
             <FinishMeetingButton meeting={meeting} />
+            {segment === 'agenda' && <AgendaExportButton meeting={meeting} />}
             <IconButton
               icon="more-horiz"
               label={t('common:moreActions')}

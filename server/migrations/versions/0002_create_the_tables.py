@@ -180,6 +180,11 @@ def upgrade() -> None:
         sa.Column("calendar_event_ref", sa.Text(), nullable=True),
         sa.Column("calendar_series_ref", sa.Text(), nullable=True),
         sa.Column("agenda_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "announced_schedule",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("minutes_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),

@@ -6,6 +6,7 @@ from minutebook.announcements.document import (
     describe_title_and_date,
 )
 from minutebook.announcements.printout import build_agenda_subject
+from minutebook.core.clock import get_current_time
 from minutebook.core.database import JsonObject, db
 from minutebook.core.translation import Language, gettext, use_language
 from minutebook.deliveries.service import is_still_participant
@@ -25,7 +26,12 @@ def render_agenda_email(email: Email) -> EmailContent | None:
 
 def record_agenda_delivery(email: Email) -> None:
     if email.status == EmailStatus.SENT and (meeting := find_meeting(email)):
-        meeting.agenda_sent_at = email.sent_at
+        mark_agenda_sent(meeting)
+
+
+def mark_agenda_sent(meeting: Meeting) -> None:
+    meeting.agenda_sent_at = get_current_time()
+    meeting.announced_schedule = meeting.schedule
 
 
 def render_change_email(email: Email) -> EmailContent | None:

@@ -3,9 +3,8 @@ from uuid import UUID
 from flask import Blueprint
 
 from minutebook.accounts.sessions import get_current_user
-from minutebook.announcements import printout, service
+from minutebook.announcements import emails, printout, service
 from minutebook.announcements.schemas import AnnouncementSchema, MailDraftSchema
-from minutebook.core.clock import get_current_time
 from minutebook.core.database import JsonObject
 from minutebook.core.operation import API_PREFIX, api_operation
 from minutebook.core.printing import PrintoutSchema
@@ -41,7 +40,7 @@ def mark_agenda_sent(meeting_id: UUID) -> JsonObject:
     """Record that the organizer sent the agenda from the device's mail composer."""
     user = get_current_user()
     meeting = lock_editable_meeting(meeting_id, user)
-    meeting.agenda_sent_at = get_current_time()
+    emails.mark_agenda_sent(meeting)
     return build_meeting_detail(meeting, user)
 
 

@@ -15,3 +15,4 @@ def send_change_notice(meeting: Meeting, batch_id: UUID, sender: User) -> None:
     cancellation = describe_cancellation(meeting) if meeting.cancelled_at else None
     payload = {"reply_to": sender.email, "cancellation": cancellation}
     queue_deliveries(meeting, EmailKind.MEETING_CHANGE, batch_id, payload, sender)
+    meeting.announced_schedule = meeting.schedule

@@ -35,6 +35,7 @@ def build_meeting_detail(meeting: Meeting, user: User) -> JsonObject:
         "department": meeting.department,
         "quorum": meeting.quorum,
         "agenda_sent_at": meeting.agenda_sent_at,
+        "has_unannounced_change": is_organizer(meeting, user) and meeting.has_unannounced_change,
         "finished_at": meeting.finished_at,
         "minutes_sent_at": meeting.minutes_sent_at,
         "previous_meeting": next(

@@ -7,7 +7,13 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from minutebook.accounts.models import User
 from minutebook.core.clock import get_current_time
-from minutebook.core.database import Base, CreationTime, UuidPrimaryKey, declare_search_text
+from minutebook.core.database import (
+    Base,
+    CreationTime,
+    JsonObject,
+    UuidPrimaryKey,
+    declare_search_text,
+)
 from minutebook.core.merge import FieldTimestamps
 from minutebook.organizations.models import Department, Organization, Project
 
@@ -61,6 +67,8 @@ class Meeting(Base):
     calendar_event_ref: Mapped[str | None]
     calendar_series_ref: Mapped[str | None]
     agenda_sent_at: Mapped[datetime | None]
+    # The value of schedule when the participants were last emailed about it.
+    announced_schedule: Mapped[JsonObject | None]
     finished_at: Mapped[datetime | None]
     minutes_sent_at: Mapped[datetime | None]
     cancelled_at: Mapped[datetime | None]
@@ -78,6 +86,19 @@ class Meeting(Base):
         cascade="all, delete-orphan",
         passive_deletes=True,
     )
+
+    @property
+    def schedule(self) -> JsonObject:
+        return {
+            "starts_at": self.starts_at.timestamp() if self.starts_at else None,
+            "duration_min": self.duration_min,
+            "is_cancelled": self.cancelled_at is not None,
+        }
+
+    @property
+    def has_unannounced_change(self) -> bool:
+        is_announced = self.announced_schedule in (None, self.schedule)
+        return bool(self.agenda_sent_at) and not self.finished_at and not is_announced
 
     @property
     def status(self) -> MeetingStatus:

@@ -91,6 +91,8 @@ class MeetingSchema(MeetingHeaderSchema):
     department = fields.Nested(CategorySchema, allow_none=True)
     quorum = fields.Integer(allow_none=True)
     agenda_sent_at = Instant(allow_none=True)
+    # For the organizer: the meeting was rescheduled, cancelled or restored since the last email.
+    has_unannounced_change = fields.Boolean()
     finished_at = Instant(allow_none=True)
     minutes_sent_at = Instant(allow_none=True)
     # Only those meetings of the chain that the user sees.

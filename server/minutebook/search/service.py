@@ -1,7 +1,16 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnCollection, ColumnElement, Text, func, literal, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    ColumnCollection,
+    ColumnElement,
+    Text,
+    func,
+    literal,
+    select,
+    union_all,
+)
 
 from minutebook.accounts.models import User
 from minutebook.accounts.people import select_person_by_email

@@ -1,18 +1,15 @@
 """One SELECT for each searched table, restricted by the rule that also guards its detail."""
 
-import re
 from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import (
-    ColumnElement,
     Double,
     Select,
     SQLColumnExpression,
     Subquery,
     Text,
     Uuid,
-    and_,
     case,
     cast,
     exists,
@@ -30,6 +27,7 @@ from minutebook.minutes.models import Minutes, MinutesVersion
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.notes.models import Note, NoteKind
 from minutebook.notes.permissions import is_note_visible
+from minutebook.search.matching import build_indexed_condition, contains_words
 from minutebook.search.schemas import SearchResultKind
 from minutebook.tasks.models import Task
 from minutebook.tasks.permissions import is_task_visible
@@ -37,7 +35,6 @@ from minutebook.tasks.permissions import is_task_visible
 Expression = SQLColumnExpression[Any]
 Source = Select[*tuple[Any, ...]]
 
-TRIGRAM = re.compile(r"[^\W_]{3}")
 KIND_RANKS = {kind.value: rank for rank, kind in enumerate(SearchResultKind)}
 
 
@@ -58,18 +55,6 @@ def select_meetings(user: User) -> Subquery:
         .cte()
     )
     return select(visible).order_by(visible.c.time.desc(), visible.c.id.desc()).subquery()
-
-
-def contains_words(search_text: Expression, words: Sequence[str]) -> ColumnElement[bool]:
-    """LIKE can use a trigram index, but for a word without a trigram it would read all of it."""
-    return and_(
-        *(
-            search_text.contains(word, autoescape=True)
-            if TRIGRAM.search(word)
-            else func.strpos(search_text, word) > 0
-            for word in words
-        )
-    )
 
 
 def select_source(
@@ -122,7 +107,7 @@ def select_notes(meetings: Subquery, words: Sequence[str], user: User) -> Source
             owner_email=case((is_task_note, Note.owner_email)),
         )
         .where(Note.meeting_id == meetings.c.id, is_note_visible(user.id))
-        .where(contains_words(Note.search_text, words), ~is_task_note | ~has_matching_task)
+        .where(build_indexed_condition(Note, words), ~is_task_note | ~has_matching_task)
     )
 
 
@@ -141,7 +126,7 @@ def select_tasks(meetings: Subquery, words: Sequence[str], user: User) -> Source
             task_status=cast(Task.status, Text),
         )
         .outerjoin_from(Task, meetings, meetings.c.id == Task.meeting_id)
-        .where(is_task_visible(user), contains_words(Task.search_text, words))
+        .where(is_task_visible(user), build_indexed_condition(Task, words))
     )
 
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { carryNewerTasks } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
+import { ChangeNotice } from '@/components/announcements/ChangeNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useApiClient } from '@/hooks/use-api-client';
@@ -42,6 +43,7 @@ export function MeetingNotices({ meeting, segment }: MeetingNoticesProps) {
           style={styles.notice}
         />
       )}
+      <ChangeNotice meeting={meeting} style={styles.notice} />
       {segment === 'agenda' && count > 0 && isOnline && (
         <Banner
           tone="accent"
