@@ -78,6 +78,16 @@ describe.each(['en-GB', 'en-US', 'es-ES', 'fr-FR', 'it-IT'])('with locale %s', (
     'Will Sam book the hall?',
     'Sam should have told us',
     '@sam will be away',
+    'Thanks to @sam',
+    'Many thanks @sam for the cakes',
+    'We welcome @sam',
+    '@sam said the roof is leaking',
+    'The roof is leaking, according to @sam',
+    'Proposed by @sam',
+    'Is the hall free, @sam?',
+    'Gracias a @sam',
+    'Merci à @sam',
+    'Grazie a @sam',
     'Sam to ',
     'Sam estará fuera la próxima semana',
     'Sam va a Madrid',
@@ -102,12 +112,14 @@ it.each([
   expect(parseNote(`Sam to ${title}`)).toEqual({ title, ownerEmail: SAM, dueDate: FRIDAY });
 });
 
-it.each(['Sam and Priya to agree the rota', 'Send the quote to @sam', 'Ask @sam about the keys'])(
-  'keeps the names that the title needs in %j',
-  (title) => {
-    expect(parseNote(title)).toEqual({ title, ownerEmail: SAM, dueDate: null });
-  },
-);
+it.each([
+  'Sam and Priya to agree the rota',
+  'Send the quote to @sam',
+  'Ask @sam about the keys',
+  'Thank @sam for the cakes',
+])('keeps the names that the title needs in %j', (title) => {
+  expect(parseNote(title)).toEqual({ title, ownerEmail: SAM, dueDate: null });
+});
 
 it.each(["I'll pay tomorrow", 'Voy a pagar mañana', 'Je dois payer demain', 'Devo pagare domani'])(
   'leaves the owner empty for the first person in %j',

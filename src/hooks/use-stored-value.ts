@@ -19,6 +19,9 @@ export function useStoredValue<Value>(
     (nextValue: Value | undefined) => values.setValue(name, nextValue),
     [values, name],
   );
-  const getValue = () => (values.store.getState()[name] as Value | undefined) ?? defaultValue;
+  const getValue = useCallback(
+    () => (values.store.getState()[name] as Value | undefined) ?? defaultValue,
+    [values, name, defaultValue],
+  );
   return [value === undefined ? defaultValue : value, setValue, getValue];
 }

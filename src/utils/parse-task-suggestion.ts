@@ -1,4 +1,5 @@
 import type { CalendarDate } from './calendar-date';
+import { foldText } from './fold-text';
 import { extractDeadline } from './task-text/extract-deadline';
 import { extractSubject } from './task-text/extract-subject';
 import type { Grammar } from './task-text/grammar';
@@ -69,18 +70,25 @@ function readAssignment(note: string, { participants, locale }: TaskParseContext
   const mention = findLastMention(text, nameIndex);
   // In "Sam: order badges @priya" Sam is the speaker and Priya is the owner.
   if (!subject || (!subject.isAssignment && !subject.grammar && mention)) {
-    const isTask = hasLabel || mention !== null;
+    const isTask =
+      hasLabel || (mention !== null && !text.endsWith('?') && !isRemark(text, grammars));
     return { text, ownerEmail: mention?.email ?? null, mention, grammars, nameIndex, isTask };
   }
   const isQuestion = text.endsWith('?') && !text.startsWith('@');
+  const isStatement = !subject.grammar && isRemark(text, grammars);
   return {
     text: subject.text,
     ownerEmail: subject.email,
     mention: null,
     grammars: subject.grammar ? [subject.grammar] : grammars,
     nameIndex,
-    isTask: hasLabel || (subject.isAssignment && !isQuestion),
+    isTask: hasLabel || (subject.isAssignment && !isQuestion && !isStatement),
   };
+}
+
+function isRemark(text: string, grammars: readonly Grammar[]): boolean {
+  const foldedText = foldText(text);
+  return grammars.some((grammar) => grammar.remark.test(foldedText));
 }
 
 function removeTaskLabel(text: string, grammars: readonly Grammar[]): string {

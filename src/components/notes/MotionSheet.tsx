@@ -90,7 +90,7 @@ export function MotionSheet({ isVisible, onClose, people, value, onChange }: Mot
               <Chip
                 key={person.email}
                 person={person}
-                label={getShortLabel(person, people)}
+                label={getShortLabel(person, matches)}
                 aria-label={displayName}
                 isSelected={isSelected}
                 onPress={() => changeForm({ [name]: isSelected ? '' : displayName })}

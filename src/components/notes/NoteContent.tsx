@@ -79,7 +79,7 @@ function MotionCaption({ motion }: { readonly motion: Schemas['Motion'] }) {
     : t('motion.moved', { mover });
   return (
     <AppText variant="caption" color="textMuted">
-      {joinDetails([movers, votes.join(', ')])}
+      {votes.length > 0 ? `${movers}\n${votes.join(', ')}` : movers}
     </AppText>
   );
 }

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useNoteCommands } from '@/hooks/notes/use-note-commands';
 import { useNoteEdit } from '@/hooks/notes/use-note-edit';
@@ -20,6 +19,7 @@ import type { NoteSection } from '@/utils/notes/note-rows';
 import { KindControl } from './KindControl';
 import { MotionButton } from './MotionButton';
 import { TaskChips } from './TaskChips';
+import { ToolbarButton } from './ToolbarButton';
 
 export interface NoteEditBarHandle {
   /** Resolves to whether the edit was saved and the editor closed. */
@@ -103,31 +103,32 @@ export function NoteEditBar({ ref, meeting, original, people, ...props }: NoteEd
       )}
       <KindControl value={values.kind} isPrivate={values.isPrivate} onChange={changeKind} />
       <View style={styles.row}>
-        <IconButton
+        <ToolbarButton
           icon="delete-outline"
           color="danger"
-          label={t('deleteNote.action')}
+          label={t('common:delete')}
+          aria-label={t('deleteNote.action')}
           onPress={() => runAndClose(() => removeNote(original))}
         />
-        <IconButton
+        <ToolbarButton
           icon="content-copy"
-          size={22}
           label={t('common:copy')}
           onPress={() => copyNote(values.text)}
         />
         {props.sections.length > 1 && (
-          <IconButton
+          <ToolbarButton
             icon="low-priority"
-            label={t('moveNote')}
+            label={t('move')}
+            aria-label={t('moveNote')}
             isDisabled={textError !== null}
             onPress={() => setIsMoveSheetVisible(true)}
           />
         )}
         {task && (
-          <IconButton
+          <ToolbarButton
             icon="open-in-new"
-            size={22}
-            label={t('openTask')}
+            label={t('open')}
+            aria-label={t('openTask')}
             onPress={async () => {
               if (await saveEdit()) navigation.navigate('Task', { taskId: task.id });
             }}

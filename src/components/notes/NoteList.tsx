@@ -1,12 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
 import { ApprovalRow } from '@/components/minutes/ApprovalRow';
 import { CarriedTaskList } from '@/components/tasks/CarriedTaskList';
-import { AppText } from '@/components/ui/AppText';
 import { CardSegment } from '@/components/ui/Card';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import type { useRowScroller } from '@/hooks/notes/use-row-scroller';
@@ -16,6 +14,8 @@ import { useTheme } from '@/hooks/use-theme';
 import type { ItemTimer } from '@/utils/notes/item-timer';
 import type { NoteListRow } from '@/utils/notes/note-rows';
 
+import { EmptyNotesHint } from './EmptyNotesHint';
+import { ItemMenuButton } from './ItemMenuButton';
 import { NoteEditInput } from './NoteEditInput';
 import { NoteRow } from './NoteRow';
 import { SectionFooter } from './SectionFooter';
@@ -45,7 +45,6 @@ const getRowType = (row: NoteListRow) => (row.type === 'note' ? `note:${row.note
  * visible rows still when a note arrives above the rendered ones.
  */
 export function NoteList({ meeting, rows, scroller, editedNote, ...props }: NoteListProps) {
-  const { t } = useTranslation('notes');
   const { spacing } = useTheme();
   const { refetch } = useSnapshots();
   const { canContribute, agendaItems, startsAt, finishedAt } = meeting;
@@ -92,10 +91,11 @@ export function NoteList({ meeting, rows, scroller, editedNote, ...props }: Note
       case 'footer':
         return (
           <SectionFooter
-            meetingId={meeting.id}
             section={section}
             hasDivider={row.hasDivider}
-            canDefer={isCurrent && meeting.canEdit && !finishedAt}
+            menu={
+              isCurrent && section.item && <ItemMenuButton meeting={meeting} item={section.item} />
+            }
             nextItemId={isCurrent && !finishedAt ? agendaItems[section.number]?.id : undefined}
             onStartWriting={props.onStartWriting}
             onGoToSection={props.onGoToSection}
@@ -128,14 +128,10 @@ export function NoteList({ meeting, rows, scroller, editedNote, ...props }: Note
         onCommitLayoutEffect={handleListCommit}
         contentContainerStyle={{ ...contentStyle, paddingTop: spacing.md }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         refreshControl={<PullToRefresh onRefresh={() => refetch(getMeetingResource(meeting.id))} />}
         ListFooterComponent={
-          meeting.notes.length === 0 ? (
-            <AppText variant="label" color="textMuted" align="center">
-              {t(canContribute ? 'emptyHint' : 'emptyReadOnly')}
-            </AppText>
-          ) : null
+          meeting.notes.length === 0 ? <EmptyNotesHint meeting={meeting} /> : null
         }
       />
     </View>

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,10 +11,10 @@ import { createStyles } from '@/hooks/use-theme';
 import type { NoteSection } from '@/utils/notes/note-rows';
 
 interface SectionFooterProps {
-  readonly meetingId: string;
   readonly section: NoteSection;
   readonly hasDivider: boolean;
-  readonly canDefer: boolean;
+  /** The current item's menu button. */
+  readonly menu: ReactNode;
   /** Set on the current item when another follows it. */
   readonly nextItemId: string | undefined;
   readonly onStartWriting: (sectionId: string | null) => void;
@@ -25,6 +25,7 @@ interface SectionFooterProps {
 export const SectionFooter = memo(function SectionFooter({
   section,
   hasDivider,
+  menu,
   nextItemId,
   onStartWriting,
   onGoToSection,
@@ -44,16 +45,18 @@ export const SectionFooter = memo(function SectionFooter({
           {t('emptyRow')}
         </AppText>
       </Touchable>
-      {nextItemId && (
-        <Button
-          variant="text"
-          size="compact"
-          icon="arrow-downward"
-          label={t('nextItem')}
-          onPress={() => onGoToSection(nextItemId)}
-          style={styles.lastControl}
-        />
-      )}
+      <View style={styles.controls}>
+        {menu}
+        {nextItemId && (
+          <Button
+            variant="text"
+            size="compact"
+            icon="arrow-downward"
+            label={t('nextItem')}
+            onPress={() => onGoToSection(nextItemId)}
+          />
+        )}
+      </View>
     </View>
   );
 });
@@ -75,5 +78,5 @@ const useStyles = createStyles(({ colors, spacing, sizes }) => ({
     minHeight: sizes.row,
   },
   label: { flexShrink: 1 },
-  lastControl: { marginRight: -spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
 }));

@@ -34,7 +34,7 @@ export const SectionHeading = memo(function SectionHeading({
   ...meetingTimes
 }: SectionHeadingProps) {
   const styles = useStyles();
-  const { t } = useTranslation('notes');
+  const { t } = useTranslation(['notes', 'agenda']);
   const { formatDuration } = useFormatters();
   const title = useSectionTitle()(section);
   const { item } = section;
@@ -51,7 +51,7 @@ export const SectionHeading = memo(function SectionHeading({
       >
         {title}
       </AppText>
-      {item?.isDeferred && <Badge tone="task" label={t('deferred')} />}
+      {item?.isDeferred && <Badge tone="task" label={t('agenda:defer.badge')} />}
       {timer && <TimerBadge timer={timer} plannedMinutes={item?.minutes} {...meetingTimes} />}
       {!timer && detail && (
         <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>

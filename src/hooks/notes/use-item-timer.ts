@@ -3,14 +3,14 @@ import { useCallback, useEffect, useState } from 'react';
 import type { Schemas } from '@/api/types';
 import { createItemTimer, getElapsedMinutes, selectTimerItem } from '@/utils/notes/item-timer';
 
-import { useReadableValue } from './use-readable-value';
+import { useStoredValue } from '../use-stored-value';
 
 /** The current agenda item and its timer, which survive leaving the screen and a restart. */
 export function useItemTimer(meeting: Schemas['Meeting']) {
   const { startsAt, finishedAt } = meeting;
   // Chosen once, so that a note from another participant does not change the current item.
   const [initialTimer] = useState(() => createItemTimer(meeting, Date.now()));
-  const [timer, setTimer, getTimer] = useReadableValue(`item-timer:${meeting.id}`, initialTimer);
+  const [timer, setTimer, getTimer] = useStoredValue(`item-timer:${meeting.id}`, initialTimer);
 
   useEffect(() => {
     const isRunning =

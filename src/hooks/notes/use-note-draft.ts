@@ -2,14 +2,13 @@ import { playLightHaptic } from '@/services/haptics';
 import type { NewNote } from '@/sync/note-mutations';
 import { EMPTY_DRAFT, restoreDraft, type NoteDraft } from '@/utils/notes/note-draft';
 
+import { useStoredValue } from '../use-stored-value';
 import { useErrorToast } from '../use-toast';
 import { useNoteActions } from '../use-write-actions';
 
-import { useReadableValue } from './use-readable-value';
-
 /** The composer's draft, which is stored per meeting. */
 export function useNoteDraft(meetingId: string) {
-  const [draft, setDraft, getDraft] = useReadableValue(`note-draft:${meetingId}`, EMPTY_DRAFT);
+  const [draft, setDraft, getDraft] = useStoredValue(`note-draft:${meetingId}`, EMPTY_DRAFT);
   const { createNote } = useNoteActions(meetingId);
   const showError = useErrorToast();
 

@@ -10,8 +10,6 @@ import { selectChangedFields } from '@/sync/write-context';
 import { useLengthError } from '../use-length-error';
 import { useStoredValue } from '../use-stored-value';
 
-import { useReadableValue } from './use-readable-value';
-
 const NO_CHANGES: NoteFields = {};
 
 /** The note that is being edited, as it was when editing began. */
@@ -22,7 +20,7 @@ export function useEditedNote(meetingId: string) {
 /** `changes` has only the fields that differ from `original`. */
 export function useNoteEdit(meetingId: string, original: Schemas['Note']) {
   const { t } = useTranslation();
-  const [fields, setFields, getFields] = useReadableValue(`note-edit:${meetingId}`, NO_CHANGES);
+  const [fields, setFields, getFields] = useStoredValue(`note-edit:${meetingId}`, NO_CHANGES);
   const [, setEditedNote] = useEditedNote(meetingId);
   const values = { ...original, ...fields };
   const text = values.text.trim();

@@ -16,6 +16,8 @@ export interface Grammar {
   readonly action: RegExp;
   /** The start of a negation or a state: "not", "be away". */
   readonly nonAction: RegExp;
+  /** Thanks, a welcome or reported speech around a mention, which then assigns nothing. */
+  readonly remark: RegExp;
   /** Rules on unfolded text that give the infinitive of a verb with a pronoun: "s'occupe de". */
   readonly pronominalVerbRules: readonly RewriteRule[];
   /** For languages whose future tense has no auxiliary. Both fields match unfolded text. */

@@ -12,6 +12,8 @@ export const ENGLISH_DAY_FIRST: Grammar = {
   action: /^(?!(?:the|an?|his|her|their|our|my)\b)\p{L}/u,
   nonAction:
     /^(?:not|never|no longer|be|miss|turn \d+|retire|resign|(?:step|stand) down|have (?:been|left|told|done|sent|had|made|\w+ed)|arrive late|probably|maybe)\b/,
+  remark:
+    /^(?:(?:many|big|huge|special) )?(?:thanks|thank you|well done|congrat\w+|apologies)\b|\b(?:welcome(?: back)?(?: to)?,?|according to|per|(?:raised|proposed|seconded|presented|reported|chaired) by) @|@\S+(?: \S+)? (?:said|says|thinks|thought|feels|reported|reports that|noted|asked|explained|mentioned|suggested|presented|joined|arrived|left|is|was|has been)\b/,
   pronominalVerbRules: [],
   deadlineMarker: /\b(?:due(?: by| on| before| date)?|deadline|no later than|by|before):? +/g,
   danglingWord:

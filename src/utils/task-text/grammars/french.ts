@@ -11,6 +11,8 @@ export const FRENCH: Grammar = {
     /^(?:(?:doi[ts]|doivent|devra|devrait|devront|va|vais|vont|s'engage a) +|(?:[sm]e charge(?:ra)?|[sm]'occupe(?:ra)?|est chargee?|accepte|merci) d(?:e +|'))/,
   action: /^(?:(?:se|les?|la|lui|leur|nous|en|y) |[sl]')*\p{L}+(?:er|ir|re)\b/u,
   nonAction: /^(?:ne|pas|etre|avoir|manquer|pouvoir|arriver en retard)\b/,
+  remark:
+    /^(?:(?:un )?(?:grand )?merci|bravo|felicitations|bienvenue)\b|\b(?:selon|d'apres|(?:propose|presente)e? par) @|@\S+(?: \S+)? (?:a dit|dit|pense|estime|a explique|explique que|est arrivee?)\b/,
   pronominalVerbRules: [[/^(s['’]occupe|se charge)(?:ra)?(?= d)/, '$1r']],
   futureTense: {
     languageEvidence:

@@ -11,6 +11,8 @@ export const ITALIAN: Grammar = {
     /^(?:dev[eo]|devono|dovra|dovranno|dovrebbe|[sm]i (?:occup|incaric)(?:[ao]|h?era) di|(?:si impegna|provvede(?:ra)?) ad?) +/,
   action: /^\p{L}+(?:[aeir]re|[aei]r(?:[scmtv]i|l[aeio]|gli|ne)?)\b/u,
   nonAction: /^(?:non|mai|essere|avere|mancare|potere|arrivare (?:tardi|in ritardo))\b/,
+  remark:
+    /^(?:grazie|complimenti|congratulazioni|benvenut[ao])\b|\b(?:secondo|(?:propost|presentat)[ao] da) @|@\S+(?: \S+)? (?:ha detto|dice|pensa|ritiene|ha spiegato|e arrivat[ao])\b/,
   pronominalVerbRules: [[/^si occup(?:a|erà)(?= d)/, 'occuparsi']],
   futureTense: {
     languageEvidence: /rà(?: |$)/,

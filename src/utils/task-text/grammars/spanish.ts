@@ -11,6 +11,8 @@ export const SPANISH: Grammar = {
     /^(?:deb(?:e|o|en|eran?|eria)|(?:tienen?|tengo|tendran?) que|(?:van?|voy) a|[sm]e (?:encarg|ocup)(?:o|an?|aran?) de|se compromete a|queda en|ha de) +/,
   action: /^\p{L}*[aei]r(?:[smt]e|nos|l[aeo]s?){0,2}\b/u,
   nonAction: /^(?:no|nunca|ser|estar|haber|faltar|poder|llegar tarde|cumplir \d+)\b/,
+  remark:
+    /^(?:(?:muchas )?gracias|enhorabuena|felicidades|bienvenid[ao])\b|\b(?:segun|(?:propuest|presentad)[ao] por) @|@\S+(?: \S+)? (?:dijo|dice|cree|opina|llego|explico|comento)\b/,
   pronominalVerbRules: [
     [/^se (encarg|ocup)(?:a|ará)n?(?= del? )/, '$1arse'],
     [/^(l[aeo]s?|nos) (?!har|dir|ser|estar)(\p{Ll}+[aei]r)á(?= )/u, '$2$1'],

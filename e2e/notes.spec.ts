@@ -1,0 +1,169 @@
+import type { Page } from '@playwright/test';
+
+import { createAccount, createEmailAddress, signIn } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import {
+  addNote,
+  buildNumberedNotes,
+  createRunningMeeting,
+  fetchMeeting,
+  getComposer,
+  getNoteRow,
+  openNotes,
+  putNotes,
+  signInAndOpenNotes,
+} from './support/notes';
+import { goOffline, goOnline } from './support/offline';
+
+async function startMeeting(page: Page) {
+  const ada = await createAccount();
+  const meeting = await createRunningMeeting(ada);
+  await signInAndOpenNotes(page, ada);
+  return { fetchStoredMeeting: () => fetchMeeting(ada, meeting) };
+}
+
+async function createSharedMeeting() {
+  const [ada, sam] = await Promise.all([
+    createAccount(),
+    createAccount({ name: 'Sam Reyes', email: createEmailAddress('sam'), plan: 'free' }),
+  ]);
+  const meeting = await createRunningMeeting(ada, { participants: [{ email: sam.email }] });
+  return { ada, sam, meeting };
+}
+
+/** Returns a function that reads how many times the page has been tapped since this call. */
+async function countTaps(page: Page): Promise<() => Promise<number>> {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    document.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
+    return state;
+  });
+  return () => counter.evaluate(({ tapCount }) => tapCount);
+}
+
+test('acceptance check 10: an offline note survives a restart and syncs', async ({ page }) => {
+  const { fetchStoredMeeting } = await startMeeting(page);
+  await goOffline(page);
+  await addNote(page, 'Budget freeze until April');
+  await expect(page.getByText('Offline · 1 note saved on this phone').last()).toBeVisible();
+
+  await page.reload();
+  await openNotes(page);
+
+  await expect(getNoteRow(page, 'Budget freeze until April')).toBeVisible();
+  expect((await fetchStoredMeeting()).notes).toEqual([]);
+
+  await goOnline(page);
+
+  await expect
+    .poll(fetchStoredMeeting)
+    .toMatchObject({ notes: [{ text: 'Budget freeze until April' }] });
+  await expect(page.getByRole('img', { name: 'Saved on this phone' })).toBeHidden();
+});
+
+test('adds a task with its owner and due date in one tap', async ({ page }) => {
+  const { fetchStoredMeeting } = await startMeeting(page);
+  const getTapCount = await countTaps(page);
+
+  await getComposer(page).pressSequentially('Sam to book the hall by Friday');
+  await page.getByRole('button', { name: 'Add as task' }).tap();
+
+  await expect.poll(fetchStoredMeeting).toMatchObject({
+    tasks: [{ title: 'Book the hall', owner: { name: 'Sam Reyes' }, dueDate: expect.any(String) }],
+  });
+  expect(await getTapCount()).toBe(1);
+});
+
+test('adds a task with its owner and due date in four taps without the parser', async ({
+  page,
+}) => {
+  const { fetchStoredMeeting } = await startMeeting(page);
+  const getTapCount = await countTaps(page);
+
+  await getComposer(page).pressSequentially('Design the poster');
+  await page.getByRole('radio', { name: 'Task' }).tap();
+  await page.getByRole('radio', { name: 'Sam Reyes' }).tap();
+  await page.getByRole('radio', { name: 'Tomorrow' }).tap();
+  await page.getByRole('button', { name: 'Add note' }).tap();
+
+  await expect.poll(fetchStoredMeeting).toMatchObject({
+    tasks: [
+      { title: 'Design the poster', owner: { name: 'Sam Reyes' }, dueDate: expect.any(String) },
+    ],
+  });
+  expect(await getTapCount()).toBe(4);
+});
+
+test('keeps every keystroke of notes that are typed without a pause', async ({ page }) => {
+  const { fetchStoredMeeting } = await startMeeting(page);
+  const texts = Array.from({ length: 15 }, (_, index) => `Point ${index + 1}`);
+  await getComposer(page).focus();
+
+  await page.keyboard.type(`${texts.join('\n')}\n`);
+
+  await expect.poll(fetchStoredMeeting).toMatchObject({ notes: texts.map((text) => ({ text })) });
+  await expect(getNoteRow(page, 'Point 15')).toBeInViewport({ ratio: 1 });
+  await expect(getComposer(page)).toBeFocused();
+});
+
+test('two users take notes in one meeting', async ({ page, secondPage }) => {
+  const { ada, sam } = await createSharedMeeting();
+  await Promise.all([signInAndOpenNotes(page, ada), signInAndOpenNotes(secondPage, sam)]);
+  await addNote(page, 'Reserves cover four months');
+  await getComposer(page).pressSequentially('Half a thou');
+
+  await addNote(secondPage, 'The hall is free in April');
+
+  const samsRow = getNoteRow(page, 'The hall is free in April');
+  await expect(samsRow.getByRole('img', { name: 'Sam Reyes' })).toBeVisible();
+  await expect(getNoteRow(secondPage, 'Reserves cover four months')).toBeVisible();
+  await expect(getComposer(page)).toHaveValue('Half a thou');
+  await expect(getComposer(page)).toBeFocused();
+});
+
+test('shows a private note to its author only', async ({ page, secondPage }) => {
+  const { ada, sam } = await createSharedMeeting();
+  await Promise.all([signInAndOpenNotes(page, ada), signInAndOpenNotes(secondPage, sam)]);
+  const lock = secondPage.getByRole('switch', { name: 'Private note' });
+
+  await lock.tap();
+  await addNote(secondPage, 'Ask for a discount');
+  await lock.tap();
+  await addNote(secondPage, 'The hall is free in April');
+
+  await expect(getNoteRow(page, 'The hall is free in April')).toBeVisible();
+  await expect(page.getByText('Ask for a discount')).toBeHidden();
+  await expect(getNoteRow(secondPage, /Private.*Ask for a discount/i)).toBeVisible();
+});
+
+test('keeps the visible notes still when a note arrives above them', async ({ page }) => {
+  const { ada, sam, meeting } = await createSharedMeeting();
+  await putNotes(ada, meeting, buildNumberedNotes(meeting, 90));
+  await signInAndOpenNotes(page, ada);
+  const lastRow = getNoteRow(page, 'Remark 90.');
+  await expect(lastRow).toBeInViewport({ ratio: 1 });
+  await getComposer(page).fill('Typing');
+  const expectedBox = await lastRow.boundingBox();
+
+  await putNotes(sam, meeting, [{ text: 'Late', agendaItemId: meeting.agendaItems[0]?.id }]);
+
+  await expect(page.getByRole('tab', { name: /Notes.*91/ })).toBeVisible();
+  await expect
+    .poll(async () => (await lastRow.boundingBox())?.y)
+    .toBeCloseTo(expectedBox?.y ?? 0, -0.5);
+});
+
+test('opens a search result at its note among 1,000', async ({ page }) => {
+  const ada = await createAccount();
+  const meeting = await createRunningMeeting(ada);
+  const notes = buildNumberedNotes(meeting, 1000);
+  await putNotes(ada, meeting, notes.with(700, { ...notes[700], text: 'Budget freeze' }));
+  await signIn(page, ada);
+
+  await page.getByRole('button', { name: /^Search/ }).click();
+  await page.getByRole('searchbox').fill('freeze');
+  await page.getByRole('button', { name: /Budget freeze/ }).click();
+
+  await expect(page.getByTestId('highlighted-note')).toContainText('Budget freeze');
+  await expect(page.getByTestId('highlighted-note')).toBeInViewport({ ratio: 1 });
+});
