@@ -69,7 +69,8 @@ test('the meeting form', async ({ page }) => {
   await page
     .getByRole('textbox', { name: 'Participants' })
     .fill('sam.lind@test.example, priya.nair@test.example, june@');
-  await captureWithText(page, 'isn’t a complete email address', 'meeting-form-invalid');
+  await page.getByText('isn’t a complete email address').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'meeting-form-invalid');
   await pressButton(page, 'Edit june@');
   await captureWithText(page, 'Edit participant', 'meeting-form-participant');
   await pressButton(page, 'Remove');

@@ -33,6 +33,8 @@ export function ParticipantsField({ form }: { readonly form: MeetingFormState })
     () => suggestContacts(context.contacts, participants, participantText),
     [context.contacts, participants, participantText],
   );
+  // While the user types, the suggestions need the space above the keyboard.
+  const isHintVisible = !participantText && participants.some(({ name }) => !name);
 
   function addEntries(additions: readonly ParticipantEntry[]) {
     setValues((current) => ({
@@ -66,7 +68,7 @@ export function ParticipantsField({ form }: { readonly form: MeetingFormState })
     <View style={styles.field}>
       <Field
         label={t('fields.participants')}
-        hint={participants.some(({ name }) => !name) ? t('form.participantHint') : undefined}
+        hint={isHintVisible ? t('form.participantHint') : undefined}
         error={getMessage(errors.participants)}
       >
         <View
