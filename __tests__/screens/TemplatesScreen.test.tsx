@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
-import { getButton, listItemTitles } from '@tests/support/agenda';
+import { getButton } from '@tests/support/accounts';
+import { listItemTitles } from '@tests/support/agenda';
 import { findDialogButton } from '@tests/support/dialog';
 import { buildAgendaItem, buildMeeting, buildUser } from '@tests/support/factories';
 import { renderApp } from '@tests/support/render-app';
@@ -64,7 +65,7 @@ it('opens Upgrade when a free account starts a meeting', async () => {
 
   await selectAction(user, /^One-on-one/, 'Start a meeting');
 
-  expect(await screen.findByRole('button', { name: /trial/ })).toBeOnTheScreen();
+  expect(await screen.findByText('Run your own meetings with Pro')).toBeOnTheScreen();
 });
 
 it('saves a new order, an open edit and an unconfirmed entry', async () => {

@@ -39,7 +39,3 @@ export async function renderAgenda(fields: Partial<Schemas['Meeting']> = {}) {
 export function listItemTitles() {
   return screen.queryAllByText(/^\d+\. /).map(({ children }) => children.join(''));
 }
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { sendAgendaChange } from '@/api/agenda';
 import type { Schemas } from '@/api/types';
-import { buildDeferToggle, canDeferItem } from '@/utils/agenda-changes';
+import { buildDeferToggle } from '@/utils/agenda-changes';
 
 import { useApiClient } from './use-api-client';
 import { useAsyncAction } from './use-async-action';
@@ -19,7 +19,8 @@ export function useDeferAction(meeting: Schemas['Meeting']) {
     storeMeeting(await sendAgendaChange(client, meeting.id, buildDeferToggle(item))),
   );
   return (item: Schemas['AgendaItem']) =>
-    canDeferItem(meeting, item) && {
+    meeting.canEdit &&
+    item.kind === 'regular' && {
       label: t(item.isDeferred ? 'defer.undo' : 'defer.action'),
       icon: item.isDeferred ? ('undo' as const) : ('redo' as const),
       disabledReason: isOnline ? undefined : t('common:needsConnection'),

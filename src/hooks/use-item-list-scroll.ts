@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 
 const SCROLL_RETRY_DELAY_MS = 100;
+// Near the top, so that the first field stays visible when a row is taller than the list.
+const ROW_VIEW_POSITION = 0.2;
 
 interface ScrollTargets {
   /** -1 when no row is edited. */
@@ -23,7 +25,8 @@ export function useItemListScroll<Item>({ editedIndex, highlightedIndex }: Scrol
   const retryTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const scrollToRow = useEffectEvent((index: number) => {
-    if (index >= 0 && listHeight > 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    if (index >= 0 && listHeight > 0)
+      listRef.current?.scrollToIndex({ index, viewPosition: ROW_VIEW_POSITION });
   });
   const scrollToHighlight = useEffectEvent(() => scrollToRow(highlightedIndex));
   const isLaidOut = listHeight > 0;

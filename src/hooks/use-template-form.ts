@@ -73,6 +73,7 @@ export function useTemplateForm(template: Template | undefined, isNew: boolean) 
     editor,
     entryText,
     setEntryText,
+    isNameInvalid: nameError !== null,
     nameError: isSubmitted ? nameError : lengthError,
     itemsError: isSubmitted ? itemsError : null,
     isDirty: name !== initial.name || hasChangedItems,

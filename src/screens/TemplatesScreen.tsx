@@ -7,20 +7,22 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { TemplateGrid } from '@/components/templates/TemplateGrid';
 import { TemplateLoadError } from '@/components/templates/TemplateLoadError';
 import { TemplateSheet } from '@/components/templates/TemplateSheet';
+import { TemplateSkeleton } from '@/components/templates/TemplateSkeleton';
 import { Card } from '@/components/ui/Card';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { MAX_TEMPLATES } from '@/constants/limits';
 import { useResource } from '@/hooks/use-resource';
+import { useTheme } from '@/hooks/use-theme';
 import { useToast } from '@/hooks/use-toast';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function TemplatesScreen({ navigation }: TabScreenProps<'Templates'>) {
   const { t } = useTranslation(['templates', 'common', 'errors']);
+  const { spacing } = useTheme();
   const showToast = useToast();
   const { data, error, refresh } = useResource(getTemplatesResource());
   const [selection, setSelection] = useState<{ template: Schemas['Template']; isOwn: boolean }>();
@@ -39,11 +41,7 @@ export function TemplatesScreen({ navigation }: TabScreenProps<'Templates'>) {
 
   function renderPlaceholder() {
     if (!data) {
-      return error ? (
-        <TemplateLoadError onRetry={refresh} />
-      ) : (
-        <Skeleton rowCounts={[2]} hasHeaders={false} />
-      );
+      return error ? <TemplateLoadError onRetry={refresh} /> : <TemplateSkeleton />;
     }
     return (
       <Card edgeColor="border">
@@ -59,7 +57,7 @@ export function TemplatesScreen({ navigation }: TabScreenProps<'Templates'>) {
   return (
     <Screen>
       <LargeTitle title={t('common:tabs.templates')} />
-      <SyncBanner />
+      <SyncBanner style={{ marginHorizontal: spacing.screen }} />
       <TemplateGrid
         ownTemplates={ownTemplates}
         placeholder={renderPlaceholder()}

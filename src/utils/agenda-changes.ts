@@ -73,10 +73,6 @@ export function listTypedTexts(change: AgendaChange): string[] {
   return [change.fields.title, change.fields.presenter].flatMap((text) => text ?? []);
 }
 
-export function canDeferItem(meeting: Schemas['Meeting'], item: AgendaItem): boolean {
-  return meeting.canEdit && item.kind === 'regular';
-}
-
 export function buildDeferToggle(item: AgendaItem): AgendaChange {
   return { type: 'update', itemId: item.id, fields: { isDeferred: !item.isDeferred } };
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getButton } from '@tests/support/accounts';
 import {
-  getButton,
   ITEM_ROUTE,
   ITEMS_ROUTE,
   listItemTitles,

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getButton, listItemTitles, renderAgenda } from '@tests/support/agenda';
+import { getButton } from '@tests/support/accounts';
+import { listItemTitles, renderAgenda } from '@tests/support/agenda';
 import { findDialogButton } from '@tests/support/dialog';
 import { buildAgendaItem } from '@tests/support/factories';
 

@@ -10,6 +10,7 @@ interface AgendaComposerProps {
   readonly meetingId: string;
   readonly editor: ItemEditor;
   readonly onFocusChange: (isFocused: boolean) => void;
+  readonly onPaste: () => void;
 }
 
 /** ItemComposer with a stored draft. Holding the draft here keeps typing from rendering the list. */

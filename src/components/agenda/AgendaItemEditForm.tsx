@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useDeferAction } from '@/hooks/use-defer-action';
 import type { ItemEditor } from '@/hooks/use-item-editor';
-import { buildDeferToggle, canDeferItem, type AgendaChange } from '@/utils/agenda-changes';
+import { buildDeferToggle, type AgendaChange } from '@/utils/agenda-changes';
 import type { ItemEdit } from '@/utils/agenda-item-input';
 
 import { ItemEditForm } from './ItemEditForm';
@@ -28,6 +29,7 @@ export function AgendaItemEditForm({
 }: AgendaItemEditFormProps) {
   const { t } = useTranslation(['agenda', 'common']);
   const confirm = useConfirm();
+  const deferAction = useDeferAction(meeting)(item);
   const { editor } = formProps;
 
   function describeDeletion(): string {
@@ -56,12 +58,12 @@ export function AgendaItemEditForm({
       presenterNames={meeting.participants.flatMap(({ name, email }) => name ?? email ?? [])}
       onDelete={handleDelete}
     >
-      {canDeferItem(meeting, item) && (
+      {deferAction && (
         <Button
           variant="text"
           size="compact"
-          icon={item.isDeferred ? 'undo' : 'redo'}
-          label={t(item.isDeferred ? 'defer.undo' : 'defer.action')}
+          icon={deferAction.icon}
+          label={deferAction.label}
           onPress={handleDefer}
           style={styles.defer}
         />

@@ -1,15 +1,8 @@
 import { addMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
-import { SendAgendaButton } from '@/components/announcements/SendAgendaButton';
-import { ApprovalRow } from '@/components/minutes/ApprovalRow';
-import { CarriedTaskList } from '@/components/tasks/CarriedTaskList';
-import { BottomBar } from '@/components/ui/BottomBar';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAgendaChanges } from '@/hooks/use-agenda-changes';
 import { useIsOnline } from '@/hooks/use-connectivity';
@@ -20,9 +13,11 @@ import { useStoredValue } from '@/hooks/use-stored-value';
 import type { ItemEdit } from '@/utils/agenda-item-input';
 import { listStartOffsets } from '@/utils/agenda-schedule';
 
+import { AgendaBar } from './AgendaBar';
 import { AgendaComposer } from './AgendaComposer';
 import { AgendaItemEditForm } from './AgendaItemEditForm';
 import { FailedChangeList } from './FailedChangeList';
+import { ItemDetails } from './ItemDetails';
 import { ItemList } from './ItemList';
 import { ItemRow } from './ItemRow';
 import { PlannedTime } from './PlannedTime';
@@ -38,8 +33,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
   const { t } = useTranslation('agenda');
   const { formatTime } = useFormatters();
   const { refetch } = useSnapshots();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { id: meetingId, canEdit, canContribute, startsAt } = meeting;
+  const { id: meetingId, canEdit, startsAt } = meeting;
   const isEditable = useIsOnline() && canEdit;
   const { items, submitChange, failedChanges, retryChange, discardChange } =
     useAgendaChanges(meeting);
@@ -71,8 +65,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
           startTime={formatStartTime(index)}
           editor={isEditable ? editor : undefined}
         />
-        {item.kind === 'openTasks' && <CarriedTaskList meeting={meeting} item={item} />}
-        {item.kind === 'approveMinutes' && <ApprovalRow meeting={meeting} item={item} />}
+        {item.kind !== 'regular' && <ItemDetails meeting={meeting} item={item} />}
       </>
     );
   }
@@ -87,6 +80,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
       <ItemList
         editor={editor}
         renderItem={renderItem}
+        hasPresenters
         hasComposer={canEdit}
         highlightedItemId={highlightedItemId}
         onRefresh={() => refetch(getMeetingResource(meetingId))}
@@ -101,33 +95,20 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
             />
           )
         }
-        renderFooter={(onFocusChange) => (
+        renderFooter={(callbacks) => (
           <>
-            {canEdit && (
-              <AgendaComposer meetingId={meetingId} editor={editor} onFocusChange={onFocusChange} />
-            )}
+            {canEdit && <AgendaComposer meetingId={meetingId} editor={editor} {...callbacks} />}
             <FailedChangeList
               changes={failedChanges}
               canRetry={isEditable}
               onRetry={retryChange}
               onDiscard={discardChange}
             />
-            <ProposalSection meeting={meeting} onFocusChange={onFocusChange} />
+            <ProposalSection meeting={meeting} onFocusChange={callbacks.onFocusChange} />
           </>
         )}
       />
-      {!isKeyboardVisible && (
-        <BottomBar>
-          <ButtonRow>
-            {canEdit && <SendAgendaButton meeting={meeting} />}
-            <Button
-              icon="edit-note"
-              label={t(canContribute ? 'takeNotes' : 'readNotes')}
-              onPress={handleTakeNotes}
-            />
-          </ButtonRow>
-        </BottomBar>
-      )}
+      <AgendaBar meeting={meeting} onTakeNotes={handleTakeNotes} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -10,7 +9,6 @@ import { useItemErrorMessage } from '@/hooks/use-item-error-message';
 import { parseItemLine, validateItemInput } from '@/utils/agenda-item-input';
 
 import { EntryRow } from './EntryRow';
-import { PasteSheet } from './PasteSheet';
 
 interface ItemComposerProps {
   readonly editor: ItemEditor;
@@ -18,6 +16,7 @@ interface ItemComposerProps {
   readonly text: string;
   readonly onChangeText: (text: string) => void;
   readonly onFocusChange: (isFocused: boolean) => void;
+  readonly onPaste: () => void;
   readonly disabledReason?: string;
 }
 
@@ -28,14 +27,13 @@ export function ItemComposer({
   text,
   onChangeText,
   onFocusChange,
+  onPaste,
   disabledReason,
 }: ItemComposerProps) {
   const { t } = useTranslation(['agenda', 'errors']);
-  const [isPasting, setIsPasting] = useState(false);
   const input = parseItemLine(text, hasPresenters);
   const error = useItemErrorMessage(text.trim() ? validateItemInput(input) : null);
   const itemCount = editor.items.length;
-  const capacity = MAX_AGENDA_ITEMS - itemCount;
 
   function handleSubmit() {
     editor.addItems([input]);
@@ -56,7 +54,9 @@ export function ItemComposer({
         example={t('add.example')}
         text={text}
         error={error}
-        disabledReason={capacity > 0 ? disabledReason : t('errors:agenda_item_limit')}
+        disabledReason={
+          itemCount < MAX_AGENDA_ITEMS ? disabledReason : t('errors:agenda_item_limit')
+        }
         onChangeText={onChangeText}
         onSubmit={handleSubmit}
         onFocusChange={handleFocusChange}
@@ -66,16 +66,9 @@ export function ItemComposer({
             size="compact"
             icon="content-paste"
             label={t('paste.title')}
-            onPress={() => setIsPasting(true)}
+            onPress={onPaste}
           />
         }
-      />
-      <PasteSheet
-        isVisible={isPasting}
-        hasPresenters={hasPresenters}
-        capacity={capacity}
-        onAdd={editor.addItems}
-        onClose={() => setIsPasting(false)}
       />
     </CardSegment>
   );

@@ -88,7 +88,7 @@ export function ItemEditForm({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  form: { gap: spacing.xs, paddingVertical: spacing.md },
+  form: { gap: 6, paddingVertical: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   done: { marginLeft: 'auto', minWidth: 92 },
 }));

@@ -10,6 +10,8 @@ import { useItemErrorMessage } from '@/hooks/use-item-error-message';
 import { createStyles } from '@/hooks/use-theme';
 import { validateItemInput, type ItemInput } from '@/utils/agenda-item-input';
 
+const LINE_BREAKS = /[\r\n]+/g;
+
 interface ItemFieldsProps {
   readonly input: ItemInput;
   readonly onChange: (input: ItemInput) => void;
@@ -38,7 +40,7 @@ export function ItemFields({
       value: input[field],
       isInvalid: error?.field === field,
       returnKeyType: 'done',
-      onChangeText: (text) => onChange({ ...input, [field]: text }),
+      onChangeText: (text) => onChange({ ...input, [field]: text.replace(LINE_BREAKS, ' ') }),
       onSubmitEditing: () => onSubmit?.(),
     };
   }
@@ -47,7 +49,12 @@ export function ItemFields({
     <Field error={errorMessage}>
       <View style={styles.fields}>
         <View style={hasPresenter ? styles.fullWidth : styles.growing}>
-          <Input {...getInputProps('title')} trailing={titleControl} />
+          <Input
+            {...getInputProps('title')}
+            multiline
+            submitBehavior="blurAndSubmit"
+            trailing={titleControl}
+          />
         </View>
         {hasPresenter && (
           <View style={styles.growing}>
@@ -78,7 +85,7 @@ export function ItemFields({
 }
 
 const useStyles = createStyles(({ spacing, fontScale }) => ({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
   fullWidth: { width: '100%' },
   growing: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * fontScale },
   minutes: { width: 92 * fontScale },

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
 import type { Schemas } from '@/api/types';
 import { CardSegment } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { MAX_AGENDA_ITEMS } from '@/constants/limits';
 import { useDragGesture } from '@/hooks/use-drag-gesture';
 import type { ItemEditor } from '@/hooks/use-item-editor';
 import { useItemListScroll } from '@/hooks/use-item-list-scroll';
@@ -12,15 +13,23 @@ import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles } from '@/hooks/use-theme';
 import { playLightHaptic } from '@/services/haptics';
 
+import { PasteSheet } from './PasteSheet';
+
 type AgendaItem = Schemas['AgendaItem'];
+
+interface FooterCallbacks {
+  /** Reports an entry row's focus, so that the list keeps it above the keyboard. */
+  readonly onFocusChange: (isFocused: boolean) => void;
+  readonly onPaste: () => void;
+}
 
 interface ItemListProps {
   readonly editor: ItemEditor;
   /** Renders an ItemRow or an ItemEditForm, and any details below it. */
   readonly renderItem: (item: AgendaItem, index: number) => ReactNode;
   readonly header: ReactElement;
-  /** An entry row calls `onFocusChange`, so that the list keeps it above the keyboard. */
-  readonly renderFooter: (onFocusChange: (isFocused: boolean) => void) => ReactElement;
+  readonly renderFooter: (callbacks: FooterCallbacks) => ReactElement;
+  readonly hasPresenters: boolean;
   /** Whether the footer begins with an ItemComposer, which closes the card. */
   readonly hasComposer: boolean;
   readonly highlightedItemId?: string;
@@ -33,6 +42,7 @@ export function ItemList({
   renderItem,
   header,
   renderFooter,
+  hasPresenters,
   hasComposer,
   highlightedItemId,
   onRefresh,
@@ -40,6 +50,7 @@ export function ItemList({
   const styles = useStyles();
   const contentStyle = useScrollContentStyle('bar');
   const { items, edit } = editor;
+  const [isPasting, setIsPasting] = useState(false);
   const { dragProps, isDragging } = useDragGesture();
   const { listRef, scrollProps, setComposerFocused } = useItemListScroll<AgendaItem>({
     editedIndex: items.findIndex(({ id }) => id === edit?.itemId),
@@ -53,30 +64,43 @@ export function ItemList({
   }
 
   return (
-    <ReorderableList
-      {...dragProps}
-      {...scrollProps}
-      ref={listRef}
-      data={[...items]}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <CardSegment
-          isFirst={index === 0}
-          isLast={!hasComposer && index === items.length - 1}
-          style={item.id === highlightedItemId && styles.highlighted}
-        >
-          {index > 0 && <Divider />}
-          {renderItem(item, index)}
-        </CardSegment>
-      )}
-      onReorder={handleReorder}
-      windowSize={7}
-      contentContainerStyle={contentStyle}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <PullToRefresh enabled={!isDragging} onRefresh={onRefresh} />}
-      ListHeaderComponent={header}
-      ListFooterComponent={renderFooter(setComposerFocused)}
-    />
+    <>
+      <ReorderableList
+        {...dragProps}
+        {...scrollProps}
+        ref={listRef}
+        data={[...items]}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={!hasComposer && index === items.length - 1}
+            style={item.id === highlightedItemId && styles.highlighted}
+          >
+            {index > 0 && <Divider />}
+            {renderItem(item, index)}
+          </CardSegment>
+        )}
+        onReorder={handleReorder}
+        windowSize={7}
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <PullToRefresh enabled={!isDragging} onRefresh={onRefresh} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={renderFooter({
+          onFocusChange: setComposerFocused,
+          onPaste: () => setIsPasting(true),
+        })}
+      />
+      {/* A sibling of the list, because the sheet contains a virtualized list of its own. */}
+      <PasteSheet
+        isVisible={isPasting}
+        hasPresenters={hasPresenters}
+        capacity={MAX_AGENDA_ITEMS - items.length}
+        onAdd={editor.addItems}
+        onClose={() => setIsPasting(false)}
+      />
+    </>
   );
 }
 

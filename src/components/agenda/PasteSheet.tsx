@@ -103,7 +103,6 @@ export function PasteSheet({
         <TextField
           autoFocus
           multiline
-          numberOfLines={7}
           label={t('paste.label')}
           hint={t('paste.hint')}
           placeholder={t('paste.example')}

@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 
+import { CompactTaskRow } from './CompactTaskRow';
 import { TaskRow } from './TaskRow';
 
 // The rows are one cell of the enclosing list, so they are not virtualized.
@@ -14,10 +15,11 @@ const COLLAPSED_ROW_COUNT = 10;
 interface CarriedTaskListProps {
   readonly meeting: Schemas['Meeting'];
   readonly item: Schemas['AgendaItem'];
+  readonly isCompact?: boolean;
 }
 
 /** The tickable rows of an "Open tasks" item, for the caller's card. */
-export function CarriedTaskList({ meeting, item }: CarriedTaskListProps) {
+export function CarriedTaskList({ meeting, item, isCompact }: CarriedTaskListProps) {
   const { t } = useTranslation('tasks');
   const [isExpanded, setIsExpanded] = useState(false);
   if (item.kind !== 'openTasks') return null;
@@ -29,9 +31,13 @@ export function CarriedTaskList({ meeting, item }: CarriedTaskListProps) {
   const visibleTasks = isExpanded ? tasks : tasks.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <View>
-      {visibleTasks.map((task, index) => (
-        <TaskRow key={task.id} task={task} hasDivider={index > 0} isInMeeting />
-      ))}
+      {visibleTasks.map((task, index) =>
+        isCompact ? (
+          <CompactTaskRow key={task.id} task={task} />
+        ) : (
+          <TaskRow key={task.id} task={task} hasDivider={index > 0} isInMeeting />
+        ),
+      )}
       {visibleTasks.length < tasks.length && (
         <Button
           variant="text"

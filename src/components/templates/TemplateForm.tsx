@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { ItemComposer } from '@/components/agenda/ItemComposer';
@@ -37,10 +38,13 @@ export function TemplateForm({ template, isNew }: TemplateFormProps) {
   const summarizeItems = useItemSummary();
   const form = useTemplateForm(template, isNew);
   const { editor } = form;
+  const nameInputRef = useRef<TextInput>(null);
   const { allowLeaving } = useDiscardGuard(form.isDirty);
 
   const save = useAsyncAction(async () => {
     const validTemplate = form.validate();
+    // Focusing scrolls the field and its error into view.
+    if (form.isNameInvalid) nameInputRef.current?.focus();
     if (!validTemplate) return;
     await saveTemplate(validTemplate);
     allowLeaving();
@@ -64,10 +68,12 @@ export function TemplateForm({ template, isNew }: TemplateFormProps) {
       <HeaderBar leading="cancel" title={t(isNew ? 'create' : 'edit')} />
       <ItemList
         editor={editor}
+        hasPresenters={false}
         hasComposer
         header={
           <View style={styles.header}>
             <TextField
+              ref={nameInputRef}
               autoFocus={!template}
               label={t('name')}
               value={form.name}
@@ -92,14 +98,14 @@ export function TemplateForm({ template, isNew }: TemplateFormProps) {
             <ItemRow item={item} index={index} editor={editor} />
           )
         }
-        renderFooter={(onFocusChange) => (
+        renderFooter={(callbacks) => (
           <Field error={form.itemsError}>
             <ItemComposer
               editor={editor}
               hasPresenters={false}
               text={form.entryText}
               onChangeText={form.setEntryText}
-              onFocusChange={onFocusChange}
+              {...callbacks}
             />
           </Field>
         )}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import type { Schemas } from '@/api/types';
+import { SendAgendaButton } from '@/components/announcements/SendAgendaButton';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+
+interface AgendaBarProps {
+  readonly meeting: Schemas['Meeting'];
+  readonly onTakeNotes: () => void;
+}
+
+/** Collapses for the keyboard but stays mounted, because SendAgendaButton's sheets have inputs. */
+export function AgendaBar({ meeting, onTakeNotes }: AgendaBarProps) {
+  const { t } = useTranslation('agenda');
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  return (
+    <View style={isKeyboardVisible && styles.collapsed}>
+      <BottomBar>
+        <ButtonRow>
+          {meeting.canEdit && <SendAgendaButton meeting={meeting} />}
+          <Button
+            icon="edit-note"
+            label={t(meeting.canContribute ? 'takeNotes' : 'readNotes')}
+            onPress={onTakeNotes}
+          />
+        </ButtonRow>
+      </BottomBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  collapsed: { height: 0, overflow: 'hidden' },
+});
