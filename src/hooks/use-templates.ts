@@ -62,7 +62,7 @@ export function useSaveTemplate(): (template: Template) => Promise<void> {
 }
 
 /** Returns summarizeItems, which gives "6 items · 60 min". */
-export function useItemSummary(): (items: Template['items']) => string {
+export function useItemSummary(): (items: Readonly<Template['items']>) => string {
   const { t } = useTranslation(['templates', 'common']);
   return (items) => {
     const minutes = sumMinutes(items);
