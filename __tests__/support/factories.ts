@@ -36,6 +36,7 @@ export function buildParticipant(fields: Fields<'Participant'> = {}): Schemas['P
     name: 'Sam Reyes',
     attendance: null,
     hasAccount: false,
+    isGuest: fields.email === null,
     isOrganizer: false,
     updatedAt: getNextTimestamp(),
     ...fields,

@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { MeetingListHeader, type ListScope } from '@/components/meetings/MeetingListHeader';
 import { MeetingRow } from '@/components/meetings/MeetingRow';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { InvitationCards } from '@/components/team/InvitationCards';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -15,10 +16,12 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useCreateMeeting } from '@/hooks/use-create-meeting';
 import { useMeetingList } from '@/hooks/use-meeting';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
+import { useTheme } from '@/hooks/use-theme';
 import { buildDayRows } from '@/utils/day-rows';
 
 export function MeetingsScreen() {
   const { t } = useTranslation(['meetings', 'common']);
+  const { spacing } = useTheme();
   const createMeeting = useCreateMeeting();
   const [scope, setScope] = useState<ListScope>('upcoming');
   const { data, error, refresh, loadMore, isLoadingMore } = useMeetingList(scope);
@@ -57,7 +60,12 @@ export function MeetingsScreen() {
         contentContainerStyle={contentStyle}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         onEndReached={loadMore}
-        ListHeaderComponent={<SyncBanner />}
+        ListHeaderComponent={
+          <>
+            <SyncBanner />
+            <InvitationCards style={{ marginBottom: spacing.cardGap }} />
+          </>
+        }
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={isLoadingMore ? <Skeleton rowCounts={[1]} /> : null}
       />

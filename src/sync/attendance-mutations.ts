@@ -48,6 +48,7 @@ export function buildGuest(id: string, name: string, updatedAt: string): Partici
     name,
     attendance: 'present',
     hasAccount: false,
+    isGuest: true,
     isOrganizer: false,
     updatedAt,
   };

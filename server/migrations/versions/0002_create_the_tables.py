@@ -506,6 +506,7 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("is_anonymized", sa.Boolean(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "field_timestamps",

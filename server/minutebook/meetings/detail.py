@@ -79,6 +79,7 @@ def describe_participant(participant: Participant, meeting: Meeting) -> JsonObje
         "email": participant.email,
         "name": participant.display_name,
         "attendance": participant.attendance,
+        "is_guest": participant.is_guest,
         "has_account": account is not None,
         "is_organizer": account is not None and is_organizer(meeting, account),
         "updated_at": participant.updated_at,

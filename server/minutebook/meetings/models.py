@@ -130,11 +130,17 @@ class Participant(FieldTimestamps, Base):
     email: Mapped[str | None]
     name: Mapped[str | None]
     attendance: Mapped[Attendance | None]
+    # Set when the person's account is deleted, which also clears email.
+    is_anonymized: Mapped[bool] = mapped_column(default=False)
 
     meeting: Mapped[Meeting] = relationship(back_populates="participants")
     account: Mapped[User | None] = relationship(
         primaryjoin="foreign(Participant.email) == User.email", viewonly=True, lazy="joined"
     )
+
+    @property
+    def is_guest(self) -> bool:
+        return self.email is None and not self.is_anonymized
 
     @property
     def display_name(self) -> str | None:

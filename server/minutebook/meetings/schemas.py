@@ -41,6 +41,7 @@ class ParticipantSchema(ResponseSchema):
     name = fields.String(allow_none=True)
     attendance = Choice(Attendance, allow_none=True)
     has_account = fields.Boolean()
+    is_guest = fields.Boolean()
     is_organizer = fields.Boolean()
     updated_at = Instant()
 

@@ -101,7 +101,8 @@ function PersonRow({ participant, onEdit }: PersonRowProps) {
       title={getDisplayName(person)}
       subtitle={joinDetails([
         isOrganizer && t('people.organizer'),
-        name && (email ?? t('people.guest')),
+        participant.isGuest && t('people.guest'),
+        name && email,
       ])}
       accessory={
         attendance && (
