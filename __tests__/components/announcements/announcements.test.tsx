@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+
+import { findDialogButton } from '@tests/support/dialog';
+import { buildMeeting } from '@tests/support/factories';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+
+const SEND_ROUTE = '/meetings/{meetingId}/agenda/send';
+const MARK_SENT_ROUTE = '/meetings/{meetingId}/agenda/mark-sent';
+const NOTICE_ROUTE = '/meetings/{meetingId}/change-notice';
+const DRAFT = { recipients: ['sam@test.example'], subject: 'Agenda: Board', body: '1. Welcome' };
+const PRINTOUT = { title: 'Agenda: Board', html: '<h1>Board</h1>', text: 'Board' };
+const DELIVERY = {
+  id: 'delivery',
+  email: 'sam@test.example',
+  name: 'Sam Lind',
+  status: 'sent',
+  canCorrectAddress: false,
+};
+const MODAL_TRANSITION_MS = 1000;
+
+async function renderMeeting(fields = {}) {
+  const meeting = buildMeeting(fields);
+  const params = { meetingId: meeting.id };
+  const app = await renderApp({ route: 'Meeting', params, meetings: [meeting] });
+  app.server.on('get', '/meetings/{meetingId}/agenda/mail-draft', () => DRAFT);
+  app.server.on('get', '/meetings/{meetingId}/agenda/printout', () => PRINTOUT);
+  app.server.on('get', '/meetings/{meetingId}/deliveries', () => ({ items: [DELIVERY] }));
+  app.server.on('post', MARK_SENT_ROUTE, () => meeting);
+  app.server.on('post', SEND_ROUTE, () => undefined);
+  app.server.on('post', NOTICE_ROUTE, () => undefined);
+
+  async function choose(name) {
+    await app.user.press(await findDialogButton(name));
+    await advanceTime(MODAL_TRANSITION_MS);
+    await advanceTime(MODAL_TRANSITION_MS);
+  }
+
+  const press = (name) => app.user.press(screen.getByRole('button', { name }));
+  return { ...app, press, choose };
+}
+
+async function composeAgenda(outcome) {
+  const app = await renderMeeting();
+  app.services.mailComposer.isAvailable.mockResolvedValue(true);
+  app.services.mailComposer.composeMail.mockResolvedValue(outcome);
+  await app.press('Send agenda');
+  await app.choose(/Open in my mail app/);
+  return app;
+}
+
+describe('Send agenda', () => {
+  it('hands the server’s draft to the composer', async () => {
+    const { services } = await composeAgenda('sent');
+
+    expect(services.mailComposer.composeMail).toHaveBeenCalledWith(DRAFT);
+  });
+
+  it.each([
+    ['sent', 1],
+    ['cancelled', 0],
+  ])('records the composer’s outcome %s %i times', async (outcome, requestCount) => {
+    const { server } = await composeAgenda(outcome);
+
+    expect(server.getRequests('post', MARK_SENT_ROUTE)).toHaveLength(requestCount);
+  });
+
+  it.each([
+    ['Yes, I sent it', 1],
+    ['Not yet', 0],
+  ])('asks after an unknown outcome, and records “%s” %i times', async (answer, requestCount) => {
+    const { server, choose } = await composeAgenda('unknown');
+
+    await choose(answer);
+
+    expect(server.getRequests('post', MARK_SENT_ROUTE)).toHaveLength(requestCount);
+  });
+
+  it('offers only the server without a composer', async () => {
+    const { press } = await renderMeeting();
+
+    await press('Send agenda');
+
+    expect(await findDialogButton(/Send from Minutebook/)).toBeOnTheScreen();
+    expect(screen.queryByText('Open in my mail app')).toBeNull();
+  });
+
+  it('shows each recipient’s result after the server has sent', async () => {
+    const { press, choose } = await renderMeeting();
+    await press('Send agenda');
+
+    await choose(/Send from Minutebook/);
+
+    expect(await screen.findByText('Sam Lind')).toBeOnTheScreen();
+  });
+
+  it('repeats the batch id after a lost response', async () => {
+    const { press, choose, server, refetch } = await renderMeeting();
+    server.loseNextResponse('post', SEND_ROUTE);
+    await press('Send agenda');
+    await choose(/Send from Minutebook/);
+    await refetch();
+
+    await press('Send agenda');
+    await choose(/Send from Minutebook/);
+
+    const [first, second] = server.getRequests('post', SEND_ROUTE);
+    expect(second.body).toEqual(first.body);
+  });
+});
+
+it('shares the server’s printout of the agenda as PDF', async () => {
+  const { press, choose, services } = await renderMeeting();
+  await press('Share or print');
+
+  await choose('Share as PDF');
+
+  expect(services.pdf.sharePdf).toHaveBeenCalledWith(PRINTOUT);
+});
+
+it.each([
+  ['scheduled', /current date, time and agenda/],
+  ['cancelled', /Everyone is told that .* is cancelled/],
+])('tells participants of a %s meeting after a confirmation', async (status, message) => {
+  const { press, choose, server } = await renderMeeting({ status, hasUnannouncedChange: true });
+  await press('Tell participants');
+  await screen.findByText(message);
+
+  await choose('Send email');
+
+  expect(server.getRequests('post', NOTICE_ROUTE)).toHaveLength(1);
+});
