@@ -42,6 +42,6 @@ test('Files', async ({ page }) => {
 });
 
 test('the page of an expired document link', async ({ page }) => {
-  await page.goto(`${getTestEnvironment().apiUrl}/documents/expired`);
+  await page.goto(`${getTestEnvironment().appUrl}/documents/expired`);
   await captureScreen(page, 'files-expired-link');
 });

@@ -52,10 +52,13 @@ class AgendaDocument:
 
 
 def build_agenda_document(meeting: Meeting) -> AgendaDocument:
+    schedule = describe_schedule(meeting)
+    if meeting.cancelled_at:
+        schedule = " · ".join([gettext("Meeting cancelled"), schedule])
     return AgendaDocument(
         organization_name=meeting.organization.name,
         title=meeting.title,
-        schedule=describe_schedule(meeting),
+        schedule=schedule,
         location=meeting.location,
         video_link=meeting.video_link,
         description=meeting.description,

@@ -25,7 +25,11 @@ def render_agenda_email(email: Email) -> EmailContent | None:
 
 
 def record_agenda_delivery(email: Email) -> None:
-    if email.status == EmailStatus.SENT and (meeting := find_meeting(email)):
+    """Only a batch's first accepted email counts: a late retry does not inform the others."""
+    meeting = find_meeting(email)
+    if meeting is None or email.status != EmailStatus.SENT:
+        return
+    if meeting.agenda_sent_at is None or meeting.agenda_sent_at < email.created_at:
         mark_agenda_sent(meeting)
 
 

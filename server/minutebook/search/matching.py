@@ -3,7 +3,17 @@
 import re
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    func,
+    literal,
+    select,
+)
 
 from minutebook.core.database import db
 from minutebook.notes.models import Note
@@ -36,4 +46,4 @@ def build_indexed_condition(model: type[Note | Task], words: Sequence[str]) -> C
     candidate_ids = db.session.scalars(statement).all()
     if len(candidate_ids) > MAX_CANDIDATE_COUNT:
         return condition
-    return condition & model.id.in_(candidate_ids)
+    return condition & (model.id == any_(literal(candidate_ids, ARRAY(Uuid))))

@@ -65,7 +65,7 @@ def fetch_matches(words: Sequence[str], user: User, query: JsonObject) -> JsonOb
     sources = [limit_source(build(meetings, words, user), query) for build in SOURCE_BUILDERS]
     matches = union_all(*sources).subquery().c
     statement = select(
-        matches,
+        *matches,
         select(AgendaItem.title)
         .where(AgendaItem.id == matches.agenda_item_id)
         .label("agenda_item_title"),

@@ -126,7 +126,7 @@ def select_tasks(meetings: Subquery, words: Sequence[str], user: User) -> Source
             task_status=cast(Task.status, Text),
         )
         .outerjoin_from(Task, meetings, meetings.c.id == Task.meeting_id)
-        .where(is_task_visible(user), build_indexed_condition(Task, words))
+        .where(is_task_visible(user, build_indexed_condition(Task, words)))
     )
 
 

@@ -162,3 +162,24 @@ def test_draft_is_addressed_to_the_others_and_records_nothing(organizer_client, 
 
 def test_participant_cannot_send(participant_client, meeting):
     assert send_agenda(participant_client, meeting).status_code == 403
+
+
+def test_printout_of_a_cancelled_meeting_says_so(participant_client, meeting):
+    meeting.cancelled_at = get_current_time()
+
+    assert "Meeting cancelled" in get_printout(participant_client, meeting)["html"]
+
+
+def test_late_retry_does_not_hide_a_reschedule(organizer_client, meeting, mailer):
+    path = f"/meetings/{meeting.id}"
+    mailer.errors = {"june@example.com": PermanentDeliveryError("550")}
+    send_agenda(organizer_client, meeting)
+    mailer.deliver()
+    organizer_client.patch(path, json={"durationMin": 90})
+    deliveries = organizer_client.get(f"{path}/deliveries?kind=agenda").json["items"]
+    [failed] = [delivery for delivery in deliveries if delivery["status"] == "failed"]
+    mailer.errors = {}
+
+    organizer_client.post(f"{path}/deliveries/{failed['id']}/retry", json={})
+
+    assert (len(mailer.deliver()), meeting.has_unannounced_change) == (1, True)

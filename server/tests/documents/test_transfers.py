@@ -128,7 +128,7 @@ def test_cancelled_meeting_accepts_no_document(organizer_client, meeting):
 def test_full_disk_leaves_neither_row_nor_object(
     organizer_client, meeting, monkeypatch, function_name
 ):
-    # The test client spools its request with a reference that it imported earlier.
+    """os.fsync fails the storage's write; TemporaryFile fails the spooling of the request."""
     monkeypatch.setattr(function_name, raise_no_space)
 
     _, response = upload_file(organizer_client, meeting, bytes(1_000_000))

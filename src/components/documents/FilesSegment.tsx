@@ -64,7 +64,7 @@ export function FilesSegment({ meeting }: { readonly meeting: Schemas['Meeting']
         contentContainerStyle={[contentStyle, styles.content]}
         refreshControl={<PullToRefresh onRefresh={() => refetch(getMeetingResource(meeting.id))} />}
         renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1} style={styles.row}>
+          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
             {'file' in item ? (
               <UploadRow
                 upload={item}
@@ -110,6 +110,4 @@ export function FilesSegment({ meeting }: { readonly meeting: Schemas['Meeting']
 const useStyles = createStyles(({ spacing }) => ({
   segment: { flex: 1 },
   content: { paddingTop: spacing.md },
-  // The trailing icon button has its own inset.
-  row: { paddingRight: spacing.xs },
 }));

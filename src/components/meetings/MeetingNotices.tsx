@@ -43,7 +43,9 @@ export function MeetingNotices({ meeting, segment }: MeetingNoticesProps) {
           style={styles.notice}
         />
       )}
-      <ChangeNotice meeting={meeting} style={styles.notice} />
+      {(segment === 'agenda' || meeting.status === 'cancelled') && (
+        <ChangeNotice meeting={meeting} style={styles.notice} />
+      )}
       {segment === 'agenda' && count > 0 && isOnline && (
         <Banner
           tone="accent"
