@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+
+import { CategoryRow } from '@/components/team/CategoryRow';
+import { fillFields, getButton, pressButton } from '@tests/support/accounts';
+import { buildUser } from '@tests/support/factories';
+import { renderSignedIn } from '@tests/support/render-app';
+import { BOARD, createTeamServer, pressOption } from '@tests/support/team';
+
+async function renderRow(organizationId = buildUser().organization.id) {
+  const onChange = jest.fn();
+  const app = await renderSignedIn(
+    <CategoryRow kind="project" organizationId={organizationId} value={null} onChange={onChange} />,
+    { server: createTeamServer() },
+  );
+  return { ...app, onChange };
+}
+
+async function searchProjects(query: string) {
+  const app = await renderRow();
+  await pressButton(app.user, /Project/);
+  await fillFields({ 'Find or add a project': query });
+  return app;
+}
+
+it('picks a cached project while offline', async () => {
+  const { user, onChange, goOffline } = await renderRow();
+  await goOffline();
+
+  await pressButton(user, /Project/);
+  await pressOption(user, 'Board');
+
+  expect(onChange).toHaveBeenCalledWith(BOARD);
+});
+
+it('adds and picks the typed name', async () => {
+  const { user, onChange } = await searchProjects('Spring fair');
+
+  await pressButton(user, 'Add “Spring fair”');
+
+  expect(onChange).toHaveBeenCalledWith({ id: 'created-id', name: 'Spring fair' });
+});
+
+it('offers the existing project instead of a duplicate', async () => {
+  await searchProjects(' BOARD ');
+
+  expect(screen.getByRole('radio', { name: 'Board' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Add/ })).toBeNull();
+});
+
+it('disables adding while offline', async () => {
+  const { goOffline } = await searchProjects('Spring fair');
+
+  await goOffline();
+
+  expect(getButton('Add “Spring fair”')).toBeDisabled();
+});
+
+it('is read-only for an organization of which the user is not a member', async () => {
+  await renderRow('other-organization-id');
+
+  expect(screen.getByText('Project')).toBeOnTheScreen();
+  expect(screen.queryByRole('button')).toBeNull();
+});

@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillFields, getButton, pressButton } from '@tests/support/accounts';
+import { buildUser } from '@tests/support/factories';
+import { renderApp } from '@tests/support/render-app';
+import { createTeamServer, ORGANIZATION_ROUTE, pressOption, SAM } from '@tests/support/team';
+
+const CHOIR = { ...buildUser().organization, id: 'choir-id', name: 'Hillside Choir' };
+const CHOIR_USER = buildUser({ organization: CHOIR });
+
+function renderInvitation() {
+  const server = createTeamServer();
+  const items = [{ id: 'invitation-id', organizationName: CHOIR.name, inviter: SAM }];
+  server.on('get', '/invitations', () => ({ items }));
+  server.on('post', '/invitations/{invitationId}/decline', () => void items.pop());
+  server.on('post', '/invitations/{invitationId}/accept', () => CHOIR_USER);
+  return renderApp({ route: 'Settings', server });
+}
+
+it('makes an accepted organization the current one', async () => {
+  const { user, getStores } = await renderInvitation();
+
+  await pressButton(user, 'Accept');
+
+  expect(getStores().session.getState().account?.user.organization).toEqual(CHOIR);
+});
+
+it('removes a declined invitation', async () => {
+  const { user } = await renderInvitation();
+
+  await pressButton(user, 'Decline');
+
+  expect(screen.queryByText('Sam Reyes invited you to Hillside Choir')).toBeNull();
+});
+
+it('switches the organization', async () => {
+  const server = createTeamServer();
+  server.on('get', '/organizations', () => ({
+    items: [buildUser().organization, CHOIR].map((each) => ({
+      ...each,
+      role: 'member' as const,
+      memberCount: 2,
+    })),
+  }));
+  server.on('post', `${ORGANIZATION_ROUTE}/select`, () => CHOIR_USER);
+  const { user } = await renderApp({ route: 'Settings', server });
+
+  await pressButton(user, 'Switch organization');
+  await pressOption(user, /Hillside Choir/);
+
+  expect(screen.getByText('Switched to Hillside Choir')).toBeOnTheScreen();
+});
+
+it('moves a removed member to the organization that the server selected', async () => {
+  const { server, refetch } = await renderApp({ route: 'Settings', server: createTeamServer() });
+  server.records.user = CHOIR_USER;
+  server.fail('get', ORGANIZATION_ROUTE, { status: 404, code: 'not_found' });
+
+  await refetch();
+
+  expect(screen.getByRole('heading', { name: 'Hillside Choir' })).toBeOnTheScreen();
+});
+
+it('shows the time zone that was found and saved', async () => {
+  const server = createTeamServer();
+  const zone = { id: 'America/New_York', city: 'New York', country: 'United States' };
+  server.on('get', '/time-zones', () => ({
+    items: [{ ...zone, name: 'Eastern Time', offset: 'UTC-05:00' }],
+  }));
+  const { user } = await renderApp({ route: 'Settings', server });
+
+  await pressButton(user, /Time zone/);
+  await fillFields({ 'City or country': 'eastern' });
+  await pressOption(user, /New York/);
+
+  expect(getButton(/Time zone.*New York/)).toBeOnTheScreen();
+});
