@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { fillFields, getButton, pressButton } from '@tests/support/accounts';
 import { buildUser } from '@tests/support/factories';
@@ -73,5 +73,5 @@ it('shows the time zone that was found and saved', async () => {
   await fillFields({ 'City or country': 'eastern' });
   await pressOption(user, /New York/);
 
-  expect(getButton(/Time zone.*New York/)).toBeOnTheScreen();
+  expect(within(getButton(/Time zone/)).getByText('New York')).toBeOnTheScreen();
 });
