@@ -68,7 +68,7 @@ test('deleting an account keeps a finished meeting and gives no second trial', a
   await page.getByRole('radio', { name: /Sam Lind/ }).click();
   await fillFields(page, { 'Your password': ada.password });
   await clickButton(page, 'Delete my account');
-  await expect(page.getByText(/your account, 1 meeting and 1 task\. It can’t/)).toBeVisible();
+  await expect(page.getByText(/your account, 1\smeeting and 1\stask\. It can’t/)).toBeVisible();
   await clickButton(page, 'Delete forever');
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 

@@ -50,7 +50,9 @@ def create_invitation(admin: Member, email: str) -> None:
 def delete_invitation(invitation_id: UUID, is_visible: ColumnElement[bool]) -> UUID:
     """Return the deleted invitation's organization_id."""
     statement = delete(Invitation).where(Invitation.id == invitation_id, is_visible)
-    organization_id = db.session.scalar(statement.returning(Invitation.organization_id))
+    organization_id: UUID | None = db.session.scalar(
+        statement.returning(Invitation.organization_id)
+    )
     if organization_id is None:
         raise ApiError(404, "not_found", f"invitation_id={invitation_id} was not found")
     return organization_id

@@ -82,6 +82,7 @@ export function CategorySheet({
         !lengthError && (
           <Button
             icon="add"
+            variant={options.length > 0 ? 'soft' : 'primary'}
             label={t('categories.addNamed', { name })}
             isLoading={submission.isPending}
             disabledReason={offlineReason}

@@ -55,7 +55,7 @@ export function MemberRow({ member, organization, hasDivider }: MemberRowProps) 
     <>
       <Row
         hasDivider={hasDivider}
-        gutter={<Avatar person={member} size={36} />}
+        gutter={<Avatar person={member} size={40} />}
         title={isSelf ? t('members.you', { name }) : name}
         subtitle={member.name ? member.email : undefined}
         accessory={member.role === 'admin' && <Badge label={t('roles.admin')} />}
