@@ -7,16 +7,12 @@ export interface AttendanceEntry {
   readonly attendance: Schemas['Attendance'];
 }
 
-export function isGuest(participant: Participant): boolean {
-  return participant.email === null;
-}
-
 /**
  * Lists the invited participants as finishing the meeting would record them: everyone is present
  * until attendance is taken, and from then on anyone unmarked is absent.
  */
 export function listAttendance(participants: readonly Participant[]): AttendanceEntry[] {
-  const invited = participants.filter((participant) => !isGuest(participant));
+  const invited = participants.filter((participant) => !participant.isGuest);
   const defaultAttendance = invited.some(({ attendance }) => attendance) ? 'absent' : 'present';
   return invited.map((participant) => ({
     participant,

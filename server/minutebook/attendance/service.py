@@ -33,5 +33,5 @@ def remove_guest(meeting: Meeting, guest_id: UUID) -> None:
 
 
 def find_guest(meeting: Meeting, guest_id: UUID) -> Participant | None:
-    guests = (each for each in meeting.participants if each.email is None)
+    guests = (each for each in meeting.participants if each.is_guest)
     return next((guest for guest in guests if guest.id == guest_id), None)

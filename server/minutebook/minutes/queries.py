@@ -52,7 +52,7 @@ def load_minutes_source(meeting: Meeting) -> MinutesSource:
         quorum=meeting.quorum,
         edited_summary=get_edited_summary(meeting),
         attendees=[
-            Attendee(each.display_name or each.email or "", each.attendance, each.email is None)
+            Attendee(each.display_name or each.email or "", each.attendance, each.is_guest)
             for each in meeting.participants
         ],
         items=[convert_item(item, approved_minutes) for item in list_agenda_items(meeting)],

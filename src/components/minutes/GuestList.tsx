@@ -8,13 +8,12 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { createStyles } from '@/hooks/use-theme';
 import { useAttendanceActions } from '@/hooks/use-write-actions';
-import { isGuest } from '@/utils/attendance';
 
 export function GuestList({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const styles = useStyles();
   const { t } = useTranslation('minutes');
   const removal = useAsyncAction(useAttendanceActions(meeting.id).removeGuest);
-  const guests = meeting.participants.filter(isGuest);
+  const guests = meeting.participants.filter(({ isGuest }) => isGuest);
   if (guests.length === 0) return null;
   return (
     <View style={styles.list}>
