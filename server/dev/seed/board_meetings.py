@@ -4,7 +4,6 @@ from uuid import UUID
 
 from dev.seed.client import backdate, build_item, get_date, get_item_id, get_time
 from dev.seed.club import ADA, JUNE, PRIYA, SAM, TOMAS, Club, list_participants
-from minutebook.agenda.models import AgendaItem
 from minutebook.core.database import JsonObject, db
 from minutebook.tasks.models import Comment, CommentChannel
 
@@ -82,8 +81,8 @@ def hold_second_meeting(club: Club, previous_meeting: JsonObject) -> JsonObject:
     }
     ada.add_decision(meeting, ROOF, "Set aside £6,000 of reserves for the roof.", motion=motion)
     ada.add_task_note(meeting, ROOF, "Get three roof quotes", SAM, get_date(-3))
-    db.session.get_one(AgendaItem, get_item_id(meeting, FEES)).is_deferred = True
-    db.session.commit()
+    item_path = f"/meetings/{meeting['id']}/agenda-items/{get_item_id(meeting, FEES)}"
+    ada.request("PATCH", item_path, json={"isDeferred": True})
     ada.finish_meeting(meeting, apologies_email=JUNE)
     ada.send_minutes(meeting)
 
@@ -111,3 +110,5 @@ def prepare_current_meeting(club: Club, previous_meeting: JsonObject) -> None:
     ada.add_task_note(meeting, FAIR, "Book the hall", SAM, get_date(4))
     ada.add_task_note(meeting, FAIR, "Design the poster", JUNE, get_date(7))
     ada.add_task_note(meeting, FAIR, "Order name badges", ADA, get_date(2))
+    proposal = {"title": "Bicycle racks by the side door"}
+    club.sam.request("POST", f"/meetings/{meeting['id']}/proposals", json=proposal)

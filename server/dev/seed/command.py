@@ -9,6 +9,7 @@ import minutebook
 from dev.seed.board_meetings import create_board_meetings
 from dev.seed.club import ADA, PASSWORD, TEST_LOGINS, create_club
 from dev.seed.other_meetings import create_other_meetings
+from dev.seed.templates import create_templates
 from minutebook.accounts.models import User
 from minutebook.core.database import db
 
@@ -33,5 +34,6 @@ def seed_database() -> None:
             club = create_club()
             create_board_meetings(club)
             create_other_meetings(club)
+            create_templates(club.ada)
     for email, description in TEST_LOGINS.items():
         click.echo(f"{email:<24} {PASSWORD}  ({description})")
