@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { findDialogButton } from '@tests/support/dialog';
@@ -121,9 +121,10 @@ it('moves a note to another item', async () => {
 
   await pressButton('Move to another item');
   await pressControl('radio', '1. Spring fair');
-  await advanceTime(MODAL_ANIMATION_MS);
 
-  expect(listBodies('patch')).toEqual([buildTimestamped({ agendaItemId: item.id })]);
+  await waitFor(() =>
+    expect(listBodies('patch')).toEqual([buildTimestamped({ agendaItemId: item.id })]),
+  );
 });
 
 it('copies a note', async () => {
