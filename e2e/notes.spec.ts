@@ -153,6 +153,37 @@ test('keeps the visible notes still when a note arrives above them', async ({ pa
     .toBeCloseTo(expectedBox?.y ?? 0, -0.5);
 });
 
+test('keeps the newest note in view when the keyboard takes its space', async ({ page }) => {
+  const ada = await createAccount();
+  const meeting = await createRunningMeeting(ada);
+  await putNotes(ada, meeting, buildNumberedNotes(meeting, 30));
+  await signInAndOpenNotes(page, ada);
+  await expect(getNoteRow(page, 'Remark 30.')).toBeInViewport({ ratio: 1 });
+
+  // The preview has no keyboard; on a phone it shrinks the screen in the same way.
+  await page.setViewportSize({ width: 390, height: 508 });
+
+  await expect(getNoteRow(page, 'Remark 30.')).toBeInViewport({ ratio: 1 });
+});
+
+test('scrolls back to the current item for a new note', async ({ page }) => {
+  const ada = await createAccount();
+  const meeting = await createRunningMeeting(ada);
+  await putNotes(ada, meeting, buildNumberedNotes(meeting, 150));
+  await signInAndOpenNotes(page, ada);
+  await getComposer(page).fill('Budget freeze');
+  await getNoteRow(page, 'Remark 150.').hover();
+  // A wheel event, unlike a drag, does not cancel the list's initial scroll.
+  await expect(async () => {
+    await page.mouse.wheel(0, -20_000);
+    await expect(getNoteRow(page, 'Remark 1.')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await getComposer(page).press('Enter');
+
+  await expect(getNoteRow(page, 'Budget freeze')).toBeInViewport({ ratio: 1 });
+});
+
 test('opens a search result at its note among 1,000', async ({ page }) => {
   const ada = await createAccount();
   const meeting = await createRunningMeeting(ada);

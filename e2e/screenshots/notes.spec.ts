@@ -72,6 +72,35 @@ test('no notes', async ({ page }) => {
   await captureScreen(page, 'notes-too-long');
 });
 
+test('a follow-up with open tasks and minutes to approve', async ({ page }) => {
+  const ada = await createAccount();
+  const previousMeeting = await createRunningMeeting(ada, { startsAt: '2026-12-14T18:30:00Z' });
+  await putNotes(ada, previousMeeting, [
+    { kind: 'task', text: 'Get three roof quotes' },
+    { kind: 'task', text: 'Update the volunteer list', ownerEmail: createEmailAddress('june') },
+  ]);
+  await createRunningMeeting(ada, {
+    previousMeetingId: previousMeeting.id,
+    approvesMinutes: true,
+    agendaItems: [
+      {
+        title: 'Renewal of the lease on the boathouse and the lower field',
+        presenter: 'Maximiliane Featherstonehaugh',
+      },
+    ],
+  });
+  await signInAndOpenNotes(page, ada);
+  await captureScreen(page, 'notes-follow-up');
+
+  await page.getByRole('button', { name: /Renewal of the lease/ }).tap();
+  await page.getByRole('button', { name: 'Item actions' }).tap();
+  await captureScreen(page, 'notes-item-actions');
+
+  await page.getByRole('button', { name: 'Defer to next meeting' }).tap();
+  await page.getByText('Deferred').waitFor();
+  await captureScreen(page, 'notes-deferred');
+});
+
 test('composer', async ({ page }) => {
   await openBoardMeeting(page);
   await captureScreen(page, 'notes-reading');

@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '@/api/types';
 
 import { createEmailAddress, readBody, signIn, type Account } from './accounts';
+import { createMeeting } from './meeting-steps';
 
 type Meeting = Schemas['Meeting'];
 type NoteInput = Omit<Schemas['NoteCreate'], 'updatedAt' | 'kind'> & { kind?: Schemas['NoteKind'] };
@@ -16,10 +17,9 @@ export function createRunningMeeting(
   organizer: Account,
   fields: Partial<Schemas['MeetingCreate']> = {},
 ): Promise<Meeting> {
-  const body = {
+  return createMeeting(organizer, {
     title: 'January board meeting',
     startsAt: new Date().toISOString(),
-    durationMin: 60,
     participants: [{ email: createEmailAddress('sam'), name: 'Sam Reyes' }],
     agendaItems: [
       { title: 'Treasurer’s report', presenter: 'Priya', minutes: 10 },
@@ -27,8 +27,7 @@ export function createRunningMeeting(
       { title: 'Any other business', minutes: 5 },
     ],
     ...fields,
-  };
-  return readBody(organizer.api.POST('/meetings', { body }));
+  });
 }
 
 export function fetchMeeting(account: Account, { id: meetingId }: Meeting): Promise<Meeting> {

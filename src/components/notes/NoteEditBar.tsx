@@ -161,6 +161,6 @@ export function NoteEditBar({ ref, meeting, original, people, ...props }: NoteEd
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.sm },
   buttons: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
 }));

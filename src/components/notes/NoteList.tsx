@@ -48,7 +48,7 @@ export function NoteList({ meeting, rows, scroller, editedNote, ...props }: Note
   const { spacing } = useTheme();
   const { refetch } = useSnapshots();
   const { canContribute, agendaItems, startsAt, finishedAt } = meeting;
-  const { listRef, handleListCommit, handleViewportLayout } = scroller;
+  const { listRef, cancelScroll, handleListCommit, handleViewportLayout } = scroller;
   const contentStyle = useScrollContentStyle(canContribute ? 'bar' : 'window');
 
   function renderContent(row: NoteListRow) {
@@ -125,6 +125,7 @@ export function NoteList({ meeting, rows, scroller, editedNote, ...props }: Note
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={renderRow}
+        onScrollBeginDrag={cancelScroll}
         onCommitLayoutEffect={handleListCommit}
         contentContainerStyle={{ ...contentStyle, paddingTop: spacing.md }}
         keyboardShouldPersistTaps="handled"

@@ -105,5 +105,5 @@ const useStyles = createStyles(({ colors, spacing, sizes, fontScale }) => ({
   },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.accent },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * fontScale },
-  detail: { maxWidth: '40%' },
+  detail: { maxWidth: '30%' },
 }));

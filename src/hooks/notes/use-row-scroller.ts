@@ -11,47 +11,55 @@ export interface ScrollTarget {
   readonly alignment: keyof typeof VIEW_POSITIONS;
 }
 
-/** Returns the row's edges relative to the top of the viewport. */
-function measureRow<Row>(list: FlashListRef<Row>, index: number) {
-  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
-  const top = y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  return { top, bottom: top + height };
-}
-
-function scrollIntoView<Row>(list: FlashListRef<Row>, index: number, viewportHeight: number) {
-  const { top, bottom } = measureRow(list, index);
-  if (top < -viewportHeight || top > 2 * viewportHeight) {
-    // The positions of distant rows are estimates, which scrollToIndex corrects on the way.
-    void list.scrollToIndex({ index, viewPosition: VIEW_POSITIONS.nearest });
-    return;
-  }
-  const distance = top < 0 ? top : Math.min(top, Math.max(0, bottom + ROW_MARGIN - viewportHeight));
-  if (distance === 0) return;
-  list.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + distance, animated: false });
-}
-
-function findRowIndex<Row extends { key: string }>(list: FlashListRef<Row> | null, key: string) {
-  return list?.props.data?.findIndex((row) => row.key === key) ?? -1;
+/** Returns the row's position in the content and in the viewport, or null without such a row. */
+function measureRow<Row extends { key: string }>(list: FlashListRef<Row>, key: string) {
+  const index = list.props.data?.findIndex((row) => row.key === key) ?? -1;
+  const layout = index < 0 ? undefined : list.getLayout(index);
+  if (!layout) return null;
+  const contentTop = layout.y + list.getFirstItemOffset();
+  const viewportTop = contentTop - list.getAbsoluteLastScrollOffset();
+  return { index, height: layout.height, contentTop, viewportTop };
 }
 
 /** Scrolls a FlashList to a row by key, as soon as that row exists and has been laid out. */
 export function useRowScroller<Row extends { key: string }>(initialTarget: ScrollTarget | null) {
   const listRef = useRef<FlashListRef<Row>>(null);
   const targetRef = useRef(initialTarget);
+  const isJumpingRef = useRef(false);
   const viewportHeightRef = useRef<number | null>(null);
 
-  const scrollToTarget = useCallback(() => {
+  const scrollToTarget = useCallback(function alignTarget() {
     const list = listRef.current;
     const target = targetRef.current;
-    const index = target ? findRowIndex(list, target.key) : -1;
-    if (!list || !target || index < 0) return;
-    targetRef.current = null;
-    if (target.alignment !== 'nearest') {
-      const viewPosition = VIEW_POSITIONS[target.alignment];
-      void list.scrollToIndex({ index, viewPosition, viewOffset: -ROW_MARGIN });
+    const row = list && target && measureRow(list, target.key);
+    if (!list || !target || !row) return;
+    const viewportHeight = viewportHeightRef.current ?? list.getWindowSize().height;
+    const maxTop = Math.max(0, viewportHeight - row.height - 2 * ROW_MARGIN);
+    const viewPosition = VIEW_POSITIONS[target.alignment];
+
+    const placeRow = (viewportTop: number) =>
+      list.scrollToOffset({ offset: Math.max(0, row.contentTop - viewportTop), animated: false });
+
+    const isDistant = row.viewportTop < -viewportHeight || row.viewportTop > 2 * viewportHeight;
+    if (isDistant && !isJumpingRef.current) {
+      // A distant row's position is an estimate that changes as the rows around it are measured,
+      // so the target is aligned again at each commit until the jump has ended.
+      isJumpingRef.current = true;
+      void list.scrollToIndex({ index: row.index, viewPosition }).then(() => {
+        alignTarget();
+        isJumpingRef.current = false;
+        targetRef.current = null;
+      });
       return;
     }
-    scrollIntoView(list, index, viewportHeightRef.current ?? list.getWindowSize().height);
+    if (!isJumpingRef.current) targetRef.current = null;
+    if (isJumpingRef.current || target.alignment !== 'nearest') {
+      placeRow(ROW_MARGIN + maxTop * viewPosition);
+    } else if (row.viewportTop < 0) {
+      placeRow(ROW_MARGIN);
+    } else if (row.viewportTop > ROW_MARGIN + maxTop) {
+      placeRow(ROW_MARGIN + maxTop);
+    }
   }, []);
 
   const scrollToRow = useCallback(
@@ -69,15 +77,25 @@ export function useRowScroller<Row extends { key: string }>(initialTarget: Scrol
 
   /** Keeps the row with `anchorKey` in view when the keyboard or the composer would cover it. */
   function handleViewportLayout({ nativeEvent }: LayoutChangeEvent, anchorKey: string): void {
-    const list = listRef.current;
     const previousHeight = viewportHeightRef.current ?? 0;
-    const { height } = nativeEvent.layout;
-    viewportHeightRef.current = height;
-    const index = findRowIndex(list, anchorKey);
-    if (!list || index < 0 || height >= previousHeight) return;
-    const { top } = measureRow(list, index);
-    if (top >= 0 && top < previousHeight) scrollIntoView(list, index, height);
+    viewportHeightRef.current = nativeEvent.layout.height;
+    const anchor = listRef.current && measureRow(listRef.current, anchorKey);
+    const wasVisible = anchor && anchor.viewportTop >= 0 && anchor.viewportTop < previousHeight;
+    if (wasVisible && nativeEvent.layout.height < previousHeight) {
+      targetRef.current ??= { key: anchorKey, alignment: 'nearest' };
+    }
+    scrollToTarget();
   }
 
-  return { listRef, scrollToRow, handleListCommit: scrollToTarget, handleViewportLayout };
+  function cancelScroll(): void {
+    targetRef.current = null;
+  }
+
+  return {
+    listRef,
+    scrollToRow,
+    cancelScroll,
+    handleListCommit: scrollToTarget,
+    handleViewportLayout,
+  };
 }
