@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { clickButton, fillFields, openSettings } from '../support/account-forms';
 import {
@@ -129,4 +129,15 @@ test('account deletion', async ({ page }) => {
   await captureScreen(page, 'delete-account-end');
   await clickButton(page, 'Delete my account');
   await captureScreen(page, 'delete-account-confirm');
+});
+
+test('team while loading and after a failure', async ({ page }) => {
+  const heldRoutes: Route[] = [];
+  await page.route('**/api/v1/organizations/*', (route) => void heldRoutes.push(route));
+  await openSetting(page, await createAccount(), /^Team/);
+  await captureScreen(page, 'team-loading');
+  await page.route('**/api/v1/organizations/*', (route) => route.abort());
+  await Promise.allSettled(heldRoutes.map((route) => route.abort()));
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'team-error');
 });

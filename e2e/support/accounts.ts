@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { components, paths } from '@/api/schema';
 
-import { extractCode, waitForEmail } from './inbox';
+import { extractCode, listEmails, waitForEmail } from './inbox';
 import { getTestEnvironment } from './test-environment';
 
 type Session = components['schemas']['Session'];
@@ -69,7 +69,12 @@ export async function createAccount({
   plan = 'trial',
 }: AccountOptions = {}): Promise<Account> {
   const anonymousApi = createApiClient();
+  // The inbox of a deleted account's address still has its first code.
+  const { length: codeCount } = await listEmails(email, /code/i);
   await anonymousApi.POST('/auth/sign-up-code', { body: { email, language: 'en' } });
+  await expect
+    .poll(() => listEmails(email, /code/i), { intervals: [200] })
+    .toHaveLength(codeCount + 1);
   const code = extractCode(await waitForEmail(email, /code/i));
   const session = await readBody(
     anonymousApi.POST('/auth/sign-up', {

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { HandOverSheet } from '@/components/team/HandOverSheet';
+import { buildMeeting, buildParticipant } from '@tests/support/factories';
+import { renderSignedIn } from '@tests/support/render-app';
+import { pressDialogButton, pressOption } from '@tests/support/team';
+
+const ROUTE = '/meetings/{meetingId}/hand-over';
+
+async function renderSheet({ hasAccount }: { hasAccount: boolean }) {
+  const participant = buildParticipant({ hasAccount });
+  const meeting = buildMeeting({ participants: [participant] });
+  const app = await renderSignedIn(
+    <HandOverSheet isVisible meeting={meeting} onClose={jest.fn()} />,
+  );
+  app.server.on('post', ROUTE, () => meeting);
+  return { ...app, participant };
+}
+
+it('hands the meeting over after a confirmation', async () => {
+  const { user, server, participant } = await renderSheet({ hasAccount: true });
+
+  await pressOption(user, /Sam Reyes/);
+  await pressDialogButton(user, 'Hand over');
+
+  expect(server.getRequests('post', ROUTE)).toMatchObject([
+    { body: { participantId: participant.id } },
+  ]);
+});
+
+it('sends nothing when the confirmation is cancelled', async () => {
+  const { user, server } = await renderSheet({ hasAccount: true });
+
+  await pressOption(user, /Sam Reyes/);
+  await pressDialogButton(user, 'Cancel');
+
+  expect(server.getRequests('post', ROUTE)).toEqual([]);
+});
+
+it('says what to do when no other participant has an account', async () => {
+  await renderSheet({ hasAccount: false });
+
+  expect(screen.getByText(/No other participant has an account yet/)).toBeOnTheScreen();
+});
