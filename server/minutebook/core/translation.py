@@ -35,13 +35,17 @@ def use_language(language: Language) -> Iterator[None]:
         current_language.reset(token)
 
 
+def get_catalog_path(language: Language) -> Path:
+    return CATALOG_DIRECTORY / language / "LC_MESSAGES/messages.po"
+
+
 @cache
 def load_catalog(language: Language) -> NullTranslations:
     """Compile the language's .po file in memory, so that a deployment has no build step."""
     if language == Language.ENGLISH:
         return NullTranslations()
     compiled_catalog = BytesIO()
-    with (CATALOG_DIRECTORY / language / "LC_MESSAGES/messages.po").open("rb") as file:
+    with get_catalog_path(language).open("rb") as file:
         write_mo(compiled_catalog, read_po(file))
     compiled_catalog.seek(0)
     return GNUTranslations(compiled_catalog)

@@ -15,20 +15,31 @@ from minutebook.tasks.models import TaskStatus
 def describe_motion(motion: JsonObject) -> str:
     """Moved by Ada, seconded by Sam, and carried (5 for, 1 against)."""
     is_carried = motion["outcome"] == MotionOutcome.CARRIED
-    outcome = gettext("carried") if is_carried else gettext("defeated")
+    sentence = get_motion_sentence(bool(motion["seconder"]), is_carried) % motion
     votes = describe_votes(motion)
-    if motion["seconder"]:
-        sentence = gettext("Moved by %(mover)s, seconded by %(seconder)s, and %(result)s.")
-    else:
-        sentence = gettext("Moved by %(mover)s and %(result)s.")
-    return sentence % (motion | {"result": f"{outcome} ({votes})" if votes else outcome})
+    return f"{sentence} ({votes})." if votes else f"{sentence}."
+
+
+def get_motion_sentence(is_seconded: bool, is_carried: bool) -> str:
+    """The full stop is omitted, since the votes may precede it."""
+    if is_seconded and is_carried:
+        return gettext("Moved by %(mover)s, seconded by %(seconder)s, and carried")
+    if is_seconded:
+        return gettext("Moved by %(mover)s, seconded by %(seconder)s, and defeated")
+    if is_carried:
+        return gettext("Moved by %(mover)s and carried")
+    return gettext("Moved by %(mover)s and defeated")
 
 
 def describe_votes(motion: JsonObject) -> str:
     abstention_count = motion["abstentions"] or 0
     phrases = {
-        "votes_for": gettext("%(count)d for"),
-        "votes_against": gettext("%(count)d against"),
+        # Translators: Votes in favour of a motion.
+        "votes_for": ngettext("%(count)d for", "%(count)d for", motion["votes_for"] or 0),
+        # Translators: Votes against a motion.
+        "votes_against": ngettext(
+            "%(count)d against", "%(count)d against", motion["votes_against"] or 0
+        ),
         "abstentions": ngettext("%(count)d abstention", "%(count)d abstentions", abstention_count),
     }
     return ", ".join(
@@ -66,6 +77,7 @@ def describe_approval(meeting_title: str, approval_date: date, is_corrected: boo
 
 def describe_task_status(status: TaskStatus) -> str:
     return {
+        # Translators: The status of a task, not the verb.
         TaskStatus.OPEN: gettext("Open"),
         TaskStatus.IN_PROGRESS: gettext("In progress"),
         TaskStatus.DONE: gettext("Done"),

@@ -14,7 +14,8 @@ from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
 from minutebook.core.date_formats import format_long_date
 from minutebook.core.translation import gettext
-from minutebook.tasks.models import ACTIVE_STATUSES, Task, TaskStatus
+from minutebook.minutes.sentences import describe_task_status
+from minutebook.tasks.models import ACTIVE_STATUSES, Task
 
 
 @dataclass(frozen=True)
@@ -40,12 +41,7 @@ class TaskCard:
         return gettext("Your task")
 
     def format_status(self) -> str:
-        return {
-            TaskStatus.OPEN: gettext("Open"),
-            TaskStatus.IN_PROGRESS: gettext("In progress"),
-            TaskStatus.DONE: gettext("Done"),
-            TaskStatus.CANCELLED: gettext("Cancelled"),
-        }[self.task.status]
+        return describe_task_status(self.task.status)
 
     def format_due_date(self) -> str:
         if self.task.due_date is None:

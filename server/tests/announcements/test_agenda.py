@@ -53,7 +53,7 @@ def test_text_lists_times_presenters_open_tasks_and_documents(participant_client
         "2. Open tasks (18:35 · 10 min)",
         "   - Get quotes · Ada Okafor · due 10 Mar 2027",
         "",
-        "Documents",
+        "Files",
         "- Accounts.pdf",
     ]
 

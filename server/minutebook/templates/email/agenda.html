@@ -43,7 +43,7 @@
 {{ caption(_("The agenda has no items yet.")) }}
 {% endif %}
 {% if document_links %}
-{{ overline(_("Documents")) }}
+{{ overline(_("Files")) }}
 {% for document_link in document_links %}
 <p style="margin:0 0 8px">{{ link(document_link.file_name, document_link.url) }}</p>
 {% endfor %}
@@ -52,5 +52,5 @@
 {% endblock %}
 
 {% block footer %}
-{{ _("A free Minutebook account with this email address shows the meeting and its documents in the app.") }}
+{{ _("With a free Minutebook account for this address, you can also see the meeting in the app.") }}
 {% endblock %}

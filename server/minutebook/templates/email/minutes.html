@@ -55,7 +55,7 @@
     {% endif %}
   </p>
   {% endfor %}
-  <p class="muted" style="margin:0;color:#5c656b;font-size:13px;line-height:18px">{{ _("Open a task to mark it done, comment or change its date. No account is needed.") }}</p>
+  <p class="muted" style="margin:0;color:#5c656b;font-size:13px;line-height:18px">{{ _("Open a task to mark it as done, change its date or comment. No account is needed.") }}</p>
 </div>
 {% endif %}
 

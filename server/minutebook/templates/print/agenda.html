@@ -55,7 +55,7 @@
 <p class="muted">{{ _("The agenda has no items yet.") }}</p>
 {% endif %}
 {% if document.file_names %}
-<h2>{{ _("Documents") }}</h2>
+<h2>{{ _("Files") }}</h2>
 <ul>
   {% for file_name in document.file_names %}
   <li>{{ file_name }}</li>
