@@ -6,6 +6,8 @@ from uuid import uuid4
 
 from flask import Flask, Response, g, has_request_context, request
 
+from minutebook.core.log_redaction import redact_record
+
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s request_id=%(request_id)s %(message)s"
 
 logger = logging.getLogger(__name__)
@@ -14,6 +16,8 @@ logger = logging.getLogger(__name__)
 def configure_request_log(app: Flask) -> None:
     handler = logging.StreamHandler()
     handler.addFilter(add_request_id)
+    handler.addFilter(redact_record)
+    logging.getLogger("gunicorn.error").addFilter(redact_record)
     logging.basicConfig(format=LOG_FORMAT, handlers=[handler])
     logging.getLogger("minutebook").setLevel(logging.INFO)
     app.before_request(start_request)
