@@ -19,6 +19,9 @@ from tests.support.mailer import RecordingMailer
 
 load_dotenv()
 
+# tests/faults runs only when it is named on the command line.
+collect_ignore = ["faults"]
+
 hypothesis_settings.register_profile(
     "seeded",
     derandomize=True,
@@ -31,9 +34,14 @@ hypothesis_settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")
-def database_url(pytestconfig):
-    """A temporary database on the server that DATABASE_URL names, built by the migrations."""
-    url = make_url(get_database_url()).set(database=f"minutebook_test_{uuid4().hex}")
+def postgresql_url():
+    return get_database_url()
+
+
+@pytest.fixture(scope="session")
+def database_url(postgresql_url, pytestconfig):
+    """A temporary database on the server that postgresql_url names, built by the migrations."""
+    url = make_url(postgresql_url).set(database=f"minutebook_test_{uuid4().hex}")
     database_url = url.render_as_string(hide_password=False)
     create_database(database_url)
     alembic_config = Config(pytestconfig.rootpath / "alembic.ini")

@@ -15,7 +15,7 @@ class SmtpHandler(StreamRequestHandler):
     def handle(self):
         self.server.connection_count += 1
         self.send_reply("CONNECT")
-        for line in self.rfile:
+        while line := self.rfile.readline():
             command = line[:4].decode().upper()
             self.send_reply(command)
             if command == "DATA":
