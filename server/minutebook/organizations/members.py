@@ -13,12 +13,12 @@ from minutebook.organizations.models import Invitation, Member, Organization, Ro
 from minutebook.organizations.permissions import is_admin
 
 
-def list_members(organization_id: UUID) -> Sequence[Member]:
+def list_members(*organization_ids: UUID) -> Sequence[Member]:
     return db.session.scalars(
         select(Member)
         .join(Member.user)
         .options(contains_eager(Member.user))
-        .where(Member.organization_id == organization_id)
+        .where(Member.organization_id.in_(organization_ids))
         .order_by(func.fold_text(func.coalesce(User.name, User.email)), User.email)
     ).all()
 

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, exists, func, or_, select
+from sqlalchemy.orm import joinedload
 
 from minutebook.accounts.models import User
 from minutebook.agenda.models import CarriedTask
@@ -15,7 +16,7 @@ from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.minutes.models import MinutesVersion
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.notes.models import Note
-from minutebook.organizations.members import list_other_members, needs_successor
+from minutebook.organizations.members import list_members, needs_successor
 from minutebook.organizations.models import Member
 from minutebook.organizations.queries import describe_member
 from minutebook.tasks.models import Task
@@ -63,7 +64,7 @@ def is_own_private_note(user: User) -> ColumnElement[bool]:
 
 def list_own_memberships(user: User) -> Sequence[Member]:
     statement = select(Member).filter_by(user_id=user.id).order_by(Member.organization_id)
-    return db.session.scalars(statement).all()
+    return db.session.scalars(statement.options(joinedload(Member.organization))).all()
 
 
 def describe_deletion(user: User) -> JsonObject:
@@ -95,11 +96,15 @@ def count_rows(model: type[Base], *conditions: ColumnElement[bool]) -> int:
 
 
 def list_successions(user: User) -> list[JsonObject]:
+    memberships = list_own_memberships(user)
+    members = list_members(*(each.organization_id for each in memberships))
     successions = []
-    for member in list_own_memberships(user):
-        other_members = list_other_members(member)
+    for member in memberships:
+        organization = member.organization
+        other_members = [
+            each for each in members if each.organization is organization and each is not member
+        ]
         if needs_successor(member, other_members):
-            organization = member.organization
             candidates = [describe_member(each) for each in other_members]
             successions.append(
                 {"id": organization.id, "name": organization.name, "candidates": candidates}
