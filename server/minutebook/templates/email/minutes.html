@@ -10,10 +10,10 @@
 
 {% macro task_table(table) %}
 <table class="text" cellpadding="0" cellspacing="0" style="width:100%;table-layout:fixed;color:#11181c;font-size:14px;line-height:20px">
-  <tr class="muted" style="color:#5c656b;font-size:12px;letter-spacing:0.8px;text-transform:uppercase">
+  <tr class="muted" style="color:#5c656b;font-size:12px">
     <th align="left" style="padding:4px 0">{{ table.header.title }}</th>
-    <th align="left" style="width:29%;padding:4px 0">{{ table.header.owner }}</th>
-    <th align="left" style="width:21%;padding:4px 0">{{ table.header.due }}</th>
+    <th align="left" style="width:33%;padding:4px 0">{{ table.header.owner }}</th>
+    <th align="left" style="width:24%;padding:4px 0">{{ table.header.due }}</th>
   </tr>
   {% for row in table.rows %}
   <tr>

@@ -25,10 +25,10 @@
 <table>
   <thead>
     <tr>
-      {% if has_start_times %}<th style="width:9%">{{ _("Time") }}</th>{% endif %}
+      {% if has_start_times %}<th style="width:10%">{{ _("Time") }}</th>{% endif %}
       <th>{{ _("Item") }}</th>
       {% if has_presenters %}<th style="width:20%">{{ _("Presenter") }}</th>{% endif %}
-      {% if has_durations %}<th style="width:12%">{{ _("Duration") }}</th>{% endif %}
+      {% if has_durations %}<th style="width:14%">{{ _("Duration") }}</th>{% endif %}
     </tr>
   </thead>
   <tbody>
