@@ -32,7 +32,7 @@ test('acceptance check 3: a meeting from a template has its items in order', asy
   await pressButton(page, 'Save template');
 
   await pressButton(page, /^Fair planning/);
-  await pressButton(page, 'Start a meeting');
+  await pressButton(page, 'Create a meeting');
   await pressButton(page, 'Save meeting');
 
   await expect(page.getByRole('tab', { name: /Agenda/ })).toBeVisible();

@@ -2,6 +2,8 @@ import { resources } from '@/config/i18n';
 
 const PLURAL_SUFFIX = /_(one|many|other)$/;
 const PLACEHOLDER = /{{\s*(\w+)[^}]*}}/g;
+const STRAIGHT_QUOTE = /['"]/;
+const MISSING_NO_BREAK_SPACE = /[^\u00a0](?:[?!;»]|:(?!\/\/))|«[^\u00a0]/;
 
 function flattenMessages(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, value]) =>
@@ -34,6 +36,12 @@ it.each(['es', 'fr', 'it'])('%s has the keys and placeholders of English', (lang
   expect(getPlaceholdersByKey(language)).toEqual(getPlaceholdersByKey('en'));
 });
 
+it('has no-break spaces around French punctuation', () => {
+  const messages = flattenMessages(resources.fr);
+
+  expect(messages.filter(([, text]) => MISSING_NO_BREAK_SPACE.test(text))).toEqual([]);
+});
+
 describe.each(Object.keys(resources))('%s', (language) => {
   it('has exactly the plural forms that the language uses', () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
@@ -43,6 +51,12 @@ describe.each(Object.keys(resources))('%s', (language) => {
     );
 
     expect(getPluralKeys(language).sort()).toEqual(expectedKeys.sort());
+  });
+
+  it('has no straight quotation mark or apostrophe', () => {
+    const messages = flattenMessages(resources[language]);
+
+    expect(messages.filter(([, text]) => STRAIGHT_QUOTE.test(text))).toEqual([]);
   });
 
   it('has no blank message', () => {

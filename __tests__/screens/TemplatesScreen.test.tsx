@@ -51,7 +51,7 @@ it('acceptance check 3: a meeting from a saved template has its items in order',
   }
   await user.press(getButton('Save template'));
 
-  await selectAction(user, /^Fair planning/, 'Start a meeting');
+  await selectAction(user, /^Fair planning/, 'Create a meeting');
   await user.press(await screen.findByRole('button', { name: 'Save meeting' }));
 
   await screen.findByRole('tab', { name: /Agenda/ });
@@ -63,7 +63,7 @@ it('acceptance check 3: a meeting from a saved template has its items in order',
 it('opens Upgrade when a free account starts a meeting', async () => {
   const { user } = await renderTemplates([], buildUser({ plan: 'free' }));
 
-  await selectAction(user, /^One-on-one/, 'Start a meeting');
+  await selectAction(user, /^One-on-one/, 'Create a meeting');
 
   expect(await screen.findByText('Run your own meetings with Pro')).toBeOnTheScreen();
 });
@@ -74,7 +74,7 @@ it('saves a new order, an open edit and an unconfirmed entry', async () => {
   await user.paste(await screen.findByLabelText('Add an item'), 'Raffle (5 min)');
   await user.press(getButton('Reorder “Stalls”'));
   await user.press(getButton('Move down'));
-  await user.paste(screen.getByLabelText('Minutes'), '30');
+  await user.paste(screen.getByLabelText('Duration in minutes'), '30');
 
   await user.press(getButton('Save template'));
 

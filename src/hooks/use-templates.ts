@@ -67,7 +67,7 @@ export function useItemSummary(): (items: Readonly<Template['items']>) => string
   return (items) => {
     const minutes = sumMinutes(items);
     return joinDetails([
-      t('itemCount', { count: items.length }),
+      t('common:itemCount', { count: items.length }),
       minutes > 0 && t('common:duration.minutes', { minutes }),
     ]);
   };

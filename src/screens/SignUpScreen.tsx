@@ -21,7 +21,7 @@ import type { StackScreenProps } from '@/navigation/types';
 import { validateName, validateNewPassword } from '@/utils/account-fields';
 
 export function SignUpScreen({ route }: StackScreenProps<'SignUp'>) {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'common']);
   const client = useApiClient();
   const language = useLanguage();
   const { signIn } = useSessionActions();
@@ -64,7 +64,7 @@ export function SignUpScreen({ route }: StackScreenProps<'SignUp'>) {
 
   return (
     <SubmitScreen
-      submitLabel={t('signUp.continue')}
+      submitLabel={t('common:continue')}
       isSubmitting={flow.openCodeStep.isPending}
       onSubmit={submitDetails}
     >

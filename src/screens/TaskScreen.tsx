@@ -14,7 +14,7 @@ import type { StackScreenProps } from '@/navigation/types';
 const POLL_INTERVAL_MS = 15_000;
 
 export function TaskScreen({ navigation, route }: StackScreenProps<'Task'>) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation(['tasks', 'common']);
   const contentStyle = useScrollContentStyle('window');
   const { data: task, error, refresh } = useTask(route.params.taskId, POLL_INTERVAL_MS);
   if (task) return <TaskDetail key={task.id} task={task} onRefresh={refresh} />;
@@ -27,7 +27,7 @@ export function TaskScreen({ navigation, route }: StackScreenProps<'Task'>) {
         icon="search-off"
         title={t('detail.missingTitle')}
         message={t('detail.missingMessage')}
-        action={{ label: t('detail.goBack'), onPress: navigation.goBack }}
+        action={{ label: t('common:goBack'), onPress: navigation.goBack }}
       />
     );
   }

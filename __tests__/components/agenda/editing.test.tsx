@@ -119,7 +119,7 @@ describe('editing', () => {
     await user.press(getButton(/2\. Budget/));
 
     await user.press(getButton('Sam Reyes'));
-    await user.paste(screen.getByLabelText('Minutes'), '25');
+    await user.paste(screen.getByLabelText('Duration in minutes'), '25');
     await user.press(getButton('Done'));
 
     expect(server.getRequests('patch', ITEM_ROUTE).map(({ body }) => body)).toEqual([
@@ -141,7 +141,7 @@ describe('editing', () => {
     const { user } = await renderAgenda();
     await user.press(getButton(/2\. Budget/));
 
-    await user.paste(screen.getByLabelText('Minutes'), '241');
+    await user.paste(screen.getByLabelText('Duration in minutes'), '241');
     await user.press(getButton('Done'));
 
     expect(screen.getByText('Enter whole minutes, from 0 to 240.')).toBeOnTheScreen();

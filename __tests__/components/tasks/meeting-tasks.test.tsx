@@ -47,7 +47,7 @@ describe('MeetingTasksSegment', () => {
   it('has no composer in a cancelled meeting', async () => {
     await renderSegment(buildMeeting({ status: 'cancelled', canContribute: false }));
 
-    expect(screen.getByText('No task was raised in this meeting.')).toBeOnTheScreen();
+    expect(screen.getByText('No tasks were created in this meeting.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Add a task')).not.toBeOnTheScreen();
   });
 });

@@ -49,7 +49,7 @@ export function UpgradeActions({ billing, onContinue }: UpgradeActionsProps) {
       {plan !== 'pro' && !isOnline && offlineBanner}
       {errorMessage ? <Banner tone="danger" icon="error-outline" message={errorMessage} /> : null}
       {plan !== 'pro' && !isPurchaseAvailable && <PurchaseUnavailableNotice email={supportEmail} />}
-      {canContinue && <Button label={t('actions.continue')} onPress={onContinue} />}
+      {canContinue && <Button label={t('common:continue')} onPress={onContinue} />}
       {isTrialAvailable && <Button {...getButtonProps('startTrial')} />}
       {canBuy && (
         <Button

@@ -31,7 +31,7 @@ interface DeliverySheetProps extends ModalProps {
 
 /** The progress and the result for each recipient of the meeting's latest emails of one kind. */
 export function DeliverySheet({ meetingId, kind, ...modalProps }: DeliverySheetProps) {
-  const { t } = useTranslation(['minutes', 'common']);
+  const { t } = useTranslation(['minutes', 'common', 'accounts']);
   const client = useApiClient();
   const snapshots = useSnapshots();
   const isOnline = useIsOnline();
@@ -100,11 +100,13 @@ export function DeliverySheet({ meetingId, kind, ...modalProps }: DeliverySheetP
         isVisible={correctedDelivery !== null}
         title={t('deliveries.correctAddress')}
         message={t('deliveries.correctAddressMessage')}
-        label={t('deliveries.address')}
+        label={t('accounts:email')}
         initialValue={correctedDelivery?.email}
         submitLabel={t('deliveries.send')}
         inputProps={{ keyboardType: 'email-address', autoCapitalize: 'none', autoCorrect: false }}
-        validate={(text) => (isValidEmailAddress(text) ? null : t('deliveries.invalidAddress'))}
+        validate={(text) =>
+          isValidEmailAddress(text) ? null : t('accounts:fieldErrors.invalidEmail')
+        }
         onSubmit={correctAddress}
         onClose={() => setCorrectedDelivery(null)}
       />

@@ -22,7 +22,7 @@ export const MeetingRow = memo(function MeetingRow({
   item: meeting,
   ...dayProps
 }: DayRow<MeetingSummary>) {
-  const { t } = useTranslation('meetings');
+  const { t } = useTranslation(['meetings', 'common']);
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { id, startsAt, project, agendaItemCount, openTaskCount } = meeting;
@@ -34,7 +34,7 @@ export const MeetingRow = memo(function MeetingRow({
         stripeColor={project ? getProjectColor(project.id) : colors.border}
         title={meeting.title}
         subtitle={joinDetails([
-          agendaItemCount > 0 && t('list.itemCount', { count: agendaItemCount }),
+          agendaItemCount > 0 && t('common:itemCount', { count: agendaItemCount }),
           openTaskCount > 0 && t('list.openTaskCount', { count: openTaskCount }),
           meeting.location ?? (meeting.videoLink && t('videoCall')),
         ])}

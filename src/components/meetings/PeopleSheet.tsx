@@ -106,7 +106,7 @@ function PersonRow({ participant, onEdit }: PersonRowProps) {
       ])}
       accessory={
         attendance && (
-          <Badge label={t(`people.${attendance}`)} tone={ATTENDANCE_TONES[attendance]} />
+          <Badge label={t(`common:attendance.${attendance}`)} tone={ATTENDANCE_TONES[attendance]} />
         )
       }
       trailingControl={

@@ -22,7 +22,7 @@ interface AttendanceRowProps extends AttendanceEntry {
 
 export function AttendanceRow({ participant, attendance, onChange }: AttendanceRowProps) {
   const styles = useStyles();
-  const { t } = useTranslation('minutes');
+  const { t } = useTranslation(['minutes', 'common']);
   const person = { name: participant.name, email: participant.email ?? '' };
   const name = getDisplayName(person);
   return (
@@ -37,7 +37,10 @@ export function AttendanceRow({ participant, attendance, onChange }: AttendanceR
       <SegmentedControl
         label={name}
         trackColor="background"
-        options={OPTIONS.map((option) => ({ ...option, label: t(`attendance.${option.value}`) }))}
+        options={OPTIONS.map((option) => ({
+          ...option,
+          label: t(`common:attendance.${option.value}`),
+        }))}
         value={attendance}
         onChange={onChange}
       />

@@ -31,7 +31,7 @@ interface CurrentMinutesProps {
 
 /** The organizer's preview, or the last sent version for a participant. */
 export function CurrentMinutes({ meetingId, approvingMeetingId }: CurrentMinutesProps) {
-  const { t } = useTranslation('minutes');
+  const { t } = useTranslation(['minutes', 'meetings']);
   const client = useApiClient();
   const createMeeting = useCreateMeeting();
   const getVersionLabel = useVersionLabel();
@@ -52,7 +52,7 @@ export function CurrentMinutes({ meetingId, approvingMeetingId }: CurrentMinutes
   }
 
   const followUpAction = {
-    label: t('scheduleFollowUp'),
+    label: t('meetings:menu.followUp'),
     icon: 'event-repeat',
     onPress: () => createMeeting({ previousMeetingId: meetingId }),
   } as const;

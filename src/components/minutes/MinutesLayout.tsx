@@ -54,7 +54,7 @@ export function MinutesLayout({
           icon="menu-book"
           title={t('unavailable.title')}
           message={t('unavailable.message')}
-          action={{ label: t('unavailable.back'), variant: 'soft', onPress: navigation.goBack }}
+          action={{ label: t('common:goBack'), variant: 'soft', onPress: navigation.goBack }}
         />
       );
     }

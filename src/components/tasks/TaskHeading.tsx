@@ -17,7 +17,7 @@ interface TaskHeadingProps {
 
 export function TaskHeading({ task, onEdit }: TaskHeadingProps) {
   const styles = useStyles();
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation(['tasks', 'common']);
   return (
     <View>
       <View style={styles.titleRow}>
@@ -42,7 +42,7 @@ export function TaskHeading({ task, onEdit }: TaskHeadingProps) {
       ) : null}
       {!task.description && task.canEdit && (
         <Touchable onPress={() => onEdit('description')} style={styles.addDescription}>
-          <AppText color="accentText">{t('detail.addDescription')}</AppText>
+          <AppText color="accentText">{t('common:addDescription')}</AppText>
         </Touchable>
       )}
     </View>

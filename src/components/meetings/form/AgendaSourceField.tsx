@@ -20,7 +20,7 @@ const SOURCE_KINDS = ['blank', 'template', 'followUp'] as const;
 const PREVIEWED_ITEM_COUNT = 4;
 
 export function AgendaSourceField({ form }: { readonly form: MeetingFormState }) {
-  const { t } = useTranslation(['meetings', 'calendar']);
+  const { t } = useTranslation(['meetings', 'calendar', 'common']);
   const [pickerKind, setPickerKind] = useState<AgendaSource['kind'] | null>(null);
   const { values, context, setValues, setFields } = form;
   const { source, calendarImport } = values;
@@ -45,7 +45,7 @@ export function AgendaSourceField({ form }: { readonly form: MeetingFormState })
         <AppText variant="caption" color="textMuted">
           {joinDetails([
             source.template.name,
-            t('list.itemCount', { count: source.template.items.length }),
+            t('common:itemCount', { count: source.template.items.length }),
           ])}
         </AppText>
       )}

@@ -19,7 +19,7 @@ interface FollowUpOptionsProps {
 }
 
 export function FollowUpOptions({ form, source }: FollowUpOptionsProps) {
-  const { t } = useTranslation('meetings');
+  const { t } = useTranslation(['meetings', 'common']);
   const { values, context, setValues, setFields } = form;
   const previous = useMeeting(source.previous.id).data ?? source.previous;
   const taskCount = previous.tasks.filter(isActiveTask).length;
@@ -51,7 +51,7 @@ export function FollowUpOptions({ form, source }: FollowUpOptionsProps) {
         {items.length > 0 && (
           <SwitchRow
             label={t('followUp.repeatAgenda')}
-            description={t('list.itemCount', { count: items.length })}
+            description={t('common:itemCount', { count: items.length })}
             value={source.repeatsAgenda}
             onChange={(repeatsAgenda) => setFields({ source: { ...source, repeatsAgenda } })}
           />

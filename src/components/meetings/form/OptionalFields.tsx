@@ -8,14 +8,14 @@ import { useFieldErrorMessage } from '@/hooks/use-field-error-message';
 import type { MeetingFormState } from '@/hooks/use-meeting-form';
 
 export function OptionalFields({ form }: { readonly form: MeetingFormState }) {
-  const { t } = useTranslation('meetings');
+  const { t } = useTranslation(['meetings', 'common']);
   const getMessage = useFieldErrorMessage();
   const { values, errors, setFields } = form;
   return (
     <>
       <CollapsedField
         multiline
-        buttonLabel={t('form.addDescription')}
+        buttonLabel={t('common:addDescription')}
         label={t('fields.description')}
         value={values.description}
         error={getMessage(errors.description)}
