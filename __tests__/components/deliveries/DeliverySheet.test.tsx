@@ -64,6 +64,14 @@ it('retries a failed email', async () => {
   expect(await screen.findByText('Sending: 1 of 2')).toBeOnTheScreen();
 });
 
+it('retries a skipped email', async () => {
+  const { user } = await renderSheet({ status: 'skipped' });
+
+  await user.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Sending: 1 of 2')).toBeOnTheScreen();
+});
+
 it('skips a failed email', async () => {
   const { server, user } = await renderSheet(FAILED);
   server.on('post', '/meetings/{meetingId}/deliveries/{deliveryId}/skip', () =>

@@ -9,7 +9,7 @@ from minutebook.announcements.printout import build_agenda_subject
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import JsonObject, db
 from minutebook.core.translation import Language, gettext, use_language
-from minutebook.deliveries.service import is_still_participant
+from minutebook.deliveries.service import is_still_participant, is_superseded
 from minutebook.documents.links import LINK_LIFETIME, list_document_links
 from minutebook.mail.messages import EmailContent, render_email
 from minutebook.mail.models import Email, EmailStatus
@@ -64,7 +64,7 @@ def describe_cancellation(meeting: Meeting) -> JsonObject:
 
 def render_cancellation(email: Email, cancellation: JsonObject) -> EmailContent | None:
     meeting = find_meeting(email)
-    if meeting and not (meeting.cancelled_at and is_still_participant(email)):
+    if meeting and not (meeting.cancelled_at and is_deliverable(email)):
         return None
     with use_language(Language(cancellation["language"])):
         return render_email("cancellation", reply_to=email.payload["reply_to"], **cancellation)
@@ -87,6 +87,10 @@ def find_meeting(email: Email) -> Meeting | None:
 
 
 def find_active_meeting(email: Email) -> Meeting | None:
-    """Return the meeting, unless it is cancelled or the recipient has left it."""
+    """Return the meeting, unless it is cancelled or email no longer applies."""
     meeting = find_meeting(email)
-    return meeting if meeting and not meeting.cancelled_at and is_still_participant(email) else None
+    return meeting if meeting and not meeting.cancelled_at and is_deliverable(email) else None
+
+
+def is_deliverable(email: Email) -> bool:
+    return is_still_participant(email) and not is_superseded(email)

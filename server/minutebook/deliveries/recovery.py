@@ -53,7 +53,7 @@ def correct_address(email: Email, meeting: Meeting, address: str, organizer: Use
         raise ApiError(409, "conflict", f"The address of delivery_id={email.id} cannot be changed")
     update_participant(participant, {"email": address}, organizer)
     email.recipient = address
-    email.deduplication_key = build_deduplication_key(email.payload["batch_id"], address)
+    email.deduplication_key = build_deduplication_key(meeting, email.payload["batch_id"], address)
 
 
 def skip_delivery(email: Email) -> None:

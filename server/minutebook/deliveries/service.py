@@ -26,7 +26,7 @@ def queue_deliveries(
             kind=kind,
             recipient=recipient,
             payload=payload | {"batch_id": str(batch_id)},
-            deduplication_key=build_deduplication_key(str(batch_id), recipient),
+            deduplication_key=build_deduplication_key(meeting, str(batch_id), recipient),
             meeting_id=meeting.id,
             caused_by_id=sender.id,
             priority=DEFAULT_PRIORITY,
@@ -35,8 +35,8 @@ def queue_deliveries(
     )
 
 
-def build_deduplication_key(batch_id: str, recipient: str) -> str:
-    return f"batch:{batch_id}:{recipient}"
+def build_deduplication_key(meeting: Meeting, batch_id: str, recipient: str) -> str:
+    return f"batch:{meeting.id}:{batch_id}:{recipient}"
 
 
 def list_recipients(meeting: Meeting) -> list[str]:
@@ -54,13 +54,19 @@ def list_batch_emails(meeting: Meeting, batch_id: UUID) -> Sequence[Email]:
 
 
 def is_batch_complete(meeting: Meeting, batch_id: UUID) -> bool:
-    final_statuses = (EmailStatus.SENT, EmailStatus.SKIPPED)
-    is_unresolved = exists().where(
-        Email.meeting_id == meeting.id,
-        str(batch_id) == BATCH_ID,
-        Email.status.not_in(final_statuses),
+    """Whether SMTP accepted an email, and no other is pending or has failed for a participant."""
+    recipients = list_recipients(meeting)
+    rows = db.session.execute(
+        select(Email.status, Email.recipient).where(
+            Email.meeting_id == meeting.id, str(batch_id) == BATCH_ID
+        )
     )
-    return not db.session.scalar(select(is_unresolved))
+    statuses = {
+        status
+        for status, recipient in rows
+        if status != EmailStatus.FAILED or recipient in recipients
+    }
+    return statuses - {EmailStatus.SKIPPED} == {EmailStatus.SENT}
 
 
 def is_still_participant(email: Email) -> bool:
@@ -68,6 +74,17 @@ def is_still_participant(email: Email) -> bool:
         Participant.meeting_id == email.meeting_id, Participant.email == email.recipient
     )
     return bool(db.session.scalar(select(is_participant)))
+
+
+def is_superseded(email: Email) -> bool:
+    """Whether a later batch has an email of the same kind for the same meeting and recipient."""
+    has_later_email = exists().where(
+        Email.meeting_id == email.meeting_id,
+        Email.kind == email.kind,
+        Email.recipient == email.recipient,
+        Email.created_at > email.created_at,
+    )
+    return bool(db.session.scalar(select(has_later_email)))
 
 
 def describe_latest_batch(meeting: Meeting, kind: EmailKind) -> JsonObject:

@@ -49,7 +49,7 @@ def complete_minutes_email(email: Email) -> None:
 
 
 def update_meeting_status(version: MinutesVersion) -> None:
-    """Set the status to minutesSent if every email of version is sent or skipped."""
+    """Set the status to minutesSent once the batch of version is complete."""
     # Without the lock, two workers that finish together would each see the other's email pending.
     meeting = db.session.get_one(Meeting, version.meeting_id, with_for_update={"key_share": True})
     if is_batch_complete(meeting, version.id):

@@ -76,3 +76,13 @@ def test_cancellation_is_dropped_when_the_meeting_is_restored(organizer_client, 
     organizer_client.post(f"{path}/restore")
 
     assert mailer.deliver() == []
+
+
+def test_second_notice_replaces_the_undelivered_first(organizer_client, path, mailer):
+    organizer_client.patch(path, json=NEW_TIME)
+    send_notice(organizer_client, path)
+    organizer_client.patch(path, json={"durationMin": 90})
+
+    send_notice(organizer_client, path)
+
+    assert len(mailer.deliver()) == 3

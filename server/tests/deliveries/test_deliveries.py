@@ -137,3 +137,35 @@ def test_each_kind_has_its_own_list(organizer_client, meeting):
     send_minutes(organizer_client, meeting)
 
     assert list_deliveries(organizer_client, meeting, "agenda") == {}
+
+
+def test_skipping_every_recipient_leaves_the_meeting_held(organizer_client, meeting):
+    send_minutes(organizer_client, meeting)
+
+    for delivery in list_deliveries(organizer_client, meeting).values():
+        organizer_client.post(f"/meetings/{meeting.id}/deliveries/{delivery['id']}/skip")
+
+    assert meeting.status == "held"
+
+
+def test_skipped_email_can_be_retried(organizer_client, mailer, deliver_with_error):
+    path = deliver_with_error(TemporaryDeliveryError())
+    organizer_client.post(f"{path}/skip")
+
+    organizer_client.post(f"{path}/retry", json={})
+
+    assert [message["To"] for message in mailer.deliver()] == [JUNE]
+
+
+def test_address_corrected_in_the_meeting_completes_the_sending(
+    organizer_client, meeting, mailer, deliver_with_error
+):
+    meeting.participants[1].name = "June Park"
+    deliver_with_error(PermanentDeliveryError())
+    participant_path = f"/meetings/{meeting.id}/participants/{meeting.participants[1].id}"
+    organizer_client.patch(participant_path, json={"email": "june@example.com"})
+
+    send_minutes(organizer_client, meeting)
+    mailer.deliver()
+
+    assert meeting.status == "minutesSent"

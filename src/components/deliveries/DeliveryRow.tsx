@@ -28,6 +28,7 @@ export function DeliveryRow({ delivery, onRetry, onSkip, onCorrectAddress }: Del
   const retry = useAsyncAction(onRetry);
   const skip = useAsyncAction(onSkip);
   const name = getDisplayName(delivery);
+  const isSkipped = delivery.status === 'skipped';
   const buttonProps = { variant: 'soft', size: 'compact', isDisabled: !isOnline } as const;
 
   return (
@@ -43,7 +44,7 @@ export function DeliveryRow({ delivery, onRetry, onSkip, onCorrectAddress }: Del
           />
         }
       />
-      {needsAttention(delivery) && (
+      {(needsAttention(delivery) || isSkipped) && (
         <View role="group" aria-label={name} style={styles.actions}>
           <Button
             {...buttonProps}
@@ -58,12 +59,14 @@ export function DeliveryRow({ delivery, onRetry, onSkip, onCorrectAddress }: Del
               onPress={onCorrectAddress}
             />
           )}
-          <Button
-            {...buttonProps}
-            label={t('deliveries.skip')}
-            isLoading={skip.isPending}
-            onPress={skip.run}
-          />
+          {!isSkipped && (
+            <Button
+              {...buttonProps}
+              label={t('deliveries.skip')}
+              isLoading={skip.isPending}
+              onPress={skip.run}
+            />
+          )}
         </View>
       )}
     </View>
