@@ -48,12 +48,20 @@ def record_comment(task: Task, comment: Comment, actor_email: str) -> None:
 
 
 def mark_tasks_delivered(task_ids: Collection[UUID], recipient: str) -> None:
-    """Cancel the assignment emails of tasks that another email has delivered to recipient."""
+    """Cancel the assignment emails of tasks that another email has delivered to recipient.
+
+    The changes made since an assignment go with it, because that email showed their result.
+    """
+    assigned_task_ids = select(TaskEvent.task_id).where(
+        TaskEvent.task_id.in_(task_ids),
+        TaskEvent.recipient == recipient,
+        TaskEvent.kind == TaskEventKind.ASSIGNMENT,
+    )
     db.session.execute(
         delete(TaskEvent).where(
-            TaskEvent.task_id.in_(task_ids),
+            TaskEvent.task_id.in_(assigned_task_ids.correlate(None)),
             TaskEvent.recipient == recipient,
-            TaskEvent.kind == TaskEventKind.ASSIGNMENT,
+            TaskEvent.kind != TaskEventKind.COMMENT,
         )
     )
 

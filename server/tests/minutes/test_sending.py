@@ -1,19 +1,19 @@
 from concurrent.futures import ThreadPoolExecutor
 from email import message_from_bytes, policy
 from threading import Barrier
+from uuid import uuid4
 
 import pytest
 
 from minutebook.accounts.models import Plan
-from minutebook.core.database import db
 from minutebook.mail.delivery import deliver_due_emails
 from minutebook.mail.outbox import DAILY_RECIPIENT_LIMITS
 from minutebook.meetings.models import MeetingStatus, Participant
-from minutebook.task_emails.events import record_assignment
-from minutebook.task_emails.models import TaskEvent
 from tests.support.factories import create_document, create_meeting, create_note, create_task
 from tests.support.mailer import get_text
 from tests.support.minutes import create_finished_meeting, get_minutes, send_minutes
+from tests.support.notes import add_note, patch_note
+from tests.support.task_emails import deliver_after_delay, put_comment
 
 RECIPIENTS = ["ada@example.com", "june@example.com", "priya@example.com"]
 RUSSIAN_TITLE = "Протокол заседания правления садового товарищества за первый квартал"
@@ -139,12 +139,47 @@ def test_email_links_to_the_documents(organizer_client, meeting, mailer):
 
 
 def test_minutes_email_replaces_the_assignment_email(organizer_client, meeting, mailer):
-    record_assignment(create_task(meeting, owner_email="june@example.com"), "ada@example.com")
+    add_note(organizer_client, meeting, kind="task", ownerEmail="june@example.com")
     send_minutes(organizer_client, meeting)
 
     mailer.deliver()
 
-    assert db.session.query(TaskEvent).count() == 0
+    assert deliver_after_delay(mailer) == []
+
+
+def test_due_date_corrected_before_the_minutes_is_not_emailed(organizer_client, meeting, mailer):
+    note_id = add_note(organizer_client, meeting, kind="task", ownerEmail="june@example.com")
+    patch_note(organizer_client, meeting, note_id, dueDate="2027-03-10")
+    send_minutes(organizer_client, meeting)
+
+    mailer.deliver()
+
+    assert deliver_after_delay(mailer) == []
+
+
+def test_comment_is_emailed_after_the_minutes(organizer_client, meeting, mailer):
+    task_id = uuid4()
+    values = {"kind": "task", "taskId": str(task_id), "ownerEmail": "june@example.com"}
+    add_note(organizer_client, meeting, **values)
+    put_comment(organizer_client, task_id, "The small hall will do.")
+    send_minutes(organizer_client, meeting)
+
+    mailer.deliver()
+
+    [message] = deliver_after_delay(mailer)
+    assert "The small hall will do." in get_text(message)
+
+
+@pytest.mark.parametrize("time_zone", ["America/Los_Angeles", "Asia/Kolkata", "Pacific/Auckland"])
+def test_due_date_is_the_same_in_every_time_zone(organizer_client, meeting, mailer, time_zone):
+    meeting.organization.time_zone = time_zone
+    add_note(organizer_client, meeting, kind="task", dueDate="2027-03-10")
+
+    send_minutes(organizer_client, meeting)
+
+    [text] = [get_text(each) for each in mailer.deliver() if each["To"] == "ada@example.com"]
+    assert "Book the hall | Ada Okafor | 10 Mar" in text
+    assert "Due Wednesday, 10 March 2027" in text
 
 
 def test_workers_that_finish_together_set_the_status(app, organizer_client, meeting, mailer):
