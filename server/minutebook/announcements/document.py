@@ -11,9 +11,8 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from babel.dates import get_timezone_name
-from sqlalchemy import func, select
+from sqlalchemy import select
 
-from minutebook.accounts.people import select_person_name
 from minutebook.agenda.models import AgendaItem, CarriedTask
 from minutebook.agenda.service import list_agenda_items
 from minutebook.core.database import db
@@ -27,6 +26,7 @@ from minutebook.core.translation import gettext
 from minutebook.documents.queries import list_documents
 from minutebook.meetings.models import Meeting
 from minutebook.tasks.models import ACTIVE_STATUSES, Task
+from minutebook.tasks.owners import CARRIED_OWNER_NAME
 
 
 @dataclass(frozen=True)
@@ -115,9 +115,8 @@ def build_lines(meeting: Meeting, items: Sequence[AgendaItem]) -> list[AgendaLin
 
 
 def describe_open_tasks(meeting: Meeting) -> dict[UUID, str]:
-    owner = func.coalesce(select_person_name(Task.owner_email, Task.meeting_id), Task.owner_email)
     rows = db.session.execute(
-        select(Task.id, Task.title, Task.due_date, owner.label("owner"))
+        select(Task.id, Task.title, Task.due_date, CARRIED_OWNER_NAME.label("owner"))
         .join(CarriedTask, CarriedTask.task_id == Task.id)
         .where(CarriedTask.meeting_id == meeting.id, Task.status.in_(ACTIVE_STATUSES))
     )

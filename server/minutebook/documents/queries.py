@@ -7,6 +7,7 @@ from minutebook.core.database import JsonObject, db
 from minutebook.documents.models import Document
 from minutebook.documents.permissions import can_delete_document
 from minutebook.meetings.models import Meeting
+from minutebook.meetings.people import describe_person
 
 
 def list_documents(meeting: Meeting) -> Sequence[Document]:
@@ -21,7 +22,7 @@ def describe_document(document: Document, meeting: Meeting, user: User) -> JsonO
         "file_name": document.file_name,
         "size_bytes": document.size_bytes,
         "mime": document.mime,
-        "uploader": document.uploader,
+        "uploader": describe_person(document.uploader, meeting) if document.uploader else None,
         "created_at": document.created_at,
         "can_delete": can_delete_document(document, meeting, user),
     }

@@ -2,7 +2,6 @@ from datetime import datetime
 
 from sqlalchemy import func, select, update
 
-from minutebook.accounts.people import select_person_name
 from minutebook.agenda.models import CarriedTask
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
@@ -10,6 +9,7 @@ from minutebook.meetings.follow_ups import forward_deferred_items
 from minutebook.meetings.models import Attendance, Meeting
 from minutebook.notes.models import Note
 from minutebook.tasks.models import Task
+from minutebook.tasks.owners import CARRIED_OWNER_NAME
 
 
 def finish_meeting(meeting: Meeting) -> None:
@@ -39,14 +39,9 @@ def complete_attendance(meeting: Meeting) -> None:
 
 
 def store_carried_task_states(meeting: Meeting) -> None:
-    owner_name = func.coalesce(
-        select_person_name(Task.owner_email, CarriedTask.meeting_id),
-        select_person_name(Task.owner_email, Task.meeting_id),
-        Task.owner_email,
-    )
     state = func.jsonb_build_object(
         *("title", Task.title),
-        *("owner", owner_name),
+        *("owner", CARRIED_OWNER_NAME),
         *("due_date", Task.due_date),
         *("status", Task.status),
     )

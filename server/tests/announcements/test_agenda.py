@@ -8,7 +8,13 @@ from minutebook.core.clock import get_current_time
 from minutebook.mail.mailer import PermanentDeliveryError
 from minutebook.tasks.models import TaskStatus
 from tests.support.documents import upload_file
-from tests.support.factories import carry_tasks, create_agenda_item, create_document, create_task
+from tests.support.factories import (
+    carry_tasks,
+    create_agenda_item,
+    create_document,
+    create_meeting,
+    create_task,
+)
 from tests.support.mailer import get_html, get_text
 
 ADDRESSES = ["ada@example.com", "june@example.com", "sam@example.com"]
@@ -183,3 +189,28 @@ def test_late_retry_does_not_hide_a_reschedule(organizer_client, meeting, mailer
     organizer_client.post(f"{path}/deliveries/{failed['id']}/retry", json={})
 
     assert (len(mailer.deliver()), meeting.has_unannounced_change) == (1, True)
+
+
+def test_second_sending_replaces_the_undelivered_first(organizer_client, meeting, mailer):
+    send_agenda(organizer_client, meeting)
+
+    send_agenda(organizer_client, meeting)
+
+    assert sorted(message["To"] for message in mailer.deliver()) == ADDRESSES
+
+
+def test_batch_id_of_another_meeting_does_not_block_the_sending(
+    organizer_client, outsider_client, meeting
+):
+    batch_id = uuid4()
+    send_agenda(outsider_client, create_meeting(outsider_client.user, ADDRESSES), batch_id)
+
+    assert send_agenda(organizer_client, meeting, batch_id).status_code == 204
+
+
+def test_owner_of_a_carried_task_has_their_name_in_this_meeting(organizer_client, meeting):
+    task = create_task(create_meeting(organizer_client.user), owner_email="june@example.com")
+    carry_tasks(meeting, [task])
+    meeting.participants[2].name = "June Park"
+
+    assert "Book the hall · June Park" in get_printout(organizer_client, meeting)["text"]

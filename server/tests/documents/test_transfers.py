@@ -173,3 +173,11 @@ def test_outsider_cannot_download_through_their_own_meeting(
     response = outsider_client.get(path.replace(str(meeting.id), str(own_meeting.id)))
 
     assert response.status_code == 404
+
+
+def test_uploader_without_an_account_name_has_their_participant_name(participant_client, meeting):
+    participant_client.user.name, meeting.participants[1].name = None, "Treasurer Sam"
+
+    _, response = upload_file(participant_client, meeting)
+
+    assert response.json["documents"][0]["uploader"]["name"] == "Treasurer Sam"
