@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from minutebook.accounts.anonymous import ANONYMOUS_EMAILS
 from minutebook.accounts.people import select_person_name
 from minutebook.core.database import db
 from minutebook.core.translation import gettext, ngettext, use_language
@@ -36,7 +37,8 @@ def render_task_update(email: Email) -> EmailContent | None:
             return None
         events = [item for section in sections for item in events_by_task[section.card.task.id]]
         subject, heading = build_titles(sections, events)
-        reply_to = (find_assignment(events) or events[-1]).event.actor_email
+        actor_email = (find_assignment(events) or events[-1]).event.actor_email
+        reply_to = None if actor_email in ANONYMOUS_EMAILS.values() else actor_email
         return render_task_email(email.recipient, subject, heading, sections, reply_to)
 
 

@@ -2,22 +2,27 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, delete, exists, type_coerce
 from sqlalchemy.dialects.postgresql import insert
 
+from minutebook.accounts.anonymous import ANONYMOUS_EMAILS
 from minutebook.core.database import db
 from minutebook.task_emails.models import OrganizationOptOut, TaskOptOut
 from minutebook.tasks.models import Task
 
 
 def accepts_task_email(email: SQLColumnExpression[str] | str) -> ColumnElement[bool]:
-    """The condition on a task for which email has opted out of neither it nor its organization."""
+    """The condition on a task for which email has opted out of neither it nor its organization.
+
+    The address that replaces a deleted account accepts no email.
+    """
+    is_real_address = type_coerce(email, Text).not_in(ANONYMOUS_EMAILS.values())
     has_task_opt_out = exists().where(TaskOptOut.task_id == Task.id, TaskOptOut.email == email)
     has_organization_opt_out = exists().where(
         OrganizationOptOut.organization_id == Task.organization_id,
         OrganizationOptOut.email == email,
     )
-    return ~has_task_opt_out & ~has_organization_opt_out
+    return is_real_address & ~has_task_opt_out & ~has_organization_opt_out
 
 
 def stop_task_emails(task_id: UUID, email: str) -> None:

@@ -1,7 +1,7 @@
 """Removes a deleted account's address from the records that stay.
 
 Access is granted by address, so whatever kept it would pass to the next account with that
-address. Text that people typed and stored versions of the minutes are not changed.
+address. Free text, such as a note, and stored versions of the minutes are not changed.
 """
 
 from typing import Any
@@ -15,25 +15,27 @@ from sqlalchemy import (
     delete,
     exists,
     func,
+    literal,
     null,
     or_,
     select,
     update,
 )
-from sqlalchemy.dialects.postgresql import insert
 
 from minutebook.accounts.anonymous import ANONYMOUS_EMAILS, ANONYMOUS_NAMES_BY_EMAIL
 from minutebook.accounts.models import User
 from minutebook.accounts.people import select_person_name
-from minutebook.agenda.models import CarriedTask
+from minutebook.agenda.models import AgendaItem, CarriedTask
 from minutebook.core.database import db
 from minutebook.mail.models import Email, EmailKind
+from minutebook.mail.outbox import count_remaining_recipients
 from minutebook.meetings.models import Meeting, Participant
 from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.notes.models import Note
 from minutebook.organizations.models import Organization
-from minutebook.task_emails.models import OrganizationOptOut, TaskEvent
+from minutebook.task_emails.models import TaskEvent, TaskEventKind
 from minutebook.tasks.models import ACTIVE_STATUSES, Comment, Task, TaskStatus
+from minutebook.tasks.owners import CARRIED_OWNER_NAME
 
 Expression = SQLColumnExpression[Any]
 
@@ -43,8 +45,10 @@ ANONYMOUS_EMAIL = case(ANONYMOUS_EMAILS, value=Organization.language)
 def anonymize_user(user: User) -> None:
     # Each step finds its rows through an address that a later step removes.
     anonymize_carried_tasks(user)
+    anonymize_presenters(user)
     anonymize_notes(user)
     anonymize_tasks(user)
+    anonymize_assignments(user)
     anonymize_emails(user)
     anonymize_participants(user)
 
@@ -66,12 +70,26 @@ def replace_json_text(column: Expression, key: str, text: Expression) -> ColumnE
     return column.op("||")(func.jsonb_build_object(key, text))
 
 
+def is_user_name(text: Expression, meeting_id: Expression, user: User) -> ColumnElement[bool]:
+    """The condition on text that is the address of user, or their name in one of their meetings."""
+    is_name = text == select_person_name(literal(user.email), meeting_id)
+    return meeting_id.in_(select_visible_meeting_ids(user)) & (is_name | (text == user.email))
+
+
+def anonymize_presenters(user: User) -> None:
+    run_update(
+        update(AgendaItem)
+        .where(is_user_name(AgendaItem.presenter, AgendaItem.meeting_id, user))
+        .values(presenter=select_anonymous_name(AgendaItem.meeting_id))
+    )
+
+
 def anonymize_carried_tasks(user: User) -> None:
     recorded_owner = CarriedTask.state_at_finish["owner"].as_string()
     is_current_owner = exists().where(
         Task.id == CarriedTask.task_id,
         Task.owner_email == user.email,
-        recorded_owner == select_person_name(Task.owner_email, Task.meeting_id),
+        recorded_owner == CARRIED_OWNER_NAME,
     )
     name = select_anonymous_name(CarriedTask.meeting_id)
     run_update(
@@ -92,8 +110,7 @@ def anonymize_notes(user: User) -> None:
         run_update(
             update(Note)
             .where(
-                Note.meeting_id.in_(select_visible_meeting_ids(user)),
-                Note.motion[key].as_string().in_([user.email, user.name or user.email]),
+                is_user_name(Note.motion[key].as_string(), Note.meeting_id, user),
             )
             .values(motion=replace_json_text(Note.motion, key, name))
         )
@@ -121,21 +138,36 @@ def anonymize_tasks(user: User) -> None:
         .where(is_owned, Task.status.in_(ACTIVE_STATUSES), ~has_other_editor(user))
         .values(status=TaskStatus.CANCELLED)
     )
-    # The opt-out keeps reminders and comments from being sent to the anonymous address.
-    opt_outs = select(Organization.id, ANONYMOUS_EMAIL).where(
-        Organization.id.in_(select(Task.organization_id).where(is_owned))
-    )
-    db.session.execute(
-        insert(OrganizationOptOut)
-        .from_select(["organization_id", "email"], opt_outs)
-        .on_conflict_do_nothing()
-    )
     run_update(
         update(Task)
         .where(is_owned, Task.organization_id == Organization.id)
         .values(owner_email=ANONYMOUS_EMAIL)
     )
     run_update(update(Comment).filter_by(author_email=user.email).values(author_email=None))
+
+
+def anonymize_assignments(user: User) -> None:
+    """Keep the unsent assignments by user that their recipient limit allows.
+
+    The other tasks lose their reminders, which would otherwise reach the owners without a limit.
+    """
+    is_unsent = (TaskEvent.actor_id == user.id) & (TaskEvent.kind == TaskEventKind.ASSIGNMENT)
+    allowed_recipients = (
+        select(TaskEvent.recipient)
+        .where(is_unsent, TaskEvent.email_id.is_(None))
+        .distinct()
+        .limit(count_remaining_recipients(user))
+        .correlate(None)
+    )
+    is_allowed = TaskEvent.email_id.is_not(None) | TaskEvent.recipient.in_(allowed_recipients)
+    run_update(
+        update(TaskEvent)
+        .where(is_unsent, is_allowed)
+        .where(Task.id == TaskEvent.task_id, Organization.id == Task.organization_id)
+        .values(actor_id=None, actor_email=ANONYMOUS_EMAIL)
+    )
+    task_ids = select(TaskEvent.task_id).where(is_unsent)
+    run_update(update(Task).where(Task.id.in_(task_ids)).values(reminders_enabled=False))
 
 
 def anonymize_emails(user: User) -> None:

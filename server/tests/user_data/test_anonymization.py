@@ -1,23 +1,31 @@
-from datetime import date
+from datetime import date, time
+from uuid import uuid4
 
 import pytest
 
+from minutebook.accounts.models import Plan
 from minutebook.core.database import Base, db
+from minutebook.mail.outbox import DAILY_RECIPIENT_LIMITS
 from minutebook.minutes.finish import finish_meeting
 from minutebook.notes.models import NoteKind
+from minutebook.reminders.service import queue_reminders
 from minutebook.tasks.models import TaskStatus
 from tests.support.client import ApiClient
 from tests.support.factories import (
     carry_tasks,
+    create_agenda_item,
     create_comment,
     create_meeting,
     create_note,
     create_task,
     create_user,
 )
+from tests.support.mailer import get_text
 from tests.support.minutes import build_motion, create_finished_meeting, get_minutes, send_minutes
+from tests.support.notes import add_note, patch_note
 from tests.support.organizations import delete_account
-from tests.support.task_emails import deliver_after_delay, patch_task, put_comment
+from tests.support.outbox import spend_allowance
+from tests.support.task_emails import OWNER, deliver_after_delay, patch_task, put_comment
 
 
 @pytest.fixture
@@ -143,3 +151,61 @@ def test_task_that_nobody_could_edit_is_cancelled(organizer_client, participant_
     delete_account(organizer_client)
 
     assert task.status == TaskStatus.CANCELLED
+
+
+def test_note_converted_to_a_task_emails_no_anonymous_owner(
+    organizer_client, participant_client, mailer
+):
+    meeting = create_meeting(organizer_client.user, [participant_client.user])
+    note_id = add_note(organizer_client, meeting, ownerEmail="sam@example.com")
+    delete_account(participant_client)
+
+    patch_note(organizer_client, meeting, note_id, kind="task", taskId=str(uuid4()))
+
+    assert deliver_after_delay(mailer) == []
+
+
+def test_no_table_keeps_the_name_that_the_organizer_entered(organizer_client, participant_client):
+    ada, sam = organizer_client.user, participant_client.user
+    meeting = create_meeting(ada, [sam])
+    sam.name, meeting.participants[1].name = None, "Treasurer Sam"
+    create_agenda_item(meeting, presenter="Treasurer Sam")
+    create_note(meeting, kind=NoteKind.DECISION, motion=build_motion(mover="Treasurer Sam"))
+    carry_tasks(meeting, [create_task(create_meeting(ada), owner_email=sam.email)])
+    finish_meeting(meeting)
+
+    delete_account(participant_client)
+
+    assert list_tables_containing("Treasurer Sam") == []
+
+
+def test_accepted_proposal_keeps_no_address(organizer_client, participant_client):
+    meeting = create_meeting(organizer_client.user, [participant_client.user])
+    participant_client.user.name = None
+    path, proposal_id = f"/meetings/{meeting.id}/proposals", str(uuid4())
+    participant_client.post(path, json={"id": proposal_id, "title": "Bike racks"})
+    organizer_client.post(f"{path}/{proposal_id}/accept")
+
+    delete_account(participant_client)
+
+    assert list_tables_containing("sam@example.com") == []
+
+
+def test_pending_assignment_is_still_emailed(participant_client, meeting, mailer):
+    add_note(participant_client, meeting, kind="task", ownerEmail=OWNER)
+
+    delete_account(participant_client)
+
+    [message] = deliver_after_delay(mailer)
+    assert (message["To"], message["Reply-To"]) == (OWNER, None)
+    assert "New task from Deleted account" in get_text(message)
+
+
+def test_assignment_past_the_recipient_limit_causes_no_email(participant_client, meeting, mailer):
+    spend_allowance(participant_client.user, DAILY_RECIPIENT_LIMITS[Plan.FREE])
+    add_note(participant_client, meeting, kind="task", ownerEmail=OWNER, dueDate="2020-01-01")
+
+    delete_account(participant_client)
+    queue_reminders(earliest_time=time.min)
+
+    assert deliver_after_delay(mailer) == []
