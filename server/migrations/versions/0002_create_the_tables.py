@@ -234,6 +234,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_meetings_department_id"), "meetings", ["department_id"], unique=False)
     op.create_index(
+        "ix_meetings_drafts",
+        "meetings",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("starts_at IS NULL AND agenda_sent_at IS NULL"),
+    )
+    op.create_index(
+        "ix_meetings_listing",
+        "meetings",
+        ["id"],
+        unique=False,
+        postgresql_include=["starts_at", "agenda_sent_at", "organizer_id", "created_at"],
+    )
+    op.create_index(
         op.f("ix_meetings_organization_id"), "meetings", ["organization_id"], unique=False
     )
     op.create_index(op.f("ix_meetings_organizer_id"), "meetings", ["organizer_id"], unique=False)
@@ -1001,6 +1015,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_meetings_previous_meeting_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_organizer_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_organization_id"), table_name="meetings")
+    op.drop_index(
+        "ix_meetings_listing",
+        table_name="meetings",
+        postgresql_include=["starts_at", "agenda_sent_at", "organizer_id", "created_at"],
+    )
+    op.drop_index(
+        "ix_meetings_drafts",
+        table_name="meetings",
+        postgresql_where=sa.text("starts_at IS NULL AND agenda_sent_at IS NULL"),
+    )
     op.drop_index(op.f("ix_meetings_department_id"), table_name="meetings")
     op.drop_table("meetings")
     op.drop_index(op.f("ix_invitations_inviter_id"), table_name="invitations")

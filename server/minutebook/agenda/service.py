@@ -8,16 +8,18 @@ from minutebook.agenda.models import MAX_AGENDA_ITEMS, AgendaItem, AgendaItemKin
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
+from minutebook.meetings.permissions import MEETING_ID
+
+AGENDA_ITEMS = (
+    select(AgendaItem)
+    .where(AgendaItem.meeting_id == MEETING_ID)
+    .order_by(AgendaItem.position)
+    .options(joinedload(AgendaItem.carried_tasks))
+)
 
 
 def list_agenda_items(meeting: Meeting) -> Sequence[AgendaItem]:
-    statement = (
-        select(AgendaItem)
-        .where(AgendaItem.meeting_id == meeting.id)
-        .order_by(AgendaItem.position)
-        .options(joinedload(AgendaItem.carried_tasks))
-    )
-    return db.session.scalars(statement).unique().all()
+    return db.session.scalars(AGENDA_ITEMS, {"meeting_id": meeting.id}).unique().all()
 
 
 def get_agenda_item(meeting: Meeting, item_id: UUID) -> AgendaItem:

@@ -13,6 +13,10 @@ from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
 
 from minutebook.core.clock import get_current_time
 
+# The default random_page_cost, meant for spinning disks, makes PostgreSQL read whole tables
+# instead of one user's rows.
+SESSION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
+
 JsonObject = dict[str, Any]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
@@ -68,8 +72,10 @@ def configure_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = build_driver_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,
+        # Reusing the latest connection also reuses its prepared statements.
+        "pool_use_lifo": True,
         # Parameters contain users' text, which must not reach the logs through an exception.
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        "connect_args": {"connect_timeout": 5, "options": SESSION_OPTIONS},
     }
     db.init_app(app)

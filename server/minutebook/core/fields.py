@@ -58,9 +58,7 @@ class Instant(fields.AwareDateTime):
     """An ISO 8601 time with an offset, serialized in UTC as JavaScript's toISOString does."""
 
     def _serialize(self, value: datetime | None, *args: Any, **kwargs: Any) -> str | None:
-        if value is None:
-            return None
-        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+        return None if value is None else format_instant(value)
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> datetime:
         instant = super()._deserialize(value, *args, **kwargs)
@@ -91,6 +89,10 @@ class Choice(fields.Enum[StrEnum]):
 
 class UploadedFile(fields.Raw):
     """A part of a multipart body, loaded as werkzeug's FileStorage."""
+
+
+def format_instant(value: datetime) -> str:
+    return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
 def validate_year(value: date) -> None:

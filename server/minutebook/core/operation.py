@@ -12,6 +12,7 @@ from minutebook.accounts.sessions import authenticate_request, get_current_user
 from minutebook.core.database import db
 from minutebook.core.idempotency import record_request_key
 from minutebook.core.request_data import load_form, load_json_body, load_query
+from minutebook.core.serialization import Serializer, build_serializer
 
 API_PREFIX = "/api/v1"
 
@@ -26,6 +27,7 @@ class Operation:
     form: Schema | None
     query: Schema | None
     response: Schema | None
+    serialize_response: Serializer | None
     media_type: str | None
     status: int
     errors: Sequence[int]
@@ -59,6 +61,7 @@ def api_operation(
         form=form() if form else None,
         query=query() if query else None,
         response=response() if response else None,
+        serialize_response=build_serializer(response()) if response else None,
         media_type=media_type,
         status=status if response or media_type else 204,
         errors=errors,
@@ -112,8 +115,8 @@ def load_arguments(operation: Operation) -> dict[str, Any]:
 def build_response(operation: Operation, result: Any) -> Response:
     if isinstance(result, Response):
         return result
-    if operation.response is None:
+    if operation.serialize_response is None:
         return Response(status=204)
-    response = jsonify(operation.response.dump(result))
+    response = jsonify(operation.serialize_response(result))
     response.status_code = operation.status
     return response

@@ -1,17 +1,20 @@
 """Builds the whole meeting as one user sees it. etag.py covers every table read here."""
 
 from collections.abc import Sequence
+from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 
 from minutebook.accounts.models import User
+from minutebook.accounts.viewer import VIEWER, bind_viewer
 from minutebook.agenda.models import AgendaProposal
 from minutebook.agenda.service import list_agenda_items
 from minutebook.core.database import JsonObject, db
 from minutebook.documents.queries import describe_document, list_documents
-from minutebook.meetings.carry_over import list_uncarried_task_ids
+from minutebook.meetings.carry_over import PREVIOUS_MEETING_ID, list_uncarried_task_ids
 from minutebook.meetings.models import Meeting, Participant
 from minutebook.meetings.permissions import (
+    MEETING_ID,
     can_delete_meeting,
     can_edit_meeting,
     is_organizer,
@@ -20,6 +23,21 @@ from minutebook.meetings.permissions import (
 from minutebook.minutes.permissions import can_read_minutes
 from minutebook.notes.queries import list_meeting_notes
 from minutebook.tasks.queries import list_meeting_tasks
+
+LINKED_MEETINGS = (
+    select(Meeting.id, Meeting.title, Meeting.starts_at, Meeting.previous_meeting_id)
+    .where(
+        (Meeting.id == PREVIOUS_MEETING_ID) | (Meeting.previous_meeting_id == MEETING_ID),
+        select_visible_meeting_ids(VIEWER).filter_by(meeting_id=Meeting.id).exists(),
+    )
+    .order_by(Meeting.created_at)
+)
+
+PROPOSALS = (
+    select(AgendaProposal)
+    .where(AgendaProposal.meeting_id == MEETING_ID)
+    .order_by(AgendaProposal.created_at)
+)
 
 
 def build_meeting_detail(meeting: Meeting, user: User) -> JsonObject:
@@ -86,17 +104,15 @@ def describe_participant(participant: Participant, meeting: Meeting) -> JsonObje
     }
 
 
-def list_linked_meetings(meeting: Meeting, user: User) -> Sequence[Meeting]:
-    is_previous = Meeting.id == meeting.previous_meeting_id
-    is_next = Meeting.previous_meeting_id == meeting.id
-    is_visible = select_visible_meeting_ids(user).filter_by(meeting_id=Meeting.id).exists()
-    statement = select(Meeting).where(is_previous | is_next, is_visible)
-    return db.session.scalars(statement.order_by(Meeting.created_at)).all()
+def list_linked_meetings(meeting: Meeting, user: User) -> Sequence[Row[*tuple[Any, ...]]]:
+    parameters = bind_viewer(
+        user, meeting_id=meeting.id, previous_meeting_id=meeting.previous_meeting_id
+    )
+    return db.session.execute(LINKED_MEETINGS, parameters).all()
 
 
-def list_proposals(meeting: Meeting, user: User) -> Sequence[AgendaProposal]:
+def list_proposals(meeting: Meeting, user: User) -> list[AgendaProposal]:
     """The organizer sees every proposal, and a participant their own."""
-    statement = select(AgendaProposal).where(AgendaProposal.meeting_id == meeting.id)
-    if not is_organizer(meeting, user):
-        statement = statement.where(AgendaProposal.proposer_id == user.id)
-    return db.session.scalars(statement.order_by(AgendaProposal.created_at)).all()
+    proposals = db.session.scalars(PROPOSALS, {"meeting_id": meeting.id})
+    sees_all = is_organizer(meeting, user)
+    return [each for each in proposals if sees_all or each.proposer_id == user.id]

@@ -14,8 +14,6 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     Text,
-    Uuid,
-    bindparam,
     cast,
     func,
     literal_column,
@@ -25,10 +23,12 @@ from sqlalchemy import (
 )
 
 from minutebook.accounts.models import User
+from minutebook.accounts.viewer import VIEWER, bind_viewer
 from minutebook.agenda.models import AgendaItem, AgendaProposal, CarriedTask
 from minutebook.core.database import db
 from minutebook.documents.models import Document
 from minutebook.meetings.models import Meeting, Participant
+from minutebook.meetings.permissions import MEETING_ID
 from minutebook.minutes.models import MinutesVersion
 from minutebook.notes.models import Note
 from minutebook.notes.permissions import is_note_visible
@@ -81,11 +81,9 @@ def build_etag_statement(meeting_id: BindParameter[UUID], user_id: BindParameter
     return select(func.sum(func.hashtextextended(versions.c.version, 0)))
 
 
-ETAG_STATEMENT = build_etag_statement(
-    bindparam("meeting_id", type_=Uuid), bindparam("user_id", type_=Uuid)
-)
+ETAG_STATEMENT = build_etag_statement(MEETING_ID, VIEWER.id)
 
 
 def compute_meeting_etag(meeting: Meeting, user: User) -> str:
     """Call this before building the detail, so that the ETag is never newer than the body."""
-    return str(db.session.scalar(ETAG_STATEMENT, {"meeting_id": meeting.id, "user_id": user.id}))
+    return str(db.session.scalar(ETAG_STATEMENT, bind_viewer(user, meeting_id=meeting.id)))

@@ -2,7 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from minutebook.accounts.models import User
@@ -39,6 +47,17 @@ class Meeting(Base):
     __table_args__ = (
         CheckConstraint("duration_min BETWEEN 5 AND 600", "duration_range"),
         CheckConstraint("finished_at IS NULL OR starts_at IS NOT NULL", "finished_has_date"),
+        # These two let the meeting list filter, sort and count without reading the table.
+        Index(
+            "ix_meetings_listing",
+            "id",
+            postgresql_include=["starts_at", "agenda_sent_at", "organizer_id", "created_at"],
+        ),
+        Index(
+            "ix_meetings_drafts",
+            "id",
+            postgresql_where=text("starts_at IS NULL AND agenda_sent_at IS NULL"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -1,10 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, false, true
+from sqlalchemy import BindParameter, ColumnElement
 
-from minutebook.accounts.models import User
+from minutebook.accounts.viewer import Viewer
 from minutebook.meetings.models import Meeting
-from minutebook.meetings.permissions import is_organizer
 from minutebook.notes.models import Note
 
 
@@ -13,10 +12,8 @@ def is_note_visible(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return ~Note.is_private | (Note.author_id == user_id)
 
 
-def can_edit_note(meeting: Meeting, user: User) -> ColumnElement[bool]:
-    """The condition on a visible note for editing and deleting it."""
-    if meeting.cancelled_at:
-        return false()
-    if is_organizer(meeting, user):
-        return true()
-    return Note.author_id.is_not_distinct_from(user.id)
+def can_edit_note(user: Viewer) -> ColumnElement[bool]:
+    """The condition on a visible note, joined to its meeting, for editing and deleting it."""
+    is_organizer = Meeting.organizer_id.is_not_distinct_from(user.id)
+    is_author = Note.author_id.is_not_distinct_from(user.id)
+    return Meeting.cancelled_at.is_(None) & (is_organizer | is_author)

@@ -4,8 +4,10 @@ from sqlalchemy import RowMapping, case, select
 
 from minutebook.accounts.models import User
 from minutebook.accounts.people import select_person_by_email, select_person_by_user_id
+from minutebook.accounts.viewer import VIEWER, bind_viewer
 from minutebook.core.database import db
 from minutebook.meetings.models import Meeting
+from minutebook.meetings.permissions import MEETING_ID
 from minutebook.notes.models import Note, NoteKind
 from minutebook.notes.permissions import can_edit_note, is_note_visible
 from minutebook.tasks.models import Task
@@ -33,10 +35,14 @@ NOTE_ROWS = (
     .order_by(Note.created_at, Note.id)
 )
 
+MEETING_NOTES = (
+    NOTE_ROWS.add_columns(can_edit_note(VIEWER).label("can_edit"))
+    .join(Meeting, Meeting.id == Note.meeting_id)
+    .where(Note.meeting_id == MEETING_ID, is_note_visible(VIEWER.id))
+)
+
 
 def list_meeting_notes(meeting: Meeting, user: User) -> Sequence[RowMapping]:
     """Return the rows for NoteSchema, in the order in which they were written."""
-    statement = NOTE_ROWS.add_columns(can_edit_note(meeting, user).label("can_edit")).where(
-        Note.meeting_id == meeting.id, is_note_visible(user.id)
-    )
-    return db.session.execute(statement).mappings().all()
+    parameters = bind_viewer(user, meeting_id=meeting.id)
+    return db.session.execute(MEETING_NOTES, parameters).mappings().all()

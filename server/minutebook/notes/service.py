@@ -19,9 +19,10 @@ EDITABLE_FIELDS = ("agenda_item_id", "kind", "text", "owner_email", "due_date", 
 
 def lock_editable_note(meeting: Meeting, note_id: UUID, user: User) -> Note:
     row = db.session.execute(
-        select(Note, can_edit_note(meeting, user))
+        select(Note, can_edit_note(user))
+        .join(Meeting)
         .where(Note.id == note_id, Note.meeting_id == meeting.id, is_note_visible(user.id))
-        .with_for_update(key_share=True)
+        .with_for_update(key_share=True, of=Note)
     ).first()
     if row is None:
         raise ApiError(404, "not_found", f"note_id={note_id} was not found")

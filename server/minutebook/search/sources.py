@@ -1,11 +1,9 @@
 """One SELECT for each searched table, restricted by the rule that also guards its detail."""
 
-from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import (
     Double,
-    Select,
     SQLColumnExpression,
     Subquery,
     Text,
@@ -19,26 +17,26 @@ from sqlalchemy import (
     select,
 )
 
-from minutebook.accounts.models import User
+from minutebook.accounts.viewer import VIEWER
 from minutebook.agenda.models import AgendaItem
+from minutebook.core.pagination import Rows
 from minutebook.meetings.models import Meeting
 from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.minutes.models import Minutes, MinutesVersion
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.notes.models import Note, NoteKind
 from minutebook.notes.permissions import is_note_visible
-from minutebook.search.matching import build_indexed_condition, contains_words
+from minutebook.search.matching import IndexedModel, contains_words, match_words
 from minutebook.search.schemas import SearchResultKind
 from minutebook.tasks.models import Task
 from minutebook.tasks.permissions import is_task_visible
 
 Expression = SQLColumnExpression[Any]
-Source = Select[*tuple[Any, ...]]
 
 KIND_RANKS = {kind.value: rank for rank, kind in enumerate(SearchResultKind)}
 
 
-def select_meetings(user: User) -> Subquery:
+def select_meetings() -> Subquery:
     """The user's meetings, computed once for all sources.
 
     They are sorted like the results, so a search for a common word ends after the newest few.
@@ -51,7 +49,7 @@ def select_meetings(user: User) -> Subquery:
             Meeting.organizer_id,
             func.coalesce(Meeting.starts_at, Meeting.created_at).label("time"),
         )
-        .where(Meeting.id.in_(select_visible_meeting_ids(user)))
+        .where(Meeting.id.in_(select_visible_meeting_ids(VIEWER)))
         .cte()
     )
     return select(visible).order_by(visible.c.time.desc(), visible.c.id.desc()).subquery()
@@ -64,7 +62,7 @@ def select_source(
     text: Expression,
     position: Expression | int = 0,
     **overrides: Expression,
-) -> Source:
+) -> Rows:
     """Select the columns that the sources share. position orders one kind within a meeting."""
     kind_text = cast(kind, Text)
     columns: dict[str, Expression] = {
@@ -84,17 +82,15 @@ def select_source(
     return select(*(column.label(name) for name, column in (columns | overrides).items()))
 
 
-def select_meeting_titles(meetings: Subquery, words: Sequence[str], user: User) -> Source:
+def select_meeting_titles(meetings: Subquery) -> Rows:
     source = select_source(meetings, SearchResultKind.MEETING, meetings.c.id, meetings.c.title)
-    return source.where(contains_words(meetings.c.search_text, words))
+    return source.where(contains_words(meetings.c.search_text))
 
 
-def select_notes(meetings: Subquery, words: Sequence[str], user: User) -> Source:
+def select_notes(meetings: Subquery, rare_in: frozenset[IndexedModel]) -> Rows:
     """A task note is omitted when its task matches too, so that the two are one result."""
     is_task_note = Note.kind == NoteKind.TASK
-    has_matching_task = exists().where(
-        Task.note_id == Note.id, contains_words(Task.search_text, words)
-    )
+    has_matching_task = exists().where(Task.note_id == Note.id, contains_words(Task.search_text))
     return (
         select_source(
             meetings,
@@ -106,12 +102,12 @@ def select_notes(meetings: Subquery, words: Sequence[str], user: User) -> Source
             is_private=Note.is_private,
             owner_email=case((is_task_note, Note.owner_email)),
         )
-        .where(Note.meeting_id == meetings.c.id, is_note_visible(user.id))
-        .where(build_indexed_condition(Note, words), ~is_task_note | ~has_matching_task)
+        .where(Note.meeting_id == meetings.c.id, is_note_visible(VIEWER.id))
+        .where(match_words(Note, rare_in), ~is_task_note | ~has_matching_task)
     )
 
 
-def select_tasks(meetings: Subquery, words: Sequence[str], user: User) -> Source:
+def select_tasks(meetings: Subquery, rare_in: frozenset[IndexedModel]) -> Rows:
     """A task's meeting is omitted unless the user sees it, since its date is not theirs to know."""
     return (
         select_source(
@@ -126,26 +122,26 @@ def select_tasks(meetings: Subquery, words: Sequence[str], user: User) -> Source
             task_status=cast(Task.status, Text),
         )
         .outerjoin_from(Task, meetings, meetings.c.id == Task.meeting_id)
-        .where(is_task_visible(user, build_indexed_condition(Task, words)))
+        .where(is_task_visible(VIEWER, match_words(Task, rare_in)))
     )
 
 
-def select_agenda_items(meetings: Subquery, words: Sequence[str], user: User) -> Source:
+def select_agenda_items(meetings: Subquery) -> Rows:
     return select_source(
         meetings, SearchResultKind.AGENDA_ITEM, AgendaItem.id, AgendaItem.title, AgendaItem.position
-    ).where(AgendaItem.meeting_id == meetings.c.id, contains_words(AgendaItem.search_text, words))
+    ).where(AgendaItem.meeting_id == meetings.c.id, contains_words(AgendaItem.search_text))
 
 
-def select_edited_summaries(meetings: Subquery, words: Sequence[str], user: User) -> Source:
+def select_edited_summaries(meetings: Subquery) -> Rows:
     """The organizer reads the summary as it is now."""
     return (
         select_source(meetings, SearchResultKind.MINUTES, meetings.c.id, Minutes.edited_summary)
-        .where(Minutes.meeting_id == meetings.c.id, meetings.c.organizer_id == user.id)
-        .where(contains_words(Minutes.search_text, words))
+        .where(Minutes.meeting_id == meetings.c.id, meetings.c.organizer_id == VIEWER.id)
+        .where(contains_words(Minutes.search_text))
     )
 
 
-def select_sent_summaries(meetings: Subquery, words: Sequence[str], user: User) -> Source:
+def select_sent_summaries(meetings: Subquery) -> Rows:
     """The other participants read the summary of the last published version."""
     last_number = (
         select(func.max(MinutesVersion.number))
@@ -157,16 +153,18 @@ def select_sent_summaries(meetings: Subquery, words: Sequence[str], user: User) 
     return (
         select_source(meetings, SearchResultKind.MINUTES, meetings.c.id, summary)
         .where(MinutesVersion.meeting_id == meetings.c.id, MinutesVersion.number == last_number)
-        .where(meetings.c.organizer_id.is_distinct_from(user.id))
-        .where(contains_words(MinutesVersion.search_text, words))
+        .where(meetings.c.organizer_id.is_distinct_from(VIEWER.id))
+        .where(contains_words(MinutesVersion.search_text))
     )
 
 
-SOURCE_BUILDERS = (
-    select_meeting_titles,
-    select_notes,
-    select_tasks,
-    select_agenda_items,
-    select_edited_summaries,
-    select_sent_summaries,
-)
+def list_sources(rare_in: frozenset[IndexedModel]) -> list[Rows]:
+    meetings = select_meetings()
+    return [
+        select_meeting_titles(meetings),
+        select_notes(meetings, rare_in),
+        select_tasks(meetings, rare_in),
+        select_agenda_items(meetings),
+        select_edited_summaries(meetings),
+        select_sent_summaries(meetings),
+    ]

@@ -1,46 +1,55 @@
 """The values that the person, project and department filters offer."""
 
-from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, SQLColumnExpression, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from minutebook.accounts.models import User
-from minutebook.accounts.people import select_person_name
+from minutebook.accounts.people import select_person_by_email
+from minutebook.accounts.viewer import VIEWER, bind_viewer
 from minutebook.core.database import JsonObject, db
 from minutebook.organizations.models import Category, Department, Project
 from minutebook.tasks.models import Task
 from minutebook.tasks.permissions import restrict_to_visible_tasks
 
-
-def get_filter_options(user: User) -> JsonObject:
-    return {
-        "owners": list_owners(user),
-        "projects": list_categories(Project, Task.project_id, user),
-        "departments": list_categories(Department, Task.department_id, user),
-    }
+# One CTE, so that the three lists share one read of the visible tasks.
+tasks = restrict_to_visible_tasks(
+    select(Task.owner_email, Task.meeting_id, Task.created_at, Task.project_id, Task.department_id),
+    VIEWER,
+).cte()
 
 
-def list_owners(user: User) -> Sequence[RowMapping]:
-    """Return one row per address, named as on that owner's newest task from a meeting."""
-    columns = select(Task.owner_email, Task.meeting_id, Task.created_at)
-    tasks = restrict_to_visible_tasks(columns, user).subquery()
-    meeting_ids = func.array_agg(aggregate_order_by(tasks.c.meeting_id, tasks.c.created_at.desc()))
-    newest_meeting_id = meeting_ids.filter(tasks.c.meeting_id.is_not(None))[1]
+def select_owners() -> ScalarSelect[Any]:
+    """One person per address, named as on that owner's newest task from a meeting."""
+    email = tasks.c.owner_email.collate("C")
     owners = (
-        select(tasks.c.owner_email.label("email"), newest_meeting_id.label("meeting_id"))
-        .group_by(tasks.c.owner_email)
+        select(tasks.c.owner_email, tasks.c.meeting_id)
+        .ext(distinct_on(email))
+        .order_by(email, tasks.c.meeting_id.is_(None), tasks.c.created_at.desc())
         .subquery()
     )
-    name = select_person_name(owners.c.email, owners.c.meeting_id)
-    statement = select(owners.c.email, name.label("name")).order_by(owners.c.email)
-    return db.session.execute(statement).mappings().all()
+    person = select_person_by_email(owners.c.owner_email, owners.c.meeting_id)
+    return select(person).order_by(owners.c.owner_email).scalar_subquery()
 
 
-def list_categories(
-    model: type[Category], category_id: SQLColumnExpression[UUID | None], user: User
-) -> Sequence[Category]:
-    used_ids = restrict_to_visible_tasks(select(category_id).distinct(), user)
-    statement = select(model).where(model.id.in_(used_ids))
-    return db.session.scalars(statement.order_by(func.lower(model.name), model.id)).all()
+def select_categories(model: type[Category], category_id: ColumnElement[UUID]) -> ScalarSelect[Any]:
+    used_ids = select(category_id).distinct().subquery()
+    return (
+        select(func.json_build_object("id", model.id, "name", model.name))
+        .join_from(used_ids, model, model.id == used_ids.c[0])
+        .order_by(func.lower(model.name), model.id)
+        .scalar_subquery()
+    )
+
+
+FILTER_OPTIONS = select(
+    func.array(select_owners()).label("owners"),
+    func.array(select_categories(Project, tasks.c.project_id)).label("projects"),
+    func.array(select_categories(Department, tasks.c.department_id)).label("departments"),
+)
+
+
+def get_filter_options(user: User) -> JsonObject:
+    return dict(db.session.execute(FILTER_OPTIONS, bind_viewer(user)).mappings().one())

@@ -1,9 +1,20 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, exists, func, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    bindparam,
+    exists,
+    func,
+    or_,
+    select,
+    union_all,
+)
 
 from minutebook.accounts.models import User
+from minutebook.accounts.viewer import VIEWER, Viewer, bind_viewer
 from minutebook.agenda.models import CarriedTask
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
@@ -14,7 +25,7 @@ from minutebook.tasks.models import Task
 
 
 def restrict_to_visible_tasks(
-    statement: Select[*tuple[Any, ...]], user: User
+    statement: Select[*tuple[Any, ...]], user: Viewer
 ) -> CompoundSelect[*tuple[Any, ...]]:
     """The one rule for who sees a task. A task is returned once per branch that it matches.
 
@@ -32,12 +43,12 @@ def restrict_to_visible_tasks(
     )
 
 
-def is_task_visible(user: User, *filters: ColumnElement[bool]) -> ColumnElement[bool]:
+def is_task_visible(user: Viewer, *filters: ColumnElement[bool]) -> ColumnElement[bool]:
     """filters are applied inside each branch, so that fewer ids are joined back to their rows."""
     return Task.id.in_(restrict_to_visible_tasks(select(Task.id).where(*filters), user))
 
 
-def can_edit_task(user: User) -> ColumnElement[bool]:
+def can_edit_task(user: Viewer) -> ColumnElement[bool]:
     organizes_source_meeting = exists().where(
         Meeting.id == Task.meeting_id, Meeting.organizer_id == user.id
     )
@@ -60,23 +71,24 @@ def can_edit_task(user: User) -> ColumnElement[bool]:
     )
 
 
-def can_delete_task(user: User) -> ColumnElement[bool]:
+def can_delete_task(user: Viewer) -> ColumnElement[bool]:
     return func.coalesce(Task.creator_id == user.id, False)
 
 
+IS_VISIBLE_TASK = (Task.id == bindparam("task_id")) & is_task_visible(VIEWER)
+LOCKED_TASK = select(Task).where(IS_VISIBLE_TASK).with_for_update(key_share=True, of=Task)
+CAN_EDIT_TASK = select(can_edit_task(VIEWER)).where(Task.id == bindparam("task_id"))
+
+
 def lock_visible_task(task_id: UUID, user: User) -> Task:
-    task = db.session.scalar(
-        select(Task)
-        .where(Task.id == task_id, is_task_visible(user))
-        .with_for_update(key_share=True, of=Task)
-    )
+    task = db.session.scalar(LOCKED_TASK, bind_viewer(user, task_id=task_id))
     if task is None:
         raise ApiError(404, "not_found", f"task_id={task_id} was not found")
     return task
 
 
 def require_task_editor(task: Task, user: User) -> None:
-    if not db.session.scalar(select(can_edit_task(user)).where(Task.id == task.id)):
+    if not db.session.scalar(CAN_EDIT_TASK, bind_viewer(user, task_id=task.id)):
         raise ApiError(403, "forbidden", f"user_id={user.id} cannot edit task_id={task.id}")
 
 

@@ -8,15 +8,20 @@ from sqlalchemy import BindParameter, ColumnElement, RowMapping, Select, func, s
 
 from minutebook.accounts.models import User
 from minutebook.accounts.people import select_person_by_email, select_person_by_user_id
+from minutebook.accounts.viewer import VIEWER, Viewer, bind_viewer
 from minutebook.agenda.models import CarriedTask
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
-from minutebook.meetings.permissions import select_visible_meeting_ids
+from minutebook.meetings.permissions import MEETING_ID, select_visible_meeting_ids
 from minutebook.organizations.category_references import select_category
 from minutebook.organizations.models import Department, Project
 from minutebook.tasks.models import Comment, Task
-from minutebook.tasks.permissions import can_delete_task, can_edit_task, is_task_visible
+from minutebook.tasks.permissions import (
+    IS_VISIBLE_TASK,
+    can_delete_task,
+    can_edit_task,
+)
 
 TASK_ROWS = select(
     Task.id,
@@ -51,7 +56,7 @@ COMMENT_ROWS = (
 )
 
 
-def select_task_rows(user: User) -> Select[*tuple[Any, ...]]:
+def select_task_rows(user: Viewer) -> Select[*tuple[Any, ...]]:
     """Select every task as user sees it. The caller restricts the rows to visible ones."""
     can_open = select_visible_meeting_ids(user).filter_by(meeting_id=Meeting.id).exists()
     meeting = func.json_build_object("id", Meeting.id, "title", Meeting.title, "can_open", can_open)
@@ -62,9 +67,11 @@ def select_task_rows(user: User) -> Select[*tuple[Any, ...]]:
     )
 
 
+TASK_DETAIL = select_task_rows(VIEWER).where(IS_VISIBLE_TASK)
+
+
 def get_task_detail(task_id: UUID, user: User) -> JsonObject:
-    statement = select_task_rows(user).where(Task.id == task_id, is_task_visible(user))
-    row = db.session.execute(statement).mappings().first()
+    row = db.session.execute(TASK_DETAIL, bind_viewer(user, task_id=task_id)).mappings().first()
     if row is None:
         raise ApiError(404, "not_found", f"task_id={task_id} was not found")
     return {**row, "comments": list_comments(task_id)}
@@ -84,6 +91,11 @@ def is_meeting_task(meeting_id: UUID | BindParameter[UUID]) -> ColumnElement[boo
     )
 
 
+MEETING_TASKS = (
+    select_task_rows(VIEWER).where(is_meeting_task(MEETING_ID)).order_by(Task.created_at, Task.id)
+)
+
+
 def list_meeting_tasks(meeting: Meeting, user: User) -> Sequence[RowMapping]:
-    statement = select_task_rows(user).where(is_meeting_task(meeting.id))
-    return db.session.execute(statement.order_by(Task.created_at, Task.id)).mappings().all()
+    parameters = bind_viewer(user, meeting_id=meeting.id)
+    return db.session.execute(MEETING_TASKS, parameters).mappings().all()
