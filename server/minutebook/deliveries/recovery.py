@@ -12,6 +12,7 @@ from minutebook.deliveries.schemas import DeliveryKind
 from minutebook.deliveries.service import build_deduplication_key, can_correct_address
 from minutebook.mail.handlers import HANDLERS
 from minutebook.mail.models import Email, EmailStatus
+from minutebook.mail.outbox import require_recipient_allowance
 from minutebook.meetings.models import Meeting
 from minutebook.meetings.participants import update_participant
 from minutebook.meetings.permissions import require_not_cancelled
@@ -52,8 +53,24 @@ def correct_address(email: Email, meeting: Meeting, address: str, organizer: Use
     if participant is None or not can_correct_address(email, participant):
         raise ApiError(409, "conflict", f"The address of delivery_id={email.id} cannot be changed")
     update_participant(participant, {"email": address}, organizer)
+    count_failed_recipient(email, organizer)
     email.recipient = address
     email.deduplication_key = build_deduplication_key(meeting, email.payload["batch_id"], address)
+
+
+def count_failed_recipient(email: Email, organizer: User) -> None:
+    """Keep a row for the failed address, so that each correction counts as one more recipient."""
+    require_recipient_allowance(organizer, 1)
+    db.session.add(
+        Email(
+            kind=email.kind,
+            recipient=email.recipient,
+            payload={},
+            caused_by_id=organizer.id,
+            priority=email.priority,
+            status=EmailStatus.FAILED,
+        )
+    )
 
 
 def skip_delivery(email: Email) -> None:

@@ -27,7 +27,7 @@ def list_deliveries(meeting_id: UUID, query: JsonObject) -> JsonObject:
 
 
 @blueprint.post("/meetings/<uuid:meeting_id>/deliveries/<uuid:delivery_id>/retry")
-@api_operation(body=DeliveryRetrySchema, response=DeliveryListSchema, errors=[403, 404, 409])
+@api_operation(body=DeliveryRetrySchema, response=DeliveryListSchema, errors=[403, 404, 409, 429])
 def retry_delivery(meeting_id: UUID, delivery_id: UUID, body: JsonObject) -> JsonObject:
     """Attempt an undelivered email again, after correcting the participant's address if given."""
     email = recovery.lock_delivery(meeting_id, delivery_id)

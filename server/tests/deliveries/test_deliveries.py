@@ -1,9 +1,12 @@
 import pytest
 
+from minutebook.accounts.models import Plan
 from minutebook.mail.delivery import claim_next_email
 from minutebook.mail.mailer import PermanentDeliveryError, TemporaryDeliveryError
+from minutebook.mail.outbox import DAILY_RECIPIENT_LIMITS
 from tests.support.factories import create_meeting, create_task
 from tests.support.minutes import create_finished_meeting, list_deliveries, send_minutes
+from tests.support.outbox import spend_allowance
 
 JUNE = "june@exmaple.com"
 
@@ -169,3 +172,17 @@ def test_address_corrected_in_the_meeting_completes_the_sending(
     mailer.deliver()
 
     assert meeting.status == "minutesSent"
+
+
+def test_each_corrected_address_counts_against_the_recipient_limit(
+    organizer_client, meeting, mailer, deliver_with_error
+):
+    path = deliver_with_error(PermanentDeliveryError())
+    spend_allowance(organizer_client.user, DAILY_RECIPIENT_LIMITS[Plan.PRO] - 4)
+    mailer.errors["june@example.org"] = PermanentDeliveryError()
+    organizer_client.post(f"{path}/retry", json={"email": "june@example.org"})
+    mailer.deliver()
+
+    response = organizer_client.post(f"{path}/retry", json={"email": "june@example.com"})
+
+    assert response.json["error"]["code"] == "recipient_limit"
