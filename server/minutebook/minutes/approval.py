@@ -1,5 +1,6 @@
 """Approval of a meeting's minutes at its follow-up."""
 
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
@@ -12,7 +13,11 @@ from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.core.translation import Language, gettext, use_language
 from minutebook.meetings.models import Meeting
-from minutebook.meetings.permissions import can_edit_meeting, lock_editable_meeting
+from minutebook.meetings.permissions import (
+    can_edit_meeting,
+    get_visible_meeting,
+    lock_editable_meeting,
+)
 from minutebook.minutes import versions
 from minutebook.minutes.permissions import require_finished
 from minutebook.minutes.schemas import ApprovalStatus
@@ -67,6 +72,14 @@ def get_approval_status(previous_meeting: Meeting | None) -> ApprovalStatus:
     if not published_versions:
         return ApprovalStatus.NOT_SENT
     return ApprovalStatus.APPROVED if published_versions[0].approved_at else ApprovalStatus.PENDING
+
+
+def lock_approving_meeting(meeting_id: UUID, user: User) -> Meeting:
+    """Like lock_editable_meeting, but in the order of every other write: earlier meeting first."""
+    previous_meeting_id = get_visible_meeting(meeting_id, user).previous_meeting_id
+    statement = select(Meeting.id).filter_by(id=previous_meeting_id)
+    db.session.execute(statement.with_for_update(key_share=True))
+    return lock_editable_meeting(meeting_id, user)
 
 
 def lock_previous_meeting(meeting: Meeting, user: User) -> Meeting:

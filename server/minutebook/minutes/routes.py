@@ -108,7 +108,7 @@ def get_approval(meeting_id: UUID) -> JsonObject:
 def approve_previous_minutes(meeting_id: UUID, body: JsonObject) -> JsonObject:
     """Record that this meeting approved the previous minutes, which makes them immutable."""
     user = get_current_user()
-    meeting = lock_editable_meeting(meeting_id, user)
+    meeting = approval.lock_approving_meeting(meeting_id, user)
     approval.approve_previous_minutes(meeting, user, body["fingerprint"])
     return approval.describe_approval_state(meeting, user)
 
@@ -118,7 +118,7 @@ def approve_previous_minutes(meeting_id: UUID, body: JsonObject) -> JsonObject:
 def share_previous_minutes(meeting_id: UUID) -> JsonObject:
     """Let this meeting's participants read one version of the previous minutes."""
     user = get_current_user()
-    meeting = lock_editable_meeting(meeting_id, user)
+    meeting = approval.lock_approving_meeting(meeting_id, user)
     approval.share_previous_minutes(meeting, user)
     return approval.describe_approval_state(meeting, user)
 

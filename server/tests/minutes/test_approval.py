@@ -1,7 +1,9 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import event
 
+from minutebook.core.database import db
 from minutebook.minutes.approval import add_approval_item
 from tests.support.factories import create_meeting, create_note
 from tests.support.minutes import (
@@ -223,3 +225,22 @@ def test_approved_printout_has_a_signature_line(organizer_client, previous_meeti
     response = organizer_client.get(f"/minutes-versions/{version['id']}/printout")
 
     assert "Signature of the chair" in response.json["html"]
+
+
+@pytest.mark.parametrize("send_request", [share, approve])
+def test_previous_meeting_is_locked_before_the_follow_up(
+    organizer_client, previous_meeting, follow_up, send_request
+):
+    """Finishing a meeting and deferring an item lock in that order; the reverse can deadlock."""
+    locked_ids = []
+
+    def record_lock(statement, parameters, **_kwargs):
+        if statement.endswith("FOR NO KEY UPDATE"):
+            locked_ids.extend(parameters.values())
+
+    event.listen(db.engine, "before_cursor_execute", record_lock, named=True)
+
+    send_request(organizer_client, follow_up)
+
+    event.remove(db.engine, "before_cursor_execute", record_lock)
+    assert locked_ids[:2] == [previous_meeting.id, follow_up.id]
