@@ -20,7 +20,7 @@ from minutebook.documents.models import Document
 from minutebook.meetings.models import Meeting, Participant
 from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.minutes.models import Minutes, MinutesVersion
-from minutebook.minutes.permissions import IS_PUBLISHED
+from minutebook.minutes.permissions import is_version_visible
 from minutebook.notes.models import Note
 from minutebook.notes.permissions import is_note_visible
 from minutebook.notes.queries import NOTE_ROWS
@@ -93,8 +93,8 @@ def select_meeting_sections(user: User) -> dict[str, Rows]:
             Note.meeting_id.in_(meeting_ids), is_note_visible(user.id)
         ),
         "documents": select_children(Document, "id file_name size_bytes mime created_at"),
-        "minutes": select_children(MinutesVersion, "sent_at approved_at document")
-        .where(IS_PUBLISHED)
+        "minutes": select_columns(MinutesVersion, "meeting_id sent_at approved_at document")
+        .where(is_version_visible(user))
         .order_by(MinutesVersion.created_at),
         "minutes_summaries": select_columns(Minutes, "meeting_id edited_summary").where(
             Minutes.meeting_id.in_(organized_ids)

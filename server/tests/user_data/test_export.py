@@ -1,6 +1,7 @@
 import json
 
 from minutebook.agenda_templates.models import Template
+from minutebook.minutes.versions import get_current_document, store_version
 from minutebook.user_data.export import BATCH_ROW_COUNT
 from tests.support.factories import (
     create_agenda_item,
@@ -88,3 +89,14 @@ def test_export_spans_several_batches(organizer_client):
         create_note(meeting)
 
     assert len(json.loads(export_text(organizer_client))["notes"]) == BATCH_ROW_COUNT + 1
+
+
+def test_export_has_minutes_that_were_shared_for_approval(organizer_client, participant_client):
+    previous_meeting = create_finished_meeting(organizer_client.user, title="December")
+    version = store_version(previous_meeting, get_current_document(previous_meeting))
+    meeting = create_meeting(organizer_client.user, [participant_client.user])
+    create_agenda_item(meeting, minutes_version_id=version.id)
+
+    minutes = json.loads(export_text(participant_client))["minutes"]
+
+    assert [each["document"]["title"] for each in minutes] == ["December"]
