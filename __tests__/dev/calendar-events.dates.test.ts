@@ -1,6 +1,5 @@
+import { parseCalendarEvent } from '@/utils/parsers/calendar-event/parse-calendar-event';
 import { buildSampleOccurrences } from '@dev/stand-ins/calendar-events';
-
-import { parseCalendarEvent } from '@/utils/parse-calendar-event';
 
 it.each([
   ['Finance review', 'https://teams.microsoft.com/', 3],

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getToday } from '@/utils/calendar-date';
-import { countTasks } from '@/utils/filter-tasks';
+import { countTasks } from '@/utils/tasks/filter-tasks';
 import { buildMeeting, buildTask, buildTaskNote } from '@tests/support/factories';
 import { advanceTime, renderApp, runAndSettle } from '@tests/support/render-app';
 import { createServer } from '@tests/support/server';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
-import { applyAgendaChange, type AgendaChange, type NewItem } from '@/utils/agenda-changes';
+import { applyAgendaChange, type AgendaChange, type NewItem } from '@/utils/agenda/agenda-changes';
 
 import { buildAgendaItem, buildMeeting } from './factories';
 import { renderApp } from './render-app';

@@ -1,7 +1,7 @@
 import type { TaskQuery } from '@/api/tasks';
 import type { Schemas } from '@/api/types';
 import { buildTask } from '@/sync/task-mutations';
-import { countTasks, filterTasks } from '@/utils/filter-tasks';
+import { countTasks, filterTasks } from '@/utils/tasks/filter-tasks';
 
 import {
   deleteTask,

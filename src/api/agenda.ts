@@ -1,4 +1,4 @@
-import type { AgendaChange } from '@/utils/agenda-changes';
+import type { AgendaChange } from '@/utils/agenda/agenda-changes';
 
 import type { ApiClient } from './client';
 import type { Schemas } from './types';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { createBillingService } from '@/services/billing';
 
+import { useIsOnline } from './sync/use-connectivity';
 import { useApiClient } from './use-api-client';
 import { useAsyncAction } from './use-async-action';
-import { useIsOnline } from './use-connectivity';
 import { useErrorMessage } from './use-error-message';
 import { useCurrentUser, useSessionActions } from './use-session';
 import { useServices } from './use-stores';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { sendAgendaChange } from '@/api/agenda';
 import type { Schemas } from '@/api/types';
-import { buildDeferToggle } from '@/utils/agenda-changes';
+import { buildDeferToggle } from '@/utils/agenda/agenda-changes';
 
+import { useStoreMeeting } from './meetings/use-store-meeting';
+import { useIsOnline } from './sync/use-connectivity';
 import { useApiClient } from './use-api-client';
 import { useAsyncAction } from './use-async-action';
-import { useIsOnline } from './use-connectivity';
-import { useStoreMeeting } from './use-store-meeting';
 
 /** Returns getDeferAction: the ActionSheet entry that toggles an item's deferral (or false). */
 export function useDeferAction(meeting: Schemas['Meeting']) {

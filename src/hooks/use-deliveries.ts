@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 import { getDisplayedData } from '@/sync/displayed-data';
 import { summarizeDeliveries } from '@/utils/deliveries';
 
-import { useResource, useSyncSelector } from './use-resource';
+import { useResource, useSyncSelector } from './sync/use-resource';
 
 const POLL_INTERVAL_MS = 1000;
 

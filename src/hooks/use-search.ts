@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { getSearchResource } from '@/api/search';
 import type { Schemas } from '@/api/types';
 
-import { usePaginatedResource } from './use-resource';
+import { usePaginatedResource } from './sync/use-resource';
 
 const DEBOUNCE_MS = 200;
 

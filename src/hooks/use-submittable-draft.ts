@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
+import { useStoredValue } from './sync/use-stored-value';
 import { useAsyncAction } from './use-async-action';
-import { useStoredValue } from './use-stored-value';
 
 /** A stored draft that is cleared once `submit` resolves, unless it was edited in the meantime. */
 export function useSubmittableDraft<Draft>(

@@ -4,14 +4,14 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useConnectionToast } from '@/hooks/use-connection-toast';
+import { useConnectionToast } from '@/hooks/sync/use-connection-toast';
 import { useSession } from '@/hooks/use-session';
 import { useTheme } from '@/hooks/use-theme';
 import { CategoriesScreen } from '@/screens/CategoriesScreen';
 import { ChangePasswordScreen } from '@/screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
-import { MeetingScreen } from '@/screens/MeetingScreen';
 import { MeetingFormScreen } from '@/screens/MeetingFormScreen';
+import { MeetingScreen } from '@/screens/MeetingScreen';
 import { MinutesScreen } from '@/screens/MinutesScreen';
 import { NewTaskScreen } from '@/screens/NewTaskScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { FONT_WEIGHTS } from '@/constants/theme';
-import { useActiveTasks } from '@/hooks/use-active-tasks';
+import { useActiveTasks } from '@/hooks/tasks/use-active-tasks';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import { MeetingsScreen } from '@/screens/MeetingsScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';

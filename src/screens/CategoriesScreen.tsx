@@ -12,7 +12,7 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useCategories } from '@/hooks/use-categories';
+import { useCategories } from '@/hooks/team/use-categories';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { useCurrentUser } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';

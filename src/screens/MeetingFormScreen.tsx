@@ -1,8 +1,8 @@
 import { getMeetingResource } from '@/api/meetings';
 import { MeetingForm } from '@/components/meetings/form/MeetingForm';
 import { MeetingFallback } from '@/components/meetings/MeetingFallback';
-import { useResource } from '@/hooks/use-resource';
-import { useTemplate } from '@/hooks/use-templates';
+import { useResource } from '@/hooks/sync/use-resource';
+import { useTemplate } from '@/hooks/templates/use-templates';
 import type { StackScreenProps } from '@/navigation/types';
 
 export function MeetingFormScreen({ route }: StackScreenProps<'MeetingForm'>) {

@@ -14,7 +14,7 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
-import { useMeeting } from '@/hooks/use-meeting';
+import { useMeeting } from '@/hooks/meetings/use-meeting';
 import { useTheme } from '@/hooks/use-theme';
 import type { MeetingSegment, StackScreenProps } from '@/navigation/types';
 

@@ -13,11 +13,11 @@ import { LargeTitle } from '@/components/ui/LargeTitle';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useCreateMeeting } from '@/hooks/use-create-meeting';
-import { useMeetingList } from '@/hooks/use-meeting';
+import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
+import { useMeetingList } from '@/hooks/meetings/use-meeting';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { useTheme } from '@/hooks/use-theme';
-import { buildDayRows } from '@/utils/day-rows';
+import { buildDayRows } from '@/utils/meetings/day-rows';
 
 export function MeetingsScreen() {
   const { t } = useTranslation(['meetings', 'common']);

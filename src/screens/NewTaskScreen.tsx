@@ -9,12 +9,12 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { HeaderBar } from '@/components/ui/HeaderBar';
+import { useTaskActions } from '@/hooks/sync/use-write-actions';
+import { useTaskText } from '@/hooks/tasks/use-task-text';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useCurrentUser } from '@/hooks/use-session';
-import { useTaskText } from '@/hooks/use-task-text';
 import { useToast } from '@/hooks/use-toast';
-import { useTaskActions } from '@/hooks/use-write-actions';
 import type { StackScreenProps } from '@/navigation/types';
 import { getDefaultTaskFields, type TaskFields } from '@/sync/task-mutations';
 

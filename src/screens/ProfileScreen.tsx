@@ -6,12 +6,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Field } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
-import { useAccountField, validateFields } from '@/hooks/use-account-field';
+import { useAccountField, validateFields } from '@/hooks/accounts/use-account-field';
+import { useUpdateUser } from '@/hooks/accounts/use-update-user';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useCurrentUser } from '@/hooks/use-session';
-import { useUpdateUser } from '@/hooks/use-update-user';
 import type { StackScreenProps } from '@/navigation/types';
 import { validateName } from '@/utils/account-fields';
 

@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
-import { useAccountField, validateFields } from '@/hooks/use-account-field';
+import { useAccountField, validateFields } from '@/hooks/accounts/use-account-field';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useSession, useSessionActions } from '@/hooks/use-session';

@@ -7,8 +7,8 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useTask } from '@/hooks/tasks/use-task';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
-import { useTask } from '@/hooks/use-task';
 import type { StackScreenProps } from '@/navigation/types';
 
 const POLL_INTERVAL_MS = 15_000;

@@ -13,20 +13,20 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
+import { useStoredValue } from '@/hooks/sync/use-stored-value';
+import { useTaskList } from '@/hooks/tasks/use-task';
+import { useToggledTasks } from '@/hooks/tasks/use-toggled-tasks';
 import { useToday } from '@/hooks/use-now';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
-import { useStoredValue } from '@/hooks/use-stored-value';
-import { useTaskList } from '@/hooks/use-task';
 import { createStyles } from '@/hooks/use-theme';
-import { useToggledTasks } from '@/hooks/use-toggled-tasks';
 import type { TabScreenProps } from '@/navigation/types';
 import {
   buildTaskFilters,
   DEFAULT_SELECTION,
   type FilterSelection,
   getEmptyListReason,
-} from '@/utils/task-filter-selection';
-import { groupListedTasks } from '@/utils/task-groups';
+} from '@/utils/tasks/task-filter-selection';
+import { groupListedTasks } from '@/utils/tasks/task-groups';
 
 export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
   const styles = useStyles();

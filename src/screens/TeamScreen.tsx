@@ -17,7 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useOrganization } from '@/hooks/use-organization';
+import { useOrganization } from '@/hooks/team/use-organization';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles } from '@/hooks/use-theme';
 

@@ -5,8 +5,8 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useTemplate } from '@/hooks/templates/use-templates';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
-import { useTemplate } from '@/hooks/use-templates';
 import type { StackScreenProps } from '@/navigation/types';
 
 export function TemplateFormScreen({ route }: StackScreenProps<'TemplateForm'>) {

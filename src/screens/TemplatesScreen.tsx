@@ -15,7 +15,7 @@ import { LargeTitle } from '@/components/ui/LargeTitle';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { MAX_TEMPLATES } from '@/constants/limits';
-import { useResource } from '@/hooks/use-resource';
+import { useResource } from '@/hooks/sync/use-resource';
 import { useTheme } from '@/hooks/use-theme';
 import { useToast } from '@/hooks/use-toast';
 import type { TabScreenProps } from '@/navigation/types';

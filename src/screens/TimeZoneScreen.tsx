@@ -13,16 +13,16 @@ import { OptionRow } from '@/components/ui/OptionSheet';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
+import { useResource } from '@/hooks/sync/use-resource';
+import { useOrganization, useOrganizationActions } from '@/hooks/team/use-organization';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useLanguage } from '@/hooks/use-language';
-import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { useOrganization, useOrganizationActions } from '@/hooks/use-organization';
-import { useResource } from '@/hooks/use-resource';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles } from '@/hooks/use-theme';
 import type { StackScreenProps } from '@/navigation/types';
 import { joinDetails } from '@/utils/formatters';
-import { searchTimeZones } from '@/utils/time-zones';
+import { searchTimeZones } from '@/utils/team/time-zones';
 
 export function TimeZoneScreen({ navigation }: StackScreenProps<'TimeZone'>) {
   const styles = useStyles();

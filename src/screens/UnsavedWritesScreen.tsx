@@ -6,9 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
+import { useQueuedWrites } from '@/hooks/sync/use-write-status';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles } from '@/hooks/use-theme';
-import { useQueuedWrites } from '@/hooks/use-write-status';
 
 export function UnsavedWritesScreen() {
   const styles = useStyles();

@@ -21,7 +21,7 @@ import {
   type TaskFields,
 } from '@/sync/task-mutations';
 import type { WriteContext } from '@/sync/write-context';
-import type { AttendanceEntry } from '@/utils/attendance';
+import type { AttendanceEntry } from '@/utils/minutes/attendance';
 
 import type { Stores } from './create-stores';
 import { getActiveAccount, type Account } from './session-store';

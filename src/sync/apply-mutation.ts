@@ -1,7 +1,7 @@
 import type { Resource } from '@/api/resource';
 import type { TaskQuery } from '@/api/tasks';
 import type { Schemas } from '@/api/types';
-import { compareTasks, countTasks, filterTasks } from '@/utils/filter-tasks';
+import { compareTasks, countTasks, filterTasks } from '@/utils/tasks/filter-tasks';
 
 import { applyChange, setFields } from './apply-change';
 import type { Mutation, TaskChange } from './mutations';

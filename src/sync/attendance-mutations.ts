@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Schemas } from '@/api/types';
-import type { AttendanceEntry } from '@/utils/attendance';
+import type { AttendanceEntry } from '@/utils/minutes/attendance';
 
 import type { Mutation } from './mutations';
 import { getWriteTime, type WriteContext } from './write-context';

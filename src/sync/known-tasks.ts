@@ -1,7 +1,7 @@
 // Assembles task screens from other snapshots, for when their own was never fetched.
 import { getTaskListResource, getTaskResource, type TaskQuery } from '@/api/tasks';
 import type { Schemas } from '@/api/types';
-import { countTasks, filterTasks } from '@/utils/filter-tasks';
+import { countTasks, filterTasks } from '@/utils/tasks/filter-tasks';
 
 import type { Snapshot } from './snapshot-cache';
 

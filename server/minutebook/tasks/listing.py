@@ -1,4 +1,4 @@
-"""The filtered task list. src/utils/filter-tasks.ts applies the same filters offline."""
+"""The filtered task list. src/utils/tasks/filter-tasks.ts applies the same filters offline."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

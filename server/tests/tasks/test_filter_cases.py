@@ -1,4 +1,4 @@
-"""The cases that the app's offline filter, src/utils/filter-tasks.ts, is also tested with."""
+"""The cases that the app's offline filter, src/utils/tasks/filter-tasks.ts, is also tested with."""
 
 import json
 from datetime import date, timedelta

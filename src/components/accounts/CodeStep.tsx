@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TextField } from '@/components/ui/TextField';
-import type { EmailCodeFlow } from '@/hooks/use-email-code';
 import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import type { EmailCodeFlow } from '@/hooks/accounts/use-email-code';
 import { createStyles } from '@/hooks/use-theme';
 import { CODE_LENGTH, extractCode } from '@/utils/account-fields';
 

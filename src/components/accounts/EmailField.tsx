@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { InputProps } from '@/components/ui/Input';
 import { TextField } from '@/components/ui/TextField';
-import type { AccountField } from '@/hooks/use-account-field';
+import type { AccountField } from '@/hooks/accounts/use-account-field';
 
 interface EmailFieldProps extends Omit<InputProps, 'label'> {
   readonly field: AccountField;

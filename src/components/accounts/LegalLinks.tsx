@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { useLegalPage } from '@/hooks/use-legal-page';
+import { useLegalPage } from '@/hooks/accounts/use-legal-page';
 
 /** A centred row of the terms and privacy links, after any links in children. */
 export function LegalLinks({ children }: { readonly children?: ReactNode }) {

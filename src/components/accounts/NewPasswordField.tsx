@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/ui/TextField';
-import type { AccountField } from '@/hooks/use-account-field';
+import type { AccountField } from '@/hooks/accounts/use-account-field';
 import { MIN_PASSWORD_LENGTH } from '@/utils/account-fields';
 
 interface NewPasswordFieldProps {

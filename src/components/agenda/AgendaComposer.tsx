@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/hooks/use-connectivity';
-import type { ItemEditor } from '@/hooks/use-item-editor';
-import { useStoredValue } from '@/hooks/use-stored-value';
+import type { ItemEditor } from '@/hooks/agenda/use-item-editor';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useStoredValue } from '@/hooks/sync/use-stored-value';
 
 import { ItemComposer } from './ItemComposer';
 

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
+import type { ItemEditor } from '@/hooks/agenda/use-item-editor';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useDeferAction } from '@/hooks/use-defer-action';
-import type { ItemEditor } from '@/hooks/use-item-editor';
-import { buildDeferToggle, type AgendaChange } from '@/utils/agenda-changes';
-import type { ItemEdit } from '@/utils/agenda-item-input';
+import { buildDeferToggle, type AgendaChange } from '@/utils/agenda/agenda-changes';
+import type { ItemEdit } from '@/utils/agenda/agenda-item-input';
 
 import { ItemEditForm } from './ItemEditForm';
 

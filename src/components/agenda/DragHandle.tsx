@@ -3,7 +3,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { DRAG_DELAY_MS } from '@/hooks/use-drag-gesture';
+import { DRAG_DELAY_MS } from '@/hooks/agenda/use-drag-gesture';
 import { createStyles } from '@/hooks/use-theme';
 
 interface DragHandleProps {

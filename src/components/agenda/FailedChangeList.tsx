@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { createStyles } from '@/hooks/use-theme';
-import { listTypedTexts, type AgendaChange } from '@/utils/agenda-changes';
+import { listTypedTexts, type AgendaChange } from '@/utils/agenda/agenda-changes';
 import { joinDetails } from '@/utils/formatters';
 
 interface FailedChangeListProps {

@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { CardSegment } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { MAX_AGENDA_ITEMS } from '@/constants/limits';
-import type { ItemEditor } from '@/hooks/use-item-editor';
-import { useItemErrorMessage } from '@/hooks/use-item-error-message';
-import { parseItemLine, validateItemInput } from '@/utils/agenda-item-input';
+import type { ItemEditor } from '@/hooks/agenda/use-item-editor';
+import { useItemErrorMessage } from '@/hooks/agenda/use-item-error-message';
+import { parseItemLine, validateItemInput } from '@/utils/agenda/agenda-item-input';
 
 import { EntryRow } from './EntryRow';
 

@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
-import type { ItemEditor } from '@/hooks/use-item-editor';
+import type { ItemEditor } from '@/hooks/agenda/use-item-editor';
 import { createStyles } from '@/hooks/use-theme';
-import type { ItemEdit } from '@/utils/agenda-item-input';
-import { suggestPresenters } from '@/utils/agenda-presenters';
+import type { ItemEdit } from '@/utils/agenda/agenda-item-input';
+import { suggestPresenters } from '@/utils/agenda/agenda-presenters';
 
 import { ItemFields } from './ItemFields';
 

@@ -6,9 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Input, type InputProps } from '@/components/ui/Input';
-import { useItemErrorMessage } from '@/hooks/use-item-error-message';
+import { useItemErrorMessage } from '@/hooks/agenda/use-item-error-message';
 import { createStyles } from '@/hooks/use-theme';
-import { validateItemInput, type ItemInput } from '@/utils/agenda-item-input';
+import { validateItemInput, type ItemInput } from '@/utils/agenda/agenda-item-input';
 
 const LINE_BREAKS = /[\r\n]+/g;
 

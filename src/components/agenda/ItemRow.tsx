@@ -4,7 +4,7 @@ import type { Schemas } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { TimeGutter } from '@/components/ui/TimeGutter';
-import type { ItemEditor } from '@/hooks/use-item-editor';
+import type { ItemEditor } from '@/hooks/agenda/use-item-editor';
 
 import { DragHandle } from './DragHandle';
 

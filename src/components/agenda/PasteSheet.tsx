@@ -9,7 +9,11 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_AGENDA_ITEMS, MAX_PASTED_TEXT_LENGTH } from '@/constants/limits';
 import { useConfirmDiscard } from '@/hooks/use-discard-guard';
 import { useLengthError } from '@/hooks/use-length-error';
-import { parseItemInputs, validateItemInput, type ItemInput } from '@/utils/agenda-item-input';
+import {
+  parseItemInputs,
+  validateItemInput,
+  type ItemInput,
+} from '@/utils/agenda/agenda-item-input';
 
 import { PastedItemList, type PastedItem } from './PastedItemList';
 

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { createStyles } from '@/hooks/use-theme';
-import type { ItemInput } from '@/utils/agenda-item-input';
+import type { ItemInput } from '@/utils/agenda/agenda-item-input';
 
 import { ItemFields } from './ItemFields';
 

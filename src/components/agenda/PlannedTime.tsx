@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useFormatters } from '@/hooks/use-formatters';
 import { createStyles } from '@/hooks/use-theme';
-import { getDurationWarning, listStartOffsets, sumMinutes } from '@/utils/agenda-schedule';
+import { getDurationWarning, listStartOffsets, sumMinutes } from '@/utils/agenda/agenda-schedule';
 
 // With more segments than this, the gaps between them would hide the bar.
 const MAX_SEGMENT_COUNT = 30;

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { addProposal } from '@/api/agenda';
 import type { Schemas } from '@/api/types';
 import { MAX_ITEM_TITLE_LENGTH, MAX_PROPOSALS_PER_PARTICIPANT } from '@/constants/limits';
+import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useApiClient } from '@/hooks/use-api-client';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useLengthError } from '@/hooks/use-length-error';
-import { useStoreMeeting } from '@/hooks/use-store-meeting';
 import { useSubmittableDraft } from '@/hooks/use-submittable-draft';
 
 import { EntryRow } from './EntryRow';

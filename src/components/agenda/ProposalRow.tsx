@@ -5,11 +5,11 @@ import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useStoreMeeting } from '@/hooks/use-store-meeting';
 import { useToast } from '@/hooks/use-toast';
 import { getDisplayName } from '@/utils/person';
 

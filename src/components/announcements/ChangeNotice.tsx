@@ -4,10 +4,10 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { DeliverySheet } from '@/components/deliveries/DeliverySheet';
 import { Banner } from '@/components/ui/Banner';
+import { useSendAnnouncement } from '@/hooks/announcements/use-send-announcement';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useSendAnnouncement } from '@/hooks/use-send-announcement';
 
 interface ChangeNoticeProps {
   readonly meeting: Schemas['Meeting'];

@@ -5,12 +5,12 @@ import type { Schemas } from '@/api/types';
 import { DeliverySheet } from '@/components/deliveries/DeliverySheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
+import { useComposeAgenda } from '@/hooks/announcements/use-compose-agenda';
+import { useSendAnnouncement } from '@/hooks/announcements/use-send-announcement';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useComposeAgenda } from '@/hooks/use-compose-agenda';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useDeliveries } from '@/hooks/use-deliveries';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useSendAnnouncement } from '@/hooks/use-send-announcement';
 import { useServices } from '@/hooks/use-stores';
 
 interface SendAgendaButtonProps {

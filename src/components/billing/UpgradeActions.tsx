@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native';
 import { LegalLinks } from '@/components/accounts/LegalLinks';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import type { Billing, UpgradeMethod } from '@/hooks/use-billing';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useTheme } from '@/hooks/use-theme';
 
 import { PurchaseUnavailableNotice } from './PurchaseUnavailableNotice';

@@ -14,10 +14,10 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { PromptDialog } from '@/components/ui/PromptDialog';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useDeliveries } from '@/hooks/use-deliveries';
-import { useSnapshots } from '@/hooks/use-resource';
 import { sortDeliveries } from '@/utils/deliveries';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
 

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
-import { useConnectivity } from '@/hooks/use-connectivity';
+import { useConnectivity } from '@/hooks/sync/use-connectivity';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { createStyles } from '@/hooks/use-theme';
 import type { Upload } from '@/stores/upload-store';

@@ -7,7 +7,7 @@ import { DayNumber } from '@/components/ui/DayNumber';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-now';
 import { countDaysBetween, type CalendarDate } from '@/utils/calendar-date';
-import type { DayRow } from '@/utils/day-rows';
+import type { DayRow } from '@/utils/meetings/day-rows';
 
 interface DayCardRowProps extends Omit<DayRow<unknown>, 'item'> {
   readonly children: ReactNode;

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { LinkedText } from '@/components/ui/LinkedText';
 import { Row } from '@/components/ui/Row';
-import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
+import { useMeetingCommands } from '@/hooks/meetings/use-meeting-commands';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useMeetingCommands } from '@/hooks/use-meeting-commands';
 
 interface MeetingDetailsSheetProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];

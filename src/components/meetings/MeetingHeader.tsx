@@ -8,9 +8,9 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { DayNumber } from '@/components/ui/DayNumber';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCreateMeeting } from '@/hooks/use-create-meeting';
+import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
+import { useMeetingShortcuts } from '@/hooks/meetings/use-meeting-shortcuts';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useMeetingShortcuts } from '@/hooks/use-meeting-shortcuts';
 import { createStyles } from '@/hooks/use-theme';
 import { joinDetails } from '@/utils/formatters';
 

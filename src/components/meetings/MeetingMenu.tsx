@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { ModalProps } from '@/components/ui/BaseModal';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useCreateMeeting } from '@/hooks/use-create-meeting';
-import { useMeetingCommands } from '@/hooks/use-meeting-commands';
-import { useMeetingShortcuts } from '@/hooks/use-meeting-shortcuts';
+import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
+import { useMeetingCommands } from '@/hooks/meetings/use-meeting-commands';
+import { useMeetingShortcuts } from '@/hooks/meetings/use-meeting-shortcuts';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 
 interface MeetingMenuProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];

@@ -5,11 +5,11 @@ import type { Schemas } from '@/api/types';
 import { ChangeNotice } from '@/components/announcements/ChangeNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Banner } from '@/components/ui/Banner';
+import { useMeetingCommands } from '@/hooks/meetings/use-meeting-commands';
+import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useMeetingCommands } from '@/hooks/use-meeting-commands';
-import { useStoreMeeting } from '@/hooks/use-store-meeting';
 import { createStyles } from '@/hooks/use-theme';
 import type { MeetingSegment } from '@/navigation/types';
 

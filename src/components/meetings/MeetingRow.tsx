@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { useNow } from '@/hooks/use-now';
 import { createStyles, useTheme } from '@/hooks/use-theme';
-import type { DayRow } from '@/utils/day-rows';
 import { joinDetails } from '@/utils/formatters';
-import { getMinutesUntilNotes } from '@/utils/meeting-times';
+import type { DayRow } from '@/utils/meetings/day-rows';
+import { getMinutesUntilNotes } from '@/utils/meetings/meeting-times';
 import { getProjectColor } from '@/utils/palette';
 
 import { DayCardRow } from './DayCardRow';

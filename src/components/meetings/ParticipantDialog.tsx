@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_PERSON_NAME_LENGTH } from '@/constants/limits';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
-import type { ParticipantEntry } from '@/utils/participant-entries';
+import type { ParticipantEntry } from '@/utils/meetings/participant-entries';
 
 interface ParticipantFormProps {
   readonly participant: ParticipantEntry;

@@ -14,11 +14,11 @@ import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useApiClient } from '@/hooks/use-api-client';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useStoreMeeting } from '@/hooks/use-store-meeting';
 import { joinDetails } from '@/utils/formatters';
-import type { ParticipantEntry } from '@/utils/participant-entries';
+import type { ParticipantEntry } from '@/utils/meetings/participant-entries';
 import { getDisplayName } from '@/utils/person';
 
 import { ParticipantDialog } from './ParticipantDialog';

@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { PromptDialog } from '@/components/ui/PromptDialog';
 import { MAX_PARTICIPANTS, MAX_PERSON_NAME_LENGTH } from '@/constants/limits';
-import { useAttendanceActions } from '@/hooks/use-write-actions';
+import { useAttendanceActions } from '@/hooks/sync/use-write-actions';
 
 export function AddGuestButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const { t } = useTranslation(['minutes', 'common', 'errors']);

@@ -7,7 +7,7 @@ import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { useResource } from '@/hooks/use-resource';
+import { useResource } from '@/hooks/sync/use-resource';
 import { createStyles } from '@/hooks/use-theme';
 
 import { ShareMinutesButton } from './ShareMinutesButton';

@@ -5,11 +5,11 @@ import { approvePreviousMinutes, getApprovalResource, getMinutesResource } from 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { usePreviewedMinutesAction } from '@/hooks/minutes/use-previewed-minutes-action';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { usePreviewedMinutesAction } from '@/hooks/use-previewed-minutes-action';
-import { useSnapshots } from '@/hooks/use-resource';
 
 interface ApproveMinutesButtonsProps {
   readonly meetingId: string;

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { createStyles } from '@/hooks/use-theme';
-import type { AttendanceEntry } from '@/utils/attendance';
+import type { AttendanceEntry } from '@/utils/minutes/attendance';
 import { getDisplayName } from '@/utils/person';
 
 const OPTIONS = [

@@ -8,10 +8,10 @@ import { Badge } from '@/components/ui/Badge';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { useAttendanceActions } from '@/hooks/sync/use-write-actions';
 import { createStyles } from '@/hooks/use-theme';
 import { useErrorToast } from '@/hooks/use-toast';
-import { useAttendanceActions } from '@/hooks/use-write-actions';
-import { countPresent, listAttendance, markAttendance } from '@/utils/attendance';
+import { countPresent, listAttendance, markAttendance } from '@/utils/minutes/attendance';
 
 import { AddGuestButton } from './AddGuestButton';
 import { AttendanceRow } from './AttendanceRow';

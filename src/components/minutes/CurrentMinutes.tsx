@@ -8,10 +8,10 @@ import { DeliverySheet } from '@/components/deliveries/DeliverySheet';
 import { Banner } from '@/components/ui/Banner';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
+import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
+import { useVersionLabel } from '@/hooks/minutes/use-version-label';
+import { useResource } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
-import { useCreateMeeting } from '@/hooks/use-create-meeting';
-import { useResource } from '@/hooks/use-resource';
-import { useVersionLabel } from '@/hooks/use-version-label';
 
 import { ApproveMinutesButtons } from './ApproveMinutesButtons';
 import { AttendanceSheet } from './AttendanceSheet';

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { finishMeeting } from '@/api/minutes';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
+import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
+import { useConfirmWritesSaved } from '@/hooks/sync/use-confirm-writes-saved';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useConfirmWritesSaved } from '@/hooks/use-confirm-writes-saved';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useStoreMeeting } from '@/hooks/use-store-meeting';
 
 import { AttendanceSheet } from './AttendanceSheet';
 

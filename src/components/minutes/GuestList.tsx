@@ -5,9 +5,9 @@ import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { useAttendanceActions } from '@/hooks/sync/use-write-actions';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { createStyles } from '@/hooks/use-theme';
-import { useAttendanceActions } from '@/hooks/use-write-actions';
 
 export function GuestList({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const styles = useStyles();

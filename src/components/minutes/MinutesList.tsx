@@ -7,7 +7,7 @@ import { CardSegment } from '@/components/ui/Card';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles } from '@/hooks/use-theme';
-import { listMinutesRows, type MinutesRow } from '@/utils/minutes-rows';
+import { listMinutesRows, type MinutesRow } from '@/utils/minutes/minutes-rows';
 
 import { MinutesParagraph } from './MinutesParagraph';
 import { MinutesTaskRow } from './MinutesTaskRow';

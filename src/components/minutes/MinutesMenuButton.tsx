@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useVersionLabel } from '@/hooks/use-version-label';
+import { useVersionLabel } from '@/hooks/minutes/use-version-label';
 
 interface MinutesMenuButtonProps {
   readonly meetingId: string;

@@ -6,9 +6,9 @@ import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { PromptDialog } from '@/components/ui/PromptDialog';
 import { MAX_PARTICIPANTS } from '@/constants/limits';
+import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useApiClient } from '@/hooks/use-api-client';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useStoreMeeting } from '@/hooks/use-store-meeting';
 
 export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const { t } = useTranslation(['minutes', 'common']);

@@ -4,10 +4,10 @@ import { getDeliveriesResource } from '@/api/deliveries';
 import { getMinutesResource, sendMinutes } from '@/api/minutes';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
+import { usePreviewedMinutesAction } from '@/hooks/minutes/use-previewed-minutes-action';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { usePreviewedMinutesAction } from '@/hooks/use-previewed-minutes-action';
-import { useSnapshots } from '@/hooks/use-resource';
 
 interface SendMinutesButtonProps {
   readonly meetingId: string;

@@ -4,11 +4,11 @@ import { getMeetingResource } from '@/api/meetings';
 import { setPreviousMinutesShared } from '@/api/minutes';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useSnapshots } from '@/hooks/use-resource';
 
 interface ShareMinutesButtonProps {
   /** The follow-up whose participants gain or lose access to the previous minutes. */

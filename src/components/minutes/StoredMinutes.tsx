@@ -1,8 +1,8 @@
 import { fetchVersionPrintout, getMinutesVersionResource } from '@/api/minutes';
 import { Banner } from '@/components/ui/Banner';
+import { useVersionLabel } from '@/hooks/minutes/use-version-label';
+import { useResource } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
-import { useResource } from '@/hooks/use-resource';
-import { useVersionLabel } from '@/hooks/use-version-label';
 
 import { ExportButton } from './ExportButton';
 import { MinutesLayout } from './MinutesLayout';

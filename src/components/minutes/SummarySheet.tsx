@@ -8,12 +8,12 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_SUMMARY_LENGTH } from '@/constants/limits';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useConfirmDiscard } from '@/hooks/use-discard-guard';
-import { useSnapshots } from '@/hooks/use-resource';
 import { createStyles } from '@/hooks/use-theme';
 
 interface SummarySheetProps extends Omit<ModalProps, 'onClosed'> {

@@ -4,7 +4,7 @@ import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { useCurrentUser } from '@/hooks/use-session';
 import { getFirstName } from '@/utils/person';
-import { listDistinctOwners } from '@/utils/task-owners';
+import { listDistinctOwners } from '@/utils/tasks/task-owners';
 
 export function EmptyNotesHint({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const { t } = useTranslation('notes');

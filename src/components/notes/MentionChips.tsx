@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { findMentionQuery, insertMention, listMentionCandidates } from '@/utils/mentions';
+import { findMentionQuery, insertMention, listMentionCandidates } from '@/utils/notes/mentions';
 import { getDisplayName } from '@/utils/person';
 
 const MAX_CHIP_COUNT = 12;

@@ -24,7 +24,7 @@ import {
   type MotionForm,
 } from '@/utils/notes/motion-form';
 import { getDisplayName } from '@/utils/person';
-import { getShortLabel, listChipOwners, searchOwners } from '@/utils/task-owners';
+import { getShortLabel, listChipOwners, searchOwners } from '@/utils/tasks/task-owners';
 
 const OUTCOMES = ['carried', 'defeated', 'withdrawn'] as const;
 

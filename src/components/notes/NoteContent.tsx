@@ -8,9 +8,9 @@ import { LinkedText } from '@/components/ui/LinkedText';
 import type { ColorName } from '@/constants/theme';
 import { useTaskCaption } from '@/hooks/notes/use-task-caption';
 import { createStyles } from '@/hooks/use-theme';
-import { isActiveTask } from '@/utils/filter-tasks';
 import { joinDetails } from '@/utils/formatters';
 import { VOTE_FIELDS } from '@/utils/notes/motion-form';
+import { isActiveTask } from '@/utils/tasks/filter-tasks';
 
 interface NoteContentProps {
   readonly note: Schemas['Note'];

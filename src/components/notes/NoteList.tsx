@@ -8,7 +8,7 @@ import { CarriedTaskList } from '@/components/tasks/CarriedTaskList';
 import { CardSegment } from '@/components/ui/Card';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import type { useRowScroller } from '@/hooks/notes/use-row-scroller';
-import { useSnapshots } from '@/hooks/use-resource';
+import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { useTheme } from '@/hooks/use-theme';
 import type { ItemTimer } from '@/utils/notes/item-timer';

@@ -14,7 +14,7 @@ import {
   listNoteSections,
   type NoteListRow,
 } from '@/utils/notes/note-rows';
-import { listDistinctOwners } from '@/utils/task-owners';
+import { listDistinctOwners } from '@/utils/tasks/task-owners';
 
 import { NoteComposer } from './NoteComposer';
 import { NoteEditBar, type NoteEditBarHandle } from './NoteEditBar';

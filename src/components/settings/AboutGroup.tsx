@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
-import { useLegalPage } from '@/hooks/use-legal-page';
+import { useLegalPage } from '@/hooks/accounts/use-legal-page';
 
 export function AboutGroup() {
   const { t } = useTranslation(['settings', 'accounts']);

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { useUpdateUser } from '@/hooks/accounts/use-update-user';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useRemindDayOptions } from '@/hooks/tasks/use-remind-day-options';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useRemindDayOptions } from '@/hooks/use-remind-day-options';
 import { useCurrentUser } from '@/hooks/use-session';
-import { useUpdateUser } from '@/hooks/use-update-user';
 
 import { OptionSettingRow } from './OptionSettingRow';
 

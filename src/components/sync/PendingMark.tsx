@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useWriteStatus } from '@/hooks/use-write-status';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useWriteStatus } from '@/hooks/sync/use-write-status';
 
 /** Online, most writes are acknowledged sooner than this, and a mark would only flicker. */
 const ONLINE_DELAY_MS = 1_000;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { useConnectivity, useIsOnline } from '@/hooks/use-connectivity';
+import { useConnectivity, useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useQueuedWrites } from '@/hooks/sync/use-write-status';
 import { createStyles } from '@/hooks/use-theme';
-import { useQueuedWrites } from '@/hooks/use-write-status';
 
 /** The offline and "Not saved" notices. Renders nothing while online with no rejected write. */
 export function SyncBanner({ style }: { readonly style?: StyleProp<ViewStyle> }) {

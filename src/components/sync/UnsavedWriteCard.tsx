@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import type { UnsavedWrite } from '@/hooks/sync/use-write-status';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useSync } from '@/hooks/use-session';
 import { createStyles } from '@/hooks/use-theme';
 import { useErrorToast, useToast } from '@/hooks/use-toast';
-import type { UnsavedWrite } from '@/hooks/use-write-status';
 import { copyText } from '@/services/clipboard';
 import { getMutationText } from '@/sync/mutations';
 

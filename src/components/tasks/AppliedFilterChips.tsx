@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useCurrentUser } from '@/hooks/use-session';
 import { getDisplayName } from '@/utils/person';
-import { DEFAULT_SELECTION, type FilterSelection } from '@/utils/task-filter-selection';
+import { DEFAULT_SELECTION, type FilterSelection } from '@/utils/tasks/task-filter-selection';
 
 interface AppliedFilterChipsProps {
   readonly selection: FilterSelection;

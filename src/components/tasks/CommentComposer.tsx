@@ -5,9 +5,9 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Field } from '@/components/ui/Field';
 import { MessageInput } from '@/components/ui/MessageInput';
 import { MAX_COMMENT_LENGTH } from '@/constants/limits';
+import { useTaskActions } from '@/hooks/sync/use-write-actions';
 import { useLengthError } from '@/hooks/use-length-error';
 import { useSubmittableDraft } from '@/hooks/use-submittable-draft';
-import { useTaskActions } from '@/hooks/use-write-actions';
 
 interface CommentComposerProps {
   readonly task: Schemas['TaskDetail'];

@@ -6,7 +6,7 @@ import { PendingMark } from '@/components/sync/PendingMark';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/hooks/use-theme';
-import { isActiveTask } from '@/utils/filter-tasks';
+import { isActiveTask } from '@/utils/tasks/filter-tasks';
 
 import { TaskCheckbox } from './TaskCheckbox';
 import { TaskSummary } from './TaskSummary';

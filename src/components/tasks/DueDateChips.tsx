@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { useDueDateLabel } from '@/hooks/use-due-date-label';
-import { useDueDatePresets } from '@/hooks/use-due-date-presets';
+import { useDueDateLabel } from '@/hooks/tasks/use-due-date-label';
+import { useDueDatePresets } from '@/hooks/tasks/use-due-date-presets';
 
 import { DueDatePicker, type DueDateProps } from './DueDatePicker';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import { useDueDatePresets } from '@/hooks/use-due-date-presets';
+import { useDueDatePresets } from '@/hooks/tasks/use-due-date-presets';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-now';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment } from '@/components/ui/Card';
 import { createStyles } from '@/hooks/use-theme';
-import type { GroupedTask } from '@/utils/task-groups';
+import type { GroupedTask } from '@/utils/tasks/task-groups';
 
 import { TaskRow, type TaskRowProps } from './TaskRow';
 

@@ -6,12 +6,12 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Field } from '@/components/ui/Field';
 import { MessageInput } from '@/components/ui/MessageInput';
 import { MAX_NOTE_LENGTH, MAX_NOTES } from '@/constants/limits';
+import { useNoteActions } from '@/hooks/sync/use-write-actions';
 import { useLengthError } from '@/hooks/use-length-error';
 import { useSubmittableDraft } from '@/hooks/use-submittable-draft';
-import { useNoteActions } from '@/hooks/use-write-actions';
 import { playLightHaptic } from '@/services/haptics';
 import type { CalendarDate } from '@/utils/calendar-date';
-import { listDistinctOwners } from '@/utils/task-owners';
+import { listDistinctOwners } from '@/utils/tasks/task-owners';
 
 interface TaskDraft {
   readonly text: string;

@@ -6,11 +6,11 @@ import { getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
-import { useSnapshots } from '@/hooks/use-resource';
+import { useSnapshots } from '@/hooks/sync/use-resource';
+import { useScrollToNewRow } from '@/hooks/tasks/use-scroll-to-new-row';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
-import { useScrollToNewRow } from '@/hooks/use-scroll-to-new-row';
 import { useTheme } from '@/hooks/use-theme';
-import { type GroupedTask, groupMeetingTasks } from '@/utils/task-groups';
+import { type GroupedTask, groupMeetingTasks } from '@/utils/tasks/task-groups';
 
 import { GroupedTaskRow } from './GroupedTaskRow';
 import { MeetingTaskComposer } from './MeetingTaskComposer';

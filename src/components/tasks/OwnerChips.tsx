@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { getDisplayName } from '@/utils/person';
-import { getShortLabel, listChipOwners, type OwnerCandidate } from '@/utils/task-owners';
+import { getShortLabel, listChipOwners, type OwnerCandidate } from '@/utils/tasks/task-owners';
 
 import { OwnerPickerSheet } from './OwnerPickerSheet';
 

@@ -6,10 +6,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Field } from '@/components/ui/Field';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SearchField } from '@/components/ui/SearchField';
-import { useKnownOwners } from '@/hooks/use-known-owners';
+import { useKnownOwners } from '@/hooks/tasks/use-known-owners';
 import { useCurrentUser } from '@/hooks/use-session';
 import { getDisplayName } from '@/utils/person';
-import { type OwnerCandidate, searchOwners } from '@/utils/task-owners';
+import { type OwnerCandidate, searchOwners } from '@/utils/tasks/task-owners';
 
 type Person = Schemas['Person'];
 

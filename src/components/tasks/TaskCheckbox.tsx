@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Checkbox } from '@/components/ui/Checkbox';
+import { useTaskActions } from '@/hooks/sync/use-write-actions';
 import { useErrorToast, useToast } from '@/hooks/use-toast';
-import { useTaskActions } from '@/hooks/use-write-actions';
 import { playLightHaptic } from '@/services/haptics';
 
 type Task = Schemas['Task'];

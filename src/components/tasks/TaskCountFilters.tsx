@@ -12,7 +12,7 @@ import {
   type FilterSelection,
   isCountSelected,
   toggleCount,
-} from '@/utils/task-filter-selection';
+} from '@/utils/tasks/task-filter-selection';
 
 const COUNT_FILTERS: readonly { name: CountFilter; color: ColorName }[] = [
   { name: 'active', color: 'text' },

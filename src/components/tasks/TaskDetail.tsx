@@ -11,9 +11,9 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useIsOnline } from '@/hooks/use-connectivity';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useScrollToNewRow } from '@/hooks/tasks/use-scroll-to-new-row';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
-import { useScrollToNewRow } from '@/hooks/use-scroll-to-new-row';
 import { createStyles } from '@/hooks/use-theme';
 
 import { CommentComposer } from './CommentComposer';

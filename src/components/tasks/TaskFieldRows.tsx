@@ -11,12 +11,12 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useDueDateLabel } from '@/hooks/use-due-date-label';
+import { useDueDateLabel } from '@/hooks/tasks/use-due-date-label';
+import { useRemindDayOptions } from '@/hooks/tasks/use-remind-day-options';
 import { useToday } from '@/hooks/use-now';
-import { useRemindDayOptions } from '@/hooks/use-remind-day-options';
 import type { TaskFields } from '@/sync/task-mutations';
-import { isOverdueTask } from '@/utils/filter-tasks';
 import { getDisplayName } from '@/utils/person';
+import { isOverdueTask } from '@/utils/tasks/filter-tasks';
 
 import { DueDateSheet } from './DueDateSheet';
 import { OwnerPickerSheet } from './OwnerPickerSheet';

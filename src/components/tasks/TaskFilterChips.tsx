@@ -6,8 +6,8 @@ import { getTaskFilterOptionsResource } from '@/api/tasks';
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { useActiveTasks } from '@/hooks/use-active-tasks';
-import { useResource } from '@/hooks/use-resource';
+import { useResource } from '@/hooks/sync/use-resource';
+import { useActiveTasks } from '@/hooks/tasks/use-active-tasks';
 import { useCurrentUser } from '@/hooks/use-session';
 import { getDisplayName } from '@/utils/person';
 import {
@@ -15,7 +15,7 @@ import {
   mergeFilterOptions,
   refreshCategoryNames,
   selectStatus,
-} from '@/utils/task-filter-selection';
+} from '@/utils/tasks/task-filter-selection';
 
 import { AppliedFilterChips } from './AppliedFilterChips';
 import { FilterChip } from './FilterChip';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import type { useTaskList } from '@/hooks/use-task';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import type { useTaskList } from '@/hooks/tasks/use-task';
 
 /** Says that the list is incomplete offline. Online, it repeats a page request that has failed. */
 export function TaskListFooter({ list }: { readonly list: ReturnType<typeof useTaskList> }) {

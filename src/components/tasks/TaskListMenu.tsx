@@ -5,13 +5,13 @@ import { ActivityIndicator } from 'react-native';
 import { exportTasks } from '@/api/tasks';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import type { TaskFilters } from '@/hooks/tasks/use-task';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useLanguage } from '@/hooks/use-language';
 import { useSync } from '@/hooks/use-session';
 import { useServices } from '@/hooks/use-stores';
-import type { TaskFilters } from '@/hooks/use-task';
 import { useTheme } from '@/hooks/use-theme';
 import { getToday } from '@/utils/calendar-date';
 

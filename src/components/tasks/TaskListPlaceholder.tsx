@@ -4,8 +4,8 @@ import type { Schemas } from '@/api/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton } from '@/components/ui/Skeleton';
-import type { ResourceResult } from '@/hooks/use-resource';
-import { type FilterSelection, getEmptyListReason } from '@/utils/task-filter-selection';
+import type { ResourceResult } from '@/hooks/sync/use-resource';
+import { type FilterSelection, getEmptyListReason } from '@/utils/tasks/task-filter-selection';
 
 interface TaskListPlaceholderProps {
   readonly list: ResourceResult<Schemas['TaskPage']>;

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTaskActions } from '@/hooks/sync/use-write-actions';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useToast } from '@/hooks/use-toast';
-import { useTaskActions } from '@/hooks/use-write-actions';
 import { copyText } from '@/services/clipboard';
 
 interface TaskMenuProps {

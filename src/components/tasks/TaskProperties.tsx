@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useTaskActions } from '@/hooks/sync/use-write-actions';
 import { useErrorToast } from '@/hooks/use-toast';
-import { useTaskActions } from '@/hooks/use-write-actions';
 import { playLightHaptic } from '@/services/haptics';
 import type { TaskFields } from '@/sync/task-mutations';
 

@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 import { useTheme } from '@/hooks/use-theme';
-import { isActiveTask } from '@/utils/filter-tasks';
 import { getProjectColor } from '@/utils/palette';
+import { isActiveTask } from '@/utils/tasks/filter-tasks';
 
 import { TaskCheckbox } from './TaskCheckbox';
 import { TaskSummary, type TaskSummaryProps } from './TaskSummary';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
-import { useDueDateLabel } from '@/hooks/use-due-date-label';
+import { useDueDateLabel } from '@/hooks/tasks/use-due-date-label';
 import { useToday } from '@/hooks/use-now';
 import { countDaysBetween } from '@/utils/calendar-date';
-import { isActiveTask, isOverdueTask } from '@/utils/filter-tasks';
 import { joinDetails } from '@/utils/formatters';
 import { getFirstName } from '@/utils/person';
+import { isActiveTask, isOverdueTask } from '@/utils/tasks/filter-tasks';
 
 export interface TaskSummaryProps {
   readonly task: Schemas['Task'];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
-import type { useTaskText } from '@/hooks/use-task-text';
+import type { useTaskText } from '@/hooks/tasks/use-task-text';
 import { useTheme } from '@/hooks/use-theme';
 
 export type TaskTextField = 'title' | 'description';

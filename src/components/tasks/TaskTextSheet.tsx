@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { useTaskActions } from '@/hooks/sync/use-write-actions';
+import { useTaskText } from '@/hooks/tasks/use-task-text';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirmDiscard } from '@/hooks/use-discard-guard';
-import { useTaskText } from '@/hooks/use-task-text';
-import { useTaskActions } from '@/hooks/use-write-actions';
 
 import { type TaskTextField, TaskTextFields } from './TaskTextFields';
 

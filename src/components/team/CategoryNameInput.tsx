@@ -6,13 +6,13 @@ import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useLengthError } from '@/hooks/use-length-error';
-import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { createStyles } from '@/hooks/use-theme';
-import { normalizeCategoryName } from '@/utils/categories';
+import { normalizeCategoryName } from '@/utils/team/categories';
 
 interface CategoryNameInputProps {
   readonly label: string;

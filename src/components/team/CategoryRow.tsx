@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { getMembershipsResource } from '@/api/organizations';
 import { SettingRow } from '@/components/ui/SettingRow';
-import { useResource } from '@/hooks/use-resource';
+import { useResource } from '@/hooks/sync/use-resource';
 import { useCurrentUser } from '@/hooks/use-session';
 
 import { CATEGORY_ICONS } from './category-icons';

@@ -8,12 +8,16 @@ import { Field } from '@/components/ui/Field';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SearchField } from '@/components/ui/SearchField';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/constants/limits';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
+import { useCategories } from '@/hooks/team/use-categories';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useCategories } from '@/hooks/use-categories';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useLengthError } from '@/hooks/use-length-error';
-import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { findCategoryByName, normalizeCategoryName, searchCategories } from '@/utils/categories';
+import {
+  findCategoryByName,
+  normalizeCategoryName,
+  searchCategories,
+} from '@/utils/team/categories';
 
 export interface CategoryPickerProps {
   readonly kind: Schemas['CategoryKind'];

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
-import { useDeletionSummary } from '@/hooks/use-deletion-summary';
+import { useDeletionSummary } from '@/hooks/accounts/use-deletion-summary';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createStyles } from '@/hooks/use-theme';
 

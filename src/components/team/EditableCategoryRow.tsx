@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import type { useCategories } from '@/hooks/team/use-categories';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import type { useCategories } from '@/hooks/use-categories';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useFormatters } from '@/hooks/use-formatters';
 import { getProjectColor } from '@/utils/palette';
 

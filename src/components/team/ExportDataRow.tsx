@@ -3,10 +3,10 @@ import { ActivityIndicator } from 'react-native';
 
 import { getExportResource } from '@/api/user-data';
 import { SettingRow } from '@/components/ui/SettingRow';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToday } from '@/hooks/use-now';
-import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { useServices } from '@/hooks/use-stores';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { handOverMeeting } from '@/api/organizations';
 import type { Schemas } from '@/api/types';
 import type { ModalProps } from '@/components/ui/BaseModal';
+import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
+import { useConfirmWritesSaved } from '@/hooks/sync/use-confirm-writes-saved';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useConfirmWritesSaved } from '@/hooks/use-confirm-writes-saved';
-import { useStoreMeeting } from '@/hooks/use-store-meeting';
 import { useToast } from '@/hooks/use-toast';
 import { getDisplayName } from '@/utils/person';
 

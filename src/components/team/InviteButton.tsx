@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { PromptDialog } from '@/components/ui/PromptDialog';
-import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { useOrganizationActions } from '@/hooks/use-organization';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
+import { useOrganizationActions } from '@/hooks/team/use-organization';
 import { useToast } from '@/hooks/use-toast';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
 

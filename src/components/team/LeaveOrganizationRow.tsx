@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { SettingRow } from '@/components/ui/SettingRow';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
+import { useOrganizationActions } from '@/hooks/team/use-organization';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { useOrganizationActions } from '@/hooks/use-organization';
 import { useCurrentUser } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
 import { getDisplayName } from '@/utils/person';

@@ -7,10 +7,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
+import { useOrganizationActions } from '@/hooks/team/use-organization';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { useOrganizationActions } from '@/hooks/use-organization';
 import { useCurrentUser } from '@/hooks/use-session';
 import { getDisplayName } from '@/utils/person';
 

@@ -8,9 +8,9 @@ import { PromptDialog } from '@/components/ui/PromptDialog';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { MAX_ORGANIZATION_NAME_LENGTH as limit } from '@/constants/limits';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
+import { useOrganizationActions } from '@/hooks/team/use-organization';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useOfflineReason } from '@/hooks/use-offline-reason';
-import { useOrganizationActions } from '@/hooks/use-organization';
 
 const LANGUAGES = ['en', 'es', 'fr', 'it'] as const;
 

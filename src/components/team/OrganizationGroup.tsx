@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { getCategoriesResource, getMembershipsResource } from '@/api/organizations';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
-import { useOrganization } from '@/hooks/use-organization';
-import { useResource } from '@/hooks/use-resource';
+import { useResource } from '@/hooks/sync/use-resource';
+import { useOrganization } from '@/hooks/team/use-organization';
 import { useCurrentUser } from '@/hooks/use-session';
-import { formatTimeZoneId } from '@/utils/time-zones';
+import { formatTimeZoneId } from '@/utils/team/time-zones';
 
 import { CATEGORY_ICONS } from './category-icons';
 import { SwitchOrganizationRow } from './SwitchOrganizationRow';

@@ -4,10 +4,10 @@ import type { Schemas } from '@/api/types';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOrganizationActions } from '@/hooks/team/use-organization';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useOrganizationActions } from '@/hooks/use-organization';
 
 export function SentInvitationRow({ id, email }: Schemas['SentInvitation']) {
   const { t } = useTranslation('team');

@@ -6,7 +6,7 @@ import type { Schemas } from '@/api/types';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { PromptDialog } from '@/components/ui/PromptDialog';
 import { MAX_TEMPLATE_NAME_LENGTH } from '@/constants/limits';
-import { useSaveTemplate } from '@/hooks/use-templates';
+import { useSaveTemplate } from '@/hooks/templates/use-templates';
 
 interface SaveAsTemplateDialogProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];

@@ -15,11 +15,11 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextField } from '@/components/ui/TextField';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useTemplateForm } from '@/hooks/templates/use-template-form';
+import { useItemSummary, useSaveTemplate } from '@/hooks/templates/use-templates';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useIsOnline } from '@/hooks/use-connectivity';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useTemplateForm } from '@/hooks/use-template-form';
-import { useItemSummary, useSaveTemplate } from '@/hooks/use-templates';
 import { createStyles } from '@/hooks/use-theme';
 
 interface TemplateFormProps {

@@ -5,8 +5,8 @@ import { SectionList, useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useReadyMadeTemplates } from '@/hooks/templates/use-templates';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
-import { useReadyMadeTemplates } from '@/hooks/use-templates';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import { getTemplateColor } from '@/utils/palette';
 

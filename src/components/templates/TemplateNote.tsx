@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { useItemSummary } from '@/hooks/use-templates';
+import { useItemSummary } from '@/hooks/templates/use-templates';
 import { createStyles } from '@/hooks/use-theme';
 
 const PREVIEWED_ITEM_COUNT = 4;

@@ -4,8 +4,8 @@ import { getTemplatesResource } from '@/api/templates';
 import type { Schemas } from '@/api/types';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { useResource } from '@/hooks/use-resource';
-import { useItemSummary, useReadyMadeTemplates } from '@/hooks/use-templates';
+import { useResource } from '@/hooks/sync/use-resource';
+import { useItemSummary, useReadyMadeTemplates } from '@/hooks/templates/use-templates';
 import { joinDetails } from '@/utils/formatters';
 
 import { TemplateLoadError } from './TemplateLoadError';

@@ -13,13 +13,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { MAX_TEMPLATE_NAME_LENGTH } from '@/constants/limits';
+import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
+import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useSnapshots } from '@/hooks/sync/use-resource';
+import { useItemSummary, useSaveTemplate } from '@/hooks/templates/use-templates';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useIsOnline } from '@/hooks/use-connectivity';
-import { useCreateMeeting } from '@/hooks/use-create-meeting';
-import { useSnapshots } from '@/hooks/use-resource';
-import { useItemSummary, useSaveTemplate } from '@/hooks/use-templates';
 import { useToast } from '@/hooks/use-toast';
 import { truncateText } from '@/utils/truncate-text';
 

@@ -1,9 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
+import { useStoredValue } from '@/hooks/sync/use-stored-value';
 import { createItemTimer, getElapsedMinutes, selectTimerItem } from '@/utils/notes/item-timer';
-
-import { useStoredValue } from '../use-stored-value';
 
 /** The current agenda item and its timer, which survive leaving the screen and a restart. */
 export function useItemTimer(meeting: Schemas['Meeting']) {

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { useNoteActions } from '@/hooks/sync/use-write-actions';
+import { useChoice, useConfirm } from '@/hooks/use-confirm';
+import { useErrorToast, useToast } from '@/hooks/use-toast';
 import { copyText } from '@/services/clipboard';
 import type { DialogChoice } from '@/stores/overlay-store';
 import type { NoteFields } from '@/sync/note-mutations';
-import { isActiveTask } from '@/utils/filter-tasks';
+import { isActiveTask } from '@/utils/tasks/filter-tasks';
 import { truncateText } from '@/utils/truncate-text';
-
-import { useChoice, useConfirm } from '../use-confirm';
-import { useErrorToast, useToast } from '../use-toast';
-import { useNoteActions } from '../use-write-actions';
 
 type Note = Schemas['Note'];
 type Task = Schemas['Task'];

@@ -1,10 +1,9 @@
+import { useStoredValue } from '@/hooks/sync/use-stored-value';
+import { useNoteActions } from '@/hooks/sync/use-write-actions';
+import { useErrorToast } from '@/hooks/use-toast';
 import { playLightHaptic } from '@/services/haptics';
 import type { NewNote } from '@/sync/note-mutations';
 import { EMPTY_DRAFT, restoreDraft, type NoteDraft } from '@/utils/notes/note-draft';
-
-import { useStoredValue } from '../use-stored-value';
-import { useErrorToast } from '../use-toast';
-import { useNoteActions } from '../use-write-actions';
 
 /** The composer's draft, which is stored per meeting. */
 export function useNoteDraft(meetingId: string) {

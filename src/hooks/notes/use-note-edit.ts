@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
+import { useStoredValue } from '@/hooks/sync/use-stored-value';
+import { useLengthError } from '@/hooks/use-length-error';
 import type { NoteFields } from '@/sync/note-mutations';
 import { selectChangedFields } from '@/sync/write-context';
-
-import { useLengthError } from '../use-length-error';
-import { useStoredValue } from '../use-stored-value';
 
 const NO_CHANGES: NoteFields = {};
 

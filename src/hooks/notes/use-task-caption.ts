@@ -1,8 +1,7 @@
 import type { Schemas } from '@/api/types';
+import { useDueDateLabel } from '@/hooks/tasks/use-due-date-label';
 import { joinDetails } from '@/utils/formatters';
 import { getFirstName } from '@/utils/person';
-
-import { useDueDateLabel } from '../use-due-date-label';
 
 /** "Sam · Fri 15 Jan". An owner without a name is shown by the full address. */
 export function useTaskCaption(owner: Schemas['Person'] | null, dueDate: string | null): string {

@@ -2,10 +2,12 @@ import { useMemo } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
-import { parseTaskFields, parseTaskSuggestion } from '@/utils/parse-task-suggestion';
-
-import { useFormatters } from '../use-formatters';
-import { useToday } from '../use-now';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useToday } from '@/hooks/use-now';
+import {
+  parseTaskFields,
+  parseTaskSuggestion,
+} from '@/utils/parsers/task-text/parse-task-suggestion';
 
 export interface ParsedTask {
   readonly text: string;

@@ -2,11 +2,10 @@
 
 import type { Schemas } from '@/api/types';
 import { MAX_MEETING_MINUTES, MIN_MEETING_MINUTES } from '@/constants/limits';
-
-import { sumMinutes } from '../agenda-schedule';
-import type { CalendarEvent } from '../calendar-imports';
-import { suggestFollowUpStart } from '../meeting-times';
-import { mergeEntries, type EntryContext } from '../participant-entries';
+import { sumMinutes } from '@/utils/agenda/agenda-schedule';
+import type { CalendarEvent } from '@/utils/meetings/calendar-imports';
+import { suggestFollowUpStart } from '@/utils/meetings/meeting-times';
+import { mergeEntries, type EntryContext } from '@/utils/meetings/participant-entries';
 
 import { convertMeetingToValues, type MeetingFormValues } from './values';
 

@@ -1,7 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { MAX_AGENDA_ITEMS, MAX_ITEM_TITLE_LENGTH, MAX_PRESENTER_LENGTH } from '@/constants/limits';
-
-import { truncateText } from '../truncate-text';
+import { truncateText } from '@/utils/truncate-text';
 
 import { extractWebLink } from './validate';
 import type { MeetingFormValues } from './values';

@@ -5,8 +5,7 @@ import {
   MAX_PARTICIPANTS,
   MAX_VIDEO_LINK_LENGTH,
 } from '@/constants/limits';
-
-import { splitLinks } from '../split-links';
+import { splitLinks } from '@/utils/split-links';
 
 import type { MeetingFormValues } from './values';
 

@@ -1,8 +1,7 @@
 import type { Schemas } from '@/api/types';
-
-import { getDefaultStart } from '../meeting-times';
-import type { ParsedAgendaItem } from '../parse-agenda';
-import type { ParticipantEntry } from '../participant-entries';
+import { getDefaultStart } from '@/utils/meetings/meeting-times';
+import type { ParticipantEntry } from '@/utils/meetings/participant-entries';
+import type { ParsedAgendaItem } from '@/utils/parsers/agenda/parse-agenda';
 
 const DEFAULT_DURATION_MINUTES = 60;
 

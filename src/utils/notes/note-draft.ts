@@ -1,6 +1,5 @@
 import type { Schemas } from '@/api/types';
-
-import type { CalendarDate } from '../calendar-date';
+import type { CalendarDate } from '@/utils/calendar-date';
 
 type Note = Schemas['Note'];
 

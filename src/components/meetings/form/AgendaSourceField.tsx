@@ -8,7 +8,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Field } from '@/components/ui/Field';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import type { MeetingFormState } from '@/hooks/use-meeting-form';
+import type { MeetingFormState } from '@/hooks/meetings/use-meeting-form';
 import { joinDetails } from '@/utils/formatters';
 import { applyFollowUp, applyTemplate } from '@/utils/meeting-form/prefill';
 import type { AgendaSource } from '@/utils/meeting-form/values';

@@ -12,10 +12,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TimeGutter } from '@/components/ui/TimeGutter';
 import { createStyles } from '@/hooks/use-theme';
 import type { CalendarOccurrence } from '@/services/types';
-import { getEventSchedule } from '@/utils/calendar-event/event-schedule';
-import { getPhysicalLocation } from '@/utils/calendar-event/location';
-import { findImportedMeeting } from '@/utils/calendar-imports';
-import { buildDayRows } from '@/utils/day-rows';
+import { findImportedMeeting } from '@/utils/meetings/calendar-imports';
+import { buildDayRows } from '@/utils/meetings/day-rows';
+import { getEventSchedule } from '@/utils/parsers/calendar-event/event-schedule';
+import { getPhysicalLocation } from '@/utils/parsers/calendar-event/location';
 
 interface CalendarEventSheetProps {
   /** Null closes the sheet. */

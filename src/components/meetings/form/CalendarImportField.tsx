@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { fetchMeeting, getImportedMeetingsResource } from '@/api/meetings';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import type { MeetingFormState } from '@/hooks/meetings/use-meeting-form';
+import { useResource } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useChoice } from '@/hooks/use-confirm';
-import type { MeetingFormState } from '@/hooks/use-meeting-form';
-import { useResource } from '@/hooks/use-resource';
 import { useServices } from '@/hooks/use-stores';
 import { useToast } from '@/hooks/use-toast';
 import type { StackScreenProps } from '@/navigation/types';
 import type { CalendarOccurrence } from '@/services/types';
-import { findImportedMeeting, findPreviousInSeries } from '@/utils/calendar-imports';
 import { applyCalendarEvent, applyFollowUp } from '@/utils/meeting-form/prefill';
-import { parseCalendarEvent } from '@/utils/parse-calendar-event';
+import { findImportedMeeting, findPreviousInSeries } from '@/utils/meetings/calendar-imports';
+import { parseCalendarEvent } from '@/utils/parsers/calendar-event/parse-calendar-event';
 
 import { CalendarEventSheet } from './CalendarEventSheet';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CategoryRow } from '@/components/team/CategoryRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
-import { useFieldErrorMessage } from '@/hooks/use-field-error-message';
-import type { MeetingFormState } from '@/hooks/use-meeting-form';
+import { useFieldErrorMessage } from '@/hooks/meetings/use-field-error-message';
+import type { MeetingFormState } from '@/hooks/meetings/use-meeting-form';
 import { applyStart } from '@/utils/meeting-form/prefill';
 
 import { DurationRow } from './DurationRow';

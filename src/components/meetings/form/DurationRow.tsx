@@ -8,7 +8,7 @@ import { SettingRow } from '@/components/ui/SettingRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_MEETING_MINUTES, MIN_MEETING_MINUTES } from '@/constants/limits';
-import { useFieldErrorMessage } from '@/hooks/use-field-error-message';
+import { useFieldErrorMessage } from '@/hooks/meetings/use-field-error-message';
 import { useFormatters } from '@/hooks/use-formatters';
 import { validateInteger } from '@/utils/meeting-form/validate';
 

@@ -5,13 +5,13 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useMeeting } from '@/hooks/use-meeting';
-import type { MeetingFormState } from '@/hooks/use-meeting-form';
-import { isActiveTask } from '@/utils/filter-tasks';
+import { useMeeting } from '@/hooks/meetings/use-meeting';
+import type { MeetingFormState } from '@/hooks/meetings/use-meeting-form';
 import { joinDetails } from '@/utils/formatters';
 import { applyStart } from '@/utils/meeting-form/prefill';
 import type { FollowUpSource } from '@/utils/meeting-form/values';
-import { listFollowUpDates } from '@/utils/meeting-times';
+import { listFollowUpDates } from '@/utils/meetings/meeting-times';
+import { isActiveTask } from '@/utils/tasks/filter-tasks';
 
 interface FollowUpOptionsProps {
   readonly form: MeetingFormState;

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { useFieldErrorMessage } from '@/hooks/use-field-error-message';
-import type { MeetingFormState } from '@/hooks/use-meeting-form';
+import { useFieldErrorMessage } from '@/hooks/meetings/use-field-error-message';
+import type { MeetingFormState } from '@/hooks/meetings/use-meeting-form';
 
 export function OptionalFields({ form }: { readonly form: MeetingFormState }) {
   const { t } = useTranslation(['meetings', 'common']);

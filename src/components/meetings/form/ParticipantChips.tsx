@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ParticipantDialog } from '@/components/meetings/ParticipantDialog';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import type { ParticipantEntry } from '@/utils/participant-entries';
+import type { ParticipantEntry } from '@/utils/meetings/participant-entries';
 import { getDisplayName } from '@/utils/person';
 
 const COLLAPSED_CHIP_COUNT = 12;

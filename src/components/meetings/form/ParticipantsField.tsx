@@ -7,8 +7,8 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Field } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
 import { MAX_PASTED_TEXT_LENGTH } from '@/constants/limits';
-import { useFieldErrorMessage } from '@/hooks/use-field-error-message';
-import type { MeetingFormState } from '@/hooks/use-meeting-form';
+import { useFieldErrorMessage } from '@/hooks/meetings/use-field-error-message';
+import type { MeetingFormState } from '@/hooks/meetings/use-meeting-form';
 import { createStyles } from '@/hooks/use-theme';
 import { useToast } from '@/hooks/use-toast';
 import {
@@ -17,7 +17,7 @@ import {
   parseEntries,
   suggestContacts,
   type ParticipantEntry,
-} from '@/utils/participant-entries';
+} from '@/utils/meetings/participant-entries';
 import { getDisplayName } from '@/utils/person';
 
 import { ParticipantChips } from './ParticipantChips';

@@ -10,10 +10,10 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { OptionRow } from '@/components/ui/OptionSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useMeetingList } from '@/hooks/meetings/use-meeting';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useMeetingList } from '@/hooks/use-meeting';
 import { joinDetails } from '@/utils/formatters';
 
 interface PreviousMeetingPickerProps extends ModalProps {

@@ -8,7 +8,7 @@ import { SettingRow } from '@/components/ui/SettingRow';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { createStyles } from '@/hooks/use-theme';
-import { getDefaultStart } from '@/utils/meeting-times';
+import { getDefaultStart } from '@/utils/meetings/meeting-times';
 
 interface StartRowProps {
   readonly startsAt: string | null;

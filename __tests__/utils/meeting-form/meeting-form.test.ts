@@ -1,0 +1,110 @@
+import { applyFollowUp, applyStart, applyTemplate } from '@/utils/meeting-form/prefill';
+import { buildCreateBody } from '@/utils/meeting-form/request-body';
+import { validateMeetingForm } from '@/utils/meeting-form/validate';
+import { createBlankValues } from '@/utils/meeting-form/values';
+import { isEntryComplete } from '@/utils/meetings/participant-entries';
+import { ADA, buildMeeting, buildParticipant } from '@tests/support/factories';
+
+const now = new Date(2027, 0, 11, 20);
+const context = { contacts: [], organizerEmail: ADA.email, locale: 'en-GB', now };
+const blankValues = createBlankValues('organization', now);
+const previous = buildMeeting({
+  title: 'January board meeting',
+  startsAt: now.toISOString(),
+  location: 'Library',
+});
+
+describe('prefilling', () => {
+  it('keeps what the user has entered', () => {
+    const values = applyFollowUp(
+      { ...blankValues, title: 'AGM', location: 'Hall' },
+      previous,
+      context,
+    );
+
+    expect(values).toMatchObject({ title: 'AGM', location: 'Hall' });
+  });
+
+  it('changes the month in a suggested title with the date', () => {
+    const values = applyFollowUp(blankValues, previous, context);
+
+    const { title } = applyStart(values, new Date(2027, 1, 8).toISOString(), context.locale);
+
+    expect(title).toBe('February board meeting');
+  });
+
+  it('drops the people and details of a previous meeting that is replaced', () => {
+    const other = buildMeeting({
+      participants: [buildParticipant({ email: 'june@test.example' })],
+    });
+
+    const values = applyFollowUp(applyFollowUp(blankValues, previous, context), other, context);
+
+    expect(values).toMatchObject({
+      title: other.title,
+      location: '',
+      participants: [{ email: 'june@test.example' }],
+    });
+  });
+
+  it('takes the title, duration and items from a template', () => {
+    const items = [
+      { title: 'Check-in', minutes: 10 },
+      { title: 'Feedback', minutes: 20 },
+    ];
+
+    const values = applyTemplate(blankValues, { id: 'a', name: 'One-on-one', items });
+
+    expect(buildCreateBody(values, 'id')).toMatchObject({
+      title: 'One-on-one',
+      durationMin: 30,
+      agendaItems: items,
+    });
+  });
+});
+
+describe('validation', () => {
+  it.each([
+    ['title', '😀'.repeat(120), undefined],
+    ['title', 'x'.repeat(121), 'tooLong'],
+    ['videoLink', 'the usual room', 'link'],
+    ['videoLink', 'javascript:alert(1)', 'link'],
+    ['quorum', ' 5 ', undefined],
+    ['quorum', '0', 'range'],
+    ['quorum', '2.5', 'range'],
+  ] as const)('of %s, case %#', (name, text, expectedCode) => {
+    expect(validateMeetingForm({ ...blankValues, [name]: text }, 0)[name]?.code).toBe(expectedCode);
+  });
+
+  it('counts the organizer and guests against the participant limit', () => {
+    const participants = Array.from({ length: 199 }, (_, index) => ({
+      email: `${index}@test.example`,
+      name: null,
+    }));
+
+    const errors = [0, 1].map(
+      (guestCount) =>
+        validateMeetingForm({ ...blankValues, participants }, guestCount).participants,
+    );
+
+    expect(errors).toEqual([null, { code: 'tooManyPeople', limit: 200 }]);
+  });
+});
+
+it.each([
+  ['meet.google.com/abc-defg-hij', 'https://meet.google.com/abc-defg-hij'],
+  ['Join Zoom Meeting https://zoom.us/j/123?pwd=x ', 'https://zoom.us/j/123?pwd=x'],
+])('sends the video link in %j', (videoLink, expectedLink) => {
+  expect(buildCreateBody({ ...blankValues, videoLink }, 'id').videoLink).toBe(expectedLink);
+});
+
+it.each([
+  ['sam@test.ex', 'sam@test.e', false],
+  ['sam@test.example ', 'sam@test.example', true],
+  ['sam@test.example,', 'sam@test.example', true],
+  ['Lind,', 'Lind', false],
+  ['Sam ', 'Sam', false],
+  ['sam@test.example', '', true],
+])('isEntryComplete(%j, %j) is %s', (text, previousText, expected) => {
+  expect(isEntryComplete(text, previousText)).toBe(expected);
+});

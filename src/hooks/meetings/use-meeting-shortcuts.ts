@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { StackScreenProps } from '@/navigation/types';
+
+import { useMeetingCommands } from './use-meeting-commands';
+
+/** The video call and the chain's neighbours: chips in the large header, else menu actions. */
+export function useMeetingShortcuts(meeting: Schemas['Meeting'], openPreviousMeeting: () => void) {
+  const { t } = useTranslation('meetings');
+  const navigation = useNavigation<StackScreenProps<'Meeting'>['navigation']>();
+  const { formatDayAndMonth } = useFormatters();
+  const { joinCall } = useMeetingCommands(meeting);
+
+  const nextShortcuts = meeting.nextMeetings.map(({ id, title, startsAt }) => ({
+    icon: 'update' as const,
+    label: t('chain.next', { date: startsAt ? formatDayAndMonth(startsAt) : title }),
+    onPress: () => navigation.push('Meeting', { meetingId: id }),
+  }));
+  return [
+    meeting.videoLink !== null && {
+      icon: 'videocam' as const,
+      label: t('details.join'),
+      onPress: joinCall,
+    },
+    meeting.previousMeeting !== null && {
+      icon: 'history' as const,
+      label: t('chain.previous'),
+      onPress: openPreviousMeeting,
+    },
+    ...nextShortcuts,
+  ].filter((shortcut) => shortcut !== false);
+}

@@ -1,0 +1,77 @@
+import { MAX_ITEM_MINUTES, MAX_ITEM_TITLE_LENGTH, MAX_PRESENTER_LENGTH } from '@/constants/limits';
+import { parseAgenda, type ParsedAgendaItem } from '@/utils/parsers/agenda/parse-agenda';
+
+import type { AgendaChange, ItemValues } from './agenda-changes';
+
+/** An agenda item's fields as typed. */
+export interface ItemInput {
+  readonly title: string;
+  readonly presenter: string;
+  readonly minutes: string;
+}
+
+export interface ItemEdit {
+  readonly itemId: string;
+  readonly initialValues: ItemValues;
+  readonly input: ItemInput;
+}
+
+export type ItemInputError =
+  | { readonly field: 'title'; readonly reason: 'missing' }
+  | { readonly field: keyof ItemInput; readonly reason: 'overLimit'; readonly limit: number };
+
+const DIGITS_OR_EMPTY = /^\d*$/;
+
+export function toItemInput({ title, presenter, minutes }: ParsedAgendaItem): ItemInput {
+  return { title, presenter: presenter ?? '', minutes: minutes ? String(minutes) : '' };
+}
+
+/** Expects an `input` that `validateItemInput` accepts. */
+export function toItemValues(input: ItemInput): ItemValues {
+  return {
+    title: input.title.trim(),
+    presenter: input.presenter.trim() || null,
+    minutes: Number(input.minutes.normalize('NFKC')),
+  };
+}
+
+export function validateItemInput(input: ItemInput): ItemInputError | null {
+  const { title, presenter, minutes } = toItemValues(input);
+  if (!title) return { field: 'title', reason: 'missing' };
+  if ([...title].length > MAX_ITEM_TITLE_LENGTH) {
+    return { field: 'title', reason: 'overLimit', limit: MAX_ITEM_TITLE_LENGTH };
+  }
+  if ([...(presenter ?? '')].length > MAX_PRESENTER_LENGTH) {
+    return { field: 'presenter', reason: 'overLimit', limit: MAX_PRESENTER_LENGTH };
+  }
+  if (!DIGITS_OR_EMPTY.test(input.minutes.normalize('NFKC').trim()) || minutes > MAX_ITEM_MINUTES) {
+    return { field: 'minutes', reason: 'overLimit', limit: MAX_ITEM_MINUTES };
+  }
+  return null;
+}
+
+/** Without `hasPresenters`, as in a template, a recognized presenter is kept in the title. */
+export function parseItemInputs(text: string, hasPresenters: boolean): ItemInput[] {
+  return parseAgenda(text).map((item) =>
+    hasPresenters || !item.presenter
+      ? toItemInput(item)
+      : toItemInput({ ...item, title: `${item.title} (${item.presenter})`, presenter: null }),
+  );
+}
+
+/** Parses one typed line, such as "Budget (10 min)". Any other line is a title as it stands. */
+export function parseItemLine(text: string, hasPresenters: boolean): ItemInput {
+  const [input, ...otherInputs] = parseItemInputs(text, hasPresenters);
+  return input && otherInputs.length === 0 ? input : { title: text, presenter: '', minutes: '' };
+}
+
+/** Carries only the edited fields, so that it overwrites no change made on another device. */
+export function buildUpdateChange({ itemId, initialValues, input }: ItemEdit): AgendaChange | null {
+  const { title, presenter, minutes } = toItemValues(input);
+  const fields = {
+    ...(title !== initialValues.title && { title }),
+    ...(presenter !== initialValues.presenter && { presenter }),
+    ...(minutes !== initialValues.minutes && { minutes }),
+  };
+  return Object.keys(fields).length > 0 ? { type: 'update', itemId, fields } : null;
+}

@@ -1,0 +1,79 @@
+import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
+
+import { foldAligned } from './fold-aligned';
+
+export interface Person {
+  readonly email: string;
+  readonly name?: string | null;
+}
+
+/** Maps each folded name to its address, or to null when several participants share the name. */
+export type NameIndex = ReadonlyMap<string, string | null>;
+
+export interface NameMatch {
+  readonly email: string | null;
+  readonly start: number;
+  readonly end: number;
+}
+
+const MAX_NAME_LENGTH = 80;
+const LAST_COMMA_FIRST = /^([^,]+), *([^,]+)$/;
+const HONORIFIC = /^(?:mrs?|ms|miss|dr|dra|prof|rev|fr|sra?|mme|sig|dott)\.? /i;
+const LOCAL_PART_SEPARATOR = /[._+-]/;
+// The last character of a word. "Sam's" and "Sam-Lee" are one word; "Sam'll" is two.
+const WORD_END = /[\p{L}\p{M}\p{N}](?![\p{L}\p{M}\p{N}@]|[-._]\p{L}|'(?!ll |s going )\p{L})/gu;
+const LEADING_ADDRESS = /^[^\s@]{1,64}@[^\s@,;:!?()]*[\p{L}\p{N}]/u;
+const MENTION_SIGN = /(?<![^\s(,])@/g;
+
+/** Return the first name and the full name of `person` as written, or nothing without a name. */
+export function listDisplayNames(person: Person): string[] {
+  const name = person.name?.normalize('NFC').trim().replace(LAST_COMMA_FIRST, '$2 $1');
+  if (!name) return [];
+  const [firstName = name] = name.replace(HONORIFIC, '').split(' ');
+  return [firstName, name];
+}
+
+function listAliases(person: Person): string[] {
+  const [localPart = ''] = person.email.split('@');
+  const [localPartStart = ''] = localPart.split(LOCAL_PART_SEPARATOR);
+  if (!person.name) return [localPart, localPartStart];
+  const names = listDisplayNames(person);
+  return [...names, ...names.map((name) => name.replace(HONORIFIC, '')), localPart];
+}
+
+export function buildNameIndex(participants: readonly Person[]): NameIndex {
+  const nameIndex = new Map<string, string | null>();
+  for (const person of participants) {
+    for (const alias of [...new Set(listAliases(person))].map(foldAligned)) {
+      const isShared = nameIndex.has(alias) && nameIndex.get(alias) !== person.email;
+      nameIndex.set(alias, isShared ? null : person.email);
+    }
+  }
+  return nameIndex;
+}
+
+/** Match any address, or else the longest participant name, at index `start` of `text`. */
+export function matchName(text: string, start: number, nameIndex: NameIndex): NameMatch | null {
+  const address = LEADING_ADDRESS.exec(text.slice(start))?.[0];
+  if (address && isValidEmailAddress(address)) {
+    return { email: normalizeEmailAddress(address), start, end: start + address.length };
+  }
+  const foldedText = foldAligned(text.slice(start, start + MAX_NAME_LENGTH));
+  for (const wordEnd of [...foldedText.matchAll(WORD_END)].reverse()) {
+    const length = wordEnd.index + wordEnd[0].length;
+    const email = nameIndex.get(foldedText.slice(0, length));
+    if (email !== undefined) return { email, start, end: start + length };
+  }
+  return null;
+}
+
+/** Return the index of each `@` that starts a word, which excludes the one inside an address. */
+export function findMentionSigns(text: string): number[] {
+  return [...text.matchAll(MENTION_SIGN)].map((match) => match.index);
+}
+
+/** Match the mention whose `@` is at index `start` of `text`. */
+export function matchMention(text: string, start: number, nameIndex: NameIndex): NameMatch | null {
+  const nameMatch = text[start] === '@' ? matchName(text, start + 1, nameIndex) : null;
+  return nameMatch && { ...nameMatch, start };
+}
