@@ -55,7 +55,7 @@ export function PreviousMeetingSheet({
 }
 
 function DecisionList({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
-  const { t } = useTranslation('meetings');
+  const { t } = useTranslation(['meetings', 'notes']);
   const { colors } = useTheme();
   const itemTitles = new Map(meeting.agendaItems.map(({ id, title }) => [id, title]));
   const decisions = meeting.notes.filter(
@@ -70,7 +70,7 @@ function DecisionList({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
           stripeColor={colors.decision}
           subtitle={joinDetails([
             item.agendaItemId && itemTitles.get(item.agendaItemId),
-            item.motion?.outcome === 'defeated' && t('chain.defeated'),
+            item.motion?.outcome === 'defeated' && t('notes:motion.heading.defeated'),
           ])}
         >
           <LinkedText>{item.text}</LinkedText>
