@@ -255,6 +255,14 @@ def upgrade() -> None:
         op.f("ix_meetings_previous_meeting_id"), "meetings", ["previous_meeting_id"], unique=False
     )
     op.create_index(op.f("ix_meetings_project_id"), "meetings", ["project_id"], unique=False)
+    op.create_index(
+        "ix_meetings_search_text",
+        "meetings",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "members",
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -459,6 +467,14 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("meeting_id", name=op.f("pk_minutes")),
     )
+    op.create_index(
+        "ix_minutes_search_text",
+        "minutes",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "minutes_versions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -498,6 +514,14 @@ def upgrade() -> None:
         "minutes_versions",
         ["approving_meeting_id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_minutes_versions_search_text",
+        "minutes_versions",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
         "uq_minutes_versions_approved",
@@ -599,6 +623,14 @@ def upgrade() -> None:
         "agenda_items",
         ["minutes_version_id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_agenda_items_search_text",
+        "agenda_items",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "stored_objects",
@@ -970,6 +1002,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notes_agenda_item_id"), table_name="notes")
     op.drop_table("notes")
     op.drop_table("stored_objects")
+    op.drop_index(
+        "ix_agenda_items_search_text",
+        table_name="agenda_items",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_agenda_items_minutes_version_id"), table_name="agenda_items")
     op.drop_index(op.f("ix_agenda_items_meeting_id_position"), table_name="agenda_items")
     op.drop_table("agenda_items")
@@ -980,8 +1018,20 @@ def downgrade() -> None:
         table_name="minutes_versions",
         postgresql_where=sa.text("approved_at IS NOT NULL"),
     )
+    op.drop_index(
+        "ix_minutes_versions_search_text",
+        table_name="minutes_versions",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_minutes_versions_approving_meeting_id"), table_name="minutes_versions")
     op.drop_table("minutes_versions")
+    op.drop_index(
+        "ix_minutes_search_text",
+        table_name="minutes",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_table("minutes")
     op.drop_index(op.f("ix_emails_recipient"), table_name="emails")
     op.drop_index(
@@ -1011,6 +1061,12 @@ def downgrade() -> None:
     op.drop_table("purchases")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
+    op.drop_index(
+        "ix_meetings_search_text",
+        table_name="meetings",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_meetings_project_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_previous_meeting_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_organizer_id"), table_name="meetings")

@@ -10,6 +10,7 @@ from minutebook.core.database import (
     CreationTime,
     JsonObject,
     UuidPrimaryKey,
+    declare_search_index,
     declare_search_text,
 )
 
@@ -28,6 +29,7 @@ class AgendaItem(Base):
     __tablename__ = "agenda_items"
     __table_args__ = (
         Index(None, "meeting_id", "position"),
+        declare_search_index("agenda_items"),
         CheckConstraint("minutes BETWEEN 0 AND 240", "minutes_range"),
     )
 

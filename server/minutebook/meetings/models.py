@@ -20,6 +20,7 @@ from minutebook.core.database import (
     CreationTime,
     JsonObject,
     UuidPrimaryKey,
+    declare_search_index,
     declare_search_text,
 )
 from minutebook.core.merge import FieldTimestamps
@@ -47,6 +48,7 @@ class Meeting(Base):
     __table_args__ = (
         CheckConstraint("duration_min BETWEEN 5 AND 600", "duration_range"),
         CheckConstraint("finished_at IS NULL OR starts_at IS NOT NULL", "finished_has_date"),
+        declare_search_index("meetings"),
         # These two let the meeting list filter, sort and count without reading the table.
         Index(
             "ix_meetings_listing",

@@ -9,6 +9,7 @@ from minutebook.core.database import (
     Base,
     CreationTime,
     UuidPrimaryKey,
+    declare_search_index,
     declare_search_text,
 )
 from minutebook.minutes.document import MinutesDocument
@@ -18,6 +19,7 @@ class Minutes(Base):
     """What the organizer edits in the minutes. The rest is generated from the notes."""
 
     __tablename__ = "minutes"
+    __table_args__ = (declare_search_index("minutes"),)
 
     meeting_id: Mapped[UUID] = mapped_column(
         ForeignKey("meetings.id", ondelete="CASCADE"), primary_key=True
@@ -33,6 +35,7 @@ class MinutesVersion(Base):
     __tablename__ = "minutes_versions"
     __table_args__ = (
         UniqueConstraint("meeting_id", "number"),
+        declare_search_index("minutes_versions"),
         Index(
             "uq_minutes_versions_approved",
             "meeting_id",

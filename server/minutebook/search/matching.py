@@ -2,36 +2,51 @@
 
 import re
 from collections.abc import Sequence
+from functools import cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    Integer,
+    Select,
     SQLColumnExpression,
     Text,
-    Uuid,
     all_,
-    any_,
     bindparam,
     func,
     select,
+    union_all,
 )
 
+from minutebook.accounts.models import User
+from minutebook.accounts.viewer import VIEWER, bind_viewer
+from minutebook.agenda.models import AgendaItem
 from minutebook.core.database import JsonObject, db
+from minutebook.meetings.models import Meeting
+from minutebook.meetings.permissions import select_visible_meeting_ids
+from minutebook.minutes.models import Minutes, MinutesVersion
 from minutebook.notes.models import Note
 from minutebook.tasks.models import Task
 
 TRIGRAM = re.compile(r"[^\W_]{3}")
 LIKE_WILDCARD = re.compile(r"[\\%_]")
-MAX_CANDIDATE_COUNT = 2000
-# Words that match more rows of the sample are common: reading the user's own rows fills a page
-# sooner than the trigram index lists everyone's.
-SAMPLE_ROW_COUNT = 2000
+MAX_CANDIDATE_COUNT = 5000
+# Words that match more notes of the sample are common: reading the user's newest meetings fills a
+# page sooner than the trigram indexes list everyone's matches.
+SAMPLE_NOTE_COUNT = 2000
 MAX_SAMPLE_MATCH_COUNT = 8
 
-IndexedModel = type[Note | Task]
-# The ids of all rows that can match, for each model in which the words are rare.
-Candidates = dict[IndexedModel, Sequence[UUID]]
+# The meeting id and the text of each table that sources.py searches.
+INDEXED_COLUMNS = [
+    (Meeting.id, Meeting.search_text),
+    (AgendaItem.meeting_id, AgendaItem.search_text),
+    (Minutes.meeting_id, Minutes.search_text),
+    (MinutesVersion.meeting_id, MinutesVersion.search_text),
+    (Task.meeting_id, Task.search_text),
+    (Note.meeting_id, Note.search_text),
+]
 
 
 def contains_words(search_text: SQLColumnExpression[str]) -> ColumnElement[bool]:
@@ -39,43 +54,46 @@ def contains_words(search_text: SQLColumnExpression[str]) -> ColumnElement[bool]
     return search_text.like(all_(bindparam("patterns", type_=ARRAY(Text))))
 
 
-def match_words(model: IndexedModel, rare_in: frozenset[IndexedModel]) -> ColumnElement[bool]:
-    """Like contains_words, narrowed to the candidates if the words are rare in model."""
-    condition = contains_words(model.search_text)
-    if model not in rare_in:
-        return condition
-    return condition & (model.id == any_(bindparam(model.__tablename__, type_=ARRAY(Uuid))))
-
-
-def bind_words(words: Sequence[str], candidates: Candidates) -> JsonObject:
-    """Return the parameters of contains_words and match_words."""
-    candidate_ids = {model.__tablename__: ids for model, ids in candidates.items()}
-    return {"patterns": [build_pattern(word) for word in words], **candidate_ids}
+def bind_words(words: Sequence[str]) -> JsonObject:
+    """Return the parameter of contains_words."""
+    return {"patterns": [build_pattern(word) for word in words]}
 
 
 def build_pattern(word: str) -> str:
     return "%" + LIKE_WILDCARD.sub(r"\\\g<0>", word) + "%"
 
 
-def find_candidates(words: Sequence[str]) -> Candidates:
-    """Read the trigram indexes in queries of their own: a join may read one once per meeting."""
+# The sample affects only the speed of a search, so any notes serve.
+sample = select(Note.search_text).limit(SAMPLE_NOTE_COUNT).subquery()
+SAMPLE_MATCH_COUNT = select(func.count()).where(contains_words(sample.c.search_text))
+
+
+def find_candidate_meeting_ids(words: Sequence[str], user: User) -> list[UUID] | None:
+    """Return the only meetings of user that can match, or None if the words are too common."""
     # For a word without a trigram, LIKE would read the whole index.
-    indexed_words = [word for word in words if TRIGRAM.search(word)]
-    candidates: Candidates = {}
-    for model in (Note, Task):
-        if not indexed_words or is_common(model, indexed_words):
-            continue
-        conditions = [model.search_text.like(build_pattern(word)) for word in indexed_words]
-        statement = select(model.id).where(*conditions).limit(MAX_CANDIDATE_COUNT + 1)
-        candidate_ids = db.session.scalars(statement).all()
-        if len(candidate_ids) <= MAX_CANDIDATE_COUNT:
-            candidates[model] = candidate_ids
-    return candidates
+    words = [word for word in words if TRIGRAM.search(word)]
+    if not words:
+        return None
+    sample_match_count = db.session.execute(SAMPLE_MATCH_COUNT, bind_words(words)).scalar_one()
+    if sample_match_count > MAX_SAMPLE_MATCH_COUNT:
+        return None
+    patterns = {f"pattern_{index}": build_pattern(word) for index, word in enumerate(words)}
+    parameters = bind_viewer(user, candidate_limit=MAX_CANDIDATE_COUNT + 1, **patterns)
+    row_count, meeting_ids = db.session.execute(
+        select_candidates(tuple(patterns)), parameters
+    ).one()
+    return (meeting_ids or []) if row_count <= MAX_CANDIDATE_COUNT else None
 
 
-def is_common(model: IndexedModel, words: Sequence[str]) -> bool:
-    """The answer affects only the speed of a search, so any rows serve as the sample."""
-    sample = select(model.search_text).limit(SAMPLE_ROW_COUNT).subquery()
-    statement = select(func.count()).where(contains_words(sample.c.search_text))
-    match_count = db.session.execute(statement, bind_words(words, {})).scalar_one()
-    return match_count > MAX_SAMPLE_MATCH_COUNT
+@cache
+def select_candidates(pattern_names: tuple[str, ...]) -> Select[int, Any]:
+    """Count everyone's matching rows in the trigram indexes, and list the viewer's meetings."""
+    branches = (
+        select(meeting_id.label("meeting_id")).where(
+            *(search_text.like(bindparam(name)) for name in pattern_names)
+        )
+        for meeting_id, search_text in INDEXED_COLUMNS
+    )
+    rows = union_all(*branches).limit(bindparam("candidate_limit", type_=Integer)).subquery()
+    is_visible = rows.c.meeting_id.in_(select_visible_meeting_ids(VIEWER))
+    return select(func.count(), func.array_agg(rows.c.meeting_id.distinct()).filter(is_visible))

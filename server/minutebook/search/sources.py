@@ -3,11 +3,13 @@
 from typing import Any
 
 from sqlalchemy import (
+    ARRAY,
     Double,
     SQLColumnExpression,
     Subquery,
     Text,
     Uuid,
+    bindparam,
     case,
     cast,
     exists,
@@ -15,6 +17,8 @@ from sqlalchemy import (
     func,
     null,
     select,
+    true,
+    union_all,
 )
 
 from minutebook.accounts.viewer import VIEWER
@@ -26,37 +30,55 @@ from minutebook.minutes.models import Minutes, MinutesVersion
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.notes.models import Note, NoteKind
 from minutebook.notes.permissions import is_note_visible
-from minutebook.search.matching import IndexedModel, contains_words, match_words
+from minutebook.search.matching import contains_words
 from minutebook.search.schemas import SearchResultKind
 from minutebook.tasks.models import Task
-from minutebook.tasks.permissions import is_task_visible
+from minutebook.tasks.permissions import list_other_visibility_conditions
 
 Expression = SQLColumnExpression[Any]
 
 KIND_RANKS = {kind.value: rank for rank, kind in enumerate(SearchResultKind)}
 
 
-def select_meetings() -> Subquery:
-    """The user's meetings, computed once for all sources.
-
-    They are sorted like the results, so a search for a common word ends after the newest few.
-    """
-    visible = (
-        select(
-            Meeting.id,
-            Meeting.title,
-            Meeting.search_text,
-            Meeting.organizer_id,
-            func.coalesce(Meeting.starts_at, Meeting.created_at).label("time"),
-        )
-        .where(Meeting.id.in_(select_visible_meeting_ids(VIEWER)))
-        .cte()
+def select_meetings(is_narrowed: bool) -> Subquery:
+    """The user's meetings, or with is_narrowed those among the candidate_ids parameter."""
+    time = func.coalesce(Meeting.starts_at, Meeting.created_at).label("time")
+    statement = select(Meeting.id, Meeting.organizer_id, time).where(
+        Meeting.id.in_(select_visible_meeting_ids(VIEWER))
     )
-    return select(visible).order_by(visible.c.time.desc(), visible.c.id.desc()).subquery()
+    if is_narrowed:
+        candidate_id = func.unnest(bindparam("candidate_ids", type_=ARRAY(Uuid)))
+        statement = statement.where(Meeting.id.in_(select(candidate_id)))
+    return statement.order_by(time.desc(), Meeting.id.desc()).subquery()
+
+
+def select_meeting_matches(is_narrowed: bool) -> Rows:
+    """The meetings are sorted like the results and searched in turn, until the page is full."""
+    meetings = select_meetings(is_narrowed)
+    sources = (build_source(meetings).correlate(meetings) for build_source in SOURCE_BUILDERS)
+    matches = union_all(*sources).lateral()
+    return select(
+        meetings.c.time.label("group_time"),
+        meetings.c.id.label("group_id"),
+        meetings.c.id.label("meeting_id"),
+        *matches.c,
+    ).join_from(meetings, matches, true())
+
+
+def select_other_task_matches() -> Rows:
+    """The tasks from no meeting that the user sees, whose date is then not theirs to know."""
+    is_outside = Task.meeting_id.in_(select_visible_meeting_ids(VIEWER)).is_not(True)
+    task_ids = select(Task.id).where(is_outside, contains_words(Task.search_text))
+    branches = (task_ids.where(each) for each in list_other_visibility_conditions(VIEWER))
+    return select(
+        Task.created_at.label("group_time"),
+        Task.id.label("group_id"),
+        cast(null(), Uuid).label("meeting_id"),
+        *select_task_source().selected_columns,
+    ).where(Task.id.in_(union_all(*branches)))
 
 
 def select_source(
-    meetings: Subquery,
     kind: Expression | SearchResultKind,
     source_id: Expression,
     text: Expression,
@@ -66,14 +88,11 @@ def select_source(
     """Select the columns that the sources share. position orders one kind within a meeting."""
     kind_text = cast(kind, Text)
     columns: dict[str, Expression] = {
-        "group_time": meetings.c.time,
-        "group_id": meetings.c.id,
         "rank": case(KIND_RANKS, value=kind_text),
         "position": cast(position, Double),
         "id": source_id,
         "kind": kind_text,
         "text": text,
-        "meeting_id": meetings.c.id,
         "agenda_item_id": cast(null(), Uuid),
         "is_private": false(),
         "owner_email": cast(null(), Text),
@@ -82,18 +101,28 @@ def select_source(
     return select(*(column.label(name) for name, column in (columns | overrides).items()))
 
 
+def select_task_source() -> Rows:
+    return select_source(
+        SearchResultKind.TASK,
+        Task.id,
+        func.concat_ws(" · ", Task.title, Task.description),
+        func.date_part("epoch", Task.created_at),
+        owner_email=Task.owner_email,
+        task_status=cast(Task.status, Text),
+    )
+
+
 def select_meeting_titles(meetings: Subquery) -> Rows:
-    source = select_source(meetings, SearchResultKind.MEETING, meetings.c.id, meetings.c.title)
-    return source.where(contains_words(meetings.c.search_text))
+    source = select_source(SearchResultKind.MEETING, Meeting.id, Meeting.title)
+    return source.where(Meeting.id == meetings.c.id, contains_words(Meeting.search_text))
 
 
-def select_notes(meetings: Subquery, rare_in: frozenset[IndexedModel]) -> Rows:
+def select_notes(meetings: Subquery) -> Rows:
     """A task note is omitted when its task matches too, so that the two are one result."""
     is_task_note = Note.kind == NoteKind.TASK
     has_matching_task = exists().where(Task.note_id == Note.id, contains_words(Task.search_text))
     return (
         select_source(
-            meetings,
             Note.kind,
             Note.id,
             Note.text,
@@ -103,39 +132,25 @@ def select_notes(meetings: Subquery, rare_in: frozenset[IndexedModel]) -> Rows:
             owner_email=case((is_task_note, Note.owner_email)),
         )
         .where(Note.meeting_id == meetings.c.id, is_note_visible(VIEWER.id))
-        .where(match_words(Note, rare_in), ~is_task_note | ~has_matching_task)
+        .where(contains_words(Note.search_text), ~is_task_note | ~has_matching_task)
     )
 
 
-def select_tasks(meetings: Subquery, rare_in: frozenset[IndexedModel]) -> Rows:
-    """A task's meeting is omitted unless the user sees it, since its date is not theirs to know."""
-    return (
-        select_source(
-            meetings,
-            SearchResultKind.TASK,
-            Task.id,
-            func.concat_ws(" · ", Task.title, Task.description),
-            func.date_part("epoch", Task.created_at),
-            group_time=func.coalesce(meetings.c.time, Task.created_at),
-            group_id=func.coalesce(meetings.c.id, Task.id),
-            owner_email=Task.owner_email,
-            task_status=cast(Task.status, Text),
-        )
-        .outerjoin_from(Task, meetings, meetings.c.id == Task.meeting_id)
-        .where(is_task_visible(VIEWER, match_words(Task, rare_in)))
-    )
+def select_tasks(meetings: Subquery) -> Rows:
+    source = select_task_source()
+    return source.where(Task.meeting_id == meetings.c.id, contains_words(Task.search_text))
 
 
 def select_agenda_items(meetings: Subquery) -> Rows:
     return select_source(
-        meetings, SearchResultKind.AGENDA_ITEM, AgendaItem.id, AgendaItem.title, AgendaItem.position
+        SearchResultKind.AGENDA_ITEM, AgendaItem.id, AgendaItem.title, AgendaItem.position
     ).where(AgendaItem.meeting_id == meetings.c.id, contains_words(AgendaItem.search_text))
 
 
 def select_edited_summaries(meetings: Subquery) -> Rows:
     """The organizer reads the summary as it is now."""
     return (
-        select_source(meetings, SearchResultKind.MINUTES, meetings.c.id, Minutes.edited_summary)
+        select_source(SearchResultKind.MINUTES, Minutes.meeting_id, Minutes.edited_summary)
         .where(Minutes.meeting_id == meetings.c.id, meetings.c.organizer_id == VIEWER.id)
         .where(contains_words(Minutes.search_text))
     )
@@ -143,28 +158,27 @@ def select_edited_summaries(meetings: Subquery) -> Rows:
 
 def select_sent_summaries(meetings: Subquery) -> Rows:
     """The other participants read the summary of the last published version."""
-    last_number = (
-        select(func.max(MinutesVersion.number))
+    version = (
+        select(MinutesVersion.meeting_id, MinutesVersion.document, MinutesVersion.search_text)
         .where(MinutesVersion.meeting_id == meetings.c.id, IS_PUBLISHED)
+        .order_by(MinutesVersion.number.desc())
+        .limit(1)
         .correlate(meetings)
-        .scalar_subquery()
+        .subquery()
+        .c
     )
-    summary = MinutesVersion.document["summary"].as_string()
-    return (
-        select_source(meetings, SearchResultKind.MINUTES, meetings.c.id, summary)
-        .where(MinutesVersion.meeting_id == meetings.c.id, MinutesVersion.number == last_number)
-        .where(meetings.c.organizer_id.is_distinct_from(VIEWER.id))
-        .where(contains_words(MinutesVersion.search_text))
+    return select_source(
+        SearchResultKind.MINUTES, version.meeting_id, version.document["summary"].as_string()
+    ).where(
+        meetings.c.organizer_id.is_distinct_from(VIEWER.id), contains_words(version.search_text)
     )
 
 
-def list_sources(rare_in: frozenset[IndexedModel]) -> list[Rows]:
-    meetings = select_meetings()
-    return [
-        select_meeting_titles(meetings),
-        select_notes(meetings, rare_in),
-        select_tasks(meetings, rare_in),
-        select_agenda_items(meetings),
-        select_edited_summaries(meetings),
-        select_sent_summaries(meetings),
-    ]
+SOURCE_BUILDERS = (
+    select_meeting_titles,
+    select_notes,
+    select_tasks,
+    select_agenda_items,
+    select_edited_summaries,
+    select_sent_summaries,
+)

@@ -4,7 +4,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
-from sqlalchemy.dialects.postgresql import distinct_on
 
 from minutebook.accounts.models import User
 from minutebook.accounts.people import select_person_by_email
@@ -23,11 +22,16 @@ tasks = restrict_to_visible_tasks(
 
 def select_owners() -> ScalarSelect[Any]:
     """One person per address, named as on that owner's newest task from a meeting."""
-    email = tasks.c.owner_email.collate("C")
+    # An ordered aggregate would sort every task, which takes several times longer.
+    has_meeting = tasks.c.meeting_id.is_not(None)
+    newest_index = func.array_position(
+        func.array_agg(tasks.c.created_at).filter(has_meeting),
+        func.max(tasks.c.created_at).filter(has_meeting),
+    )
+    meeting_id = func.array_agg(tasks.c.meeting_id).filter(has_meeting)[newest_index]
     owners = (
-        select(tasks.c.owner_email, tasks.c.meeting_id)
-        .ext(distinct_on(email))
-        .order_by(email, tasks.c.meeting_id.is_(None), tasks.c.created_at.desc())
+        select(tasks.c.owner_email, meeting_id.label("meeting_id"))
+        .group_by(tasks.c.owner_email)
         .subquery()
     )
     person = select_person_by_email(owners.c.owner_email, owners.c.meeting_id)

@@ -31,16 +31,22 @@ def restrict_to_visible_tasks(
 
     A union lets each branch use its index; OR would not.
     """
+    in_visible_meeting = Task.meeting_id.in_(select_visible_meeting_ids(user))
+    conditions = [in_visible_meeting, *list_other_visibility_conditions(user)]
+    return union_all(*(statement.where(condition) for condition in conditions))
+
+
+def list_other_visibility_conditions(user: Viewer) -> list[ColumnElement[bool]]:
+    """The ways to see a task without being in the meeting where it was raised."""
     meeting_ids = select_visible_meeting_ids(user)
     organization_ids = select(Member.organization_id).where(Member.user_id == user.id)
     carried_task_ids = select(CarriedTask.task_id).where(CarriedTask.meeting_id.in_(meeting_ids))
-    return union_all(
-        statement.where(Task.owner_email == user.email),
-        statement.where(Task.creator_id == user.id),
-        statement.where(Task.meeting_id.in_(meeting_ids)),
-        statement.where(Task.is_standalone, Task.organization_id.in_(organization_ids)),
-        statement.where(Task.id.in_(carried_task_ids)),
-    )
+    return [
+        Task.owner_email == user.email,
+        Task.creator_id == user.id,
+        Task.is_standalone & Task.organization_id.in_(organization_ids),
+        Task.id.in_(carried_task_ids),
+    ]
 
 
 def is_task_visible(user: Viewer, *filters: ColumnElement[bool]) -> ColumnElement[bool]:
