@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform, ScrollView } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import Toast from 'react-native-toast-message';
 
 import { ApiError } from '@/api/api-error';
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -74,6 +76,55 @@ it('runs a menu action only after its sheet has closed', async () => {
   await waitUntilClosed();
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('runs a menu action on iOS only after the native dismissal', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+  const onPress = jest.fn();
+  const actions = [{ label: 'Share', icon: 'share', onPress }] as const;
+  const { pressButton } = renderOpenModal((modalProps) => (
+    <ActionSheet title="Note" actions={actions} {...modalProps} />
+  ));
+  const modal = screen.UNSAFE_getByType(Modal);
+  act(() => modal.props.onShow());
+  platform.restore();
+
+  await pressButton('Share');
+  await waitFor(() => expect(modal.props.visible).toBe(false));
+  expect(onPress).not.toHaveBeenCalled();
+  act(() => modal.props.onDismiss());
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  { inputTop: 300, expectedCalls: [[{ y: 180, animated: false }]] },
+  { inputTop: 100, expectedCalls: [] },
+])(
+  'reveals a focused input at inputTop=$inputTop only if the keyboard covers it',
+  ({ inputTop, expectedCalls }) => {
+    renderSheetWithAction(jest.fn());
+    const { props, instance } = screen.UNSAFE_getByType(ScrollView);
+    instance.scrollTo.mockClear();
+    const target = { measureLayout: (_scrollView, onSuccess) => onSuccess(0, inputTop, 300, 48) };
+
+    props.onFocus({ target });
+    props.onLayout({ nativeEvent: { layout: { height: 200 } } });
+
+    expect(instance.scrollTo.mock.calls).toEqual(expectedCalls);
+  },
+);
+
+it('shows a toast with an action at the top while the keyboard is open', async () => {
+  const show = jest.spyOn(Toast, 'show');
+  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+  const { pressButton } = renderSheetWithAction(({ showToast }) =>
+    showToast({ message: 'Done', action: { label: 'Undo', onPress: jest.fn() } }),
+  );
+
+  await pressButton('Run');
+
+  expect(show).toHaveBeenLastCalledWith(expect.objectContaining({ position: 'top' }));
 });
 
 it('reports the selected option and closes', async () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Schemas } from '@/api/types';
 import { SendAgendaButton } from '@/components/announcements/SendAgendaButton';
@@ -17,8 +18,10 @@ interface AgendaBarProps {
 export function AgendaBar({ meeting, onTakeNotes }: AgendaBarProps) {
   const { t } = useTranslation('agenda');
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // Screen leaves the bottom inset under the keyboard, so the list must still end above it.
+  const insets = useSafeAreaInsets();
   return (
-    <View style={isKeyboardVisible && styles.collapsed}>
+    <View style={isKeyboardVisible && [styles.collapsed, { marginBottom: insets.bottom }]}>
       <BottomBar>
         <ButtonRow>
           {meeting.canEdit && <SendAgendaButton meeting={meeting} />}

@@ -1,9 +1,11 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { createStyles } from '@/hooks/use-theme';
 import type { ItemInput } from '@/utils/agenda/agenda-item-input';
 
@@ -22,12 +24,20 @@ interface PastedItemListProps {
 export function PastedItemList({ items, hasPresenters, onChange }: PastedItemListProps) {
   const styles = useStyles();
   const { t } = useTranslation('agenda');
+  const listRef = useRef<FlatList<PastedItem>>(null);
+  const inputScrollProps = useFocusedInputScroll((offset) =>
+    listRef.current?.scrollToOffset({ offset, animated: false }),
+  );
   return (
     <FlatList
+      {...inputScrollProps}
+      ref={listRef}
       data={items}
       keyExtractor={({ key }) => String(key)}
       style={styles.list}
       windowSize={5}
+      // Clipping detaches a focused input on Android.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Divider}
       renderItem={({ item, index }) => (

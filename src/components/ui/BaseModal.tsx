@@ -1,5 +1,5 @@
-import { createContext, memo, useContext, useEffect, useId, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { createContext, memo, useContext, useEffect, useId, useState, type ReactNode } from 'react';
+import { Keyboard, Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,7 +17,7 @@ export interface ModalProps {
   readonly isVisible: boolean;
   /** A request to close: a close button, the backdrop or Android's Back. */
   readonly onClose: () => void;
-  /** Called after the closing animation, when a system picker or share sheet can be presented. */
+  /** Called once the modal is gone, when a system picker or share sheet can be presented. */
   readonly onClosed?: () => void;
 }
 
@@ -83,29 +83,41 @@ function PresentedModal({
   children,
 }: Required<BaseModalProps>) {
   const styles = useStyles();
-  const { colors, motionDurationMs } = useTheme();
+  const { motionDurationMs } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const overlayHost = useContext(OverlayHostContext);
   // react-native-modal replaces a duration of 0 with its default.
   const durationMs = useReducedMotion() ? 1 : motionDurationMs;
   const isSheet = placement === 'bottom';
+  // iOS presents nothing else until it has dismissed the modal, which is after onModalHide.
+  const [awaitsDismissal, setAwaitsDismissal] = useState(false);
 
   return (
     <Modal
       isVisible={isVisible}
       aria-label={label}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalWillHide={Keyboard.dismiss}
-      onModalHide={onClosed}
+      onShow={() => setAwaitsDismissal(Platform.OS === 'ios')}
+      onModalHide={awaitsDismissal ? undefined : onClosed}
+      onDismiss={awaitsDismissal ? onClosed : undefined}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.backdrop}
+      // The default backdrop is an unlabelled element that screen readers focus first.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={0.5}
       deviceHeight={frame.height}
       deviceWidth={frame.width}
@@ -136,8 +148,9 @@ function PresentedModal({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   fill: { flex: 1 },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
   center: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xl },

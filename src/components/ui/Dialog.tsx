@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
 import { BaseModal, type ModalProps } from './BaseModal';
+import { ModalScrollView } from './ModalScrollView';
 
 interface DialogProps extends ModalProps {
   readonly title: string;
@@ -18,12 +19,7 @@ export function Dialog({ title, message, children, ...modalProps }: DialogProps)
   return (
     <BaseModal label={title} placement="center" {...modalProps}>
       <View style={styles.dialog}>
-        <ScrollView
-          bounces={false}
-          style={styles.scrollView}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <ModalScrollView contentContainerStyle={styles.content}>
           <View style={styles.texts}>
             <AppText role="heading" variant="heading" weight="bold">
               {title}
@@ -31,7 +27,7 @@ export function Dialog({ title, message, children, ...modalProps }: DialogProps)
             {message ? <AppText color="textMuted">{message}</AppText> : null}
           </View>
           {children}
-        </ScrollView>
+        </ModalScrollView>
       </View>
     </BaseModal>
   );
@@ -46,7 +42,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, padding: 20 },
   texts: { gap: 6 },
 }));

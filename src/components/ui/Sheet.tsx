@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/hooks/use-theme';
@@ -8,6 +8,7 @@ import { createStyles } from '@/hooks/use-theme';
 import { AppText } from './AppText';
 import { BaseModal, type ModalProps } from './BaseModal';
 import { IconButton } from './IconButton';
+import { ModalScrollView } from './ModalScrollView';
 
 export interface SheetProps extends ModalProps {
   readonly title: string;
@@ -43,14 +44,7 @@ export function Sheet({ title, children, footer, isScrollable = true, ...modalPr
           />
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <ModalScrollView contentContainerStyle={styles.content}>{children}</ModalScrollView>
         ) : (
           <View style={[styles.content, styles.shrinking]}>{children}</View>
         )}
@@ -77,7 +71,6 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     paddingLeft: spacing.screen,
   },
   title: { flex: 1 },
-  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   shrinking: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -60,8 +61,8 @@ export function ToastPresenter({ toast, onHide }: ToastPresenterProps) {
   useEffect(() => {
     Toast.show({
       type: 'message',
-      // An action belongs within thumb reach; any other toast stays clear of the keyboard.
-      position: toast.action ? 'bottom' : 'top',
+      // An action belongs within thumb reach, unless the keyboard would cover it there.
+      position: toast.action && !KeyboardController.isVisible() ? 'bottom' : 'top',
       visibilityTime:
         toast.action || toast.kind === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
       onHide,
