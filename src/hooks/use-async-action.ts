@@ -1,10 +1,13 @@
 import { useRef, useState } from 'react';
+import { useStore } from 'zustand';
 
+import { useOverlayStore } from './use-overlay-store';
 import { useErrorToast } from './use-toast';
 
 interface AsyncAction<Args extends unknown[]> {
   /** Never rejects. Resolves to whether the action ran and succeeded. */
   readonly run: (...args: Args) => Promise<boolean>;
+  /** False while the action waits for the answer to a confirmation. */
   readonly isPending: boolean;
 }
 
@@ -14,14 +17,18 @@ export function useAsyncAction<Args extends unknown[]>(
   onError?: (error: unknown) => void,
 ): AsyncAction<Args> {
   const showError = useErrorToast();
-  const [isPending, setIsPending] = useState(false);
-  // isPending changes only on the next render, after a fast second press has been handled.
+  const [isRunning, setIsRunning] = useState(false);
+  const isPending = useStore(
+    useOverlayStore(),
+    ({ questions }) => isRunning && questions.length === 0,
+  );
+  // isRunning changes only on the next render, after a fast second press has been handled.
   const isRunningRef = useRef(false);
 
   async function run(...args: Args): Promise<boolean> {
     if (isRunningRef.current) return false;
     isRunningRef.current = true;
-    setIsPending(true);
+    setIsRunning(true);
     try {
       await action(...args);
       return true;
@@ -30,7 +37,7 @@ export function useAsyncAction<Args extends unknown[]>(
       return false;
     } finally {
       isRunningRef.current = false;
-      setIsPending(false);
+      setIsRunning(false);
     }
   }
 

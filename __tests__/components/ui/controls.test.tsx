@@ -9,6 +9,7 @@ import { LinkedText } from '@/components/ui/LinkedText';
 import { MessageInput } from '@/components/ui/MessageInput';
 import { TextField } from '@/components/ui/TextField';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useConfirm } from '@/hooks/use-confirm';
 import { renderWithProviders } from '@tests/support/render-with-providers';
 
 function SaveButton({ action }) {
@@ -24,6 +25,22 @@ it('ignores a second press while the action is pending', async () => {
   await user.press(screen.getByRole('button', { name: 'Save', busy: true }));
 
   expect(action).toHaveBeenCalledTimes(1);
+});
+
+it('shows progress only after the action has been confirmed', async () => {
+  function ConfirmedSaveButton() {
+    const confirm = useConfirm();
+    const save = () =>
+      confirm({ title: 'Save?', confirmLabel: 'Yes' }).then(() => new Promise(() => {}));
+    return <SaveButton action={save} />;
+  }
+  const { user } = renderWithProviders(<ConfirmedSaveButton />);
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy();
+  await user.press(await screen.findByRole('button', { name: 'Yes' }));
+
+  expect(await screen.findByRole('button', { name: 'Save', busy: true })).toBeOnTheScreen();
 });
 
 it.each([
