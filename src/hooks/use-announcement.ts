@@ -1,9 +1,14 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Announces message to screen readers whenever it changes to a non-empty value. */
+/** Announces each new non-empty message to screen readers, unless its screen is not focused. */
 export function useAnnouncement(message: string | null | undefined): void {
+  // Undefined outside a screen, where useIsFocused would throw.
+  const navigation = useContext(NavigationContext);
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && navigation?.isFocused() !== false) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, navigation]);
 }

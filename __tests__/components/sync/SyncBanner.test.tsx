@@ -36,6 +36,20 @@ it('shows and announces the number of notes saved offline', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message);
 });
 
+it('is announced only by the screen in front', async () => {
+  const task = buildTask();
+  const { goOffline } = await renderApp({
+    route: 'Task',
+    params: { taskId: task.id },
+    tasks: [task],
+  });
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await goOffline();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
+});
+
 it('marks a record that was changed offline', async () => {
   const { goOffline, completeTask } = await renderStatus();
   await goOffline();
