@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -33,6 +34,11 @@ export class ErrorBoundary extends Component<
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  // After a failure in the first render, the navigator never hides the splash screen.
+  componentDidCatch() {
+    hideSplashScreen();
   }
 
   render() {
