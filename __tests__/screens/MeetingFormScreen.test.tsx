@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { findDialogButton } from '@tests/support/dialog';
 import { buildAgendaItem, buildMeeting, buildTask } from '@tests/support/factories';
 import { confirmDatePicker } from '@tests/support/FakeDatePicker';
 import { renderMeetingForm } from '@tests/support/meeting-form';
+import { runAndSettle } from '@tests/support/render-app';
 
 const PRIYA = { email: 'priya@test.example', name: 'Priya Nair' };
 
@@ -23,6 +25,19 @@ describe('a new meeting', () => {
     await save();
 
     expect(await screen.findByRole('heading', { name: 'AGM' })).toBeOnTheScreen();
+  });
+
+  it('does not replace another screen when its save ends after the form was closed', async () => {
+    const { user, server, save } = await renderTitledForm();
+    const releaseResponse = server.delayNextResponse('post', '/meetings');
+    await save();
+    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+    await user.press(await findDialogButton('Discard'));
+    await screen.findByRole('heading', { name: 'Meetings' });
+
+    await runAndSettle(releaseResponse);
+
+    expect(screen.getByRole('heading', { name: 'Meetings' })).toBeOnTheScreen();
   });
 
   it('is not saved without a title', async () => {
@@ -142,6 +157,18 @@ describe('participants', () => {
 
     expect(screen.getByText('“june@” isn’t a complete email address.')).toBeOnTheScreen();
     expect(getCreateBodies()).toEqual([]);
+  });
+
+  it('keep a correction when its dialog is dismissed by mistake', async () => {
+    const { user } = await renderTitledForm();
+    await user.type(getParticipantInput(), 'june@');
+    await user.press(screen.getByRole('button', { name: 'Edit june@' }));
+    await user.paste(await screen.findByLabelText('Email'), 'june@test.example');
+
+    await runAndSettle(() => void fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
+    await user.press(await findDialogButton('Keep editing'));
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('june@test.example');
   });
 
   it('are corrected from their chip', async () => {

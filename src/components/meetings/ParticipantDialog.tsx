@@ -7,11 +7,15 @@ import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_PERSON_NAME_LENGTH } from '@/constants/limits';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useConfirmDiscard } from '@/hooks/use-discard-guard';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
 import type { ParticipantEntry } from '@/utils/meetings/participant-entries';
 
-interface ParticipantFormProps {
-  readonly participant: ParticipantEntry;
+type EditedFields = Partial<Record<'name' | 'email', string>>;
+
+interface ParticipantDialogProps {
+  /** Null closes the dialog. */
+  readonly participant: ParticipantEntry | null;
   /** The addresses of everyone in the meeting, which may include the participant's own. */
   readonly usedEmails: readonly (string | null)[];
   readonly onSave: (participant: ParticipantEntry) => void | Promise<void>;
@@ -19,34 +23,51 @@ interface ParticipantFormProps {
   readonly onClose: () => void;
 }
 
-interface ParticipantDialogProps extends Omit<ParticipantFormProps, 'participant'> {
-  /** Null closes the dialog. */
-  readonly participant: ParticipantEntry | null;
+interface ParticipantFormProps extends ParticipantDialogProps {
+  readonly participant: ParticipantEntry;
+  readonly editedFields: EditedFields;
+  readonly onEdit: (fields: EditedFields) => void;
 }
 
 export function ParticipantDialog({ participant, ...formProps }: ParticipantDialogProps) {
   const { t } = useTranslation('meetings');
+  const confirmDiscard = useConfirmDiscard();
+  const [editedFields, setEditedFields] = useState<EditedFields>({});
+
+  async function handleDismiss() {
+    if (Object.keys(editedFields).length === 0 || (await confirmDiscard())) formProps.onClose();
+  }
+
   return (
     <Dialog
       isVisible={participant !== null}
       title={t('participant.title')}
-      onClose={formProps.onClose}
+      onClose={handleDismiss}
+      onClosed={() => setEditedFields({})}
     >
-      {participant && <ParticipantForm participant={participant} {...formProps} />}
+      {participant && (
+        <ParticipantForm
+          participant={participant}
+          editedFields={editedFields}
+          onEdit={(fields) => setEditedFields({ ...editedFields, ...fields })}
+          {...formProps}
+        />
+      )}
     </Dialog>
   );
 }
 
 function ParticipantForm({
   participant,
+  editedFields,
+  onEdit,
   usedEmails,
   onSave,
   onRemove,
   onClose,
 }: ParticipantFormProps) {
   const { t } = useTranslation(['meetings', 'common']);
-  const [name, setName] = useState(participant.name ?? '');
-  const [emailText, setEmailText] = useState(participant.email);
+  const { name = participant.name ?? '', email: emailText = participant.email } = editedFields;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const email = normalizeEmailAddress(emailText);
   const isEmailChanged = email !== participant.email;
@@ -78,7 +99,7 @@ function ParticipantForm({
       <TextField
         label={t('participant.name')}
         value={name}
-        onChangeText={setName}
+        onChangeText={(text) => onEdit({ name: text })}
         editable={!hasAccountName}
         hint={hasAccountName ? t('participant.accountName') : undefined}
         error={isNameTooLong ? t('common:tooLong', { limit: MAX_PERSON_NAME_LENGTH }) : null}
@@ -90,7 +111,7 @@ function ParticipantForm({
       <TextField
         label={t('participant.email')}
         value={emailText}
-        onChangeText={setEmailText}
+        onChangeText={(text) => onEdit({ email: text })}
         hint={participant.id && isEmailChanged ? t('participant.tasksMove') : undefined}
         error={isSubmitted || (participant.isInvalid && !isEmailChanged) ? emailError : null}
         inputMode="email"

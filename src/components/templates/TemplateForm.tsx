@@ -48,7 +48,7 @@ export function TemplateForm({ template, isNew }: TemplateFormProps) {
     if (!validTemplate) return;
     await saveTemplate(validTemplate);
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

@@ -50,7 +50,7 @@ export function useMeetingCommands(meeting: Schemas['Meeting']) {
     });
     if (!isConfirmed) return;
     await deleteMeeting(client, id);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast({ message: t('deletion.done') });
     // The 404 evicts the snapshot.
     await refetch(getMeetingResource(id));

@@ -69,6 +69,8 @@ export function useMeetingForm(
       ? await updateMeeting(client, meeting.id, buildUpdateBody(submittedValues, initialValues))
       : await createMeeting(client, buildCreateBody(submittedValues, newMeetingId));
     storeMeeting(savedMeeting);
+    // If the user has left during the request, navigating would remove another screen.
+    if (!navigation.isFocused()) return;
     allowLeaving();
     if (meeting) navigation.goBack();
     else navigation.replace('Meeting', { meetingId: savedMeeting.id });
