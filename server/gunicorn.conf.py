@@ -1,5 +1,6 @@
 """gunicorn reads this file when it starts in this directory. Command-line options override it."""
 
+import gc
 import os
 
 wsgi_app = "minutebook:create_app()"
@@ -12,3 +13,8 @@ threads = 8
 # next request on the same connection. The proxy keeps the clients' connections open instead.
 keepalive = 0
 control_socket_disable = True
+
+
+def post_worker_init(worker: object) -> None:
+    """Exempt the loaded app from garbage collection, which would pause a request to traverse it."""
+    gc.freeze()

@@ -35,5 +35,7 @@ def select_person_by_email(email: Expression, meeting_id: Expression) -> ColumnE
 
 
 def select_person_by_user_id(user_id: Expression, meeting_id: Expression) -> ScalarSelect[Any]:
-    person = select_person_by_email(User.email, meeting_id)
+    # The row already has the account's name, which saves a second lookup for each note.
+    name = func.coalesce(User.name, select_person_name(User.email, meeting_id))
+    person = func.json_build_object("email", User.email, "name", name)
     return select(person).where(User.id == user_id).correlate_except(User).scalar_subquery()

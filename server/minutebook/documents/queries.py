@@ -8,11 +8,17 @@ from minutebook.documents.models import Document
 from minutebook.documents.permissions import can_delete_document
 from minutebook.meetings.models import Meeting
 from minutebook.meetings.people import describe_person
+from minutebook.meetings.permissions import MEETING_ID
+
+DOCUMENTS = (
+    select(Document)
+    .where(Document.meeting_id == MEETING_ID)
+    .order_by(Document.created_at, Document.id)
+)
 
 
 def list_documents(meeting: Meeting) -> Sequence[Document]:
-    statement = select(Document).where(Document.meeting_id == meeting.id)
-    return db.session.scalars(statement.order_by(Document.created_at, Document.id)).all()
+    return db.session.scalars(DOCUMENTS, {"meeting_id": meeting.id}).all()
 
 
 def describe_document(document: Document, meeting: Meeting, user: User) -> JsonObject:

@@ -67,6 +67,8 @@ def forward_deferred_items(meeting: Meeting) -> None:
     deferred_items = [
         item for item in list_agenda_items(meeting) if item.is_deferred and is_regular(item)
     ]
+    if not deferred_items:
+        return
     follow_ups = select(Meeting).where(
         Meeting.previous_meeting_id == meeting.id,
         Meeting.organizer_id == meeting.organizer_id,
