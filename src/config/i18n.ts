@@ -1,7 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
-import 'intl-pluralrules';
-
 import { createInstance, type i18n } from 'i18next';
+import 'intl-pluralrules';
 
 import { en } from '@/locales/en';
 import { es } from '@/locales/es';
@@ -10,7 +9,9 @@ import { it } from '@/locales/it';
 
 export const resources = { en, es, fr, it };
 
-export type Language = keyof typeof resources;
+export const LANGUAGES = ['en', 'es', 'fr', 'it'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,9 @@
 // The server enforces the same limits. Lengths are in characters.
 
+export const MAX_EMAIL_LENGTH = 254;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+
 export const MAX_MEETING_TITLE_LENGTH = 120;
 export const MAX_MEETING_DESCRIPTION_LENGTH = 10_000;
 export const MAX_LOCATION_LENGTH = 200;
@@ -22,6 +26,8 @@ export const MAX_TEMPLATE_NAME_LENGTH = 120;
 export const MAX_NOTES = 5000;
 export const MAX_NOTE_LENGTH = 4000;
 
+export const MAX_MOTION_NAME_LENGTH = 254;
+export const MAX_VOTES = 100_000;
 export const MAX_SUMMARY_LENGTH = 4000;
 
 export const MAX_TASK_TITLE_LENGTH = 200;

@@ -5,16 +5,16 @@ import type { Schemas } from '@/api/types';
 import { buildDeferToggle } from '@/utils/agenda/agenda-changes';
 
 import { useStoreMeeting } from './meetings/use-store-meeting';
-import { useIsOnline } from './sync/use-connectivity';
+import { useOfflineReason } from './sync/use-offline-reason';
 import { useApiClient } from './use-api-client';
 import { useAsyncAction } from './use-async-action';
 
 /** Returns getDeferAction: the ActionSheet entry that toggles an item's deferral (or false). */
 export function useDeferAction(meeting: Schemas['Meeting']) {
-  const { t } = useTranslation(['agenda', 'common']);
+  const { t } = useTranslation('agenda');
   const client = useApiClient();
   const storeMeeting = useStoreMeeting();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const toggle = useAsyncAction(async (item: Schemas['AgendaItem']) =>
     storeMeeting(await sendAgendaChange(client, meeting.id, buildDeferToggle(item))),
   );
@@ -23,7 +23,7 @@ export function useDeferAction(meeting: Schemas['Meeting']) {
     item.kind === 'regular' && {
       label: t(item.isDeferred ? 'defer.undo' : 'defer.action'),
       icon: item.isDeferred ? ('undo' as const) : ('redo' as const),
-      disabledReason: isOnline ? undefined : t('common:needsConnection'),
+      disabledReason: offlineReason,
       onPress: () => toggle.run(item),
     };
 }

@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getDeliveriesResource } from '@/api/deliveries';
 import type { Schemas } from '@/api/types';
+import { DELIVERY_POLL_INTERVAL_MS } from '@/constants/polling';
 import { getDisplayedData } from '@/sync/displayed-data';
 import { summarizeDeliveries } from '@/utils/deliveries';
 
 import { useResource, useSyncSelector } from './sync/use-resource';
-
-const POLL_INTERVAL_MS = 1000;
 
 /** The latest sending of one kind, polled while the server is working on it. */
 export function useDeliveries(meetingId: string, kind: Schemas['DeliveryKind'], isEnabled = true) {
@@ -17,7 +16,7 @@ export function useDeliveries(meetingId: string, kind: Schemas['DeliveryKind'], 
   const summary = summarizeDeliveries(deliveries);
   const { error, refresh } = useResource(
     isEnabled ? resource : null,
-    summary?.isInProgress ? POLL_INTERVAL_MS : undefined,
+    summary?.isInProgress ? DELIVERY_POLL_INTERVAL_MS : undefined,
   );
 
   function describeProgress(): string {

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-/** Returns the message for a text longer than `limit` code points, which the server counts. */
-export function useLengthError(text: string, limit: number): string | null {
+import { countCharacters } from '@/utils/text';
+
+/** Returns validateLength, which gives the message for trimmed text above `limit`, or null. */
+export function useLengthValidator(limit: number): (text: string) => string | null {
   const { t } = useTranslation();
-  return [...text.trim()].length > limit ? t('tooLong', { limit }) : null;
+  return (text) => (countCharacters(text.trim()) > limit ? t('tooLong', { limit }) : null);
+}
+
+export function useLengthError(text: string, limit: number): string | null {
+  return useLengthValidator(limit)(text);
 }

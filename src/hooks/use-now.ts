@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { getToday, type CalendarDate } from '@/utils/calendar-date';
-
-const MINUTE_MS = 60_000;
 
 /** Re-evaluates readClock at each multiple of intervalMs and on return to the foreground. */
 function useClockValue<Value>(readClock: () => Value, intervalMs: number): Value {
@@ -35,11 +34,11 @@ function getNow(): Date {
   return new Date();
 }
 
-export function useNow(intervalMs = MINUTE_MS): Date {
+export function useNow(intervalMs = millisecondsInMinute): Date {
   return useClockValue(getNow, intervalMs);
 }
 
 /** The device's date. The component renders again only when it changes. */
 export function useToday(): CalendarDate {
-  return useClockValue(getToday, MINUTE_MS);
+  return useClockValue(getToday, millisecondsInMinute);
 }

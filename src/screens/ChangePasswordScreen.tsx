@@ -5,7 +5,7 @@ import { SubmitScreen } from '@/components/accounts/SubmitScreen';
 import { AppText } from '@/components/ui/AppText';
 import { TextField } from '@/components/ui/TextField';
 import { useAccountField, validateFields } from '@/hooks/accounts/use-account-field';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -16,7 +16,7 @@ import { validateCurrentPassword, validateNewPassword } from '@/utils/account-fi
 export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePassword'>) {
   const { t } = useTranslation(['settings', 'accounts', 'common']);
   const client = useApiClient();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const showToast = useToast();
   const currentField = useAccountField(validateCurrentPassword);
   const newField = useAccountField(validateNewPassword);
@@ -36,7 +36,7 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
       title={t('changePassword.title')}
       submitLabel={t('common:save')}
       isSubmitting={save.isPending}
-      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      disabledReason={offlineReason}
       onSubmit={save.run}
     >
       <AppText color="textMuted">{t('changePassword.message')}</AppText>

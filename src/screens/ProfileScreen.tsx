@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
 import { useAccountField, validateFields } from '@/hooks/accounts/use-account-field';
 import { useUpdateUser } from '@/hooks/accounts/use-update-user';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useCurrentUser } from '@/hooks/use-session';
@@ -19,7 +19,7 @@ export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>) {
   const { t } = useTranslation(['settings', 'accounts', 'common']);
   const user = useCurrentUser();
   const updateUser = useUpdateUser();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const savedName = user.name ?? '';
   const nameField = useAccountField(validateName, savedName);
   const { allowLeaving } = useDiscardGuard(nameField.value.trim() !== savedName);
@@ -36,7 +36,7 @@ export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>) {
       title={t('profile.title')}
       submitLabel={t('common:save')}
       isSubmitting={save.isPending}
-      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      disabledReason={offlineReason}
       onSubmit={save.run}
     >
       <View style={styles.avatar}>

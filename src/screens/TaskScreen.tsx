@@ -7,11 +7,10 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { POLL_INTERVAL_MS } from '@/constants/polling';
 import { useTask } from '@/hooks/tasks/use-task';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import type { StackScreenProps } from '@/navigation/types';
-
-const POLL_INTERVAL_MS = 15_000;
 
 export function TaskScreen({ navigation, route }: StackScreenProps<'Task'>) {
   const { t } = useTranslation(['tasks', 'common']);

@@ -1,5 +1,6 @@
 // What a write to a task note displays on its task, until the server's version arrives.
 import type { Schemas } from '@/api/types';
+import { MAX_TASK_TITLE_LENGTH } from '@/constants/limits';
 
 import type { TaskChange } from './mutations';
 import { buildTask } from './task-mutations';
@@ -8,15 +9,14 @@ import { selectChangedFields, type WriteContext } from './write-context';
 type Note = Schemas['Note'];
 type Task = Schemas['Task'];
 
-const MAX_TITLE_LENGTH = 200;
 const LINE_BREAK = /\r\n|[\r\n]/g;
 
 function splitNoteText(text: string): Pick<Task, 'title' | 'description'> {
   const characters = [...text.replace(LINE_BREAK, ' ')];
-  if (characters.length <= MAX_TITLE_LENGTH)
+  if (characters.length <= MAX_TASK_TITLE_LENGTH)
     return { title: characters.join(''), description: null };
   const title = `${characters
-    .slice(0, MAX_TITLE_LENGTH - 1)
+    .slice(0, MAX_TASK_TITLE_LENGTH - 1)
     .join('')
     .trimEnd()}…`;
   return { title, description: text };

@@ -1,9 +1,12 @@
-import { MAX_PERSON_NAME_LENGTH } from '@/constants/limits';
+import {
+  MAX_PASSWORD_LENGTH,
+  MAX_PERSON_NAME_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '@/constants/limits';
 
 import { isValidEmailAddress } from './email-address';
+import { countCharacters } from './text';
 
-export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 128;
 export const CODE_LENGTH = 6;
 
 const NON_DIGITS = /\D/g;
@@ -16,9 +19,8 @@ export interface FieldError {
 
 export type FieldValidator = (value: string) => FieldError | null;
 
-/** Counts code points, as the server does. */
 function validateLength(value: string, minLength: number, maxLength: number): FieldError | null {
-  const length = [...value].length;
+  const length = countCharacters(value);
   if (length < minLength) return { reason: 'tooShort', limit: minLength };
   return length > maxLength ? { reason: 'tooLong', limit: maxLength } : null;
 }

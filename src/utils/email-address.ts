@@ -1,8 +1,10 @@
-const MAX_ADDRESS_LENGTH = 254;
+import { MAX_EMAIL_LENGTH } from '@/constants/limits';
+
+import { removeInvisibleCharacters } from './text';
+
 const MAX_LOCAL_PART_LENGTH = 64;
 
-// Soft hyphen, zero-width and bidirectional marks, which contact apps add to copied addresses.
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const ZERO_WIDTH_JOINERS = /[\u200c\u200d]/g;
 const LOCAL_PART_ATOM = /^[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~-]+$/u;
 const DOMAIN_LABEL = /^(?!-)[\p{L}\p{M}\p{N}-]{1,63}(?<!-)$/u;
 const FINAL_LETTER = /[\p{L}\p{M}]$/u;
@@ -11,8 +13,8 @@ const RESERVED_TOP_LEVEL_DOMAIN = /\.(?:arpa|invalid|local|localhost|onion|test)
 
 /** Return the form in which the API stores and compares `address`. */
 export function normalizeEmailAddress(address: string): string {
-  return address
-    .replace(INVISIBLE_CHARACTERS, '')
+  return removeInvisibleCharacters(address)
+    .replace(ZERO_WIDTH_JOINERS, '')
     .normalize('NFKC')
     .replaceAll('’', "'")
     .trim()
@@ -22,7 +24,7 @@ export function normalizeEmailAddress(address: string): string {
 /** Check the syntax of `address` after normalization. */
 export function isValidEmailAddress(address: string): boolean {
   const normalizedAddress = normalizeEmailAddress(address);
-  if (normalizedAddress.length > MAX_ADDRESS_LENGTH) return false;
+  if (normalizedAddress.length > MAX_EMAIL_LENGTH) return false;
   const [localPart = '', domain = '', ...extraParts] = normalizedAddress.split('@');
   return extraParts.length === 0 && isValidLocalPart(localPart) && isValidDomain(domain);
 }

@@ -2,6 +2,7 @@ import type { Schemas } from '@/api/types';
 import { MAX_SEARCH_QUERY_LENGTH, MAX_SEARCH_WORDS } from '@/constants/limits';
 
 import { foldText } from './fold-text';
+import { countCharacters } from './text';
 
 const MAX_RECENT_SEARCHES = 8;
 
@@ -13,7 +14,7 @@ export function normalizeQuery(text: string): string {
 
 /** Returns the limit that a normalized query exceeds, if any. */
 export function findExceededLimit(query: string) {
-  if ([...query].length > MAX_SEARCH_QUERY_LENGTH) {
+  if (countCharacters(query) > MAX_SEARCH_QUERY_LENGTH) {
     return { unit: 'characters', limit: MAX_SEARCH_QUERY_LENGTH } as const;
   }
   if (query.split(' ').length > MAX_SEARCH_WORDS) {

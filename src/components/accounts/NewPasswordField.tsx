@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/ui/TextField';
+import { MIN_PASSWORD_LENGTH } from '@/constants/limits';
 import type { AccountField } from '@/hooks/accounts/use-account-field';
-import { MIN_PASSWORD_LENGTH } from '@/utils/account-fields';
 
 interface NewPasswordFieldProps {
   readonly label: string;

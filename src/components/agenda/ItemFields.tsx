@@ -9,8 +9,7 @@ import { Input, type InputProps } from '@/components/ui/Input';
 import { useItemErrorMessage } from '@/hooks/agenda/use-item-error-message';
 import { createStyles } from '@/hooks/use-theme';
 import { validateItemInput, type ItemInput } from '@/utils/agenda/agenda-item-input';
-
-const LINE_BREAKS = /[\r\n]+/g;
+import { joinLines } from '@/utils/text';
 
 interface ItemFieldsProps {
   readonly input: ItemInput;
@@ -40,7 +39,7 @@ export function ItemFields({
       value: input[field],
       isInvalid: error?.field === field,
       returnKeyType: 'done',
-      onChangeText: (text) => onChange({ ...input, [field]: text.replace(LINE_BREAKS, ' ') }),
+      onChangeText: (text) => onChange({ ...input, [field]: joinLines(text) }),
       onSubmitEditing: () => onSubmit?.(),
     };
   }

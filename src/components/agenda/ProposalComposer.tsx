@@ -5,7 +5,7 @@ import { addProposal } from '@/api/agenda';
 import type { Schemas } from '@/api/types';
 import { MAX_ITEM_TITLE_LENGTH, MAX_PROPOSALS_PER_PARTICIPANT } from '@/constants/limits';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useLengthError } from '@/hooks/use-length-error';
 import { useSubmittableDraft } from '@/hooks/use-submittable-draft';
@@ -20,10 +20,10 @@ interface ProposalComposerProps {
 }
 
 export function ProposalComposer({ meeting, onFocusChange }: ProposalComposerProps) {
-  const { t } = useTranslation(['agenda', 'common', 'errors']);
+  const { t } = useTranslation(['agenda', 'errors']);
   const client = useApiClient();
   const storeMeeting = useStoreMeeting();
-  const offlineReason = useIsOnline() ? undefined : t('common:needsConnection');
+  const offlineReason = useOfflineReason();
   const { draft, setDraft, submitDraft } = useSubmittableDraft(
     `proposal-draft:${meeting.id}`,
     EMPTY_DRAFT,

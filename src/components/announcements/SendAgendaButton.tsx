@@ -7,7 +7,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { useComposeAgenda } from '@/hooks/announcements/use-compose-agenda';
 import { useSendAnnouncement } from '@/hooks/announcements/use-send-announcement';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDeliveries } from '@/hooks/use-deliveries';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -19,10 +19,10 @@ interface SendAgendaButtonProps {
 
 /** For a user with `canEdit`. Offers the device's mail composer, if any, and the server. */
 export function SendAgendaButton({ meeting }: SendAgendaButtonProps) {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation('documents');
   const { formatDateTime } = useFormatters();
   const { mailComposer } = useServices();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const composeAgenda = useComposeAgenda(meeting.id);
   const announcement = useSendAnnouncement(meeting.id, 'agenda');
   const [hasComposer, setHasComposer] = useState(false);
@@ -43,7 +43,7 @@ export function SendAgendaButton({ meeting }: SendAgendaButtonProps) {
         icon="mail-outline"
         label={t('sendAgenda.action')}
         isLoading={action.isPending}
-        disabledReason={isOnline ? undefined : t('common:needsConnection')}
+        disabledReason={offlineReason}
         onPress={() => action.run(showMenu)}
       />
       <ActionSheet

@@ -10,6 +10,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
@@ -37,6 +38,7 @@ export function DocumentRow({ meetingId, document, hasDivider }: DocumentRowProp
   const confirm = useConfirm();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const disabledReason = useOfflineReason();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { fileName, mime, uploader } = document;
   const path = { meetingId, documentId: document.id };
@@ -65,7 +67,6 @@ export function DocumentRow({ meetingId, document, hasDivider }: DocumentRowProp
 
   const { unit, value } = scaleFileSize(document.sizeBytes);
   const size = t(`size.${unit}`, { value: value.toLocaleString(locale) });
-  const disabledReason = isOnline ? undefined : t('common:needsConnection');
 
   return (
     <>

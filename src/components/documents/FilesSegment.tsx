@@ -11,7 +11,7 @@ import { CardSegment } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { MAX_DOCUMENT_BYTES, MAX_DOCUMENTS } from '@/constants/limits';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
@@ -26,12 +26,12 @@ import { UploadRow } from './UploadRow';
 
 export function FilesSegment({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const styles = useStyles();
-  const { t } = useTranslation(['documents', 'common', 'errors']);
+  const { t } = useTranslation(['documents', 'errors']);
   const contentStyle = useScrollContentStyle(meeting.canContribute ? 'bar' : 'window');
   const { documents } = useServices();
   const { refetch } = useSnapshots();
   const showToast = useToast();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { uploads, startUpload, retryUpload, removeUpload } = useUploads(meeting);
   const rows = [...meeting.documents, ...uploads];
   const listRef = useRef<FlatList<Schemas['Document'] | Upload>>(null);
@@ -51,7 +51,7 @@ export function FilesSegment({ meeting }: { readonly meeting: Schemas['Meeting']
   );
 
   function getDisabledReason(): string | undefined {
-    if (!isOnline) return t('common:needsConnection');
+    if (offlineReason) return offlineReason;
     return rows.length >= MAX_DOCUMENTS ? t('errors:document_limit') : undefined;
   }
 

@@ -7,7 +7,7 @@ import type { ModalProps } from '@/components/ui/BaseModal';
 import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
 import { useMeetingCommands } from '@/hooks/meetings/use-meeting-commands';
 import { useMeetingShortcuts } from '@/hooks/meetings/use-meeting-shortcuts';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 
 interface MeetingMenuProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];
@@ -23,11 +23,11 @@ export function MeetingMenu({
   isVisible,
   onClose,
 }: MeetingMenuProps) {
-  const { t } = useTranslation(['meetings', 'common', 'templates', 'team']);
+  const { t } = useTranslation(['meetings', 'templates', 'team']);
   const navigation = useNavigation();
   const createMeeting = useCreateMeeting();
   const commands = useMeetingCommands(meeting);
-  const disabledReason = useIsOnline() ? undefined : t('common:needsConnection');
+  const disabledReason = useOfflineReason();
   const { id, canEdit, canDelete, isOrganizer, status } = meeting;
   const headerActions: SheetAction[] = [
     ...useMeetingShortcuts(meeting, () => onOpenSheet('previous')),

@@ -16,6 +16,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useApiClient } from '@/hooks/use-api-client';
 import { joinDetails } from '@/utils/formatters';
 import type { ParticipantEntry } from '@/utils/meetings/participant-entries';
@@ -36,6 +37,7 @@ export function PeopleSheet({ meeting, onTakeAttendance, ...modalProps }: People
   const client = useApiClient();
   const storeMeeting = useStoreMeeting();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [editedEntry, setEditedEntry] = useState<ParticipantEntry | null>(null);
 
   async function saveParticipant({ id, email, name }: ParticipantEntry) {
@@ -54,7 +56,7 @@ export function PeopleSheet({ meeting, onTakeAttendance, ...modalProps }: People
       <Button
         variant="soft"
         label={t('people.add')}
-        disabledReason={isOnline ? undefined : t('common:needsConnection')}
+        disabledReason={offlineReason}
         onPress={addPeople}
       />
       <Button label={t('people.takeAttendance')} onPress={onTakeAttendance} />

@@ -6,17 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { PromptDialog } from '@/components/ui/PromptDialog';
 import { MAX_PARTICIPANTS, MAX_PERSON_NAME_LENGTH } from '@/constants/limits';
 import { useAttendanceActions } from '@/hooks/sync/use-write-actions';
+import { useLengthValidator } from '@/hooks/use-length-error';
 
 export function AddGuestButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const { t } = useTranslation(['minutes', 'common', 'errors']);
   const { addGuest } = useAttendanceActions(meeting.id);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const validateName = useLengthValidator(MAX_PERSON_NAME_LENGTH);
   const isFull = meeting.participants.length >= MAX_PARTICIPANTS;
-
-  function validateName(name: string): string | null {
-    const limit = MAX_PERSON_NAME_LENGTH;
-    return name.length > limit ? t('common:tooLong', { limit }) : null;
-  }
 
   return (
     <>

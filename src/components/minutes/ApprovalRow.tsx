@@ -7,12 +7,11 @@ import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { POLL_INTERVAL_MS } from '@/constants/polling';
 import { useResource } from '@/hooks/sync/use-resource';
 import { createStyles } from '@/hooks/use-theme';
 
 import { ShareMinutesButton } from './ShareMinutesButton';
-
-const POLL_INTERVAL_MS = 15_000;
 
 interface ApprovalRowProps {
   readonly meeting: Schemas['Meeting'];

@@ -6,7 +6,7 @@ import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { usePreviewedMinutesAction } from '@/hooks/minutes/use-previewed-minutes-action';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useConfirm } from '@/hooks/use-confirm';
@@ -22,12 +22,12 @@ export function ApproveMinutesButtons({
   approvingMeetingId,
   minutes,
 }: ApproveMinutesButtonsProps) {
-  const { t } = useTranslation(['minutes', 'common']);
+  const { t } = useTranslation('minutes');
   const navigation = useNavigation();
   const client = useApiClient();
   const snapshots = useSnapshots();
   const confirm = useConfirm();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
 
   const approve = usePreviewedMinutesAction(meetingId, async () => {
     const isConfirmed = await confirm({
@@ -53,7 +53,7 @@ export function ApproveMinutesButtons({
       <Button
         label={t('approval.approve')}
         isLoading={approve.isPending}
-        disabledReason={isOnline ? undefined : t('common:needsConnection')}
+        disabledReason={offlineReason}
         onPress={approve.run}
       />
     </ButtonRow>

@@ -8,6 +8,7 @@ import { DeliverySheet } from '@/components/deliveries/DeliverySheet';
 import { Banner } from '@/components/ui/Banner';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
+import { POLL_INTERVAL_MS } from '@/constants/polling';
 import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
 import { useVersionLabel } from '@/hooks/minutes/use-version-label';
 import { useResource } from '@/hooks/sync/use-resource';
@@ -20,8 +21,6 @@ import { MinutesLayout } from './MinutesLayout';
 import { MinutesMenuButton } from './MinutesMenuButton';
 import { SendMinutesButton } from './SendMinutesButton';
 import { SummarySheet } from './SummarySheet';
-
-const POLL_INTERVAL_MS = 15_000;
 
 interface CurrentMinutesProps {
   readonly meetingId: string;

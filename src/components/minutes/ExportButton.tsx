@@ -5,11 +5,10 @@ import { Platform } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useServices } from '@/hooks/use-stores';
-import { useToast } from '@/hooks/use-toast';
-import { copyText } from '@/services/clipboard';
 
 type Printout = Schemas['Printout'];
 
@@ -21,24 +20,23 @@ export function ExportButton({
 }: {
   readonly fetchPrintout: () => Promise<Printout>;
 }) {
-  const { t } = useTranslation(['minutes', 'common']);
+  const { t } = useTranslation('minutes');
   const { pdf } = useServices();
-  const showToast = useToast();
-  const isOnline = useIsOnline();
+  const copyText = useCopyText();
+  const offlineReason = useOfflineReason();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const exporting = useAsyncAction(async (output: (printout: Printout) => Promise<void>) =>
     output(await fetchPrintout()),
   );
 
-  async function copyPrintout({ text }: Printout) {
-    await copyText(text);
-    showToast({ message: t('common:copied') });
-  }
-
   const outputs = [
     { label: t('export.sharePdf'), icon: 'picture-as-pdf', output: pdf.sharePdf },
     { label: t('export.print'), icon: 'print', output: pdf.printPdf },
-    { label: t('export.copy'), icon: 'content-copy', output: copyPrintout },
+    {
+      label: t('export.copy'),
+      icon: 'content-copy',
+      output: ({ text }: Printout) => copyText(text),
+    },
   ] as const;
 
   return (
@@ -55,7 +53,7 @@ export function ExportButton({
         onClose={() => setIsSheetVisible(false)}
         actions={outputs.map(({ output, ...action }) => ({
           ...action,
-          disabledReason: isOnline ? undefined : t('common:needsConnection'),
+          disabledReason: offlineReason,
           onPress: () => exporting.run(output),
         }))}
       />

@@ -7,14 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { PromptDialog } from '@/components/ui/PromptDialog';
 import { MAX_PARTICIPANTS } from '@/constants/limits';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useApiClient } from '@/hooks/use-api-client';
 
 export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
-  const { t } = useTranslation(['minutes', 'common']);
+  const { t } = useTranslation('minutes');
   const client = useApiClient();
   const storeMeeting = useStoreMeeting();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const label = t(meeting.quorum ? 'quorum.change' : 'quorum.set');
 
@@ -36,7 +36,7 @@ export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting']
         size="compact"
         icon="how-to-vote"
         label={label}
-        disabledReason={isOnline ? undefined : t('common:needsConnection')}
+        disabledReason={offlineReason}
         onPress={() => setIsDialogVisible(true)}
       />
       <PromptDialog

@@ -5,7 +5,7 @@ import { getMinutesResource, sendMinutes } from '@/api/minutes';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { usePreviewedMinutesAction } from '@/hooks/minutes/use-previewed-minutes-action';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 
@@ -17,10 +17,10 @@ interface SendMinutesButtonProps {
 }
 
 export function SendMinutesButton({ meetingId, minutes, onQueued }: SendMinutesButtonProps) {
-  const { t } = useTranslation(['minutes', 'common']);
+  const { t } = useTranslation('minutes');
   const client = useApiClient();
   const snapshots = useSnapshots();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
 
   const send = usePreviewedMinutesAction(meetingId, async () => {
     const sentMinutes = await sendMinutes(client, meetingId, minutes.fingerprint);
@@ -43,7 +43,7 @@ export function SendMinutesButton({ meetingId, minutes, onQueued }: SendMinutesB
       icon="send"
       label={getLabel()}
       isLoading={send.isPending}
-      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      disabledReason={offlineReason}
       onPress={send.run}
     />
   );

@@ -4,7 +4,7 @@ import { getMeetingResource } from '@/api/meetings';
 import { setPreviousMinutesShared } from '@/api/minutes';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -17,11 +17,11 @@ interface ShareMinutesButtonProps {
 }
 
 export function ShareMinutesButton({ meeting, isShared }: ShareMinutesButtonProps) {
-  const { t } = useTranslation(['minutes', 'common']);
+  const { t } = useTranslation('minutes');
   const client = useApiClient();
   const snapshots = useSnapshots();
   const confirm = useConfirm();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
 
   function confirmSharing(): Promise<boolean> {
     return confirm({
@@ -43,7 +43,7 @@ export function ShareMinutesButton({ meeting, isShared }: ShareMinutesButtonProp
       size="compact"
       label={t(isShared ? 'approval.stopSharing' : 'approval.share')}
       isLoading={toggle.isPending}
-      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      disabledReason={offlineReason}
       onPress={toggle.run}
     />
   );

@@ -9,11 +9,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_SUMMARY_LENGTH } from '@/constants/limits';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useConfirmDiscard } from '@/hooks/use-discard-guard';
+import { useLengthError } from '@/hooks/use-length-error';
 import { createStyles } from '@/hooks/use-theme';
 
 interface SummarySheetProps extends Omit<ModalProps, 'onClosed'> {
@@ -27,12 +29,13 @@ export function SummarySheet({ meetingId, minutes, isVisible, onClose }: Summary
   const client = useApiClient();
   const snapshots = useSnapshots();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const confirm = useConfirm();
   const confirmDiscard = useConfirmDiscard();
   const [editedText, setEditedText] = useState<string | null>(null);
   const text = editedText ?? minutes.document.summary;
   const isDirty = text !== minutes.document.summary;
-  const isTooLong = text.trim().length > MAX_SUMMARY_LENGTH;
+  const lengthError = useLengthError(text, MAX_SUMMARY_LENGTH);
   const resource = getMinutesResource(meetingId);
 
   // An unchanged text is not saved, so that a generated summary keeps following the notes.
@@ -67,8 +70,8 @@ export function SummarySheet({ meetingId, minutes, isVisible, onClose }: Summary
         <Button
           label={t('common:save')}
           isLoading={save.isPending}
-          isDisabled={isTooLong}
-          disabledReason={isOnline ? undefined : t('common:needsConnection')}
+          isDisabled={lengthError !== null}
+          disabledReason={offlineReason}
           onPress={save.run}
         />
       }
@@ -79,7 +82,7 @@ export function SummarySheet({ meetingId, minutes, isVisible, onClose }: Summary
         label={t('summary.label')}
         value={text}
         hint={minutes.isSummaryEdited ? undefined : t('summary.generatedHint')}
-        error={isTooLong ? t('common:tooLong', { limit: MAX_SUMMARY_LENGTH }) : null}
+        error={lengthError}
         style={styles.input}
         onChangeText={setEditedText}
       />

@@ -11,13 +11,12 @@ import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_MOTION_NAME_LENGTH, MAX_VOTES } from '@/constants/limits';
 import { useConfirmDiscard } from '@/hooks/use-discard-guard';
 import { createStyles } from '@/hooks/use-theme';
 import {
   buildMotion,
   createMotionForm,
-  MAX_MOTION_NAME_LENGTH,
-  MAX_VOTES,
   validateMotionForm,
   VOTE_FIELDS,
   type MotionErrors,

@@ -12,6 +12,7 @@ import { useNoteEdit } from '@/hooks/notes/use-note-edit';
 import { useSectionTitle } from '@/hooks/notes/use-section-title';
 import { useTaskParser } from '@/hooks/notes/use-task-parser';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useConfirmDiscard } from '@/hooks/use-discard-guard';
 import { createStyles } from '@/hooks/use-theme';
 import type { NoteSection } from '@/utils/notes/note-rows';
@@ -43,7 +44,8 @@ export function NoteEditBar({ ref, meeting, original, people, ...props }: NoteEd
   const getSectionTitle = useSectionTitle();
   const parseTask = useTaskParser(people);
   const confirmDiscard = useConfirmDiscard();
-  const { findTask, saveNote, removeNote, copyNote } = useNoteCommands(meeting);
+  const { findTask, saveNote, removeNote } = useNoteCommands(meeting);
+  const copyText = useCopyText();
   const { values, changes, textError, changeFields, closeEditor } = useNoteEdit(
     meeting.id,
     original,
@@ -113,7 +115,7 @@ export function NoteEditBar({ ref, meeting, original, people, ...props }: NoteEd
         <ToolbarButton
           icon="content-copy"
           label={t('common:copy')}
-          onPress={() => copyNote(values.text)}
+          onPress={() => copyText(values.text)}
         />
         {props.sections.length > 1 && (
           <ToolbarButton

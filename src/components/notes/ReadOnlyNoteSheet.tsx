@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useNoteCommands } from '@/hooks/notes/use-note-commands';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { getDisplayName } from '@/utils/person';
 
 interface ReadOnlyNoteSheetProps {
@@ -17,7 +18,8 @@ interface ReadOnlyNoteSheetProps {
 export function ReadOnlyNoteSheet({ meeting, note, onClose }: ReadOnlyNoteSheetProps) {
   const { t } = useTranslation(['notes', 'common']);
   const navigation = useNavigation();
-  const { findTask, copyNote } = useNoteCommands(meeting);
+  const { findTask } = useNoteCommands(meeting);
+  const copyText = useCopyText();
   const task = note && findTask(note);
   return (
     <ActionSheet
@@ -28,7 +30,7 @@ export function ReadOnlyNoteSheet({ meeting, note, onClose }: ReadOnlyNoteSheetP
         note !== null && {
           label: t('common:copy'),
           icon: 'content-copy',
-          onPress: () => copyNote(note.text),
+          onPress: () => copyText(note.text),
         },
         task
           ? {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { useUpdateUser } from '@/hooks/accounts/use-update-user';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useRemindDayOptions } from '@/hooks/tasks/use-remind-day-options';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCurrentUser } from '@/hooks/use-session';
@@ -11,11 +11,11 @@ import { useCurrentUser } from '@/hooks/use-session';
 import { OptionSettingRow } from './OptionSettingRow';
 
 export function DefaultReminderRow() {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const { defaultRemindDaysBefore } = useCurrentUser();
   const updateUser = useUpdateUser();
   const options = useRemindDayOptions();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [selectedDayCount, setSelectedDayCount] = useState(defaultRemindDaysBefore);
   const save = useAsyncAction(async (dayCount: number) => {
     setSelectedDayCount(dayCount);
@@ -33,7 +33,7 @@ export function DefaultReminderRow() {
       }
       options={options}
       value={save.isPending ? selectedDayCount : defaultRemindDaysBefore}
-      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      disabledReason={offlineReason}
       onSelect={save.run}
     />
   );

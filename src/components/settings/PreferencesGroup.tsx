@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
+import { LANGUAGES } from '@/config/i18n';
 import { usePreferences } from '@/hooks/use-preferences';
 
 import { DefaultReminderRow } from './DefaultReminderRow';
@@ -8,7 +9,7 @@ import { OptionSettingRow } from './OptionSettingRow';
 import { TextSizeRow } from './TextSizeRow';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
-const LANGUAGES = ['system', 'en', 'es', 'fr', 'it'] as const;
+const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
 export function PreferencesGroup() {
   const { t } = useTranslation('settings');
@@ -27,7 +28,7 @@ export function PreferencesGroup() {
       <OptionSettingRow
         label={t('language.title')}
         icon="translate"
-        options={LANGUAGES.map((value) => ({ value, label: t(`language.${value}`) }))}
+        options={LANGUAGE_PREFERENCES.map((value) => ({ value, label: t(`language.${value}`) }))}
         value={language}
         onSelect={(value) => updatePreferences({ language: value })}
       />

@@ -6,27 +6,20 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { UnsavedWrite } from '@/hooks/sync/use-write-status';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useSync } from '@/hooks/use-session';
 import { createStyles } from '@/hooks/use-theme';
-import { useErrorToast, useToast } from '@/hooks/use-toast';
-import { copyText } from '@/services/clipboard';
+import { useErrorToast } from '@/hooks/use-toast';
 import { getMutationText } from '@/sync/mutations';
-
-const MAX_QUOTED_LENGTH = 80;
-
-function shortenText(text: string): string {
-  const characters = [...text];
-  if (characters.length <= MAX_QUOTED_LENGTH) return text;
-  return `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…`;
-}
+import { getExcerpt } from '@/utils/truncate-text';
 
 export function UnsavedWriteCard({ write }: { readonly write: UnsavedWrite }) {
   const styles = useStyles();
   const { t } = useTranslation(['sync', 'common']);
   const { queue } = useSync();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const showError = useErrorToast();
   const getErrorMessage = useErrorMessage();
   const text = getMutationText(write.mutation);
@@ -36,15 +29,10 @@ export function UnsavedWriteCard({ write }: { readonly write: UnsavedWrite }) {
     return write.error.status === 404 ? t('unsaved.missing') : getErrorMessage(write.error);
   }
 
-  async function copyWrite(): Promise<void> {
-    await copyText(text);
-    showToast({ message: t('common:copied') });
-  }
-
   async function discardWrite(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('unsaved.discardTitle'),
-      message: t('unsaved.discardMessage', { text: shortenText(text) }),
+      message: t('unsaved.discardMessage', { text: getExcerpt(text) }),
       confirmLabel: t('common:discard'),
       isDestructive: true,
     });
@@ -74,7 +62,7 @@ export function UnsavedWriteCard({ write }: { readonly write: UnsavedWrite }) {
           label={t('common:copy')}
           variant="text"
           size="compact"
-          onPress={() => void copyWrite().catch(showError)}
+          onPress={() => copyText(text)}
         />
         <Button
           label={t('common:discard')}

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { exportTasks } from '@/api/tasks';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import type { TaskFilters } from '@/hooks/tasks/use-task';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -22,7 +22,7 @@ export function TaskListMenu({ filters }: { readonly filters: TaskFilters }) {
   const { queue } = useSync();
   const { shareTextFile } = useServices();
   const language = useLanguage();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [isVisible, setIsVisible] = useState(false);
   const csvExport = useAsyncAction(async () => {
     await queue.flush();
@@ -51,7 +51,7 @@ export function TaskListMenu({ filters }: { readonly filters: TaskFilters }) {
             label: t('list.export'),
             icon: 'table-chart',
             description: t('list.exportHint'),
-            disabledReason: isOnline ? undefined : t('common:needsConnection'),
+            disabledReason: offlineReason,
             onPress: csvExport.run,
           },
         ]}

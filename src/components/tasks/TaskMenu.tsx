@@ -8,8 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useTaskActions } from '@/hooks/sync/use-write-actions';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useToast } from '@/hooks/use-toast';
-import { copyText } from '@/services/clipboard';
 
 interface TaskMenuProps {
   readonly task: Schemas['Task'];
@@ -22,12 +22,12 @@ export function TaskMenu({ task, onEdit }: TaskMenuProps) {
   const { deleteTask } = useTaskActions();
   const confirm = useConfirm();
   const showToast = useToast();
+  const copyText = useCopyText();
   const [isVisible, setIsVisible] = useState(false);
 
-  const copy = useAsyncAction(async () => {
-    await copyText([task.title, task.description].filter(Boolean).join('\n'));
-    showToast({ message: t('common:copied') });
-  });
+  function copyTask() {
+    return copyText([task.title, task.description].filter(Boolean).join('\n'));
+  }
   const deletion = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: t('detail.deleteTitle'),
@@ -57,7 +57,7 @@ export function TaskMenu({ task, onEdit }: TaskMenuProps) {
         title={task.title}
         actions={[
           task.canEdit && { label: t('detail.edit'), icon: 'edit', onPress: onEdit },
-          { label: t('detail.copy'), icon: 'content-copy', onPress: copy.run },
+          { label: t('detail.copy'), icon: 'content-copy', onPress: copyTask },
           task.canDelete && {
             label: t('detail.delete'),
             icon: 'delete',

@@ -7,12 +7,12 @@ import { AppText } from '@/components/ui/AppText';
 import { PromptDialog } from '@/components/ui/PromptDialog';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
-import { MAX_ORGANIZATION_NAME_LENGTH as limit } from '@/constants/limits';
+import { LANGUAGES } from '@/config/i18n';
+import { MAX_ORGANIZATION_NAME_LENGTH } from '@/constants/limits';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useOrganizationActions } from '@/hooks/team/use-organization';
 import { useAsyncAction } from '@/hooks/use-async-action';
-
-const LANGUAGES = ['en', 'es', 'fr', 'it'] as const;
+import { useLengthValidator } from '@/hooks/use-length-error';
 
 interface OrganizationDetailsProps {
   readonly organization: Schemas['Organization'];
@@ -21,10 +21,11 @@ interface OrganizationDetailsProps {
 /** The organization's name and language, which only an admin can change. */
 export function OrganizationDetails({ organization }: OrganizationDetailsProps) {
   const { name, language, canEdit } = organization;
-  const { t } = useTranslation(['team', 'settings', 'common']);
+  const { t } = useTranslation(['team', 'settings']);
   const { updateOrganization } = useOrganizationActions();
   const update = useAsyncAction(updateOrganization);
   const offlineReason = useOfflineReason();
+  const validateName = useLengthValidator(MAX_ORGANIZATION_NAME_LENGTH);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const languageRowProps = { icon: 'translate', label: t('organization.language') } as const;
 
@@ -64,7 +65,7 @@ export function OrganizationDetails({ organization }: OrganizationDetailsProps) 
         label={t('organization.name')}
         initialValue={name ?? ''}
         inputProps={{ autoCapitalize: 'words' }}
-        validate={(text) => ([...text].length > limit ? t('common:tooLong', { limit }) : null)}
+        validate={validateName}
         onSubmit={(text) => updateOrganization({ name: text })}
         onClose={() => setIsDialogVisible(false)}
       />

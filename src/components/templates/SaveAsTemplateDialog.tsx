@@ -7,19 +7,20 @@ import type { ModalProps } from '@/components/ui/BaseModal';
 import { PromptDialog } from '@/components/ui/PromptDialog';
 import { MAX_TEMPLATE_NAME_LENGTH } from '@/constants/limits';
 import { useSaveTemplate } from '@/hooks/templates/use-templates';
+import { useLengthValidator } from '@/hooks/use-length-error';
 
 interface SaveAsTemplateDialogProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];
 }
 
 export function SaveAsTemplateDialog({ meeting, isVisible, onClose }: SaveAsTemplateDialogProps) {
-  const { t } = useTranslation(['templates', 'common']);
+  const { t } = useTranslation('templates');
   const saveTemplate = useSaveTemplate();
   // One id per opening, so that a retry after a lost response creates no second template.
   const [id, setId] = useState(randomUUID);
   // A follow-up generates the items of the other kinds itself.
   const items = meeting.agendaItems.filter(({ kind }) => kind === 'regular');
-  const limit = MAX_TEMPLATE_NAME_LENGTH;
+  const validateName = useLengthValidator(MAX_TEMPLATE_NAME_LENGTH);
 
   return (
     <PromptDialog
@@ -29,7 +30,7 @@ export function SaveAsTemplateDialog({ meeting, isVisible, onClose }: SaveAsTemp
       label={t('name')}
       initialValue={meeting.title}
       inputProps={{ selectTextOnFocus: true, returnKeyType: 'done' }}
-      validate={(name) => ([...name].length > limit ? t('common:tooLong', { limit }) : null)}
+      validate={validateName}
       onSubmit={(name) => saveTemplate({ id, name, items })}
       onClose={onClose}
       onClosed={() => setId(randomUUID())}

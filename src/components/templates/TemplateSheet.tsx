@@ -15,6 +15,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { MAX_TEMPLATE_NAME_LENGTH } from '@/constants/limits';
 import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useItemSummary, useSaveTemplate } from '@/hooks/templates/use-templates';
 import { useApiClient } from '@/hooks/use-api-client';
@@ -40,6 +41,7 @@ export function TemplateSheet({ template, isOwn, isVisible, onClose }: TemplateS
   const confirm = useConfirm();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { id: templateId, name, items } = template;
 
   const duplicate = useAsyncAction(async () => {
@@ -94,7 +96,7 @@ export function TemplateSheet({ template, isOwn, isVisible, onClose }: TemplateS
       <Button
         icon="event"
         label={t('startMeeting')}
-        disabledReason={isOnline ? undefined : t('common:needsConnection')}
+        disabledReason={offlineReason}
         onPress={startMeeting}
       />
     </>

@@ -14,12 +14,11 @@ interface ChipProps {
   readonly onPress: () => void;
   readonly isSelected?: boolean;
   /** Defaults to 'radio' when isSelected is given. A chip that opens a picker is a 'button'. */
-  readonly role?: 'button' | 'radio' | 'checkbox';
+  readonly role?: 'button' | 'radio';
   readonly icon?: IconName;
   readonly person?: PersonIdentity;
   readonly trailingIcon?: IconName;
   readonly isInvalid?: boolean;
-  readonly isDisabled?: boolean;
   readonly 'aria-label'?: string;
 }
 
@@ -32,7 +31,6 @@ export function Chip({
   person,
   trailingIcon,
   isInvalid,
-  isDisabled,
   'aria-label': ariaLabel,
 }: ChipProps) {
   const styles = useStyles();
@@ -43,7 +41,6 @@ export function Chip({
       role={role}
       aria-label={ariaLabel ?? label}
       aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
-      disabled={isDisabled}
       hitSlop={HIT_SLOP}
       onPress={() => onPress()}
       style={[
@@ -51,7 +48,6 @@ export function Chip({
         person && styles.withAvatar,
         isSelected && styles.selected,
         isInvalid && styles.invalid,
-        isDisabled && styles.disabled,
       ]}
     >
       {person && <Avatar person={person} />}
@@ -88,6 +84,5 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   withAvatar: { paddingLeft: 5 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   invalid: { borderColor: colors.danger, backgroundColor: colors.dangerSoft },
-  disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
 }));

@@ -17,8 +17,6 @@ interface EmptyStateProps {
     readonly onPress: () => void;
     readonly icon?: IconName;
     readonly variant?: ButtonVariant;
-    readonly isLoading?: boolean;
-    readonly disabledReason?: string;
   };
 }
 

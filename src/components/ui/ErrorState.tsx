@@ -8,10 +8,9 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   readonly error: unknown;
   readonly onRetry: () => void;
-  readonly title?: string;
 }
 
-export function ErrorState({ error, onRetry, title }: ErrorStateProps) {
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const message = getErrorMessage(error);
@@ -19,7 +18,7 @@ export function ErrorState({ error, onRetry, title }: ErrorStateProps) {
   return (
     <EmptyState
       icon="error-outline"
-      title={title ?? t('loadFailed')}
+      title={t('loadFailed')}
       message={message}
       action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
     />

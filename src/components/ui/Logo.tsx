@@ -4,23 +4,20 @@ import { LOGO_COLORS } from '@/constants/theme';
 
 const DRAWING_SIZE = 64;
 
-export function Logo({ size = DRAWING_SIZE }: { readonly size?: number }) {
+export function Logo() {
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      <View style={[styles.tile, { transform: [{ scale: size / DRAWING_SIZE }] }]}>
-        <View style={styles.page}>
-          <View style={styles.spine} />
-          <View style={[styles.line, styles.firstLine]} />
-          <View style={[styles.line, styles.secondLine]} />
-          <View style={styles.tick} />
-        </View>
+    <View aria-hidden style={styles.tile}>
+      <View style={styles.page}>
+        <View style={styles.spine} />
+        <View style={[styles.line, styles.firstLine]} />
+        <View style={[styles.line, styles.secondLine]} />
+        <View style={styles.tick} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center' },
   tile: {
     width: DRAWING_SIZE,
     height: DRAWING_SIZE,

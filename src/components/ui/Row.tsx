@@ -8,15 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const MIN_TEXT_WIDTH = 125;
 
-type PressProps = Pick<
-  TouchableProps,
-  | 'onPress'
-  | 'onLongPress'
-  | 'aria-label'
-  | 'accessibilityHint'
-  | 'accessibilityActions'
-  | 'onAccessibilityAction'
->;
+type PressProps = Pick<TouchableProps, 'onPress' | 'aria-label' | 'accessibilityHint'>;
 
 interface RowProps extends PressProps {
   readonly title?: string;
@@ -48,7 +40,6 @@ export function Row({
   ...pressProps
 }: RowProps) {
   const styles = useStyles();
-  const isPressable = Boolean(pressProps.onPress ?? pressProps.onLongPress);
   const stripe = stripeColor ? (
     <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
   ) : null;
@@ -80,7 +71,7 @@ export function Row({
           {leadingControl}
         </View>
       ) : null}
-      {isPressable ? (
+      {pressProps.onPress ? (
         <Touchable style={styles.body} {...pressProps}>
           {body}
         </Touchable>

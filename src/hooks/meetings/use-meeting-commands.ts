@@ -8,9 +8,9 @@ import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useCopyText } from '@/hooks/use-copy-text';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToast } from '@/hooks/use-toast';
-import { copyText } from '@/services/clipboard';
 import { formatMeetingDetails } from '@/utils/meetings/meeting-text';
 
 import { useStoreMeeting } from './use-store-meeting';
@@ -25,6 +25,7 @@ export function useMeetingCommands(meeting: Schemas['Meeting']) {
   const storeMeeting = useStoreMeeting();
   const confirm = useConfirm();
   const showToast = useToast();
+  const copyText = useCopyText();
   const { id, title, videoLink } = meeting;
 
   const cancel = useAsyncAction(async () => {
@@ -56,11 +57,6 @@ export function useMeetingCommands(meeting: Schemas['Meeting']) {
     await refetch(getMeetingResource(id));
   });
 
-  const copyDetails = useAsyncAction(async () => {
-    await copyText(formatMeetingDetails(meeting, formatters));
-    showToast({ message: t('common:copied') });
-  });
-
   // The system, unlike the in-app browser, hands the link to the video app that is installed.
   const joinCall = useAsyncAction(async () => videoLink && Linking.openURL(videoLink));
 
@@ -68,7 +64,7 @@ export function useMeetingCommands(meeting: Schemas['Meeting']) {
     cancel: cancel.run,
     restore: restore.run,
     remove: remove.run,
-    copyDetails: copyDetails.run,
+    copyDetails: () => copyText(formatMeetingDetails(meeting, formatters)),
     joinCall: joinCall.run,
   };
 }

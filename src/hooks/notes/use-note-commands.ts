@@ -3,18 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { useNoteActions } from '@/hooks/sync/use-write-actions';
 import { useChoice, useConfirm } from '@/hooks/use-confirm';
-import { useErrorToast, useToast } from '@/hooks/use-toast';
-import { copyText } from '@/services/clipboard';
 import type { DialogChoice } from '@/stores/overlay-store';
 import type { NoteFields } from '@/sync/note-mutations';
 import { isActiveTask } from '@/utils/tasks/filter-tasks';
-import { truncateText } from '@/utils/truncate-text';
+import { getExcerpt } from '@/utils/truncate-text';
 
 type Note = Schemas['Note'];
 type Task = Schemas['Task'];
 type TaskAction = Schemas['TaskAction'];
-
-const MAX_QUOTED_LENGTH = 80;
 
 /** `saveNote` and `removeNote` resolve to false when the user dismisses their question. */
 export function useNoteCommands(meeting: Schemas['Meeting']) {
@@ -22,8 +18,6 @@ export function useNoteCommands(meeting: Schemas['Meeting']) {
   const { createNote, updateNote, deleteNote } = useNoteActions(meeting.id);
   const choose = useChoice();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const showError = useErrorToast();
 
   const findTask = (note: Note) => meeting.tasks.find(({ noteId }) => noteId === note.id);
   const findDisplayedNote = (note: Note) => meeting.notes.find(({ id }) => id === note.id);
@@ -37,7 +31,7 @@ export function useNoteCommands(meeting: Schemas['Meeting']) {
     }
     return choose({
       title: t(`${cause}.title`),
-      message: t(`${cause}.taskMessage`, { text: truncateText(task.title, MAX_QUOTED_LENGTH) }),
+      message: t(`${cause}.taskMessage`, { text: getExcerpt(task.title) }),
       choices,
       cancelLabel: t('common:discardChanges.keepEditing'),
     });
@@ -64,7 +58,7 @@ export function useNoteCommands(meeting: Schemas['Meeting']) {
     if (task) return chooseTaskAction(task, 'deleteNote');
     const isConfirmed = await confirm({
       title: t('deleteNote.title'),
-      message: t('deleteNote.message', { text: truncateText(note.text, MAX_QUOTED_LENGTH) }),
+      message: t('deleteNote.message', { text: getExcerpt(note.text) }),
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
@@ -77,9 +71,5 @@ export function useNoteCommands(meeting: Schemas['Meeting']) {
     return taskAction !== null;
   }
 
-  function copyNote(text: string): void {
-    copyText(text).then(() => showToast({ message: t('common:copied') }), showError);
-  }
-
-  return { findTask, saveNote, removeNote, copyNote };
+  return { findTask, saveNote, removeNote };
 }

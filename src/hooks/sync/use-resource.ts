@@ -18,8 +18,6 @@ export interface ResourceResult<Data> {
   readonly error: ApiError | undefined;
   /** True until there is either `data` or `error`. */
   readonly isLoading: boolean;
-  /** True only during `refresh`, for pull-to-refresh. */
-  readonly isRefreshing: boolean;
   readonly refresh: () => Promise<void>;
 }
 
@@ -34,16 +32,6 @@ export interface PaginatedResult<Data> extends ResourceResult<Data> {
 function useStableResource<Data>(resource: Resource<Data> | null): Resource<Data> | null {
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the URL determines every other field
   return useMemo(() => resource, [resource?.url]);
-}
-
-function useProgress(action: () => Promise<void>): [boolean, () => Promise<void>] {
-  const [isInProgress, setIsInProgress] = useState(false);
-  const runAction = useCallback(async () => {
-    setIsInProgress(true);
-    await action();
-    setIsInProgress(false);
-  }, [action]);
-  return [isInProgress, runAction];
 }
 
 /** Subscribes to a value derived from the snapshots and the queue; it must be referentially stable. */
@@ -88,13 +76,11 @@ export function useResource<Data>(
     }, [connectivity, loader, resource, pollIntervalMs]),
   );
 
-  const [isRefreshing, refresh] = useProgress(
-    useCallback(async () => {
-      if (resource) await loader.refetch(resource);
-    }, [loader, resource]),
-  );
+  const refresh = useCallback(async () => {
+    if (resource) await loader.refetch(resource);
+  }, [loader, resource]);
   const isLoading = resource !== null && data === undefined && error === undefined;
-  return { data, error, isLoading, isRefreshing, refresh };
+  return { data, error, isLoading, refresh };
 }
 
 /** `useResource` for a list. `data.items` holds every loaded page, and a refetch covers them all. */
@@ -105,14 +91,13 @@ export function usePaginatedResource<Data extends Page<unknown>>(
   const { loader } = useSync();
   const result = useResource(resource);
   const hasMore = Boolean(result.data?.nextCursor);
-  const [isLoadingMore, loadNextPage] = useProgress(
-    useCallback(async () => {
-      if (resource) await loader.loadNextPage(resource);
-    }, [loader, resource]),
-  );
+  const [isLoadingMore, setIsLoadingMore] = useState(false);
   const loadMore = useCallback(async () => {
-    if (hasMore && !isLoadingMore) await loadNextPage();
-  }, [hasMore, isLoadingMore, loadNextPage]);
+    if (!resource || !hasMore || isLoadingMore) return;
+    setIsLoadingMore(true);
+    await loader.loadNextPage(resource);
+    setIsLoadingMore(false);
+  }, [loader, resource, hasMore, isLoadingMore]);
   return { ...result, hasMore, isLoadingMore, loadMore };
 }
 

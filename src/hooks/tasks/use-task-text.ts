@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { MAX_NOTE_LENGTH, MAX_TASK_TITLE_LENGTH } from '@/constants/limits';
 import { useLengthError } from '@/hooks/use-length-error';
+import { joinLines } from '@/utils/text';
 
 export type TaskText = Pick<Schemas['Task'], 'title' | 'description'>;
-
-const LINE_BREAKS = /[\r\n]+/g;
 
 /** The title and description fields. A field follows `savedText` until the user edits it. */
 export function useTaskText(savedText: TaskText) {
@@ -18,7 +17,7 @@ export function useTaskText(savedText: TaskText) {
   const title = editedTitle ?? savedText.title;
   const description = editedDescription ?? savedText.description ?? '';
   const text: TaskText = {
-    title: title.replace(LINE_BREAKS, ' ').trim(),
+    title: joinLines(title).trim(),
     description: description.trim() || null,
   };
   const titleLengthError = useLengthError(text.title, MAX_TASK_TITLE_LENGTH);

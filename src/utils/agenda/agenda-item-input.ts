@@ -1,5 +1,6 @@
 import { MAX_ITEM_MINUTES, MAX_ITEM_TITLE_LENGTH, MAX_PRESENTER_LENGTH } from '@/constants/limits';
 import { parseAgenda, type ParsedAgendaItem } from '@/utils/parsers/agenda/parse-agenda';
+import { countCharacters } from '@/utils/text';
 
 import type { AgendaChange, ItemValues } from './agenda-changes';
 
@@ -38,10 +39,10 @@ export function toItemValues(input: ItemInput): ItemValues {
 export function validateItemInput(input: ItemInput): ItemInputError | null {
   const { title, presenter, minutes } = toItemValues(input);
   if (!title) return { field: 'title', reason: 'missing' };
-  if ([...title].length > MAX_ITEM_TITLE_LENGTH) {
+  if (countCharacters(title) > MAX_ITEM_TITLE_LENGTH) {
     return { field: 'title', reason: 'overLimit', limit: MAX_ITEM_TITLE_LENGTH };
   }
-  if ([...(presenter ?? '')].length > MAX_PRESENTER_LENGTH) {
+  if (countCharacters(presenter ?? '') > MAX_PRESENTER_LENGTH) {
     return { field: 'presenter', reason: 'overLimit', limit: MAX_PRESENTER_LENGTH };
   }
   if (!DIGITS_OR_EMPTY.test(input.minutes.normalize('NFKC').trim()) || minutes > MAX_ITEM_MINUTES) {

@@ -6,6 +6,7 @@ import {
   MAX_VIDEO_LINK_LENGTH,
 } from '@/constants/limits';
 import { splitLinks } from '@/utils/split-links';
+import { countCharacters } from '@/utils/text';
 
 import type { MeetingFormValues } from './values';
 
@@ -45,9 +46,8 @@ export function extractWebLink(text: string): string | null {
   return url ?? null;
 }
 
-// The server counts code points, not UTF-16 units.
 function validateLength(text: string, limit: number): FieldError | null {
-  return [...text.trim()].length > limit ? { code: 'tooLong', limit } : null;
+  return countCharacters(text.trim()) > limit ? { code: 'tooLong', limit } : null;
 }
 
 function validateLink(text: string): FieldError | null {

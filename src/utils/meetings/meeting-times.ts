@@ -7,12 +7,12 @@ import {
   roundToNearestMinutes,
   setDate,
 } from 'date-fns';
+import { daysInWeek, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Schemas } from '@/api/types';
 
 const NOTES_LEAD_MINUTES = 30;
 const NOTES_OVERRUN_MINUTES = 15;
-const DAYS_PER_WEEK = 7;
 
 export interface FollowUpDate {
   readonly interval: 'oneWeek' | 'twoWeeks' | 'oneMonth';
@@ -29,7 +29,7 @@ export function getMinutesUntilNotes(
   now: Date,
 ): number | null {
   if (status !== 'scheduled' || !startsAt) return null;
-  const minutes = Math.ceil((Date.parse(startsAt) - now.getTime()) / 60_000);
+  const minutes = Math.ceil((Date.parse(startsAt) - now.getTime()) / millisecondsInMinute);
   const isOver = -minutes >= durationMin + NOTES_OVERRUN_MINUTES;
   return minutes > NOTES_LEAD_MINUTES || isOver ? null : Math.max(minutes, 0);
 }
@@ -68,9 +68,9 @@ export function suggestFollowUpStart(
 /** The second Monday becomes next month's second Monday; a fifth becomes the last. */
 function addMonthKeepingWeekday(date: Date): Date {
   const monthStart = addMonths(setDate(date, 1), 1);
-  const weekdayOffset = (date.getDay() - monthStart.getDay() + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  const weekIndex = Math.floor((date.getDate() - 1) / DAYS_PER_WEEK);
-  const result = addDays(monthStart, weekdayOffset + weekIndex * DAYS_PER_WEEK);
+  const weekdayOffset = (date.getDay() - monthStart.getDay() + daysInWeek) % daysInWeek;
+  const weekIndex = Math.floor((date.getDate() - 1) / daysInWeek);
+  const result = addDays(monthStart, weekdayOffset + weekIndex * daysInWeek);
   const dayInMonth = result.getMonth() === monthStart.getMonth() ? result : addWeeks(result, -1);
   // Built from `date`, since the intermediate days can fall in a daylight saving gap.
   return addDays(date, differenceInCalendarDays(dayInMonth, date));

@@ -1,8 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Schemas } from '@/api/types';
 import { MAX_MEETING_MINUTES } from '@/constants/limits';
 
-const MINUTE_MS = 60_000;
-const MAX_EARLY_START_MS = 30 * MINUTE_MS;
+const MAX_EARLY_START_MS = 30 * millisecondsInMinute;
 
 type MeetingTimes = Pick<Schemas['Meeting'], 'startsAt' | 'finishedAt'>;
 
@@ -32,7 +33,7 @@ function getSpentMs(timer: ItemTimer, meeting: MeetingTimes, now: number): numbe
   const isPreparation = timer.selectedAt < scheduledStart - MAX_EARLY_START_MS;
   if (isPreparation && now < scheduledStart) return null;
   const durationMs = Math.max(0, now - (isPreparation ? scheduledStart : timer.selectedAt));
-  if (durationMs > MAX_MEETING_MINUTES * MINUTE_MS) return null;
+  if (durationMs > MAX_MEETING_MINUTES * millisecondsInMinute) return null;
   return durationMs + (timer.spentMsByItemId[timer.itemId] ?? 0);
 }
 
@@ -42,7 +43,7 @@ export function getElapsedMinutes(
   now: number,
 ): number | null {
   const spentMs = getSpentMs(timer, meeting, now);
-  return spentMs === null ? null : Math.floor(spentMs / MINUTE_MS);
+  return spentMs === null ? null : Math.floor(spentMs / millisecondsInMinute);
 }
 
 export function selectTimerItem(

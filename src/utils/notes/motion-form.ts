@@ -1,9 +1,9 @@
 import type { Schemas } from '@/api/types';
+import { MAX_MOTION_NAME_LENGTH, MAX_VOTES } from '@/constants/limits';
+import { countCharacters } from '@/utils/text';
 
 type Motion = Schemas['Motion'];
 
-export const MAX_MOTION_NAME_LENGTH = 254;
-export const MAX_VOTES = 100_000;
 export const VOTE_FIELDS = ['votesFor', 'votesAgainst', 'abstentions'] as const;
 
 type TextFieldName = 'mover' | 'seconder' | (typeof VOTE_FIELDS)[number];
@@ -28,7 +28,7 @@ export function validateMotionForm(form: MotionForm): MotionErrors {
   const errors: MotionErrors = {};
   if (form.mover.trim() === '') errors.mover = 'required';
   for (const name of ['mover', 'seconder'] as const) {
-    if ([...form[name].trim()].length > MAX_MOTION_NAME_LENGTH) errors[name] = 'tooLong';
+    if (countCharacters(form[name].trim()) > MAX_MOTION_NAME_LENGTH) errors[name] = 'tooLong';
   }
   for (const name of VOTE_FIELDS) {
     const text = form[name].trim();

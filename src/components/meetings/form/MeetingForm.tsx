@@ -9,7 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useFieldErrorMessage } from '@/hooks/meetings/use-field-error-message';
 import { useMeetingForm } from '@/hooks/meetings/use-meeting-form';
 import { usePrefillContext } from '@/hooks/meetings/use-prefill-context';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useCurrentUser } from '@/hooks/use-session';
 import { applyFollowUp, applyTemplate } from '@/utils/meeting-form/prefill';
 import { convertMeetingToValues, createBlankValues } from '@/utils/meeting-form/values';
@@ -28,11 +28,11 @@ interface MeetingFormProps {
 }
 
 export function MeetingForm({ meeting, previous, template }: MeetingFormProps) {
-  const { t } = useTranslation(['meetings', 'common']);
+  const { t } = useTranslation('meetings');
   const { organization } = useCurrentUser();
   const context = usePrefillContext();
   const getMessage = useFieldErrorMessage();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const form = useMeetingForm(meeting, context, () => {
     if (meeting) return convertMeetingToValues(meeting);
     const values = createBlankValues(organization.id, context.now);
@@ -50,7 +50,7 @@ export function MeetingForm({ meeting, previous, template }: MeetingFormProps) {
           <Button
             label={t(isDraft ? 'form.saveDraft' : 'form.save')}
             isLoading={form.isSaving}
-            disabledReason={isOnline ? undefined : t('common:needsConnection')}
+            disabledReason={offlineReason}
             onPress={form.save}
           />
         </BottomBar>

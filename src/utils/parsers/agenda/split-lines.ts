@@ -1,7 +1,8 @@
+import { joinLines, removeInvisibleCharacters } from '@/utils/text';
+
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-// U+200C and U+200D are significant inside Persian words and emoji, so they have their own rule.
-const INVISIBLE_CHARACTERS =
-  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]|(?!\t)\p{Cc}/gu;
+// U+FFFC is the placeholder of an image in pasted rich text.
+const CONTROL_CHARACTERS = /\ufffc|(?!\t)\p{Cc}/gu;
 const STRAY_JOINERS = /(^|[\s!-~])[\u200c\u200d]+/g;
 // Normalization takes quadratic time on a run of combining marks. UAX #15 limits a run to 30.
 const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
@@ -25,8 +26,8 @@ export function splitAgendaLines(text: string): string[] {
 
 /** Remove invisible characters from `line` and replace each run of spaces with one space. */
 export function cleanLine(line: string): string {
-  return line
-    .replace(INVISIBLE_CHARACTERS, '')
+  return removeInvisibleCharacters(line)
+    .replace(CONTROL_CHARACTERS, '')
     .replace(STRAY_JOINERS, '$1')
     .replace(EXCESS_COMBINING_MARKS, '$1')
     .replace(SPACES, ' ')
@@ -43,7 +44,7 @@ function unquoteCell(
 ): string {
   const isInRow = delimiter === '\t' || text[offset + match.length] === '\t';
   if (!isInRow && !CELL_ESCAPE.test(content)) return match;
-  return delimiter + content.replaceAll('""', '"').replace(/[\r\n]+/g, ' ');
+  return delimiter + joinLines(content.replaceAll('""', '"'));
 }
 
 function removeMarkdown(line: string): string {

@@ -1,6 +1,6 @@
+import { removeInvisibleCharacters } from '@/utils/text';
+
 // Quantifiers are bounded so that an unclosed quote or bracket costs constant time.
-// Zero-width joiners are kept, because Persian and Indic names need them.
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const QUOTED_CELL = /(?<=^|[,;\t])"(?:[^"]|""){0,500}"(?=[,;\t]|$)/gm;
 const LINE_BREAK_BEFORE_BRACKETED_ADDRESS = /(?<=[\p{L}"'] ?)\n *(?=<[^\s<>@]{1,80}@)/gu;
@@ -34,8 +34,7 @@ function joinNameAndAddressLines(lines: string[]): string[] {
 }
 
 function normalizeCharacters(text: string): string {
-  return text
-    .replace(INVISIBLE_CHARACTERS, '')
+  return removeInvisibleCharacters(text)
     .normalize('NFKC')
     .replace(LINE_BREAK, '\n')
     .replace(/[、،]/g, ',')

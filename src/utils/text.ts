@@ -1,0 +1,18 @@
+const LINE_BREAKS = /[\r\n]+/g;
+// The soft hyphen, the zero-width space, directional marks and the byte order mark.
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** Counts code points, as the server does for every length limit. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+/** Replaces each run of line breaks with one space. */
+export function joinLines(text: string): string {
+  return text.replace(LINE_BREAKS, ' ');
+}
+
+/** Keeps U+200C and U+200D, which are significant in Persian and Indic words and in emoji. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
