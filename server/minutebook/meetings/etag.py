@@ -15,6 +15,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     cast,
+    exists,
     func,
     literal_column,
     select,
@@ -51,9 +52,23 @@ def build_etag_statement(meeting_id: BindParameter[UUID], user_id: BindParameter
         select(Meeting.id).where(Meeting.previous_meeting_id == meeting_id),
         select(tasks.c.meeting_id),
     )
+    is_listed_note = (Note.meeting_id == meeting_id) & is_note_visible(user_id)
+    # People who are named in the detail need not be participants, or may have been removed.
+    note_people = select(Note.author_id, Note.owner_email).where(is_listed_note).distinct().cte()
     emails = union(
         select(Participant.email).where(Participant.meeting_id == meeting_id),
         select(tasks.c.owner_email),
+        select(note_people.c.owner_email),
+    )
+    user_ids = union(
+        select(note_people.c.author_id),
+        select(tasks.c.creator_id),
+        select(Document.uploader_id).where(Document.meeting_id == meeting_id),
+        select(AgendaProposal.proposer_id).where(AgendaProposal.meeting_id == meeting_id),
+    )
+    # A task's can_edit holds for the organizer of any meeting into which it was carried.
+    is_carried_by_user = exists().where(
+        Meeting.id == CarriedTask.meeting_id, Meeting.organizer_id == user_id
     )
     project_ids = union(select(meeting.c.project_id), select(tasks.c.project_id))
     department_ids = union(select(meeting.c.department_id), select(tasks.c.department_id))
@@ -68,11 +83,15 @@ def build_etag_statement(meeting_id: BindParameter[UUID], user_id: BindParameter
         select_row_versions(Meeting, Meeting.id.in_(linked_meeting_ids)),
         select_row_versions(Participant, Participant.meeting_id.in_(linked_meeting_ids)),
         select_row_versions(User, User.email.in_(emails)),
+        select_row_versions(User, User.id.in_(user_ids)),
         select_row_versions(Project, Project.id.in_(project_ids)),
         select_row_versions(Department, Department.id.in_(department_ids)),
-        select_row_versions(Note, Note.meeting_id == meeting_id, is_note_visible(user_id)),
+        select_row_versions(Note, is_listed_note),
         select_row_versions(Task, Task.id.in_(select(tasks.c.id))),
         select_row_versions(Comment, Comment.task_id.in_(select(tasks.c.id))),
+        select_row_versions(
+            CarriedTask, CarriedTask.task_id.in_(select(tasks.c.id)), is_carried_by_user
+        ),
         *(
             select_row_versions(model, model.meeting_id == meeting_id)
             for model in (AgendaItem, AgendaProposal, CarriedTask, Document, MinutesVersion)

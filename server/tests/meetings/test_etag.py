@@ -2,7 +2,9 @@ from uuid import uuid4
 
 import pytest
 
+from minutebook.agenda.models import AgendaProposal
 from minutebook.core.database import db
+from minutebook.notes.models import NoteKind
 from tests.support.factories import (
     carry_tasks,
     create_agenda_item,
@@ -14,6 +16,7 @@ from tests.support.factories import (
     create_task,
     create_user,
     format_timestamp,
+    store,
 )
 
 
@@ -90,3 +93,46 @@ def test_private_note_leaves_etag_of_other_user(organizer_client, participant_cl
     )
 
     assert get_etag(organizer_client, meeting) == etag
+
+
+ROLES = {
+    "author": lambda meeting, user: create_note(meeting, user),
+    "note_owner": lambda meeting, user: create_note(
+        meeting, kind=NoteKind.TASK, owner_email=user.email
+    ),
+    "task_creator": lambda meeting, user: create_task(meeting, user, owner_email="x@test.example"),
+    "uploader": lambda meeting, user: create_document(meeting, user),
+    "proposer": lambda meeting, user: store(
+        AgendaProposal(meeting_id=meeting.id, proposer=user, title="Bike racks")
+    ),
+}
+
+
+@pytest.mark.parametrize("role", ROLES)
+def test_renamed_former_participant_changes_etag(organizer_client, outsider_client, meeting, role):
+    ROLES[role](meeting, outsider_client.user)
+    etag = get_etag(organizer_client, meeting)
+
+    outsider_client.patch("/me", json={"name": "Olga Lind"})
+
+    assert get_etag(organizer_client, meeting) != etag
+
+
+def test_renamed_author_of_a_private_note_leaves_etag(organizer_client, outsider_client, meeting):
+    create_note(meeting, outsider_client.user, is_private=True)
+    etag = get_etag(organizer_client, meeting)
+
+    outsider_client.patch("/me", json={"name": "Olga Lind"})
+
+    assert get_etag(organizer_client, meeting) == etag
+
+
+def test_right_to_edit_a_task_changes_etag(organizer_client, participant_client, meeting):
+    later_meeting = create_meeting(organizer_client.user, [participant_client.user])
+    carry_tasks(later_meeting, [create_task(meeting)])
+    etag = get_etag(participant_client, meeting)
+
+    body = {"participantId": str(later_meeting.participants[1].id)}
+    organizer_client.post(f"/meetings/{later_meeting.id}/hand-over", json=body)
+
+    assert get_etag(participant_client, meeting) != etag
