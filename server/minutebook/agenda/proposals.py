@@ -9,6 +9,7 @@ from minutebook.agenda.service import append_agenda_items
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
+from minutebook.meetings.people import describe_person
 from minutebook.meetings.permissions import get_visible_meeting, is_organizer, require_not_cancelled
 
 
@@ -49,9 +50,8 @@ def get_visible_proposal(meeting: Meeting, proposal_id: UUID, user: User) -> Age
 
 def accept_proposal(meeting: Meeting, proposal: AgendaProposal) -> None:
     """Replace proposal with an agenda item that its proposer presents."""
-    email = proposal.proposer.email
-    name = next((each.display_name for each in meeting.participants if each.email == email), None)
-    presenter = (name or proposal.proposer.name or email)[:MAX_PRESENTER_LENGTH]
+    proposer = describe_person(proposal.proposer, meeting)
+    presenter = (proposer["name"] or proposer["email"])[:MAX_PRESENTER_LENGTH]
     append_agenda_items(meeting, [AgendaItem(title=proposal.title, presenter=presenter)])
     delete_proposal(proposal)
 

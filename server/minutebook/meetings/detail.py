@@ -13,6 +13,7 @@ from minutebook.core.database import JsonObject, db
 from minutebook.documents.queries import describe_document, list_documents
 from minutebook.meetings.carry_over import PREVIOUS_MEETING_ID, list_uncarried_task_ids
 from minutebook.meetings.models import Meeting, Participant
+from minutebook.meetings.people import describe_person
 from minutebook.meetings.permissions import (
     MEETING_ID,
     can_delete_meeting,
@@ -111,8 +112,12 @@ def list_linked_meetings(meeting: Meeting, user: User) -> Sequence[Row[*tuple[An
     return db.session.execute(LINKED_MEETINGS, parameters).all()
 
 
-def list_proposals(meeting: Meeting, user: User) -> list[AgendaProposal]:
+def list_proposals(meeting: Meeting, user: User) -> list[JsonObject]:
     """The organizer sees every proposal, and a participant their own."""
     proposals = db.session.scalars(PROPOSALS, {"meeting_id": meeting.id})
     sees_all = is_organizer(meeting, user)
-    return [each for each in proposals if sees_all or each.proposer_id == user.id]
+    return [
+        {"id": each.id, "title": each.title, "proposer": describe_person(each.proposer, meeting)}
+        for each in proposals
+        if sees_all or each.proposer_id == user.id
+    ]

@@ -87,3 +87,11 @@ def test_closed_meeting_takes_no_proposal(participant_client, meeting, column, e
     setattr(meeting, column, get_current_time())
 
     assert propose_item(participant_client, meeting).json["error"]["code"] == expected_code
+
+
+def test_proposer_without_an_account_name_has_their_participant_name(participant_client, meeting):
+    participant_client.user.name, meeting.participants[1].name = None, "Treasurer Sam"
+
+    [proposal] = propose_item(participant_client, meeting).json["proposals"]
+
+    assert proposal["proposer"]["name"] == "Treasurer Sam"
