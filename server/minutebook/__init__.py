@@ -14,7 +14,7 @@ from minutebook.core.openapi import generate_openapi
 from minutebook.core.request_log import configure_request_log
 from minutebook.core.translation import configure_translation
 from minutebook.mail.mailer import Mailer, SmtpMailer
-from minutebook.reminders.service import send_reminders
+from minutebook.reminders.commands import send_reminders
 from minutebook.worker import run_worker
 
 MAX_JSON_BODY_BYTES = 1024 * 1024

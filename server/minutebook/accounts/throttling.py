@@ -4,13 +4,15 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 
 from minutebook.accounts.models import ThrottledAttempt
 from minutebook.core.clock import get_current_time
+from minutebook.core.counting import count_rows
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.core.hashing import compute_keyed_hash
+from minutebook.core.locks import acquire_advisory_lock
 
 
 @dataclass(frozen=True)
@@ -26,13 +28,11 @@ def record_attempt(limit: RateLimit, key: str) -> UUID:
     Other attempts by key wait until this transaction ends.
     """
     key_hash = compute_keyed_hash(limit.name, key)
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key_hash, 0))))
+    acquire_advisory_lock(key_hash)
     now = get_current_time()
-    attempt_count = db.session.execute(
-        select(func.count()).where(
-            ThrottledAttempt.key_hash == key_hash, ThrottledAttempt.expires_at > now
-        )
-    ).scalar_one()
+    attempt_count = count_rows(
+        ThrottledAttempt, ThrottledAttempt.key_hash == key_hash, ThrottledAttempt.expires_at > now
+    )
     if attempt_count >= limit.max_attempt_count:
         message = f"{limit.name} allows {limit.max_attempt_count} attempts in {limit.window}"
         raise ApiError(429, "too_many_attempts", message)

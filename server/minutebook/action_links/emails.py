@@ -5,7 +5,7 @@ from minutebook.mail.messages import EmailContent
 from minutebook.mail.models import Email, EmailKind
 from minutebook.mail.outbox import queue_email
 from minutebook.task_emails.cards import TaskCard, list_task_cards
-from minutebook.task_emails.events import list_recipients
+from minutebook.task_emails.events import list_task_recipients
 from minutebook.task_emails.rendering import TaskSection, get_creator_email, render_task_email
 from minutebook.tasks.models import Task
 
@@ -19,7 +19,7 @@ def queue_replacement_link(card: TaskCard, recipient: str) -> None:
 
 def render_replacement_link(email: Email) -> EmailContent | None:
     card = next(iter(list_task_cards(Task.id == email.payload["task_id"])), None)
-    if card is None or email.recipient not in list_recipients(card.task):
+    if card is None or email.recipient not in list_task_recipients(card.task):
         return None
     with use_language(card.task.organization.language):
         subject = gettext("Your new link: %(title)s") % {"title": card.task.title}

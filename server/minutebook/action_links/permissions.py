@@ -12,7 +12,7 @@ from minutebook.core.database import db
 from minutebook.core.pages import get_browser_language, render_page
 from minutebook.core.translation import use_language
 from minutebook.task_emails.cards import TaskCard, list_task_cards
-from minutebook.task_emails.events import list_recipients
+from minutebook.task_emails.events import list_task_recipients
 from minutebook.tasks.models import Task
 
 
@@ -32,7 +32,7 @@ def get_linked_task(action_token: ActionToken) -> TaskCard:
     card = next(iter(list_task_cards(is_linked_task)), None)
     if card is None:
         abort_with_page("deleted", 410)
-    if action_token.email not in list_recipients(card.task):
+    if action_token.email not in list_task_recipients(card.task):
         abort_with_page("reassigned", 410)
     if action_token.is_expired:
         if request.method != "HEAD":
@@ -45,7 +45,11 @@ def get_linked_task(action_token: ActionToken) -> TaskCard:
 def find_readable_title(action_token: ActionToken) -> str | None:
     """Return the task's title if the link still gives access to the task."""
     task = db.session.scalar(select(Task).where(Task.id == action_token.task_id))
-    if task is None or action_token.is_expired or action_token.email not in list_recipients(task):
+    if (
+        task is None
+        or action_token.is_expired
+        or action_token.email not in list_task_recipients(task)
+    ):
         return None
     return task.title
 

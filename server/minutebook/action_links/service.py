@@ -3,9 +3,8 @@
 from datetime import date, timedelta
 from uuid import UUID, uuid4, uuid5
 
-from sqlalchemy import func, select
-
 from minutebook.core.clock import get_current_time
+from minutebook.core.counting import count_rows
 from minutebook.core.database import db
 from minutebook.core.date_formats import format_long_date
 from minutebook.core.translation import gettext
@@ -49,14 +48,13 @@ def add_comment(task: Task, form_id: UUID, body: str, email: str) -> None:
 
 
 def has_reached_daily_limit(task: Task, email: str) -> bool:
-    action_count = db.session.execute(
-        select(func.count()).where(
-            Comment.task_id == task.id,
-            Comment.created_at > get_current_time() - timedelta(days=1),
-            Comment.author_email == email,
-            Comment.via == CommentChannel.EMAIL,
-        )
-    ).scalar_one()
+    action_count = count_rows(
+        Comment,
+        Comment.task_id == task.id,
+        Comment.created_at > get_current_time() - timedelta(days=1),
+        Comment.author_email == email,
+        Comment.via == CommentChannel.EMAIL,
+    )
     return action_count >= MAX_DAILY_ACTIONS
 
 

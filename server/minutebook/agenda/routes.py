@@ -14,7 +14,11 @@ from minutebook.core.database import JsonObject
 from minutebook.core.operation import API_PREFIX, api_operation
 from minutebook.meetings.detail import build_meeting_detail
 from minutebook.meetings.follow_ups import forward_deferred_items
-from minutebook.meetings.permissions import lock_editable_meeting
+from minutebook.meetings.permissions import (
+    lock_editable_meeting,
+    lock_visible_meeting,
+    require_not_cancelled,
+)
 from minutebook.meetings.schemas import MeetingSchema
 
 blueprint = Blueprint("agenda", __name__, url_prefix=API_PREFIX)
@@ -68,7 +72,8 @@ def delete_agenda_item(meeting_id: UUID, item_id: UUID) -> JsonObject:
 def add_proposal(meeting_id: UUID, body: JsonObject) -> JsonObject:
     """Propose an agenda item, as a participant of a meeting that is not finished."""
     user = get_current_user()
-    meeting = proposals.lock_proposal_meeting(meeting_id, user)
+    meeting = lock_visible_meeting(meeting_id, user)
+    require_not_cancelled(meeting)
     proposals.add_proposal(meeting, user, body["id"], body["title"])
     return build_meeting_detail(meeting, user)
 
@@ -88,6 +93,7 @@ def accept_proposal(meeting_id: UUID, proposal_id: UUID) -> JsonObject:
 def delete_proposal(meeting_id: UUID, proposal_id: UUID) -> JsonObject:
     """Decline a proposal as the organizer, or withdraw it as its proposer."""
     user = get_current_user()
-    meeting = proposals.lock_proposal_meeting(meeting_id, user)
+    meeting = lock_visible_meeting(meeting_id, user)
+    require_not_cancelled(meeting)
     proposals.delete_proposal(proposals.get_visible_proposal(meeting, proposal_id, user))
     return build_meeting_detail(meeting, user)

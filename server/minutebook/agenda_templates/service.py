@@ -1,10 +1,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from minutebook.accounts.models import User
 from minutebook.agenda_templates.models import MAX_TEMPLATES, Template
+from minutebook.core.counting import count_rows
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 
@@ -34,8 +35,7 @@ def save_template(template_id: UUID, owner: User, values: JsonObject) -> None:
 
 
 def require_template_capacity(owner: User) -> None:
-    statement = select(func.count()).where(Template.owner_id == owner.id)
-    template_count = db.session.execute(statement).scalar_one()
+    template_count = count_rows(Template, Template.owner_id == owner.id)
     if template_count >= MAX_TEMPLATES:
         message = f"template_count={template_count} has reached {MAX_TEMPLATES}"
         raise ApiError(409, "template_limit", message)

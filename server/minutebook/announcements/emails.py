@@ -2,12 +2,11 @@
 
 from minutebook.announcements.document import (
     build_agenda_document,
-    describe_schedule,
     describe_title_and_date,
 )
 from minutebook.announcements.printout import build_agenda_subject
-from minutebook.core.clock import get_current_time
-from minutebook.core.database import JsonObject, db
+from minutebook.announcements.service import mark_agenda_sent
+from minutebook.core.database import JsonObject
 from minutebook.core.translation import Language, gettext, use_language
 from minutebook.deliveries.service import is_still_participant, is_superseded
 from minutebook.documents.links import LINK_LIFETIME, list_document_links
@@ -26,16 +25,11 @@ def render_agenda_email(email: Email) -> EmailContent | None:
 
 def record_agenda_delivery(email: Email) -> None:
     """Only a batch's first accepted email counts: a late retry does not inform the others."""
-    meeting = find_meeting(email)
+    meeting = email.meeting
     if meeting is None or email.status != EmailStatus.SENT:
         return
     if meeting.agenda_sent_at is None or meeting.agenda_sent_at < email.created_at:
         mark_agenda_sent(meeting)
-
-
-def mark_agenda_sent(meeting: Meeting) -> None:
-    meeting.agenda_sent_at = get_current_time()
-    meeting.announced_schedule = meeting.schedule
 
 
 def render_change_email(email: Email) -> EmailContent | None:
@@ -50,20 +44,8 @@ def render_change_email(email: Email) -> EmailContent | None:
         return render_agenda(email, meeting, subject, notice)
 
 
-def describe_cancellation(meeting: Meeting) -> JsonObject:
-    """The email stores this, because the organizer may delete the meeting before delivery."""
-    with use_language(meeting.organization.language):
-        return {
-            "language": meeting.organization.language,
-            "subject": gettext("Cancelled: %(title)s")
-            % {"title": describe_title_and_date(meeting)},
-            "title": meeting.title,
-            "schedule": describe_schedule(meeting),
-        }
-
-
 def render_cancellation(email: Email, cancellation: JsonObject) -> EmailContent | None:
-    meeting = find_meeting(email)
+    meeting = email.meeting
     if meeting and not (meeting.cancelled_at and is_deliverable(email)):
         return None
     with use_language(Language(cancellation["language"])):
@@ -82,13 +64,9 @@ def render_agenda(email: Email, meeting: Meeting, subject: str, notice: str | No
     )
 
 
-def find_meeting(email: Email) -> Meeting | None:
-    return db.session.get(Meeting, email.meeting_id) if email.meeting_id else None
-
-
 def find_active_meeting(email: Email) -> Meeting | None:
     """Return the meeting, unless it is cancelled or email no longer applies."""
-    meeting = find_meeting(email)
+    meeting = email.meeting
     return meeting if meeting and not meeting.cancelled_at and is_deliverable(email) else None
 
 

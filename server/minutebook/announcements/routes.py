@@ -3,16 +3,18 @@ from uuid import UUID
 from flask import Blueprint
 
 from minutebook.accounts.sessions import get_current_user
-from minutebook.announcements import emails, printout, service
+from minutebook.announcements import printout, service
 from minutebook.announcements.schemas import AnnouncementSchema, MailDraftSchema
 from minutebook.core.database import JsonObject
 from minutebook.core.operation import API_PREFIX, api_operation
 from minutebook.core.printing import PrintoutSchema
 from minutebook.meetings.detail import build_meeting_detail
 from minutebook.meetings.permissions import (
+    get_organized_meeting,
     get_visible_meeting,
     lock_editable_meeting,
     lock_organized_meeting,
+    require_not_cancelled,
 )
 from minutebook.meetings.schemas import MeetingSchema
 
@@ -31,7 +33,9 @@ def get_agenda_printout(meeting_id: UUID) -> JsonObject:
 def get_agenda_mail_draft(meeting_id: UUID) -> JsonObject:
     """Return the agenda email for the device's mail composer."""
     user = get_current_user()
-    return printout.render_mail_draft(lock_editable_meeting(meeting_id, user), user.email)
+    meeting = get_organized_meeting(meeting_id, user)
+    require_not_cancelled(meeting)
+    return printout.render_mail_draft(meeting, user.email)
 
 
 @blueprint.post("/meetings/<uuid:meeting_id>/agenda/mark-sent")
@@ -40,7 +44,7 @@ def mark_agenda_sent(meeting_id: UUID) -> JsonObject:
     """Record that the organizer sent the agenda from the device's mail composer."""
     user = get_current_user()
     meeting = lock_editable_meeting(meeting_id, user)
-    emails.mark_agenda_sent(meeting)
+    service.mark_agenda_sent(meeting)
     return build_meeting_detail(meeting, user)
 
 

@@ -1,9 +1,9 @@
 from marshmallow import fields, validate
 
+from minutebook.accounts.schemas import MAX_NAME_LENGTH
 from minutebook.core.fields import Choice, Text
 from minutebook.core.schemas import RequestSchema, TimestampedWriteSchema
 from minutebook.meetings.models import MAX_PARTICIPANTS, Attendance
-from minutebook.meetings.schemas import MAX_NAME_LENGTH
 
 
 class AttendanceEntrySchema(RequestSchema):

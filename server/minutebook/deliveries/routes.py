@@ -13,7 +13,7 @@ from minutebook.deliveries.schemas import (
 )
 from minutebook.deliveries.service import describe_latest_batch
 from minutebook.mail.models import EmailKind
-from minutebook.meetings.permissions import lock_organized_meeting
+from minutebook.meetings.permissions import get_organized_meeting, lock_organized_meeting
 
 blueprint = Blueprint("deliveries", __name__, url_prefix=API_PREFIX)
 
@@ -22,7 +22,7 @@ blueprint = Blueprint("deliveries", __name__, url_prefix=API_PREFIX)
 @api_operation(query=DeliveryQuerySchema, response=DeliveryListSchema, errors=[403, 404])
 def list_deliveries(meeting_id: UUID, query: JsonObject) -> JsonObject:
     """List the result for each recipient of the meeting's latest emails of one kind."""
-    meeting = lock_organized_meeting(meeting_id, get_current_user())
+    meeting = get_organized_meeting(meeting_id, get_current_user())
     return describe_latest_batch(meeting, EmailKind(query["kind"]))
 
 

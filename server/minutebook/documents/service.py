@@ -3,10 +3,11 @@ import re
 from uuid import UUID
 
 from flask import Response, send_file
-from sqlalchemy import func, select
+from sqlalchemy import select
 from werkzeug.datastructures import FileStorage
 
 from minutebook.accounts.models import User
+from minutebook.core.counting import count_rows
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.documents.models import MAX_DOCUMENT_BYTES, MAX_DOCUMENTS, Document
@@ -56,8 +57,7 @@ def add_document(
 
 def require_document_capacity(meeting: Meeting) -> None:
     require_not_cancelled(meeting)
-    statement = select(func.count()).where(Document.meeting_id == meeting.id)
-    if db.session.execute(statement).scalar_one() >= MAX_DOCUMENTS:
+    if count_rows(Document, Document.meeting_id == meeting.id) >= MAX_DOCUMENTS:
         message = f"meeting_id={meeting.id} already has {MAX_DOCUMENTS} documents"
         raise ApiError(409, "document_limit", message)
 

@@ -1,23 +1,18 @@
 from uuid import UUID
 
 from flask import Blueprint
-from marshmallow import fields
 
 from minutebook.accounts.sessions import get_current_user
 from minutebook.core.database import JsonObject
 from minutebook.core.operation import API_PREFIX, api_operation
-from minutebook.core.schemas import RequestSchema
 from minutebook.hand_over import service
+from minutebook.hand_over.schemas import HandOverSchema
 from minutebook.meetings.detail import build_meeting_detail
 from minutebook.meetings.participants import get_participant
 from minutebook.meetings.permissions import lock_editable_meeting
 from minutebook.meetings.schemas import MeetingSchema
 
 blueprint = Blueprint("hand_over", __name__, url_prefix=API_PREFIX)
-
-
-class HandOverSchema(RequestSchema):
-    participant_id = fields.UUID(required=True)
 
 
 @blueprint.post("/meetings/<uuid:meeting_id>/hand-over")

@@ -1,9 +1,6 @@
 from minutebook.accounts.models import User
-from minutebook.core.database import db
 from minutebook.core.errors import ApiError
-from minutebook.core.translation import gettext, use_language
-from minutebook.mail.messages import EmailContent, render_email
-from minutebook.mail.models import Email, EmailKind
+from minutebook.mail.models import EmailKind
 from minutebook.mail.outbox import count_remaining_recipients, queue_email
 from minutebook.meetings.models import Meeting, Participant
 
@@ -22,13 +19,3 @@ def hand_over_meeting(meeting: Meeting, participant: Participant, organizer: Use
         queue_email(
             EmailKind.HAND_OVER, successor.email, {}, meeting_id=meeting.id, caused_by=organizer
         )
-
-
-def render_hand_over_email(email: Email) -> EmailContent | None:
-    meeting = db.session.get(Meeting, email.meeting_id) if email.meeting_id else None
-    sender = db.session.get(User, email.caused_by_id) if email.caused_by_id else None
-    if not meeting or not meeting.organizer or meeting.organizer.email != email.recipient:
-        return None
-    with use_language(meeting.organization.language):
-        subject = gettext("You are now the organizer of %(title)s") % {"title": meeting.title}
-        return render_email("hand_over", subject, reply_to=sender.email if sender else None)

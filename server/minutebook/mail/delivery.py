@@ -90,7 +90,6 @@ def deliver_email(email: Email) -> None:
     # No transaction is open while SMTP is called, since the call can take until its timeout.
     db.session.commit()
     get_mailer().send_message(message)
-    email.sent_at = get_current_time()
     complete_email(email, EmailStatus.SENT)
 
 

@@ -10,11 +10,11 @@ from minutebook.announcements.emails import (
     render_agenda_email,
     render_change_email,
 )
-from minutebook.hand_over.service import render_hand_over_email
+from minutebook.hand_over.emails import render_hand_over_email
 from minutebook.mail.messages import EmailContent
 from minutebook.mail.models import Email, EmailKind
 from minutebook.minutes.emails import complete_minutes_email, render_minutes_email
-from minutebook.organizations.invitations import render_invitation_email
+from minutebook.organizations.emails import render_invitation_email
 from minutebook.reminders.emails import record_overdue_reminders, render_reminder
 from minutebook.task_emails.emails import delete_reported_events, render_task_update
 

@@ -1,11 +1,12 @@
-from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from minutebook.accounts.models import User
 from minutebook.core.database import Base, CreationTime, JsonObject, UuidPrimaryKey
+from minutebook.meetings.models import Meeting
 
 
 class EmailKind(StrEnum):
@@ -54,5 +55,7 @@ class Email(Base):
     # True while a worker is sending it. next_attempt_at is then the end of the claim.
     is_claimed: Mapped[bool] = mapped_column(default=False)
     next_attempt_at: Mapped[CreationTime]
-    sent_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
+
+    meeting: Mapped[Meeting | None] = relationship(viewonly=True)
+    caused_by: Mapped[User | None] = relationship(viewonly=True)

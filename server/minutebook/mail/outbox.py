@@ -3,13 +3,15 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from minutebook.accounts.models import Plan, User
 from minutebook.core.clock import get_current_time
+from minutebook.core.counting import count_rows
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
+from minutebook.core.locks import acquire_advisory_lock
 from minutebook.mail.models import Email, EmailKind, EmailStatus
 
 DAILY_RECIPIENT_LIMITS = {Plan.FREE: 50, Plan.TRIAL: 300, Plan.PRO: 3000}
@@ -47,15 +49,13 @@ def queue_email(
 def count_remaining_recipients(user: User) -> int:
     """Return how many more emails user may cause, given those of the last 24 hours."""
     window_start = get_current_time() - timedelta(days=1)
-    used_count = db.session.execute(
-        select(func.count()).where(Email.caused_by_id == user.id, Email.created_at > window_start)
-    ).scalar_one()
+    used_count = count_rows(Email, Email.caused_by_id == user.id, Email.created_at > window_start)
     return max(0, DAILY_RECIPIENT_LIMITS[user.plan] - used_count)
 
 
 def require_recipient_allowance(user: User, recipient_count: int) -> None:
     # The lock lasts until the commit, so parallel requests cannot spend the same allowance.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(user.id), 0))))
+    acquire_advisory_lock(str(user.id))
     remaining_count = count_remaining_recipients(user)
     if recipient_count > remaining_count:
         message = f"recipient_count={recipient_count} exceeds the remaining {remaining_count}"

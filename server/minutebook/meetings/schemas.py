@@ -3,6 +3,7 @@ from uuid import uuid4
 
 from marshmallow import fields, validate
 
+from minutebook.accounts.schemas import MAX_NAME_LENGTH
 from minutebook.agenda.models import MAX_AGENDA_ITEMS
 from minutebook.agenda.schemas import (
     AgendaItemCreateSchema,
@@ -23,7 +24,8 @@ from minutebook.notes.schemas import NoteSchema
 from minutebook.organizations.schemas import CategorySchema
 from minutebook.tasks.schemas import TaskSchema
 
-MAX_NAME_LENGTH = 120
+MAX_TITLE_LENGTH = 120
+DURATION_RANGE = (5, 600)
 MAX_CALENDAR_REF_LENGTH = 1000
 
 
@@ -133,10 +135,10 @@ class ParticipantInputSchema(ParticipantUpdateSchema):
 
 
 class MeetingUpdateSchema(RequestSchema):
-    title = Text(120)
+    title = Text(MAX_TITLE_LENGTH)
     description = Text(10_000, is_multiline=True, allow_none=True)
     starts_at = Instant(allow_none=True)
-    duration_min = BoundedInteger(5, 600)
+    duration_min = BoundedInteger(*DURATION_RANGE)
     location = Text(200, allow_none=True)
     video_link = Text(
         2000, allow_none=True, validate=validate.URL(schemes={"http", "https"}, require_tld=False)
@@ -153,8 +155,8 @@ class MeetingUpdateSchema(RequestSchema):
 class MeetingCreateSchema(MeetingUpdateSchema):
     # A request that repeats an id creates no second meeting.
     id = fields.UUID(load_default=uuid4)
-    title = Text(120, required=True)
-    duration_min = BoundedInteger(5, 600, required=True)
+    title = Text(MAX_TITLE_LENGTH, required=True)
+    duration_min = BoundedInteger(*DURATION_RANGE, required=True)
     calendar_event_ref = Text(MAX_CALENDAR_REF_LENGTH, allow_none=True)
     calendar_series_ref = Text(MAX_CALENDAR_REF_LENGTH, allow_none=True)
     previous_meeting_id = fields.UUID(load_default=None)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 
 from minutebook.accounts.models import Plan, User
 from minutebook.agenda.models import AgendaItem
@@ -8,6 +8,7 @@ from minutebook.agenda.service import append_agenda_items
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
+from minutebook.core.locks import acquire_advisory_lock
 from minutebook.meetings.follow_ups import build_follow_up_agenda
 from minutebook.meetings.models import MAX_PARTICIPANTS, Meeting, Participant
 from minutebook.meetings.participants import replace_participants
@@ -54,9 +55,7 @@ def create_meeting(body: JsonObject, organizer: User) -> Meeting:
 def lock_created_meeting(meeting_id: UUID, organizer: User) -> Meeting | None:
     """Return the meeting that an earlier request with meeting_id created, if any."""
     # The row may not be committed yet, so concurrent requests wait on the id instead.
-    db.session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended(str(meeting_id), 0)))
-    )
+    acquire_advisory_lock(str(meeting_id))
     meeting = db.session.get(Meeting, meeting_id, with_for_update={"key_share": True})
     if meeting and (not is_organizer(meeting, organizer) or meeting.cancelled_at):
         raise ApiError(409, "conflict", f"meeting_id={meeting_id} is in use")

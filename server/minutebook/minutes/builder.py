@@ -19,6 +19,7 @@ from minutebook.minutes.document import (
 from minutebook.minutes.source import MinutesSource, SourceItem, SourceNote
 from minutebook.minutes.summary import build_summary, is_adopted_decision
 from minutebook.notes.models import MotionOutcome, NoteKind
+from minutebook.tasks.labels import describe_task_status
 
 
 def build_document(source: MinutesSource) -> MinutesDocument:
@@ -99,7 +100,7 @@ def build_item_section(
             title=task.title,
             owner=task.owner,
             due=sentences.format_due_date(task.due_date, year),
-            status=sentences.describe_task_status(task.status),
+            status=describe_task_status(task.status),
         )
         for task in item.carried_tasks
     ]

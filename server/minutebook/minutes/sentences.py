@@ -9,7 +9,6 @@ from minutebook.core.date_formats import format_long_date, format_short_date, ge
 from minutebook.core.translation import gettext, ngettext
 from minutebook.minutes.source import ApprovedMinutes
 from minutebook.notes.models import MotionOutcome
-from minutebook.tasks.models import TaskStatus
 
 
 def describe_motion(motion: JsonObject) -> str:
@@ -73,16 +72,6 @@ def describe_approval(meeting_title: str, approval_date: date, is_corrected: boo
     else:
         sentence = gettext("Approved on %(date)s at “%(title)s”.")
     return sentence % {"title": meeting_title, "date": format_long_date(approval_date)}
-
-
-def describe_task_status(status: TaskStatus) -> str:
-    return {
-        # Translators: The status of a task, not the verb.
-        TaskStatus.OPEN: gettext("Open"),
-        TaskStatus.IN_PROGRESS: gettext("In progress"),
-        TaskStatus.DONE: gettext("Done"),
-        TaskStatus.CANCELLED: gettext("Cancelled"),
-    }[status]
 
 
 def format_due_date(due_date: date | None, meeting_year: int) -> str:

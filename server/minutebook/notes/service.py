@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from minutebook.accounts.models import User
 from minutebook.agenda.models import AgendaItem
 from minutebook.core.clock import get_current_time
+from minutebook.core.counting import count_rows
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.core.merge import clamp_to_database_time, merge_fields
@@ -28,7 +29,7 @@ def lock_editable_note(meeting: Meeting, note_id: UUID, user: User) -> Note:
         raise ApiError(404, "not_found", f"note_id={note_id} was not found")
     note, can_edit = row
     if not can_edit:
-        raise ApiError(403, "forbidden", f"Only its author or the organizer edits note {note_id}")
+        raise ApiError(403, "forbidden", f"user_id={user.id} cannot edit note_id={note_id}")
     return note
 
 
@@ -84,9 +85,7 @@ def delete_note(note: Note, task_action: TaskAction, user: User) -> None:
 
 def require_note_capacity(meeting: Meeting, user: User) -> None:
     # Other users' private notes are not counted, so that the limit reveals nothing about them.
-    note_count = db.session.execute(
-        select(func.count()).where(Note.meeting_id == meeting.id, is_note_visible(user.id))
-    ).scalar_one()
+    note_count = count_rows(Note, Note.meeting_id == meeting.id, is_note_visible(user.id))
     if note_count >= MAX_NOTES:
         raise ApiError(409, "note_limit", f"meeting_id={meeting.id} has {MAX_NOTES} notes")
 

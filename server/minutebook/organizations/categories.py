@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from minutebook.core.counting import count_rows
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
@@ -65,6 +66,6 @@ def count_usage(category: Category) -> JsonObject:
 
     def count_records(model: type[Meeting | Task]) -> int:
         column = model.project_id if isinstance(category, Project) else model.department_id
-        return db.session.execute(select(func.count()).where(column == category.id)).scalar_one()
+        return count_rows(model, column == category.id)
 
     return {"meeting_count": count_records(Meeting), "task_count": count_records(Task)}

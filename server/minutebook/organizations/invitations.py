@@ -7,9 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from minutebook.accounts.models import User
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
-from minutebook.core.translation import gettext, use_language
-from minutebook.mail.messages import EmailContent, render_email
-from minutebook.mail.models import Email, EmailKind
+from minutebook.mail.models import EmailKind
 from minutebook.mail.outbox import queue_email, require_recipient_allowance
 from minutebook.organizations.models import Invitation, Member, Role
 from minutebook.organizations.permissions import lock_organization
@@ -76,17 +74,3 @@ def accept_invitation(invitation_id: UUID, user: User) -> None:
     db.session.add(member)
     db.session.flush()
     user.organization = member.organization
-
-
-def render_invitation_email(email: Email) -> EmailContent | None:
-    invitation = db.session.get(Invitation, UUID(email.payload["invitation_id"]))
-    if invitation is None:
-        return None
-    inviter, organization = invitation.inviter, invitation.organization
-    names = {"inviter": inviter.name or inviter.email, "organization": organization.name}
-    with use_language(organization.language):
-        if organization.name:
-            subject = gettext("%(inviter)s invited you to %(organization)s") % names
-        else:
-            subject = gettext("%(inviter)s invited you to their team") % names
-        return render_email("invitation", subject, reply_to=inviter.email, invitation=invitation)

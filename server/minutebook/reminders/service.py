@@ -3,8 +3,6 @@
 from datetime import date, time
 from zoneinfo import ZoneInfo
 
-import click
-from flask.cli import with_appcontext
 from sqlalchemy import Date, Text, column, exists, func, literal, select, values
 from sqlalchemy.dialects.postgresql import insert
 
@@ -71,12 +69,3 @@ def list_local_dates(earliest_time: time) -> list[tuple[str, date]]:
         for time_zone, local_time in local_times.items()
         if local_time.time() >= earliest_time
     ]
-
-
-@click.command("send-reminders")
-@with_appcontext
-def send_reminders() -> None:
-    """Queue today's reminders now, whatever the hour. The worker delivers them."""
-    email_count = queue_reminders(earliest_time=time.min)
-    db.session.commit()
-    click.echo(f"Reminder emails queued: {email_count}")

@@ -14,7 +14,7 @@ from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
 from minutebook.core.date_formats import format_long_date
 from minutebook.core.translation import gettext
-from minutebook.minutes.sentences import describe_task_status
+from minutebook.tasks.labels import describe_task_status
 from minutebook.tasks.models import ACTIVE_STATUSES, Task
 
 

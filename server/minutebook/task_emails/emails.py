@@ -14,7 +14,7 @@ from minutebook.mail.messages import EmailContent
 from minutebook.mail.models import Email
 from minutebook.task_emails.activity import NamedEvent, build_section, find_assignment
 from minutebook.task_emails.cards import list_task_cards
-from minutebook.task_emails.events import list_recipients
+from minutebook.task_emails.events import list_task_recipients
 from minutebook.task_emails.models import TaskEvent, TaskEventKind
 from minutebook.task_emails.opt_outs import accepts_task_email
 from minutebook.task_emails.rendering import TaskSection, render_task_email
@@ -30,7 +30,7 @@ def render_task_update(email: Email) -> EmailContent | None:
         sections = [
             section
             for card in cards
-            if email.recipient in list_recipients(card.task)
+            if email.recipient in list_task_recipients(card.task)
             and (section := build_section(card, events_by_task[card.task.id]))
         ]
         if not sections:

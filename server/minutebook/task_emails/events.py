@@ -20,7 +20,7 @@ def get_tracked_values(task: Task) -> TrackedValues:
     return {kind: str(value) if value else None for kind, value in values.items()}
 
 
-def list_recipients(task: Task) -> set[str]:
+def list_task_recipients(task: Task) -> set[str]:
     """Return the addresses that are emailed about task and whose links to it work."""
     return {task.owner_email, task.creator.email} if task.creator else {task.owner_email}
 
@@ -33,7 +33,7 @@ def record_changes(task: Task, previous_values: TrackedValues, actor_email: str)
     for kind, new_value in get_tracked_values(task).items():
         if new_value == previous_values[kind]:
             continue
-        recipients = list_recipients(task)
+        recipients = list_task_recipients(task)
         if kind == TaskEventKind.OWNER:
             delete_former_owner_events(task, recipients)
             record_assignment(task, actor_email)
@@ -43,7 +43,7 @@ def record_changes(task: Task, previous_values: TrackedValues, actor_email: str)
 
 
 def record_comment(task: Task, comment: Comment, actor_email: str) -> None:
-    recipients = list_recipients(task)
+    recipients = list_task_recipients(task)
     insert_events(task, actor_email, recipients, kind=TaskEventKind.COMMENT, comment_id=comment.id)
 
 

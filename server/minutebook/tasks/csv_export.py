@@ -8,7 +8,7 @@ from io import StringIO
 from sqlalchemy import RowMapping
 
 from minutebook.core.translation import Language, gettext, use_language
-from minutebook.minutes.sentences import describe_task_status
+from minutebook.tasks.labels import describe_task_status
 
 # Excel decodes a CSV file as UTF-8 only when it starts with this character.
 BYTE_ORDER_MARK = "\ufeff"

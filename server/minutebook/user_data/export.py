@@ -35,22 +35,17 @@ BATCH_ROW_COUNT = 200
 Rows = Select[*tuple[Any, ...]]
 
 
-def select_columns(model: Any, names: str) -> Rows:
-    """names is a space-separated list. A column that it omits is never exported."""
-    return select(*(getattr(model, name) for name in names.split()))
-
-
 def select_organization_sections(user: User) -> dict[str, Rows]:
     organization_ids = select(Member.organization_id).filter_by(user_id=user.id)
     return {
-        "organizations": select_columns(Organization, "id name time_zone language").where(
-            Organization.id.in_(organization_ids)
-        ),
+        "organizations": select(
+            Organization.id, Organization.name, Organization.time_zone, Organization.language
+        ).where(Organization.id.in_(organization_ids)),
         "members": select(Member.organization_id, User.email, User.name, Member.role)
         .join(Member.user)
         .where(Member.organization_id.in_(organization_ids)),
         **{
-            model.__tablename__: select_columns(model, "id organization_id name").where(
+            model.__tablename__: select(model.id, model.organization_id, model.name).where(
                 model.organization_id.in_(organization_ids)
             )
             for model in (Project, Department)
@@ -62,16 +57,23 @@ def select_meeting_sections(user: User) -> dict[str, Rows]:
     meeting_ids = select_visible_meeting_ids(user).correlate(None)
     organized_ids = select(Meeting.id).filter_by(organizer_id=user.id)
 
-    def select_children(model: Any, names: str) -> Rows:
-        return select_columns(model, f"meeting_id {names}").where(model.meeting_id.in_(meeting_ids))
-
-    meeting_columns = """
-        id organization_id title description starts_at duration_min location video_link quorum
-        agenda_sent_at finished_at minutes_sent_at cancelled_at
-    """
     participant_name = select_person_name(Participant.email, Participant.meeting_id)
     return {
-        "meetings": select_columns(Meeting, meeting_columns)
+        "meetings": select(
+            Meeting.id,
+            Meeting.organization_id,
+            Meeting.title,
+            Meeting.description,
+            Meeting.starts_at,
+            Meeting.duration_min,
+            Meeting.location,
+            Meeting.video_link,
+            Meeting.quorum,
+            Meeting.agenda_sent_at,
+            Meeting.finished_at,
+            Meeting.minutes_sent_at,
+            Meeting.cancelled_at,
+        )
         .add_columns(
             select_person_by_user_id(Meeting.organizer_id, Meeting.id).label("organizer"),
             select_category(Project, Meeting.project_id).label("project"),
@@ -79,24 +81,52 @@ def select_meeting_sections(user: User) -> dict[str, Rows]:
         )
         .where(Meeting.id.in_(meeting_ids))
         .order_by(Meeting.created_at),
-        "participants": select_children(Participant, "email attendance")
+        "participants": select(Participant.meeting_id, Participant.email, Participant.attendance)
+        .where(Participant.meeting_id.in_(meeting_ids))
         .add_columns(func.coalesce(participant_name, Participant.name).label("name"))
         .order_by(Participant.sequence_number),
-        "agenda_items": select_children(
-            AgendaItem, "id position kind title presenter minutes is_deferred"
-        ).order_by(AgendaItem.meeting_id, AgendaItem.position),
-        "agenda_proposals": select_children(AgendaProposal, "title created_at").where(
+        "agenda_items": select(
+            AgendaItem.meeting_id,
+            AgendaItem.id,
+            AgendaItem.position,
+            AgendaItem.kind,
+            AgendaItem.title,
+            AgendaItem.presenter,
+            AgendaItem.minutes,
+            AgendaItem.is_deferred,
+        )
+        .where(AgendaItem.meeting_id.in_(meeting_ids))
+        .order_by(AgendaItem.meeting_id, AgendaItem.position),
+        "agenda_proposals": select(
+            AgendaProposal.meeting_id, AgendaProposal.title, AgendaProposal.created_at
+        )
+        .where(AgendaProposal.meeting_id.in_(meeting_ids))
+        .where(
             (AgendaProposal.proposer_id == user.id) | AgendaProposal.meeting_id.in_(organized_ids)
         ),
-        "carried_tasks": select_children(CarriedTask, "agenda_item_id task_id"),
+        "carried_tasks": select(
+            CarriedTask.meeting_id, CarriedTask.agenda_item_id, CarriedTask.task_id
+        ).where(CarriedTask.meeting_id.in_(meeting_ids)),
         "notes": NOTE_ROWS.add_columns(Note.meeting_id).where(
             Note.meeting_id.in_(meeting_ids), is_note_visible(user.id)
         ),
-        "documents": select_children(Document, "id file_name size_bytes mime created_at"),
-        "minutes": select_columns(MinutesVersion, "meeting_id sent_at approved_at document")
+        "documents": select(
+            Document.meeting_id,
+            Document.id,
+            Document.file_name,
+            Document.size_bytes,
+            Document.mime,
+            Document.created_at,
+        ).where(Document.meeting_id.in_(meeting_ids)),
+        "minutes": select(
+            MinutesVersion.meeting_id,
+            MinutesVersion.sent_at,
+            MinutesVersion.approved_at,
+            MinutesVersion.document,
+        )
         .where(is_version_visible(user))
         .order_by(MinutesVersion.created_at),
-        "minutes_summaries": select_columns(Minutes, "meeting_id edited_summary").where(
+        "minutes_summaries": select(Minutes.meeting_id, Minutes.edited_summary).where(
             Minutes.meeting_id.in_(organized_ids)
         ),
     }
@@ -108,7 +138,7 @@ def select_sections(user: User) -> dict[str, Rows]:
         **select_meeting_sections(user),
         "tasks": select_task_rows(user).where(is_task_visible(user)).order_by(Task.created_at),
         "comments": COMMENT_ROWS.add_columns(Comment.task_id).where(is_task_visible(user)),
-        "templates": select_columns(Template, "id name items").filter_by(owner_id=user.id),
+        "templates": select(Template.id, Template.name, Template.items).filter_by(owner_id=user.id),
     }
 
 
