@@ -1,6 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type MeetingSegment = 'agenda' | 'notes' | 'tasks' | 'files';
 
@@ -44,6 +47,8 @@ export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStac
   RootStackParamList,
   Name
 >;
+
+export type StackNavigation = NativeStackNavigationProp<RootStackParamList>;
 
 export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
   BottomTabScreenProps<TabParamList, Name>,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { changePassword } from '@/api/accounts';
 import { NewPasswordField } from '@/components/accounts/NewPasswordField';
 import { SubmitScreen } from '@/components/accounts/SubmitScreen';
 import { AppText } from '@/components/ui/AppText';
@@ -25,7 +26,7 @@ export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePas
   const save = useAsyncAction(async () => {
     if (!validateFields(currentField, newField)) return;
     const body = { currentPassword: currentField.value, newPassword: newField.value };
-    await client.request('post', '/me/password', { body });
+    await changePassword(client, body);
     showToast({ message: t('accounts:passwordChanged') });
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();

@@ -23,6 +23,7 @@ import { useConfirm } from '@/hooks/use-confirm';
 import { useSessionActions } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
 import { validateCurrentPassword } from '@/utils/account-fields';
+import { listSuccessors } from '@/utils/team/successors';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('team');
@@ -37,10 +38,7 @@ export function DeleteAccountScreen() {
   const [successorIds, setSuccessorIds] = useState<Record<string, string>>({});
 
   const successions = preview?.successions ?? [];
-  const successors = successions.flatMap(({ id, candidates }) => {
-    const successor = candidates.find((candidate) => candidate.id === successorIds[id]);
-    return successor ? [{ organizationId: id, userId: successor.id }] : [];
-  });
+  const successors = listSuccessors(successions, successorIds);
   const successorReason =
     successors.length < successions.length ? t('successor.required') : undefined;
   const disabledReason = offlineReason ?? successorReason;

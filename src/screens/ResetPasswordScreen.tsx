@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { resetPassword } from '@/api/accounts';
 import { BrandHeading } from '@/components/accounts/BrandHeading';
 import { CodeStep } from '@/components/accounts/CodeStep';
 import { EmailField } from '@/components/accounts/EmailField';
@@ -22,14 +23,14 @@ export function ResetPasswordScreen({ route }: StackScreenProps<'ResetPassword'>
   const flow = useEmailCode('/auth/reset-code', route.params?.email);
   const passwordField = useAccountField(validateNewPassword);
 
-  const resetPassword = useAsyncAction(async () => {
+  const reset = useAsyncAction(async () => {
     if (!validateFields(flow.codeField, passwordField)) return;
     const body = {
       email: flow.recipient,
       code: flow.codeField.value,
       password: passwordField.value,
     };
-    await signIn(await client.request('post', '/auth/reset-password', { body }));
+    await signIn(await resetPassword(client, body));
     showToast({ message: t('passwordChanged') });
   }, flow.codeField.showRequestError);
 
@@ -41,15 +42,11 @@ export function ResetPasswordScreen({ route }: StackScreenProps<'ResetPassword'>
     return (
       <SubmitScreen
         submitLabel={t('resetPassword.submit')}
-        isSubmitting={resetPassword.isPending}
-        onSubmit={resetPassword.run}
+        isSubmitting={reset.isPending}
+        onSubmit={reset.run}
       >
         <CodeStep flow={flow} onComplete={passwordField.focusInput}>
-          <NewPasswordField
-            label={t('newPassword')}
-            field={passwordField}
-            onSubmit={resetPassword.run}
-          />
+          <NewPasswordField label={t('newPassword')} field={passwordField} onSubmit={reset.run} />
         </CodeStep>
       </SubmitScreen>
     );

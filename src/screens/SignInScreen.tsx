@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createSession } from '@/api/accounts';
 import { BrandHeading } from '@/components/accounts/BrandHeading';
 import { EmailField } from '@/components/accounts/EmailField';
 import { Banner } from '@/components/ui/Banner';
@@ -30,7 +31,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const signIn = useAsyncAction(async () => {
     if (!validateFields(emailField, passwordField)) return;
     const body = { email, password: passwordField.value };
-    await sessionActions.signIn(await client.request('post', '/auth/sign-in', { body }));
+    await sessionActions.signIn(await createSession(client, body));
   }, passwordField.showRequestError);
 
   return (

@@ -2,6 +2,7 @@ import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createAccount } from '@/api/accounts';
 import { BrandHeading } from '@/components/accounts/BrandHeading';
 import { CodeStep } from '@/components/accounts/CodeStep';
 import { EmailField } from '@/components/accounts/EmailField';
@@ -39,7 +40,7 @@ export function SignUpScreen({ route }: StackScreenProps<'SignUp'>) {
       timeZone: getCalendars()[0].timeZone ?? undefined,
       language,
     };
-    await signIn(await client.request('post', '/auth/sign-up', { body }));
+    await signIn(await createAccount(client, body));
   }, flow.codeField.showRequestError);
 
   function submitDetails() {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 
+import { deleteSession, fetchCurrentUser } from '@/api/accounts';
 import type { ApiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import { createSync, type Sync } from '@/sync/create-sync';
@@ -113,7 +114,7 @@ export function createSessionActions(
   /** Fetches the current user. When the request fails, the stored user stays. */
   async function refreshUser(): Promise<void> {
     const previousUser = store.getState().account?.user;
-    const user = await client.request('get', '/me').catch(() => null);
+    const user = await fetchCurrentUser(client).catch(() => null);
     // A `setUser` call during the request has newer data than this response.
     if (user && store.getState().account?.user === previousUser) setUser(user);
   }
@@ -145,7 +146,7 @@ export function createSessionActions(
       if (unsentCount > 0) return { unsentCount };
     }
     // Sign-out also works offline; the server then expires the unused session.
-    client.request('post', '/auth/sign-out').catch(() => undefined);
+    deleteSession(client).catch(() => undefined);
     await eraseSession();
     return { unsentCount: 0 };
   }

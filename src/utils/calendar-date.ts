@@ -25,3 +25,8 @@ export function addCalendarDays(calendarDate: CalendarDate, dayCount: number): C
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
   return differenceInCalendarDays(toLocalDate(end), toLocalDate(start));
 }
+
+/** Whether `calendarDate` is yesterday, today or tomorrow. */
+export function isWithinOneDay(calendarDate: CalendarDate, today: CalendarDate): boolean {
+  return Math.abs(countDaysBetween(today, calendarDate)) <= 1;
+}

@@ -55,7 +55,16 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
   function renderItem(item: Schemas['AgendaItem'], index: number) {
     const { edit } = editor;
     if (edit?.itemId === item.id) {
-      return <AgendaItemEditForm {...{ meeting, item, index, editor, edit, submitChange }} />;
+      return (
+        <AgendaItemEditForm
+          meeting={meeting}
+          item={item}
+          index={index}
+          editor={editor}
+          edit={edit}
+          submitChange={submitChange}
+        />
+      );
     }
     return (
       <>

@@ -6,7 +6,7 @@ import { CardHeader } from '@/components/ui/CardHeader';
 import { DayNumber } from '@/components/ui/DayNumber';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-now';
-import { countDaysBetween, type CalendarDate } from '@/utils/calendar-date';
+import { isWithinOneDay, type CalendarDate } from '@/utils/calendar-date';
 import type { DayRow } from '@/utils/meetings/day-rows';
 
 interface DayCardRowProps extends Omit<DayRow<unknown>, 'item'> {
@@ -27,8 +27,10 @@ export function DayCardRow({ day, isFirst, isLast, children }: DayCardRowProps) 
 function DayHeader({ day }: { readonly day: CalendarDate }) {
   const { formatRelativeDay, formatWeekday } = useFormatters();
   const today = useToday();
-  const labels = [formatWeekday(day), formatRelativeDay(day, today)] as const;
-  const isNear = Math.abs(countDaysBetween(today, day)) <= 1;
-  const [title, subtitle] = isNear ? [labels[1], labels[0]] : labels;
+  const weekday = formatWeekday(day);
+  const relativeDay = formatRelativeDay(day, today);
+  const [title, subtitle] = isWithinOneDay(day, today)
+    ? [relativeDay, weekday]
+    : [weekday, relativeDay];
   return <CardHeader title={title} subtitle={subtitle} trailing={<DayNumber date={day} />} />;
 }

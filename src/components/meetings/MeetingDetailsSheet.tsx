@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMeetingCommands } from '@/hooks/meetings/use-meeting-commands';
 import { useFormatters } from '@/hooks/use-formatters';
+import { formatSchedule } from '@/utils/meetings/meeting-text';
 
 interface MeetingDetailsSheetProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];
@@ -18,12 +19,9 @@ interface MeetingDetailsSheetProps extends ModalProps {
 
 export function MeetingDetailsSheet({ meeting, ...modalProps }: MeetingDetailsSheetProps) {
   const { t } = useTranslation('meetings');
-  const { formatLongDate, formatTimeRange } = useFormatters();
+  const formatters = useFormatters();
   const { copyDetails } = useMeetingCommands(meeting);
-  const { startsAt, durationMin } = meeting;
-  const schedule = startsAt
-    ? `${formatLongDate(startsAt)}, ${formatTimeRange(startsAt, durationMin)}`
-    : t('noDate');
+  const schedule = formatSchedule(meeting, formatters) ?? t('noDate');
 
   return (
     <Sheet

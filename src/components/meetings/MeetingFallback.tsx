@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -10,7 +9,7 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
-import type { RootStackParamList } from '@/navigation/types';
+import type { StackNavigation } from '@/navigation/types';
 
 interface MeetingFallbackProps {
   readonly error?: ApiError;
@@ -20,7 +19,7 @@ interface MeetingFallbackProps {
 /** The screen of a meeting that is loading, failed to load, or is gone. */
 export function MeetingFallback({ error, onRetry }: MeetingFallbackProps) {
   const { t } = useTranslation('meetings');
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const navigation = useNavigation<StackNavigation>();
   const contentStyle = useScrollContentStyle('window');
   const isGone = error?.code === 'not_found';
   return (

@@ -22,7 +22,7 @@ interface MeetingHeaderProps {
   readonly onOpenSheet: (name: MeetingSheetName) => void;
 }
 
-/** The diary's date header: title, time, place, people and status. */
+/** The diary's date header: title, time, location, people and status. */
 export function MeetingHeader({ meeting, onOpenSheet }: MeetingHeaderProps) {
   const styles = useStyles();
   const { t } = useTranslation('meetings');

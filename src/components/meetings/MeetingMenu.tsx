@@ -8,6 +8,7 @@ import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
 import { useMeetingCommands } from '@/hooks/meetings/use-meeting-commands';
 import { useMeetingShortcuts } from '@/hooks/meetings/use-meeting-shortcuts';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
+import { listRegularItems } from '@/utils/agenda/agenda-items';
 
 interface MeetingMenuProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];
@@ -56,7 +57,7 @@ export function MeetingMenu({
             onPress: () => createMeeting({ previousMeetingId: id }),
           },
         { label: t('details.copy'), icon: 'content-copy', onPress: commands.copyDetails },
-        meeting.agendaItems.some(({ kind }) => kind === 'regular') && {
+        listRegularItems(meeting).length > 0 && {
           label: t('templates:saveAs'),
           icon: 'sticky-note-2',
           disabledReason,

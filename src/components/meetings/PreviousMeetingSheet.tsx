@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -17,8 +16,9 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useMeeting } from '@/hooks/meetings/use-meeting';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTheme } from '@/hooks/use-theme';
-import type { RootStackParamList } from '@/navigation/types';
+import type { StackNavigation } from '@/navigation/types';
 import { joinDetails } from '@/utils/formatters';
+import { listDecisions } from '@/utils/notes/decisions';
 
 interface PreviousMeetingSheetProps extends ModalProps {
   readonly previousMeeting: Schemas['MeetingLink'];
@@ -30,7 +30,7 @@ export function PreviousMeetingSheet({
   ...modalProps
 }: PreviousMeetingSheetProps) {
   const { t } = useTranslation('meetings');
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const navigation = useNavigation<StackNavigation>();
   const { formatShortDate } = useFormatters();
   const { id, title, startsAt } = previousMeeting;
   const { data, error, isLoading, refresh } = useMeeting(id);
@@ -58,12 +58,9 @@ function DecisionList({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const { t } = useTranslation(['meetings', 'notes']);
   const { colors } = useTheme();
   const itemTitles = new Map(meeting.agendaItems.map(({ id, title }) => [id, title]));
-  const decisions = meeting.notes.filter(
-    ({ kind, motion }) => kind === 'decision' && motion?.outcome !== 'withdrawn',
-  );
   return (
     <FlatList
-      data={decisions}
+      data={listDecisions(meeting.notes)}
       style={styles.list}
       renderItem={({ item }) => (
         <Row

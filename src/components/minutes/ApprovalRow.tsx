@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { POLL_INTERVAL_MS } from '@/constants/polling';
 import { useResource } from '@/hooks/sync/use-resource';
 import { createStyles } from '@/hooks/use-theme';
+import type { StackNavigation } from '@/navigation/types';
 
 import { ShareMinutesButton } from './ShareMinutesButton';
 
@@ -23,7 +24,7 @@ interface ApprovalRowProps {
 export function ApprovalRow({ meeting, item }: ApprovalRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('minutes');
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const { data: approval } = useResource(getApprovalResource(meeting.id), POLL_INTERVAL_MS);
   const versionId = item.minutesVersionId;
   // Caches the shared version for offline reading.
@@ -45,7 +46,7 @@ export function ApprovalRow({ meeting, item }: ApprovalRowProps) {
         <Button
           {...buttonProps}
           label={t('approval.openPrevious')}
-          onPress={() => navigation.dispatch(StackActions.push('Meeting', { meetingId }))}
+          onPress={() => navigation.push('Meeting', { meetingId })}
         />
       );
     }

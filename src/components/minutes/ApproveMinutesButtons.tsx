@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { approvePreviousMinutes, getApprovalResource, getMinutesResource } from '@/api/minutes';
@@ -10,6 +10,7 @@ import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useConfirm } from '@/hooks/use-confirm';
+import type { StackNavigation } from '@/navigation/types';
 
 interface ApproveMinutesButtonsProps {
   readonly meetingId: string;
@@ -23,7 +24,7 @@ export function ApproveMinutesButtons({
   minutes,
 }: ApproveMinutesButtonsProps) {
   const { t } = useTranslation('minutes');
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const client = useApiClient();
   const snapshots = useSnapshots();
   const confirm = useConfirm();
@@ -46,9 +47,7 @@ export function ApproveMinutesButtons({
       <Button
         variant="soft"
         label={t('approval.correct')}
-        onPress={() =>
-          navigation.dispatch(StackActions.push('Meeting', { meetingId, segment: 'notes' }))
-        }
+        onPress={() => navigation.push('Meeting', { meetingId, segment: 'notes' })}
       />
       <Button
         label={t('approval.approve')}

@@ -74,7 +74,13 @@ export function CurrentMinutes({ meetingId, approvingMeetingId }: CurrentMinutes
 
   function renderMainAction() {
     if (minutes?.canEdit && approvingMeetingId) {
-      return <ApproveMinutesButtons {...{ meetingId, approvingMeetingId, minutes }} />;
+      return (
+        <ApproveMinutesButtons
+          meetingId={meetingId}
+          approvingMeetingId={approvingMeetingId}
+          minutes={minutes}
+        />
+      );
     }
     if (minutes?.unsentRecipientCount) {
       return (

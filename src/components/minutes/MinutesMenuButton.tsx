@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useVersionLabel } from '@/hooks/minutes/use-version-label';
+import type { StackNavigation } from '@/navigation/types';
 
 interface MinutesMenuButtonProps {
   readonly meetingId: string;
@@ -16,7 +17,7 @@ interface MinutesMenuButtonProps {
 
 export function MinutesMenuButton({ meetingId, versions, actions }: MinutesMenuButtonProps) {
   const { t } = useTranslation(['minutes', 'common']);
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const getVersionLabel = useVersionLabel();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -24,8 +25,7 @@ export function MinutesMenuButton({ meetingId, versions, actions }: MinutesMenuB
     label: t('versions.number', { number: versions.length - index }),
     description: getVersionLabel(version),
     icon: version.approvedAt ? 'verified' : 'history',
-    onPress: () =>
-      navigation.dispatch(StackActions.push('Minutes', { meetingId, versionId: version.id })),
+    onPress: () => navigation.push('Minutes', { meetingId, versionId: version.id }),
   }));
 
   return (

@@ -57,7 +57,9 @@ export function NoteEditBar({ ref, meeting, original, people, ...props }: NoteEd
   /** Resolves to whether `command` completed, and then closes the editor. */
   async function runAndClose(command: () => Promise<boolean>): Promise<boolean> {
     let isComplete = false;
-    await run(async () => (isComplete = await command()));
+    await run(async () => {
+      isComplete = await command();
+    });
     if (isComplete) closeEditor();
     return isComplete;
   }

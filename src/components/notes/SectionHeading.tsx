@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,12 +9,10 @@ import { useSectionTitle } from '@/hooks/notes/use-section-title';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { createStyles } from '@/hooks/use-theme';
-import { getElapsedMinutes, type ItemTimer } from '@/utils/notes/item-timer';
+import { getElapsedMinutes, type ItemTimer, type MeetingTimes } from '@/utils/notes/item-timer';
 import type { NoteSection } from '@/utils/notes/note-rows';
 
 const TIMER_INTERVAL_MS = 10_000;
-
-type MeetingTimes = Pick<Schemas['Meeting'], 'startsAt' | 'finishedAt'>;
 
 interface SectionHeadingProps extends MeetingTimes {
   readonly section: NoteSection;

@@ -29,7 +29,7 @@ interface TaskDetailProps {
   readonly onRefresh: () => Promise<void>;
 }
 
-/** Stands in for the comments of a task that has none, or that is known only from a list. */
+/** Replaces the comments of a task that has none, or that is known only from a list. */
 function CommentNotice({ task }: Pick<TaskDetailProps, 'task'>) {
   const styles = useStyles();
   const { t } = useTranslation('tasks');

@@ -10,6 +10,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useToast } from '@/hooks/use-toast';
 import { getDisplayName } from '@/utils/person';
+import { listHandOverCandidates } from '@/utils/team/successors';
 
 import { PersonSheet } from './PersonSheet';
 
@@ -25,9 +26,7 @@ export function HandOverSheet({ meeting, ...modalProps }: HandOverSheetProps) {
   const showToast = useToast();
   const storeMeeting = useStoreMeeting();
   const confirmWritesSaved = useConfirmWritesSaved(meeting.id);
-  const candidates = meeting.participants.flatMap(({ id, email, name, hasAccount, isOrganizer }) =>
-    email && hasAccount && !isOrganizer ? [{ id, email, name }] : [],
-  );
+  const candidates = listHandOverCandidates(meeting);
 
   const handOver = useAsyncAction(async (successor: (typeof candidates)[number]) => {
     const name = getDisplayName(successor);

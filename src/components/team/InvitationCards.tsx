@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { getInvitationsResource } from '@/api/organizations';
+import { acceptInvitation, declineInvitation, getInvitationsResource } from '@/api/invitations';
 import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -45,16 +45,12 @@ function InvitationCard({ invitation }: { readonly invitation: Schemas['Received
   const offlineReason = useOfflineReason();
   const { id, inviter, organizationName } = invitation;
   const names = { inviter: getDisplayName(inviter), organization: organizationName ?? '' };
-  const options = { path: { invitationId: id } };
 
   const acceptance = useAsyncAction(async () => {
-    const request = client.request('post', '/invitations/{invitationId}/accept', options);
-    await request.then(setUser).finally(refetchObserved);
+    await acceptInvitation(client, id).then(setUser).finally(refetchObserved);
     showToast({ message: t('invitation.accepted') });
   });
-  const refusal = useAsyncAction(() =>
-    client.request('post', '/invitations/{invitationId}/decline', options).finally(refetchObserved),
-  );
+  const refusal = useAsyncAction(() => declineInvitation(client, id).finally(refetchObserved));
 
   return (
     <Card style={styles.card}>

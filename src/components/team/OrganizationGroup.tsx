@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getCategoriesResource, getMembershipsResource } from '@/api/organizations';
+import { getCategoriesResource } from '@/api/categories';
+import { getMembershipsResource } from '@/api/organizations';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { useResource } from '@/hooks/sync/use-resource';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectOrganization } from '@/api/organizations';
 import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -26,8 +27,7 @@ export function SwitchOrganizationRow({ memberships }: SwitchOrganizationRowProp
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const selection = useAsyncAction(async (organizationId: string) => {
-    const path = { organizationId };
-    const user = await client.request('post', '/organizations/{organizationId}/select', { path });
+    const user = await selectOrganization(client, organizationId);
     setUser(user);
     const name = user.organization.name ?? t('organization.unnamed');
     showToast({ message: t('switch.done', { name }) });

@@ -8,6 +8,7 @@ import { PromptDialog } from '@/components/ui/PromptDialog';
 import { MAX_TEMPLATE_NAME_LENGTH } from '@/constants/limits';
 import { useSaveTemplate } from '@/hooks/templates/use-templates';
 import { useLengthValidator } from '@/hooks/use-length-error';
+import { listRegularItems } from '@/utils/agenda/agenda-items';
 
 interface SaveAsTemplateDialogProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];
@@ -18,8 +19,7 @@ export function SaveAsTemplateDialog({ meeting, isVisible, onClose }: SaveAsTemp
   const saveTemplate = useSaveTemplate();
   // One id per opening, so that a retry after a lost response creates no second template.
   const [id, setId] = useState(randomUUID);
-  // A follow-up generates the items of the other kinds itself.
-  const items = meeting.agendaItems.filter(({ kind }) => kind === 'regular');
+  const items = listRegularItems(meeting);
   const validateName = useLengthValidator(MAX_TEMPLATE_NAME_LENGTH);
 
   return (

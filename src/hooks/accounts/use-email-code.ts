@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { requestCode, type CodeRoute } from '@/api/accounts';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useLanguage } from '@/hooks/use-language';
@@ -12,10 +13,7 @@ import { useAccountField, validateFields, type AccountField } from './use-accoun
 export type EmailCodeFlow = ReturnType<typeof useEmailCode>;
 
 /** The two steps that sign-up and password reset share: enter an address, then its emailed code. */
-export function useEmailCode(
-  route: '/auth/sign-up-code' | '/auth/reset-code',
-  initialEmail?: string,
-) {
+export function useEmailCode(route: CodeRoute, initialEmail?: string) {
   const client = useApiClient();
   const language = useLanguage();
   const emailField = useAccountField(validateEmail, initialEmail);
@@ -31,7 +29,7 @@ export function useEmailCode(
   usePreventRemove(isCodeStep, leaveCodeStep);
 
   async function sendCode(email: string): Promise<void> {
-    await client.request('post', route, { body: { email, language } });
+    await requestCode(client, route, { email, language });
     setRecipient(email);
     codeField.changeValue('');
   }

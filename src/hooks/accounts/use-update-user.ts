@@ -1,3 +1,4 @@
+import { updateCurrentUser } from '@/api/accounts';
 import type { Schemas } from '@/api/types';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useSessionActions } from '@/hooks/use-session';
@@ -6,5 +7,5 @@ import { useSessionActions } from '@/hooks/use-session';
 export function useUpdateUser(): (changes: Schemas['UserUpdate']) => Promise<void> {
   const client = useApiClient();
   const { setUser } = useSessionActions();
-  return async (changes) => setUser(await client.request('patch', '/me', { body: changes }));
+  return async (changes) => setUser(await updateCurrentUser(client, changes));
 }

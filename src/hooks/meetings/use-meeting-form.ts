@@ -10,7 +10,7 @@ import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useErrorToast, useToast } from '@/hooks/use-toast';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackNavigation } from '@/navigation/types';
 import type { PrefillContext } from '@/utils/meeting-form/prefill';
 import { buildCreateBody, buildUpdateBody } from '@/utils/meeting-form/request-body';
 import { validateMeetingForm, type FormErrors } from '@/utils/meeting-form/validate';
@@ -37,7 +37,7 @@ export function useMeetingForm(
   buildInitialValues: () => MeetingFormValues,
 ): MeetingFormState {
   const { t } = useTranslation('meetings');
-  const navigation = useNavigation<StackScreenProps<'MeetingForm'>['navigation']>();
+  const navigation = useNavigation<StackNavigation>();
   const client = useApiClient();
   const storeMeeting = useStoreMeeting();
   const showToast = useToast();

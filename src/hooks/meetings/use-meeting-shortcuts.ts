@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackNavigation } from '@/navigation/types';
 
 import { useMeetingCommands } from './use-meeting-commands';
 
 /** The video call and the chain's neighbours: chips in the large header, else menu actions. */
 export function useMeetingShortcuts(meeting: Schemas['Meeting'], openPreviousMeeting: () => void) {
   const { t } = useTranslation('meetings');
-  const navigation = useNavigation<StackScreenProps<'Meeting'>['navigation']>();
+  const navigation = useNavigation<StackNavigation>();
   const { formatDayAndMonth } = useFormatters();
   const { joinCall } = useMeetingCommands(meeting);
 

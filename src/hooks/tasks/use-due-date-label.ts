@@ -1,13 +1,11 @@
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-now';
-import { type CalendarDate, countDaysBetween } from '@/utils/calendar-date';
+import { isWithinOneDay, type CalendarDate } from '@/utils/calendar-date';
 
 /** Returns formatDueDate: "Yesterday", "Today", "Tomorrow", otherwise "Fri 15 Jan". */
 export function useDueDateLabel(): (dueDate: CalendarDate) => string {
   const { formatRelativeDay, formatShortDate } = useFormatters();
   const today = useToday();
   return (dueDate) =>
-    Math.abs(countDaysBetween(today, dueDate)) <= 1
-      ? formatRelativeDay(dueDate, today)
-      : formatShortDate(dueDate);
+    isWithinOneDay(dueDate, today) ? formatRelativeDay(dueDate, today) : formatShortDate(dueDate);
 }

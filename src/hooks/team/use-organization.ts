@@ -1,12 +1,17 @@
 import { useEffect } from 'react';
 
-import { getOrganizationResource } from '@/api/organizations';
+import { createInvitation, deleteInvitation } from '@/api/invitations';
+import {
+  deleteMember,
+  endMembership,
+  getOrganizationResource,
+  patchOrganization,
+  updateMember,
+} from '@/api/organizations';
 import type { Schemas } from '@/api/types';
 import { useResource, useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useCurrentUser, useSessionActions } from '@/hooks/use-session';
-
-const ROUTE = '/organizations/{organizationId}';
 
 /** The user's current organization with its members, available offline once loaded. */
 export function useOrganization() {
@@ -26,7 +31,7 @@ export function useOrganizationActions() {
   const user = useCurrentUser();
   const { setUser } = useSessionActions();
   const { replace } = useSnapshots();
-  const path = { organizationId: user.organization.id };
+  const organizationId = user.organization.id;
 
   function storeOrganization(organization: Schemas['Organization']): void {
     const { id, name, timeZone, language } = organization;
@@ -35,30 +40,17 @@ export function useOrganizationActions() {
   }
 
   return {
-    updateOrganization: (body: Schemas['OrganizationUpdate']) =>
-      client.request('patch', ROUTE, { path, body }).then(storeOrganization),
+    updateOrganization: (changes: Schemas['OrganizationUpdate']) =>
+      patchOrganization(client, organizationId, changes).then(storeOrganization),
     leaveOrganization: (successorId?: string) =>
-      client.request('post', `${ROUTE}/leave`, { path, body: { successorId } }).then(setUser),
+      endMembership(client, organizationId, successorId).then(setUser),
     inviteMember: (email: string) =>
-      client
-        .request('post', `${ROUTE}/invitations`, { path, body: { email } })
-        .then(storeOrganization),
+      createInvitation(client, organizationId, email).then(storeOrganization),
     revokeInvitation: (invitationId: string) =>
-      client
-        .request('delete', `${ROUTE}/invitations/{invitationId}`, {
-          path: { ...path, invitationId },
-        })
-        .then(storeOrganization),
+      deleteInvitation(client, organizationId, invitationId).then(storeOrganization),
     changeRole: (userId: string, role: Schemas['Role']) =>
-      client
-        .request('patch', `${ROUTE}/members/{userId}`, {
-          path: { ...path, userId },
-          body: { role },
-        })
-        .then(storeOrganization),
+      updateMember(client, { organizationId, userId }, role).then(storeOrganization),
     removeMember: (userId: string) =>
-      client
-        .request('delete', `${ROUTE}/members/{userId}`, { path: { ...path, userId } })
-        .then(storeOrganization),
+      deleteMember(client, { organizationId, userId }).then(storeOrganization),
   };
 }

@@ -50,7 +50,7 @@ export function listFollowUpDates(previousStart: string): FollowUpDate[] {
   ];
 }
 
-/** Returns the future follow-up date that best continues the chain's rhythm, if there is one. */
+/** Returns the future follow-up date that is closest to the chain's last interval, if there is one. */
 export function suggestFollowUpStart(
   { startsAt, previousMeeting }: Pick<Schemas['Meeting'], 'startsAt' | 'previousMeeting'>,
   now: Date,

@@ -52,6 +52,16 @@ export function parseEntries(text: string): ParticipantEntry[] {
   ];
 }
 
+/** Text that contains no address stands for the only suggested contact, if there is exactly one. */
+export function resolveEnteredText(
+  text: string,
+  suggestions: readonly Schemas['Person'][],
+): readonly ParticipantEntry[] {
+  const entries = parseEntries(text);
+  const hasNoAddress = entries.length > 0 && entries.every(({ isInvalid }) => isInvalid);
+  return hasNoAddress && suggestions.length === 1 ? suggestions : entries;
+}
+
 /** Returns the first contacts that match `query` by name or address and are not entries yet. */
 export function suggestContacts(
   contacts: readonly Schemas['Person'][],

@@ -5,7 +5,7 @@ import { MAX_MEETING_MINUTES } from '@/constants/limits';
 
 const MAX_EARLY_START_MS = 30 * millisecondsInMinute;
 
-type MeetingTimes = Pick<Schemas['Meeting'], 'startsAt' | 'finishedAt'>;
+export type MeetingTimes = Pick<Schemas['Meeting'], 'startsAt' | 'finishedAt'>;
 
 /** The item that notes are written to on this device, and the time spent on each item. */
 export interface ItemTimer {

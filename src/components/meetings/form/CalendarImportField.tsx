@@ -12,7 +12,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useChoice } from '@/hooks/use-confirm';
 import { useServices } from '@/hooks/use-stores';
 import { useToast } from '@/hooks/use-toast';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackNavigation } from '@/navigation/types';
 import type { CalendarOccurrence } from '@/services/types';
 import { applyCalendarEvent, applyFollowUp } from '@/utils/meeting-form/prefill';
 import { findImportedMeeting, findPreviousInSeries } from '@/utils/meetings/calendar-imports';
@@ -22,7 +22,7 @@ import { CalendarEventSheet } from './CalendarEventSheet';
 
 export function CalendarImportField({ form }: { readonly form: MeetingFormState }) {
   const { t } = useTranslation('calendar');
-  const navigation = useNavigation<StackScreenProps<'MeetingForm'>['navigation']>();
+  const navigation = useNavigation<StackNavigation>();
   const { calendar } = useServices();
   const client = useApiClient();
   const choose = useChoice();

@@ -7,6 +7,7 @@ import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useMeeting } from '@/hooks/meetings/use-meeting';
 import type { MeetingFormState } from '@/hooks/meetings/use-meeting-form';
+import { listRegularItems } from '@/utils/agenda/agenda-items';
 import { joinDetails } from '@/utils/formatters';
 import { applyStart } from '@/utils/meeting-form/prefill';
 import type { FollowUpSource } from '@/utils/meeting-form/values';
@@ -23,7 +24,7 @@ export function FollowUpOptions({ form, source }: FollowUpOptionsProps) {
   const { values, context, setValues, setFields } = form;
   const previous = useMeeting(source.previous.id).data ?? source.previous;
   const taskCount = previous.tasks.filter(isActiveTask).length;
-  const items = previous.agendaItems.filter(({ kind }) => kind === 'regular');
+  const items = listRegularItems(previous);
   const deferredCount = items.filter(({ isDeferred }) => isDeferred).length;
 
   return (

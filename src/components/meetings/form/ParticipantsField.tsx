@@ -14,7 +14,7 @@ import { useToast } from '@/hooks/use-toast';
 import {
   isEntryComplete,
   mergeEntries,
-  parseEntries,
+  resolveEnteredText,
   suggestContacts,
   type ParticipantEntry,
 } from '@/utils/meetings/participant-entries';
@@ -46,12 +46,9 @@ export function ParticipantsField({ form }: { readonly form: MeetingFormState })
 
   function submitText(text: string) {
     if (!text) return;
-    const entries = parseEntries(text);
-    const isSuggestionMeant =
-      suggestions.length === 1 &&
-      text.trim() === participantText.trim() &&
-      entries.every(({ isInvalid }) => isInvalid);
-    addEntries(isSuggestionMeant && entries.length > 0 ? suggestions : entries);
+    // The suggestions were computed for participantText, not for text that has just been pasted.
+    const isTyped = text.trim() === participantText.trim();
+    addEntries(resolveEnteredText(text, isTyped ? suggestions : []));
   }
 
   function changeText(text: string) {
