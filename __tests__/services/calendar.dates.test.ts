@@ -12,6 +12,7 @@ jest.mock('expo-calendar/legacy', () => ({
 }));
 
 const nativeCalendar = jest.mocked(Calendar);
+const ID_SUFFIX = Platform.select({ ios: '', android: ':Board' });
 const WORK_CALENDAR = { id: 'work', source: { name: 'ada@test.example' } };
 
 function buildEvent(dayOfMarch, overrides = {}) {
@@ -125,11 +126,24 @@ it('gives each occurrence of a recurring event its own id', async () => {
   expect(new Set(occurrences.map(({ id }) => id)).size).toBe(3);
 });
 
+it('tells apart unrelated events from two phones', async () => {
+  const [firstId, secondId] = Platform.select({ ios: ['A1-B2', 'C3-D4'], android: ['7', '7'] });
+  storeEvents([
+    buildEvent(11, { id: firstId, title: 'Board', recurrenceRule: {} }),
+    buildEvent(11, { id: secondId, title: 'Choir', recurrenceRule: {} }),
+  ]);
+
+  const [board, choir] = await calendar.listUpcomingEvents();
+
+  expect(board.id).not.toBe(choir.id);
+  expect(board.seriesId).not.toBe(choir.seriesId);
+});
+
 it.each([
   [{ recurrenceRule: null }, null],
-  [{ recurrenceRule: { frequency: 'weekly' } }, 'event'],
-  [{ isDetached: true }, 'event'],
-  [{ originalId: 'series' }, 'series'],
+  [{ recurrenceRule: { frequency: 'weekly' } }, `event${ID_SUFFIX}`],
+  [{ isDetached: true }, `event${ID_SUFFIX}`],
+  [{ originalId: 'series' }, `series${ID_SUFFIX}`],
 ])('derives the series from %j as %p', async (recurrenceFields, expected) => {
   storeEvents([buildEvent(11, recurrenceFields)]);
 

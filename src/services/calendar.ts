@@ -3,9 +3,12 @@ import { addDays, startOfDay } from 'date-fns';
 import * as Calendar from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
 
+import { truncateText } from '@/utils/truncate-text';
+
 import type { CalendarAttendee, CalendarOccurrence, CalendarService } from './types';
 
 const UPCOMING_DAY_COUNT = 30;
+const MAX_ID_TITLE_LENGTH = 100;
 
 export const calendar: CalendarService = {
   async requestPermission() {
@@ -79,10 +82,11 @@ async function fetchAttendees(
 
 function toOccurrence(event: Calendar.Event, attendees: CalendarAttendee[]): CalendarOccurrence {
   const startDate = new Date(event.startDate).toISOString();
+  const seriesId = getSeriesId(event);
   return {
     // All occurrences of a recurring event have the same event.id.
-    id: `${event.id}@${startDate}`,
-    seriesId: getSeriesId(event),
+    id: `${qualifyId(event.id, event)}@${startDate}`,
+    seriesId: seriesId && qualifyId(seriesId, event),
     platform: Platform.OS === 'android' ? 'android' : 'ios',
     event: {
       // The native modules omit or null these text fields, although the types declare strings.
@@ -96,6 +100,14 @@ function toOccurrence(event: Calendar.Event, attendees: CalendarAttendee[]): Cal
     },
     attendees,
   };
+}
+
+/**
+ * The server stores these ids per account. An iOS id is a UUID, but an Android id is a row number
+ * that another phone uses for an unrelated event, so the title has to match as well.
+ */
+function qualifyId(id: string, { title }: Calendar.Event): string {
+  return Platform.OS === 'android' ? `${id}:${truncateText(title ?? '', MAX_ID_TITLE_LENGTH)}` : id;
 }
 
 /** An individually edited occurrence has `originalId` on Android and `isDetached` on iOS. */
