@@ -47,7 +47,10 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
         title={isCompact ? meeting.title : undefined}
         actions={
           <>
-            <FinishMeetingButton meeting={meeting} />
+            <FinishMeetingButton
+              meeting={meeting}
+              variant={segment === 'notes' ? 'soft' : 'text'}
+            />
             {segment === 'agenda' && <AgendaExportButton meeting={meeting} />}
             <IconButton
               icon="more-horiz"

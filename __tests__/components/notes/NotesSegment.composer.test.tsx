@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_NOTE_LENGTH, MAX_NOTES } from '@/constants/limits';
 import { addCalendarDays, getToday } from '@/utils/calendar-date';
-import { buildNote } from '@tests/support/factories';
+import { buildAgendaItem, buildNote } from '@tests/support/factories';
 import {
   addNote,
   enterText,
@@ -44,6 +44,14 @@ describe('adding', () => {
 
     expect(listBodies('put')).toMatchObject([{ kind: 'note', text: 'Stalls:\n- cakes' }]);
     expect(getComposer()).toHaveProp('submitBehavior', 'submit');
+  });
+
+  it('names the agenda item while the placeholder is hidden', async () => {
+    await renderNotes({ agendaItems: [buildAgendaItem({ title: 'Spring fair' })] });
+
+    enterText('The hall is free');
+
+    expect(screen.getByText('Note on “Spring fair”')).toBeOnTheScreen();
   });
 
   it('returns to the Note kind after a decision', async () => {
@@ -164,6 +172,32 @@ describe('tasks', () => {
 
     expect(screen.getByRole('radio', { name: 'Sam Reyes' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'Tomorrow' })).toBeChecked();
+  });
+
+  it('saves the previewed title when the chips hold the parsed owner and date', async () => {
+    const { listBodies } = await renderNotes();
+    await pressControl('radio', 'Task');
+    enterText('Sam to book the hall by tomorrow');
+    expect(screen.getByText(/Adds “Book the hall”/)).toBeOnTheScreen();
+
+    await pressButton('Add note');
+
+    expect(listBodies('put')).toMatchObject([
+      { kind: 'task', text: 'Book the hall', ownerEmail: SAM, dueDate: getTomorrow() },
+    ]);
+  });
+
+  it('saves the typed text when a chip overrides the parsed date', async () => {
+    const { listBodies } = await renderNotes();
+    await pressControl('radio', 'Task');
+    enterText('Confirm the booking tomorrow');
+
+    await pressControl('radio', 'Tomorrow');
+    await pressButton('Add note');
+
+    expect(listBodies('put')).toMatchObject([
+      { text: 'Confirm the booking tomorrow', dueDate: null },
+    ]);
   });
 
   it('lets a chip clear the parsed date', async () => {

@@ -33,6 +33,18 @@ describe('MeetingTasksSegment', () => {
     expect(getCheckbox('Book the hall')).toBeOnTheScreen();
   });
 
+  it('reads the owner and due date from the text', async () => {
+    const { user, server } = await renderSegment(buildMeeting());
+    await user.paste(screen.getByLabelText('Add a task'), 'Sam to book the hall by tomorrow');
+
+    await user.press(getButton('Add task'));
+    await runAndSettle();
+
+    expect(server.records.meetings[0].notes).toMatchObject([
+      { text: 'Book the hall', owner: SAM, dueDate: getDateInDays(1) },
+    ]);
+  });
+
   it('separates carried tasks from those raised in the meeting', async () => {
     const meeting = buildMeeting();
     const source = { id: meeting.id, title: meeting.title, canOpen: true };

@@ -8,19 +8,26 @@ import { Button } from '@/components/ui/Button';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
 import { useConfirmWritesSaved } from '@/hooks/sync/use-confirm-writes-saved';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useConfirmDraftsOmitted } from '@/hooks/notes/use-confirm-drafts-omitted';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 
 import { AttendanceSheet } from './AttendanceSheet';
 
+interface FinishMeetingButtonProps {
+  readonly meeting: Schemas['Meeting'];
+  readonly variant: 'soft' | 'text';
+}
+
 /** A header action: Finish for the organizer, then Minutes for everyone who can read them. */
-export function FinishMeetingButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
+export function FinishMeetingButton({ meeting, variant }: FinishMeetingButtonProps) {
   const { t } = useTranslation('minutes');
   const navigation = useNavigation();
   const client = useApiClient();
   const storeMeeting = useStoreMeeting();
   const isOnline = useIsOnline();
   const confirmWritesSaved = useConfirmWritesSaved(meeting.id);
+  const confirmDraftsOmitted = useConfirmDraftsOmitted(meeting.id);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openMinutes() {
@@ -37,14 +44,14 @@ export function FinishMeetingButton({ meeting }: { readonly meeting: Schemas['Me
   return (
     <>
       {meeting.canReadMinutes && (
-        <Button variant="text" size="compact" label={t('title')} onPress={openMinutes} />
+        <Button variant={variant} size="compact" label={t('title')} onPress={openMinutes} />
       )}
       {meeting.canEdit && !meeting.finishedAt && (
         <Button
-          variant="text"
+          variant={variant}
           size="compact"
           label={t('finish.short')}
-          onPress={() => setIsSheetVisible(true)}
+          onPress={async () => setIsSheetVisible(await confirmDraftsOmitted())}
         />
       )}
       <AttendanceSheet

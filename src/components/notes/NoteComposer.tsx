@@ -11,7 +11,8 @@ import { useNoteDraft } from '@/hooks/notes/use-note-draft';
 import { useTaskParser } from '@/hooks/notes/use-task-parser';
 import { useLengthError } from '@/hooks/use-length-error';
 import type { NewNote } from '@/sync/note-mutations';
-import type { NoteDraft } from '@/utils/notes/note-draft';
+import { joinDetails } from '@/utils/formatters';
+import { resolveTask, type NoteDraft } from '@/utils/notes/note-draft';
 import { truncateText } from '@/utils/truncate-text';
 
 import { KindControl } from './KindControl';
@@ -56,7 +57,8 @@ export const NoteComposer = memo(function NoteComposer({
     () => (kind === 'decision' || isPrivate ? null : parseTask(text, kind === 'task')),
     [parseTask, text, kind, isPrivate],
   );
-  const { owner = parsedTask?.owner ?? null, dueDate = parsedTask?.dueDate ?? null } = draft;
+  const task = resolveTask(draft, parsedTask);
+  const savedText = kind === 'task' ? task.text : text.trim();
 
   function changeText(newText: string) {
     if (text === '') onWrite();
@@ -75,6 +77,11 @@ export const NoteComposer = memo(function NoteComposer({
   }
 
   const title = item?.title ?? t('other');
+  const shortTitle = truncateText(title, MAX_PLACEHOLDER_TITLE_LENGTH);
+  const caption =
+    savedText === text.trim()
+      ? t(`placeholder.${kind}`, { title })
+      : joinDetails([shortTitle, t('savedAs', { text: savedText })]);
   return (
     <BottomBar>
       <MentionChips
@@ -94,7 +101,12 @@ export const NoteComposer = memo(function NoteComposer({
         />
       )}
       {kind === 'task' && (
-        <TaskChips people={people} owner={owner} dueDate={dueDate} onChange={changeDraft} />
+        <TaskChips
+          people={people}
+          owner={task.owner}
+          dueDate={task.dueDate}
+          onChange={changeDraft}
+        />
       )}
       <KindControl
         value={kind}
@@ -106,9 +118,8 @@ export const NoteComposer = memo(function NoteComposer({
           ref={inputRef}
           label={t('kind.note')}
           accessibilityHint={t(`placeholder.${kind}`, { title })}
-          placeholder={t(`placeholder.${kind}`, {
-            title: truncateText(title, MAX_PLACEHOLDER_TITLE_LENGTH),
-          })}
+          placeholder={t(`placeholder.${kind}`, { title: shortTitle })}
+          caption={text === '' ? undefined : caption}
           sendLabel={t('addNote')}
           value={text}
           submitBehavior="submit"
@@ -117,7 +128,7 @@ export const NoteComposer = memo(function NoteComposer({
           isSendDisabled={error !== null}
           onChangeText={changeText}
           onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
-          onSend={() => addNote({ kind, text: text.trim(), isPrivate, owner, dueDate, motion })}
+          onSend={() => addNote({ ...task, kind, text: savedText, isPrivate, motion })}
           trailing={
             <>
               {kind === 'note' && (

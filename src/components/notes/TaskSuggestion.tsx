@@ -6,9 +6,9 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTaskCaption } from '@/hooks/notes/use-task-caption';
-import type { ParsedTask } from '@/hooks/notes/use-task-parser';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createStyles } from '@/hooks/use-theme';
+import type { ParsedTask } from '@/utils/notes/note-draft';
 
 interface TaskSuggestionProps {
   readonly task: ParsedTask;

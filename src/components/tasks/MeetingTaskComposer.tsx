@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
@@ -7,19 +8,17 @@ import { Field } from '@/components/ui/Field';
 import { MessageInput } from '@/components/ui/MessageInput';
 import { MAX_NOTE_LENGTH, MAX_NOTES } from '@/constants/limits';
 import { useNoteActions } from '@/hooks/sync/use-write-actions';
+import { useTaskParser } from '@/hooks/notes/use-task-parser';
 import { useLengthError } from '@/hooks/use-length-error';
 import { useSubmittableDraft } from '@/hooks/use-submittable-draft';
 import { playLightHaptic } from '@/services/haptics';
-import type { CalendarDate } from '@/utils/calendar-date';
+import {
+  EMPTY_TASK_DRAFT,
+  getDraftNames,
+  resolveTask,
+  type TaskDraft,
+} from '@/utils/notes/note-draft';
 import { listDistinctOwners } from '@/utils/tasks/task-owners';
-
-interface TaskDraft {
-  readonly text: string;
-  readonly owner: Schemas['Person'] | null;
-  readonly dueDate: CalendarDate | null;
-}
-
-const EMPTY_DRAFT: TaskDraft = { text: '', owner: null, dueDate: null };
 
 interface MeetingTaskComposerProps {
   readonly meeting: Schemas['Meeting'];
@@ -28,17 +27,21 @@ interface MeetingTaskComposerProps {
 
 /** Adds a task note without an agenda item, so that the task is in the minutes too. */
 export function MeetingTaskComposer({ meeting, onAdd }: MeetingTaskComposerProps) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation(['tasks', 'notes']);
   const { createNote } = useNoteActions(meeting.id);
+  const people = useMemo(() => listDistinctOwners(meeting.participants), [meeting.participants]);
+  const parseTask = useTaskParser(people);
+  const readTask = (input: TaskDraft) => resolveTask(input, parseTask(input.text, true));
   const { draft, setDraft, submitDraft } = useSubmittableDraft(
-    `task-draft:${meeting.id}`,
-    EMPTY_DRAFT,
-    async ({ text, owner, dueDate }) => {
+    getDraftNames(meeting.id).task,
+    EMPTY_TASK_DRAFT,
+    async (submittedDraft) => {
       onAdd();
-      await createNote({ kind: 'task', text: text.trim(), owner, dueDate });
+      await createNote({ kind: 'task', ...readTask(submittedDraft) });
       playLightHaptic();
     },
   );
+  const task = readTask(draft);
   const lengthError = useLengthError(draft.text, MAX_NOTE_LENGTH);
   const isFull = meeting.notes.length >= MAX_NOTES;
   const error = isFull ? t('meeting.noteLimit', { limit: MAX_NOTES }) : lengthError;
@@ -47,9 +50,9 @@ export function MeetingTaskComposer({ meeting, onAdd }: MeetingTaskComposerProps
     <BottomBar>
       {draft.text !== '' && (
         <TaskChips
-          people={listDistinctOwners(meeting.participants)}
-          owner={draft.owner}
-          dueDate={draft.dueDate}
+          people={people}
+          owner={task.owner}
+          dueDate={task.dueDate}
           onChange={(changes) => setDraft({ ...draft, ...changes })}
         />
       )}
@@ -57,6 +60,9 @@ export function MeetingTaskComposer({ meeting, onAdd }: MeetingTaskComposerProps
         <MessageInput
           label={t('meeting.placeholder')}
           placeholder={t('meeting.placeholder')}
+          caption={
+            task.text === draft.text.trim() ? undefined : t('notes:savedAs', { text: task.text })
+          }
           sendLabel={t('addTask')}
           value={draft.text}
           submitBehavior="submit"

@@ -48,21 +48,23 @@ export function HeaderBar({ title, leading = 'back', onLeadingPress, actions }: 
           />
         )}
       </View>
-      {/* The spacers centre the title in the window, and collapse first when it is long. */}
-      <View style={[styles.spacer, { width: Math.max(0, actionsWidth - leadingWidth) }]} />
-      {title ? (
-        <AppText
-          role="heading"
-          weight="semibold"
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-      ) : null}
-      <View style={[styles.spacer, { width: Math.max(0, leadingWidth - actionsWidth) }]} />
+      <View style={styles.center}>
+        {/* The spacers centre the title in the window, and collapse first when it is long. */}
+        <View style={[styles.spacer, { width: Math.max(0, actionsWidth - leadingWidth) }]} />
+        {title ? (
+          <AppText
+            role="heading"
+            weight="semibold"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        ) : null}
+        <View style={[styles.spacer, { width: Math.max(0, leadingWidth - actionsWidth) }]} />
+      </View>
       <View
         onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
         style={styles.actions}
@@ -76,7 +78,8 @@ export function HeaderBar({ title, leading = 'back', onLeadingPress, actions }: 
 const useStyles = createStyles(({ spacing, sizes }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: spacing.sm },
   cancel: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  spacer: { flexGrow: 1, flexShrink: 1000 },
-  title: { flexShrink: 1, marginHorizontal: spacing.xs },
+  center: { flex: 1, flexDirection: 'row', marginHorizontal: spacing.sm },
+  spacer: { flexGrow: 1, flexShrink: 1 },
+  title: { maxWidth: '100%' },
   actions: { flexDirection: 'row', alignItems: 'center' },
 }));

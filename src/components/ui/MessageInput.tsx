@@ -2,12 +2,15 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/hooks/use-theme';
 
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Input, type InputProps } from './Input';
 import { Touchable } from './Touchable';
 
 interface MessageInputProps extends InputProps {
   readonly value: string;
+  /** One line on the top border. It takes no height, so the layout does not shift when it appears. */
+  readonly caption?: string;
   readonly sendLabel: string;
   readonly onSend: () => void;
   /** Sending is also disabled while value is blank. */
@@ -16,6 +19,7 @@ interface MessageInputProps extends InputProps {
 
 /** A growing input with a round send button. With submitBehavior="submit", Return sends too. */
 export function MessageInput({
+  caption,
   sendLabel,
   onSend,
   isSendDisabled,
@@ -32,6 +36,20 @@ export function MessageInput({
     <View style={styles.row}>
       <View style={styles.field}>
         <Input multiline onSubmitEditing={handleSend} style={styles.input} {...inputProps} />
+        {caption ? (
+          <View style={styles.captionRow}>
+            <AppText
+              variant="caption"
+              weight="medium"
+              color="accentText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={styles.caption}
+            >
+              {caption}
+            </AppText>
+          </View>
+        ) : null}
       </View>
       <Touchable
         aria-label={sendLabel}
@@ -45,10 +63,19 @@ export function MessageInput({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, sizes, typography }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   field: { flex: 1 },
   input: { maxHeight: 132 },
+  captionRow: {
+    position: 'absolute',
+    top: -typography.caption.lineHeight / 2,
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+  caption: { flexShrink: 1, paddingHorizontal: spacing.xs, backgroundColor: colors.surface },
   sendButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

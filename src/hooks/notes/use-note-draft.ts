@@ -3,11 +3,11 @@ import { useNoteActions } from '@/hooks/sync/use-write-actions';
 import { useErrorToast } from '@/hooks/use-toast';
 import { playLightHaptic } from '@/services/haptics';
 import type { NewNote } from '@/sync/note-mutations';
-import { EMPTY_DRAFT, restoreDraft, type NoteDraft } from '@/utils/notes/note-draft';
+import { EMPTY_DRAFT, getDraftNames, restoreDraft, type NoteDraft } from '@/utils/notes/note-draft';
 
 /** The composer's draft, which is stored per meeting. */
 export function useNoteDraft(meetingId: string) {
-  const [draft, setDraft, getDraft] = useStoredValue(`note-draft:${meetingId}`, EMPTY_DRAFT);
+  const [draft, setDraft, getDraft] = useStoredValue(getDraftNames(meetingId).note, EMPTY_DRAFT);
   const { createNote } = useNoteActions(meetingId);
   const showError = useErrorToast();
 

@@ -8,18 +8,22 @@ import { useStoredValue } from '@/hooks/sync/use-stored-value';
 import { useLengthError } from '@/hooks/use-length-error';
 import type { NoteFields } from '@/sync/note-mutations';
 import { selectChangedFields } from '@/sync/write-context';
+import { getDraftNames } from '@/utils/notes/note-draft';
 
 const NO_CHANGES: NoteFields = {};
 
 /** The note that is being edited, as it was when editing began. */
 export function useEditedNote(meetingId: string) {
-  return useStoredValue<Schemas['Note'] | null>(`edited-note:${meetingId}`, null);
+  return useStoredValue<Schemas['Note'] | null>(getDraftNames(meetingId).editedNote, null);
 }
 
 /** `changes` has only the fields that differ from `original`. */
 export function useNoteEdit(meetingId: string, original: Schemas['Note']) {
   const { t } = useTranslation();
-  const [fields, setFields, getFields] = useStoredValue(`note-edit:${meetingId}`, NO_CHANGES);
+  const [fields, setFields, getFields] = useStoredValue(
+    getDraftNames(meetingId).editedFields,
+    NO_CHANGES,
+  );
   const [, setEditedNote] = useEditedNote(meetingId);
   const values = { ...original, ...fields };
   const text = values.text.trim();

@@ -2,18 +2,13 @@ import { useMemo } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
+import type { ParsedTask } from '@/utils/notes/note-draft';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-now';
 import {
   parseTaskFields,
   parseTaskSuggestion,
 } from '@/utils/parsers/task-text/parse-task-suggestion';
-
-export interface ParsedTask {
-  readonly text: string;
-  readonly owner: Schemas['Person'] | null;
-  readonly dueDate: string | null;
-}
 
 /** Returns parseTask. With isKnownTask false it is null for text that assigns nothing. */
 export function useTaskParser(people: readonly Schemas['Person'][]) {

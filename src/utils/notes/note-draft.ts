@@ -13,7 +13,40 @@ export interface NoteDraft {
   readonly motion?: Note['motion'];
 }
 
+export type TaskDraft = Pick<NoteDraft, 'text' | 'owner' | 'dueDate'>;
+
+export interface ParsedTask {
+  readonly text: string;
+  readonly owner: Schemas['Person'] | null;
+  readonly dueDate: CalendarDate | null;
+}
+
 export const EMPTY_DRAFT: NoteDraft = { text: '', kind: 'note', isPrivate: false };
+export const EMPTY_TASK_DRAFT: TaskDraft = { text: '' };
+
+/** The names under which useStoredValue keeps a meeting's unsaved input. */
+export function getDraftNames(meetingId: string) {
+  return {
+    note: `note-draft:${meetingId}`,
+    task: `task-draft:${meetingId}`,
+    editedNote: `edited-note:${meetingId}`,
+    editedFields: `note-edit:${meetingId}`,
+  };
+}
+
+/**
+ * Returns the task that `draft` saves. The title omits the words that became the owner and the due
+ * date, unless a chip overrides one of them: the parser may then have misread those words.
+ */
+export function resolveTask(draft: TaskDraft, parsedTask: ParsedTask | null): ParsedTask {
+  const { owner = parsedTask?.owner ?? null, dueDate = parsedTask?.dueDate ?? null } = draft;
+  const usesParsedTitle =
+    parsedTask !== null &&
+    (parsedTask.owner !== null || parsedTask.dueDate !== null) &&
+    (parsedTask.owner === null || parsedTask.owner.email === owner?.email) &&
+    (parsedTask.dueDate === null || parsedTask.dueDate === dueDate);
+  return { text: usesParsedTitle ? parsedTask.text : draft.text.trim(), owner, dueDate };
+}
 
 /** Puts a draft that could not be stored back in front of whatever has been typed since. */
 export function restoreDraft(failedDraft: NoteDraft, currentDraft: NoteDraft): NoteDraft {
