@@ -30,6 +30,15 @@ def format_local_time(instant: datetime, time_zone: str) -> str:
     return format_time(instant, "short", tzinfo=ZoneInfo(time_zone), locale=get_babel_locale())
 
 
+def format_zone_abbreviation(local_time: datetime) -> str:
+    """GMT, or UTC-03:00 where the time zone database has only a number such as -03."""
+    abbreviation = local_time.strftime("%Z")
+    if abbreviation.isalpha():
+        return abbreviation
+    offset = local_time.strftime("%z")
+    return f"UTC{offset[:3]}:{offset[3:5]}"
+
+
 def register_date_filters(app: Flask) -> None:
     for formatter in (format_long_date, format_short_date, format_local_time):
         app.add_template_filter(formatter)

@@ -3,7 +3,11 @@
 from collections import defaultdict
 from uuid import UUID
 
-from minutebook.core.date_formats import format_local_time, format_long_date
+from minutebook.core.date_formats import (
+    format_local_time,
+    format_long_date,
+    format_zone_abbreviation,
+)
 from minutebook.core.translation import gettext, use_language
 from minutebook.meetings.models import Attendance
 from minutebook.minutes import sentences
@@ -26,7 +30,8 @@ def build_document(source: MinutesSource) -> MinutesDocument:
     with use_language(source.language):
         local_start = source.local_start
         long_date = format_long_date(local_start.date())
-        time = f"{format_local_time(local_start, source.time_zone)} {local_start.tzname()}"
+        zone = format_zone_abbreviation(local_start)
+        time = f"{format_local_time(local_start, source.time_zone)} {zone}"
         summary = build_summary(source) if source.edited_summary is None else source.edited_summary
         return MinutesDocument(
             language=source.language,

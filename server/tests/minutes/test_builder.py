@@ -152,3 +152,9 @@ def test_summary_is_empty_when_nothing_was_decided():
     source = build_source(notes=[SourceNote(NoteKind.NOTE, "We talked.")])
 
     assert build_document(source)["summary"] == ""
+
+
+def test_zone_without_an_abbreviation_is_named_by_its_offset():
+    document = build_document(build_source(time_zone="America/Sao_Paulo"))
+
+    assert document["details"] == "Monday, 4 January 2027, 15:30 UTC-03:00"
