@@ -10,10 +10,10 @@ from tests.support.accounts import (
     EMAIL,
     SIX_DIGIT_CODE,
     build_wrong_code,
-    post_concurrently,
     post_sign_up,
     receive_code,
 )
+from tests.support.concurrency import post_concurrently
 from tests.support.factories import PASSWORD, create_user
 from tests.support.mailer import get_html, get_text
 

@@ -9,7 +9,8 @@ from minutebook.accounts.models import ThrottledAttempt
 from minutebook.accounts.service import SIGN_IN_EMAIL_LIMIT, SIGN_IN_IP_LIMIT
 from minutebook.accounts.throttling import delete_expired_attempts
 from minutebook.core.database import db
-from tests.support.accounts import EMAIL, post_concurrently, record_attempts, sign_in
+from tests.support.accounts import EMAIL, record_attempts, sign_in
+from tests.support.concurrency import post_concurrently
 from tests.support.factories import create_user
 
 CLIENT_IP = "127.0.0.1"

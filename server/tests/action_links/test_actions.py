@@ -11,15 +11,10 @@ from minutebook.action_links.service import MAX_DAILY_ACTIONS
 from minutebook.action_links.tokens import create_task_link
 from minutebook.tasks.models import CommentChannel, TaskStatus
 from minutebook.tasks.queries import list_comments
+from tests.support.concurrency import run_in_parallel
 from tests.support.factories import create_comment
 from tests.support.mailer import get_text
-from tests.support.task_emails import (
-    OWNER,
-    deliver_after_delay,
-    list_link_paths,
-    put_task,
-    run_in_parallel,
-)
+from tests.support.task_emails import OWNER, assign_task, deliver_after_delay, list_link_paths
 
 MARK_DONE = {"action": "status", "status": "done"}
 
@@ -33,7 +28,7 @@ def list_bodies(task):
 
 
 def test_opening_links_changes_nothing_until_the_post(organizer_client, browser, mailer):
-    task_path = f"/tasks/{put_task(organizer_client)}"
+    task_path = f"/tasks/{assign_task(organizer_client)}"
     [message] = deliver_after_delay(mailer)
     initial_task = organizer_client.get(task_path).json
     link_paths = list_link_paths(message)

@@ -6,7 +6,8 @@ from sqlalchemy import delete
 from minutebook.accounts.models import User
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
-from tests.support.accounts import post_concurrently, sign_up
+from tests.support.accounts import sign_up
+from tests.support.concurrency import post_concurrently
 
 
 def test_new_account_is_offered_trial(participant_client):

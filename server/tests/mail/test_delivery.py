@@ -11,9 +11,9 @@ from minutebook.mail.handlers import HANDLERS, EmailHandler
 from minutebook.mail.mailer import PermanentDeliveryError, TemporaryDeliveryError
 from minutebook.mail.models import Email, EmailKind, EmailStatus
 from minutebook.mail.outbox import delete_old_emails, queue_email, require_recipient_allowance
+from tests.support.concurrency import run_in_parallel
 from tests.support.factories import create_meeting, create_user
 from tests.support.outbox import create_email, spend_allowance
-from tests.support.task_emails import run_in_parallel
 
 
 def list_recipients(messages):

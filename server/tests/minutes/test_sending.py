@@ -13,7 +13,7 @@ from tests.support.factories import create_document, create_meeting, create_note
 from tests.support.mailer import get_text
 from tests.support.minutes import create_finished_meeting, get_minutes, send_minutes
 from tests.support.notes import add_note, patch_note
-from tests.support.task_emails import deliver_after_delay, put_comment
+from tests.support.task_emails import add_comment, deliver_after_delay
 
 RECIPIENTS = ["ada@example.com", "june@example.com", "priya@example.com"]
 RUSSIAN_TITLE = "Протокол заседания правления садового товарищества за первый квартал"
@@ -161,7 +161,7 @@ def test_comment_is_emailed_after_the_minutes(organizer_client, meeting, mailer)
     task_id = uuid4()
     values = {"kind": "task", "taskId": str(task_id), "ownerEmail": "june@example.com"}
     add_note(organizer_client, meeting, **values)
-    put_comment(organizer_client, task_id, "The small hall will do.")
+    add_comment(organizer_client, task_id, "The small hall will do.")
     send_minutes(organizer_client, meeting)
 
     mailer.deliver()

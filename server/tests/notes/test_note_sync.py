@@ -3,6 +3,7 @@ from uuid import uuid4
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.factories import create_meeting, format_timestamp
 from tests.support.notes import (
     MOTION,
@@ -13,7 +14,7 @@ from tests.support.notes import (
     list_tasks,
     patch_note,
 )
-from tests.support.task_emails import OWNER, deliver_after_delay, patch_task, run_in_parallel
+from tests.support.task_emails import OWNER, change_task, deliver_after_delay
 
 TASK_FIELD_EDITS = {
     "text": st.sampled_from(["Book the hall", "Order badges", "Long. " * 40 + "End"]),
@@ -80,7 +81,7 @@ def test_concurrent_conversions_create_one_task(organizer_client, meeting):
 def test_offline_text_edit_merges_with_later_completion(organizer_client, meeting):
     task_id = str(uuid4())
     note_id = add_note(organizer_client, meeting, kind="task", taskId=task_id)
-    patch_task(organizer_client, task_id, status="done")
+    change_task(organizer_client, task_id, status="done")
 
     patch_note(
         organizer_client, meeting, note_id, text="Book it", updatedAt=format_timestamp(minutes=-5)

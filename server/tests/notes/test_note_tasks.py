@@ -16,7 +16,7 @@ from tests.support.notes import (
     patch_note,
     put_note,
 )
-from tests.support.task_emails import OWNER, patch_task
+from tests.support.task_emails import OWNER, change_task
 
 LONG_TEXT = "Ask about the hall. " * 15 + "Then report."
 
@@ -76,7 +76,7 @@ def test_cleared_owner_becomes_the_author(organizer_client, meeting, note_id, ta
 
 
 def test_note_edit_updates_only_that_field(organizer_client, meeting, note_id, task_id):
-    patch_task(organizer_client, task_id, dueDate="2027-04-01")
+    change_task(organizer_client, task_id, dueDate="2027-04-01")
 
     patch_note(organizer_client, meeting, note_id, text="Book the\nlarge hall")
 
@@ -88,7 +88,7 @@ def test_note_edit_updates_only_that_field(organizer_client, meeting, note_id, t
 def test_task_edit_leaves_the_note(organizer_client, meeting, task_id):
     expected_notes = list_notes(organizer_client, meeting)
 
-    patch_task(organizer_client, task_id, title="New", ownerEmail="y@test.example", dueDate=None)
+    change_task(organizer_client, task_id, title="New", ownerEmail="y@test.example", dueDate=None)
 
     assert list_notes(organizer_client, meeting) == expected_notes
 
@@ -102,7 +102,7 @@ def test_long_text_is_the_description(organizer_client, meeting, note_id, task_i
 
 
 def test_edited_description_is_kept(organizer_client, meeting, note_id, task_id):
-    patch_task(organizer_client, task_id, description="Ask for Maria")
+    change_task(organizer_client, task_id, description="Ask for Maria")
 
     patch_note(organizer_client, meeting, note_id, text=LONG_TEXT)
 

@@ -1,7 +1,7 @@
 import pytest
 
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import create_department, create_meeting, create_project, create_task
-from tests.support.organizations import send_concurrently
 
 
 @pytest.fixture

@@ -3,8 +3,9 @@ from sqlalchemy import select
 
 from minutebook.core.database import db
 from minutebook.organizations.models import Member, Role
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import PASSWORD, add_member, create_meeting, create_task
-from tests.support.organizations import create_teammate_client, post_invitation, send_concurrently
+from tests.support.organizations import create_teammate_client, post_invitation
 
 
 def list_roles(client, path):

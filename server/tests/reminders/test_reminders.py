@@ -13,9 +13,10 @@ from minutebook.task_emails.opt_outs import stop_organization_emails, stop_task_
 from minutebook.tasks.models import TaskStatus
 from minutebook.tasks.service import update_task
 from tests.support.client import ApiClient
+from tests.support.concurrency import run_in_parallel
 from tests.support.factories import create_organization, create_task, create_user
 from tests.support.mailer import get_text
-from tests.support.task_emails import OWNER, deliver_after_delay, put_task, run_in_parallel
+from tests.support.task_emails import OWNER, assign_task, deliver_after_delay
 
 DUE_DATE = date(2027, 3, 10)
 TIME_ZONES = ["America/Los_Angeles", "Asia/Kolkata", "Pacific/Auckland"]
@@ -186,7 +187,7 @@ def test_task_finished_before_delivery_sends_nothing(mailer, time_machine):
 
 def test_reminder_waits_for_the_assignment_email(organizer_client, mailer):
     with time_machine.travel(build_time(9)):
-        put_task(ApiClient(organizer_client.app, organizer_client.user), dueDate="2027-03-10")
+        assign_task(ApiClient(organizer_client.app, organizer_client.user), dueDate="2027-03-10")
         run_jobs(mailer, build_time(9, minute=1))
         deliver_after_delay(mailer)
     run_jobs(mailer, build_time(9, minute=20))

@@ -1,11 +1,8 @@
 """Helpers for the sign-up, sign-in and password reset routes."""
 
 import re
-from concurrent.futures import ThreadPoolExecutor
 
 from minutebook.accounts.throttling import record_attempt
-from minutebook.core.database import db
-from minutebook.core.operation import API_PREFIX
 from tests.support.factories import PASSWORD
 from tests.support.mailer import get_text
 
@@ -39,15 +36,3 @@ def sign_in(client, email=EMAIL, password=PASSWORD, **kwargs):
 def record_attempts(limit, key, attempt_count):
     for _ in range(attempt_count):
         record_attempt(limit, key)
-
-
-def post_concurrently(client, path, bodies):
-    """Send one request per body, each from its own thread, and return the sorted statuses."""
-    db.session.commit()
-    headers = {"Authorization": f"Bearer {client.token}"} if client.token else {}
-
-    def post_body(body):
-        return client.app.test_client().post(API_PREFIX + path, json=body, headers=headers)
-
-    with ThreadPoolExecutor(len(bodies)) as executor:
-        return sorted(response.status_code for response in executor.map(post_body, bodies))

@@ -24,14 +24,14 @@ def put_task(client, task_id=None, headers=None, **values):
     return client.put(f"/tasks/{task_id or uuid4()}", json=defaults | values, headers=headers)
 
 
-def patch_task(client, task, headers=None, **values):
+def patch_task(client, task_id, headers=None, **values):
     body = {"updatedAt": format_timestamp()} | values
-    return client.patch(f"/tasks/{task.id}", json=body, headers=headers)
+    return client.patch(f"/tasks/{task_id}", json=body, headers=headers)
 
 
-def put_comment(client, task, comment_id=None, **values):
+def put_comment(client, task_id, comment_id=None, **values):
     body = {"body": "Asked today", "updatedAt": format_timestamp()} | values
-    return client.put(f"/tasks/{task.id}/comments/{comment_id or uuid4()}", json=body)
+    return client.put(f"/tasks/{task_id}/comments/{comment_id or uuid4()}", json=body)
 
 
 def get_task_export(client, **query):

@@ -7,22 +7,22 @@ from minutebook.core.clock import get_current_time
 from minutebook.mail.mailer import TemporaryDeliveryError
 from minutebook.task_emails.batching import queue_task_emails
 from minutebook.task_emails.events import mark_tasks_delivered
+from tests.support.concurrency import run_in_parallel
 from tests.support.factories import create_meeting, format_timestamp
 from tests.support.mailer import get_html, get_text
 from tests.support.outbox import spend_allowance
 from tests.support.task_emails import (
     OWNER,
+    add_comment,
+    assign_task,
+    change_task,
     deliver_after_delay,
     list_link_paths,
-    patch_task,
-    put_comment,
-    put_task,
-    run_in_parallel,
 )
 
 
 def test_owner_is_emailed_after_the_delay(organizer_client, mailer):
-    put_task(organizer_client, dueDate="2127-03-10")
+    assign_task(organizer_client, dueDate="2127-03-10")
 
     [message] = deliver_after_delay(mailer)
 
@@ -32,16 +32,16 @@ def test_owner_is_emailed_after_the_delay(organizer_client, mailer):
 
 
 def test_another_assignment_restarts_the_delay(organizer_client, mailer, time_machine):
-    put_task(organizer_client)
+    assign_task(organizer_client)
     time_machine.move_to(get_current_time() + timedelta(hours=2))
-    put_task(organizer_client)
+    assign_task(organizer_client)
 
     assert deliver_after_delay(mailer, minutes=14) == []
 
 
 def test_one_email_covers_every_new_task(organizer_client, mailer):
-    put_task(organizer_client)
-    put_task(organizer_client, title="Order badges")
+    assign_task(organizer_client)
+    assign_task(organizer_client, title="Order badges")
 
     [message] = deliver_after_delay(mailer)
 
@@ -50,35 +50,35 @@ def test_one_email_covers_every_new_task(organizer_client, mailer):
 
 
 def test_self_assignment_sends_nothing(organizer_client, mailer):
-    put_task(organizer_client, ownerEmail="ada@example.com")
+    assign_task(organizer_client, ownerEmail="ada@example.com")
 
     assert deliver_after_delay(mailer) == []
 
 
 def test_corrected_owner_is_the_only_recipient(organizer_client, mailer):
-    task_id = put_task(organizer_client)
-    put_comment(organizer_client, task_id, "Ask for the big room.")
-    patch_task(organizer_client, task_id, ownerEmail="y@test.example")
+    task_id = assign_task(organizer_client)
+    add_comment(organizer_client, task_id, "Ask for the big room.")
+    change_task(organizer_client, task_id, ownerEmail="y@test.example")
 
     assert [message["To"] for message in deliver_after_delay(mailer)] == ["y@test.example"]
 
 
 @pytest.mark.parametrize("status", ["done", "cancelled"])
 def test_task_closed_within_the_delay_sends_nothing(organizer_client, mailer, status):
-    patch_task(organizer_client, put_task(organizer_client), status=status)
+    change_task(organizer_client, assign_task(organizer_client), status=status)
 
     assert deliver_after_delay(mailer) == []
 
 
 def test_task_deleted_within_the_delay_sends_nothing(organizer_client, mailer):
-    organizer_client.delete(f"/tasks/{put_task(organizer_client)}")
+    organizer_client.delete(f"/tasks/{assign_task(organizer_client)}")
 
     assert deliver_after_delay(mailer) == []
 
 
 def test_task_delivered_by_the_minutes_is_left_out(organizer_client, mailer):
-    mark_tasks_delivered([put_task(organizer_client)], OWNER)
-    put_task(organizer_client, title="Order badges")
+    mark_tasks_delivered([assign_task(organizer_client)], OWNER)
+    assign_task(organizer_client, title="Order badges")
 
     [message] = deliver_after_delay(mailer)
 
@@ -88,7 +88,7 @@ def test_task_delivered_by_the_minutes_is_left_out(organizer_client, mailer):
 @pytest.fixture
 def delayed_task_id(organizer_client, mailer):
     """A task whose assignment email waits for a retry."""
-    task_id = put_task(organizer_client)
+    task_id = assign_task(organizer_client)
     mailer.errors[OWNER] = TemporaryDeliveryError()
     deliver_after_delay(mailer)
     mailer.errors.clear()
@@ -96,13 +96,13 @@ def delayed_task_id(organizer_client, mailer):
 
 
 def test_former_owner_gets_no_delayed_email(organizer_client, mailer, delayed_task_id):
-    patch_task(organizer_client, delayed_task_id, ownerEmail="ada@example.com")
+    change_task(organizer_client, delayed_task_id, ownerEmail="ada@example.com")
 
     assert deliver_after_delay(mailer, hours=1) == []
 
 
 def test_comment_does_not_overtake_a_delayed_assignment(organizer_client, mailer, delayed_task_id):
-    put_comment(organizer_client, delayed_task_id, "Ask for the big room.")
+    add_comment(organizer_client, delayed_task_id, "Ask for the big room.")
 
     for hours in (1, 2):
         deliver_after_delay(mailer, hours=hours)
@@ -113,8 +113,8 @@ def test_comment_does_not_overtake_a_delayed_assignment(organizer_client, mailer
 
 def test_recipient_limit_defers_the_email_to_the_next_day(participant_client, mailer):
     spend_allowance(participant_client.user, 49)
-    put_task(participant_client, ownerEmail="first@test.example")
-    put_task(participant_client, ownerEmail="second@test.example")
+    assign_task(participant_client, ownerEmail="first@test.example")
+    assign_task(participant_client, ownerEmail="second@test.example")
 
     today_messages = deliver_after_delay(mailer)
     next_day_messages = deliver_after_delay(mailer, hours=25)
@@ -124,7 +124,7 @@ def test_recipient_limit_defers_the_email_to_the_next_day(participant_client, ma
 
 
 def test_parallel_workers_queue_one_email(organizer_client, mailer, time_machine):
-    put_task(organizer_client)
+    assign_task(organizer_client)
     time_machine.move_to(get_current_time() + timedelta(hours=1))
 
     run_in_parallel(queue_task_emails)
@@ -151,8 +151,8 @@ def test_replayed_task_note_sends_one_email(organizer_client, mailer):
 def test_markup_stays_text(organizer_client, mailer):
     markup = "<i>a & b</i> %(name)s"
     organizer_client.user.name = organizer_client.user.organization.name = markup
-    put_comment(
-        organizer_client, put_task(organizer_client, title=markup, description=markup), markup
+    add_comment(
+        organizer_client, assign_task(organizer_client, title=markup, description=markup), markup
     )
 
     [message] = deliver_after_delay(mailer)

@@ -5,7 +5,7 @@ import pytest
 from minutebook.core.clock import get_current_time
 from tests.support.factories import create_meeting, create_task
 from tests.support.mailer import get_text
-from tests.support.task_emails import OWNER, deliver_after_delay, patch_task, put_comment
+from tests.support.task_emails import OWNER, add_comment, change_task, deliver_after_delay
 
 
 @pytest.fixture
@@ -23,7 +23,7 @@ def task(organizer_client, participant_client):
     ],
 )
 def test_owner_is_told_of_a_change(organizer_client, task, mailer, changes, expected_line):
-    patch_task(organizer_client, task.id, **changes)
+    change_task(organizer_client, task.id, **changes)
 
     [message] = deliver_after_delay(mailer)
 
@@ -32,20 +32,20 @@ def test_owner_is_told_of_a_change(organizer_client, task, mailer, changes, expe
 
 
 def test_title_change_sends_nothing(organizer_client, task, mailer):
-    patch_task(organizer_client, task.id, title="Book the big hall")
+    change_task(organizer_client, task.id, title="Book the big hall")
 
     assert deliver_after_delay(mailer) == []
 
 
 def test_undone_change_sends_nothing(organizer_client, task, mailer):
-    patch_task(organizer_client, task.id, status="done")
-    patch_task(organizer_client, task.id, status="open")
+    change_task(organizer_client, task.id, status="done")
+    change_task(organizer_client, task.id, status="open")
 
     assert deliver_after_delay(mailer) == []
 
 
 def test_comment_goes_to_the_owner_and_the_creator(participant_client, task, mailer):
-    put_comment(participant_client, task.id, "The key is with June.")
+    add_comment(participant_client, task.id, "The key is with June.")
 
     messages = deliver_after_delay(mailer)
 
@@ -55,7 +55,7 @@ def test_comment_goes_to_the_owner_and_the_creator(participant_client, task, mai
 
 def test_creator_is_told_of_a_new_owner(participant_client, task, mailer):
     task.owner_email = participant_client.user.email
-    patch_task(participant_client, task.id, ownerEmail=OWNER)
+    change_task(participant_client, task.id, ownerEmail=OWNER)
 
     texts = {message["To"]: get_text(message) for message in deliver_after_delay(mailer)}
 
@@ -65,7 +65,7 @@ def test_creator_is_told_of_a_new_owner(participant_client, task, mailer):
 
 def test_email_quotes_the_five_newest_comments(organizer_client, task, mailer):
     for index in range(7):
-        put_comment(organizer_client, task.id, f"Comment {index}")
+        add_comment(organizer_client, task.id, f"Comment {index}")
 
     [message] = deliver_after_delay(mailer)
 
@@ -75,8 +75,8 @@ def test_email_quotes_the_five_newest_comments(organizer_client, task, mailer):
 def test_continuing_discussion_is_emailed_after_an_hour(
     organizer_client, task, mailer, time_machine
 ):
-    put_comment(organizer_client, task.id, "First")
+    add_comment(organizer_client, task.id, "First")
     time_machine.move_to(get_current_time() + timedelta(minutes=55))
-    put_comment(organizer_client, task.id, "Second")
+    add_comment(organizer_client, task.id, "Second")
 
     assert len(deliver_after_delay(mailer, minutes=6)) == 1

@@ -65,8 +65,8 @@ def test_viewer_reads_task_with_permissions(app, kind, role, can_edit, can_delet
 def test_viewer_writes_are_limited_by_permissions(app, kind, role, can_edit, can_delete):
     task, client = create_task_and_client(app, kind, role)
 
-    assert put_comment(client, task).status_code == 204
-    assert patch_task(client, task, status="done").status_code == (204 if can_edit else 403)
+    assert put_comment(client, task.id).status_code == 204
+    assert patch_task(client, task.id, status="done").status_code == (204 if can_edit else 403)
     assert client.delete(f"/tasks/{task.id}").status_code == (204 if can_delete else 403)
 
 
@@ -76,8 +76,8 @@ def test_task_routes_return_404_to_non_viewer(app, kind, role):
 
     responses = [
         client.get(f"/tasks/{task.id}"),
-        put_comment(client, task),
-        patch_task(client, task, status="done"),
+        put_comment(client, task.id),
+        patch_task(client, task.id, status="done"),
         client.delete(f"/tasks/{task.id}"),
     ]
 
@@ -115,6 +115,6 @@ def test_task_of_deleted_meeting_stays_hidden_from_organization(app):
 def test_former_owner_loses_access_after_reassigning(app):
     task, owner_client = create_task_and_client(app, "meeting", "owner")
 
-    patch_task(owner_client, task, ownerEmail="x@test.example")
+    patch_task(owner_client, task.id, ownerEmail="x@test.example")
 
     assert owner_client.get(f"/tasks/{task.id}").status_code == 404

@@ -77,7 +77,7 @@ def test_create_rejects_foreign_organization(outsider_client, task):
     ids=lambda values: next(iter(values)),
 )
 def test_update_names_invalid_field(organizer_client, task, values):
-    response = patch_task(organizer_client, task, **values)
+    response = patch_task(organizer_client, task.id, **values)
 
     assert response.json["error"]["fields"].keys() == values.keys()
 
@@ -94,7 +94,11 @@ def test_update_changes_every_field(organizer_client, task):
     }
 
     patch_task(
-        organizer_client, task, ownerEmail=" X@Test.Example ", projectId=str(project.id), **values
+        organizer_client,
+        task.id,
+        ownerEmail=" X@Test.Example ",
+        projectId=str(project.id),
+        **values,
     )
 
     detail = organizer_client.get(f"/tasks/{task.id}").json
@@ -105,7 +109,7 @@ def test_update_changes_every_field(organizer_client, task):
 def test_update_clears_due_date(organizer_client, task):
     task.due_date = date(2027, 3, 10)
 
-    patch_task(organizer_client, task, dueDate=None)
+    patch_task(organizer_client, task.id, dueDate=None)
 
     assert task.due_date is None
 
@@ -113,15 +117,15 @@ def test_update_clears_due_date(organizer_client, task):
 def test_update_ignores_project_of_another_organization(organizer_client, outsider_client, task):
     project = create_project(outsider_client.user.organization)
 
-    response = patch_task(organizer_client, task, projectId=str(project.id))
+    response = patch_task(organizer_client, task.id, projectId=str(project.id))
 
     assert (response.status_code, task.project_id) == (204, None)
 
 
 def test_late_write_merges_with_newer_write_to_another_field(organizer_client, task):
-    patch_task(organizer_client, task, status="done", updatedAt=format_timestamp(minutes=-5))
+    patch_task(organizer_client, task.id, status="done", updatedAt=format_timestamp(minutes=-5))
 
-    patch_task(organizer_client, task, title="Offline", updatedAt=format_timestamp(minutes=-10))
+    patch_task(organizer_client, task.id, title="Offline", updatedAt=format_timestamp(minutes=-10))
 
     assert (task.title, task.status) == ("Offline", TaskStatus.DONE)
 
@@ -131,41 +135,43 @@ def test_latest_edit_of_field_wins_in_any_arrival_order(organizer_client, ages):
     task = create_task(creator=organizer_client.user)
 
     for age in ages:
-        patch_task(organizer_client, task, title=f"{age}", updatedAt=format_timestamp(hours=-age))
+        patch_task(
+            organizer_client, task.id, title=f"{age}", updatedAt=format_timestamp(hours=-age)
+        )
 
     assert task.title == "1"
 
 
 def test_future_timestamp_does_not_block_later_edit(organizer_client, task):
-    patch_task(organizer_client, task, title="Fast clock", updatedAt=format_timestamp(days=1))
+    patch_task(organizer_client, task.id, title="Fast clock", updatedAt=format_timestamp(days=1))
 
-    patch_task(organizer_client, task, title="Later")
+    patch_task(organizer_client, task.id, title="Later")
 
     assert task.title == "Later"
 
 
 def test_repeated_idempotency_key_skips_update(organizer_client, task):
     headers = {"Idempotency-Key": str(uuid4())}
-    patch_task(organizer_client, task, headers, status="done")
-    patch_task(organizer_client, task, status="open")
+    patch_task(organizer_client, task.id, headers, status="done")
+    patch_task(organizer_client, task.id, status="open")
 
-    patch_task(organizer_client, task, headers, status="done")
+    patch_task(organizer_client, task.id, headers, status="done")
 
     assert task.status == TaskStatus.OPEN
 
 
 def test_repeated_comment_is_stored_once(organizer_client, task):
     comment_id = uuid4()
-    put_comment(organizer_client, task, comment_id)
+    put_comment(organizer_client, task.id, comment_id)
 
-    put_comment(organizer_client, task, comment_id)
+    put_comment(organizer_client, task.id, comment_id)
 
     assert organizer_client.get(f"/tasks/{task.id}").json["commentCount"] == 1
 
 
 def test_comments_are_ordered_by_time_of_writing(organizer_client, task):
-    put_comment(organizer_client, task, body="Second")
-    put_comment(organizer_client, task, body="First", updatedAt=format_timestamp(minutes=-5))
+    put_comment(organizer_client, task.id, body="Second")
+    put_comment(organizer_client, task.id, body="First", updatedAt=format_timestamp(minutes=-5))
 
     comments = organizer_client.get(f"/tasks/{task.id}").json["comments"]
 
@@ -174,7 +180,7 @@ def test_comments_are_ordered_by_time_of_writing(organizer_client, task):
 
 @pytest.mark.parametrize(("length", "expected_status"), [(0, 400), (2000, 204), (2001, 400)])
 def test_comment_length_is_limited(organizer_client, task, length, expected_status):
-    assert put_comment(organizer_client, task, body="é" * length).status_code == expected_status
+    assert put_comment(organizer_client, task.id, body="é" * length).status_code == expected_status
 
 
 def test_delete_keeps_note(organizer_client):

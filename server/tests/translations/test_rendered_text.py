@@ -8,7 +8,7 @@ from tests.support.client import ApiClient
 from tests.support.factories import create_organization, create_user
 from tests.support.mailer import get_html, get_text
 from tests.support.minutes import build_motion, create_finished_meeting, send_minutes
-from tests.support.task_emails import deliver_after_delay, list_link_paths, put_task
+from tests.support.task_emails import assign_task, deliver_after_delay, list_link_paths
 
 
 @pytest.fixture
@@ -19,7 +19,7 @@ def client(app, language):
 
 @pytest.fixture
 def task_email(client, mailer):
-    put_task(client, title="Hall", dueDate="2099-01-05")
+    assign_task(client, title="Hall", dueDate="2099-01-05")
     [message] = deliver_after_delay(mailer)
     return message
 

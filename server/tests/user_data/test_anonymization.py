@@ -25,7 +25,7 @@ from tests.support.minutes import build_motion, create_finished_meeting, get_min
 from tests.support.notes import add_note, patch_note
 from tests.support.organizations import delete_account
 from tests.support.outbox import spend_allowance
-from tests.support.task_emails import OWNER, deliver_after_delay, patch_task, put_comment
+from tests.support.task_emails import OWNER, add_comment, change_task, deliver_after_delay
 
 
 @pytest.fixture
@@ -56,7 +56,7 @@ def get_first_task(client, meeting):
 def test_no_table_keeps_the_address(organizer_client, participant_client, meeting, mailer):
     send_minutes(organizer_client, meeting)
     mailer.deliver()
-    put_comment(organizer_client, get_first_task(organizer_client, meeting)["id"], "Any news?")
+    add_comment(organizer_client, get_first_task(organizer_client, meeting)["id"], "Any news?")
 
     delete_account(participant_client)
 
@@ -113,7 +113,7 @@ def test_pending_minutes_still_complete(organizer_client, participant_client, me
 def test_anonymous_owner_gets_no_email(organizer_client, participant_client, meeting, mailer):
     delete_account(participant_client)
 
-    put_comment(organizer_client, get_first_task(organizer_client, meeting)["id"], "Any news?")
+    add_comment(organizer_client, get_first_task(organizer_client, meeting)["id"], "Any news?")
 
     assert deliver_after_delay(mailer) == []
 
@@ -122,7 +122,7 @@ def test_organizer_reassigns_the_task(organizer_client, participant_client, meet
     delete_account(participant_client)
     task_id = get_first_task(organizer_client, meeting)["id"]
 
-    patch_task(organizer_client, task_id, ownerEmail="ada@example.com")
+    change_task(organizer_client, task_id, ownerEmail="ada@example.com")
 
     task = get_first_task(organizer_client, meeting)
     assert (task["owner"]["name"], task["status"]) == ("Ada Okafor", "open")
