@@ -699,6 +699,13 @@ def upgrade() -> None:
         op.f("ix_notes_meeting_id_created_at"), "notes", ["meeting_id", "created_at"], unique=False
     )
     op.create_index(
+        op.f("ix_notes_owner_email"),
+        "notes",
+        ["owner_email"],
+        unique=False,
+        postgresql_where="owner_email IS NOT NULL",
+    )
+    op.create_index(
         "ix_notes_search_text",
         "notes",
         ["search_text"],
@@ -995,6 +1002,9 @@ def downgrade() -> None:
         table_name="notes",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        op.f("ix_notes_owner_email"), table_name="notes", postgresql_where="owner_email IS NOT NULL"
     )
     op.drop_index(op.f("ix_notes_meeting_id_created_at"), table_name="notes")
     op.drop_index(op.f("ix_notes_author_id"), table_name="notes")

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import jwt
 from flask import g, request
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 
 from minutebook.accounts.models import User, UserSession
 from minutebook.core.clock import get_current_time
@@ -16,6 +16,8 @@ JWT_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 # last_used_at is written at most this often, so that a read normally writes nothing.
 LAST_USED_RESOLUTION = timedelta(days=1)
+
+SESSION = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
 def create_session_token(user: User) -> str:
@@ -33,7 +35,7 @@ def authenticate_request() -> None:
         raise ApiError(401, "unauthorized", "The bearer token is missing or invalid") from error
 
     now = get_current_time()
-    session = db.session.get(UserSession, claims["sub"])
+    session = db.session.scalar(SESSION, {"session_id": claims["sub"]})
     if session is None or now - session.last_used_at > SESSION_IDLE_TIMEOUT:
         raise ApiError(401, "unauthorized", "The session has ended")
     if now - session.last_used_at > LAST_USED_RESOLUTION:

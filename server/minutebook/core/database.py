@@ -72,6 +72,9 @@ def configure_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = build_driver_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,
+        # One for each gunicorn thread. A connection beyond pool_size is closed after every use.
+        "pool_size": 8,
+        "max_overflow": 7,
         # Reusing the latest connection also reuses its prepared statements.
         "pool_use_lifo": True,
         # Parameters contain users' text, which must not reach the logs through an exception.

@@ -47,7 +47,7 @@ def api_operation(
     errors: Sequence[int] = (),
     is_public: bool = False,
     is_queued: bool = False,
-    get_etag: Callable[..., str] | None = None,
+    get_etag: Callable[..., str | None] | None = None,
 ) -> Callable[[View], View]:
     """Authenticate, validate, call the view, serialize its result and commit.
 

@@ -29,7 +29,7 @@ from minutebook.agenda.models import AgendaItem, AgendaProposal, CarriedTask
 from minutebook.core.database import db
 from minutebook.documents.models import Document
 from minutebook.meetings.models import Meeting, Participant
-from minutebook.meetings.permissions import MEETING_ID
+from minutebook.meetings.permissions import MEETING_ID, select_visible_meeting_ids
 from minutebook.minutes.models import MinutesVersion
 from minutebook.notes.models import Note
 from minutebook.notes.permissions import is_note_visible
@@ -97,12 +97,18 @@ def build_etag_statement(meeting_id: BindParameter[UUID], user_id: BindParameter
             for model in (AgendaItem, AgendaProposal, CarriedTask, Document, MinutesVersion)
         ),
     ).subquery()
-    return select(func.sum(func.hashtextextended(versions.c.version, 0)))
+    return select(cast(func.sum(func.hashtextextended(versions.c.version, 0)), Text))
 
 
-ETAG_STATEMENT = build_etag_statement(MEETING_ID, VIEWER.id)
+ETAG_STATEMENT = build_etag_statement(MEETING_ID, VIEWER.id).where(
+    select_visible_meeting_ids(VIEWER).filter_by(meeting_id=MEETING_ID).exists()
+)
 
 
-def compute_meeting_etag(meeting: Meeting, user: User) -> str:
-    """Call this before building the detail, so that the ETag is never newer than the body."""
-    return str(db.session.scalar(ETAG_STATEMENT, bind_viewer(user, meeting_id=meeting.id)))
+def compute_meeting_etag(meeting_id: UUID, user: User) -> str | None:
+    """Return None unless user sees the meeting.
+
+    Call this before building the detail, so that the ETag is never newer than the body.
+    """
+    etag: str | None = db.session.scalar(ETAG_STATEMENT, bind_viewer(user, meeting_id=meeting_id))
+    return etag

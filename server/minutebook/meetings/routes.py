@@ -43,9 +43,8 @@ def create_meeting(body: JsonObject) -> JsonObject:
     return build_meeting_detail(service.create_meeting(body, user), user)
 
 
-def get_meeting_etag(meeting_id: UUID) -> str:
-    user = get_current_user()
-    return compute_meeting_etag(get_visible_meeting(meeting_id, user), user)
+def get_meeting_etag(meeting_id: UUID) -> str | None:
+    return compute_meeting_etag(meeting_id, get_current_user())
 
 
 @blueprint.get("/meetings/<uuid:meeting_id>")

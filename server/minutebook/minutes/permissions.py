@@ -8,6 +8,7 @@ from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
 from minutebook.meetings.permissions import (
+    MEETING_ID,
     get_visible_meeting,
     is_organizer,
     select_visible_meeting_ids,
@@ -16,13 +17,14 @@ from minutebook.minutes.models import MinutesVersion
 
 # The versions that the meeting's participants can read.
 IS_PUBLISHED = MinutesVersion.sent_at.is_not(None) | MinutesVersion.approved_at.is_not(None)
+HAS_PUBLISHED = select(exists().where(MinutesVersion.meeting_id == MEETING_ID, IS_PUBLISHED))
 
 
 def can_read_minutes(meeting: Meeting, user: User) -> bool:
     if not meeting.finished_at:
         return False
-    is_published = exists().where(MinutesVersion.meeting_id == meeting.id, IS_PUBLISHED)
-    return is_organizer(meeting, user) or bool(db.session.scalar(select(is_published)))
+    parameters = {"meeting_id": meeting.id}
+    return is_organizer(meeting, user) or bool(db.session.scalar(HAS_PUBLISHED, parameters))
 
 
 def get_meeting_with_readable_minutes(meeting_id: UUID, user: User) -> Meeting:

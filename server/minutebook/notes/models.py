@@ -37,6 +37,7 @@ class Note(FieldTimestamps, Base):
     __tablename__ = "notes"
     __table_args__ = (
         Index(None, "meeting_id", "created_at"),
+        Index(None, "owner_email", postgresql_where="owner_email IS NOT NULL"),
         declare_search_index("notes"),
         CheckConstraint("kind <> 'task' OR owner_email IS NOT NULL", "task_has_owner"),
         CheckConstraint("NOT is_private OR kind = 'note'", "private_is_plain"),

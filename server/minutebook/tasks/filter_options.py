@@ -9,6 +9,7 @@ from minutebook.accounts.models import User
 from minutebook.accounts.people import select_person_by_email
 from minutebook.accounts.viewer import VIEWER, bind_viewer
 from minutebook.core.database import JsonObject, db
+from minutebook.core.planner import use_index_plans
 from minutebook.organizations.models import Category, Department, Project
 from minutebook.tasks.models import Task
 from minutebook.tasks.permissions import restrict_to_visible_tasks
@@ -56,4 +57,5 @@ FILTER_OPTIONS = select(
 
 
 def get_filter_options(user: User) -> JsonObject:
+    use_index_plans()
     return dict(db.session.execute(FILTER_OPTIONS, bind_viewer(user)).mappings().one())

@@ -30,6 +30,7 @@ from minutebook.core.pagination import (
     limit_to_page,
     select_page,
 )
+from minutebook.core.planner import use_index_plans
 from minutebook.tasks.models import ACTIVE_STATUSES, Task, TaskStatus
 from minutebook.tasks.permissions import is_task_visible, restrict_to_visible_tasks
 from minutebook.tasks.queries import select_task_rows
@@ -70,6 +71,7 @@ def list_tasks(user: User, query: JsonObject) -> JsonObject:
         is_descending=is_closed,
         has_cursor=bool(query["cursor"]),
     )
+    use_index_plans()
     page = fetch_page(select_task_page(filters, paging), paging, query, parameters)
     if page["items"]:
         return page | {"counts": page["items"][0]["counts"]}

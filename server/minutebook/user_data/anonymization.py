@@ -92,11 +92,10 @@ def anonymize_carried_tasks(user: User) -> None:
         recorded_owner == CARRIED_OWNER_NAME,
     )
     name = select_anonymous_name(CarriedTask.meeting_id)
-    run_update(
-        update(CarriedTask)
-        .where((recorded_owner == user.email) | is_current_owner)
-        .values(state_at_finish=replace_json_text(CarriedTask.state_at_finish, "owner", name))
-    )
+    state = replace_json_text(CarriedTask.state_at_finish, "owner", name)
+    # Joined by OR, the second condition would be evaluated for every carried task.
+    for condition in (recorded_owner == user.email, is_current_owner):
+        run_update(update(CarriedTask).where(condition).values(state_at_finish=state))
 
 
 def anonymize_notes(user: User) -> None:

@@ -10,6 +10,7 @@ from minutebook.accounts.models import User
 from minutebook.agenda.models import CarriedTask
 from minutebook.agenda_templates.models import Template
 from minutebook.core.database import Base, JsonObject, db
+from minutebook.core.planner import use_index_plans
 from minutebook.documents.models import Document
 from minutebook.meetings.models import Meeting, Participant
 from minutebook.meetings.permissions import select_visible_meeting_ids
@@ -69,6 +70,7 @@ def list_own_memberships(user: User) -> Sequence[Member]:
 
 def describe_deletion(user: User) -> JsonObject:
     """Return the values for DeletionPreviewSchema."""
+    use_index_plans()
     meeting_ids = select_deleted_meeting_ids(user)
     is_deleted = Meeting.id.in_(meeting_ids)
     is_kept = Meeting.id.in_(select_visible_meeting_ids(user)) & ~is_deleted
