@@ -72,8 +72,10 @@ test('three monthly board meetings in a chain', async ({ page, secondPage }) => 
     return followUp;
   }
 
-  async function approvePreviousMinutes() {
+  async function approvePreviousMinutes(expectedText: string) {
     await pressButton(page, 'Review and approve');
+    // A cached preview appears first, and the server refuses to approve an outdated one.
+    await expect(page.getByText(expectedText).last()).toBeVisible();
     await pressButton(page, 'Mark approved');
     await pressButton(page, 'Approve');
     await expect(page.getByText(/^Approved .*on /)).toBeVisible();
@@ -109,7 +111,7 @@ test('three monthly board meetings in a chain', async ({ page, secondPage }) => 
 
   await test.step('February approves them as corrected and takes up the deferred item', async () => {
     await addNotes(organizer, january, 'Finance', [{ text: 'The freeze ends in April.' }]);
-    await approvePreviousMinutes();
+    await approvePreviousMinutes('The freeze ends in April.');
     await finishAndSend();
     const { text } = await waitForEmail(june.email, /^Minutes: February/);
     expect(text).toMatch(/“January board meeting” .* were approved as corrected\./);
@@ -118,7 +120,7 @@ test('three monthly board meetings in a chain', async ({ page, secondPage }) => 
 
   await test.step('March approves February and still lists the open task', async () => {
     await createFollowUp('March board meeting', february.id);
-    await approvePreviousMinutes();
+    await approvePreviousMinutes('were approved as corrected');
     await finishAndSend();
     const { text } = await waitForEmail(june.email, /^Minutes: March/);
     expect(text).toMatch(/“February board meeting” .* were approved\./);
