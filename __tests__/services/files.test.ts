@@ -99,6 +99,14 @@ describe('openDocument', () => {
     );
   });
 
+  it('shares an export even when there is a viewer', async () => {
+    jest.mocked(startActivityAsync).mockResolvedValue({ resultCode: 0 });
+
+    await documents.openDocument({ ...REMOTE_DOCUMENT, isExport: true });
+
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('shares the download under its own name when there is no viewer', async () => {
     await documents.openDocument(REMOTE_DOCUMENT);
 

@@ -27,13 +27,14 @@ export const documents: DocumentService = {
     };
   },
 
-  async openDocument({ url, token, fileName, mimeType }) {
+  async openDocument({ url, token, fileName, mimeType, isExport }) {
     const file = prepareCacheFile(fileName);
     await File.downloadFileAsync(url, file, {
       headers: { Authorization: `Bearer ${token}` },
       idempotent: true,
     });
-    if (Platform.OS === 'android' && (await openInAndroidViewer(file, mimeType))) return;
+    const prefersViewer = Platform.OS === 'android' && !isExport;
+    if (prefersViewer && (await openInAndroidViewer(file, mimeType))) return;
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
 };

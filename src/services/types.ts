@@ -91,6 +91,8 @@ export interface RemoteDocument {
   readonly token: string;
   readonly fileName: string;
   readonly mimeType: string;
+  /** Always opens the share sheet, which can save the file; an Android viewer may not. */
+  readonly isExport?: boolean;
 }
 
 export interface DocumentService {

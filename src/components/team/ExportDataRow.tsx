@@ -24,6 +24,7 @@ export function ExportDataRow() {
       ...client.getDownloadRequest(getExportResource()),
       fileName: `minutebook-${today}.json`,
       mimeType: 'application/json',
+      isExport: true,
     }),
   );
 
