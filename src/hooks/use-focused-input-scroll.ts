@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import type { FocusEvent, ScrollViewProps } from 'react-native';
 
-// Keeps the field's frame and its error message in view too.
-const INPUT_MARGIN = 32;
+// Clears the field's error message, and the bottom inset that Screen leaves under the keyboard.
+const INPUT_MARGIN = 64;
 
 /**
  * Returns the props of a ScrollView or FlatList that the keyboard shrinks. iOS scrolls to an input

@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import type { Schemas } from '@/api/types';
 import { CATEGORY_ICONS } from '@/components/team/category-icons';
 import { CategoryNameInput } from '@/components/team/CategoryNameInput';
 import { EditableCategoryRow } from '@/components/team/EditableCategoryRow';
@@ -13,6 +15,7 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCategories } from '@/hooks/team/use-categories';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { useCurrentUser } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
@@ -26,6 +29,10 @@ export function CategoriesScreen({ route }: StackScreenProps<'Categories'>) {
   const { categories, canEdit, error, refresh } = list;
   const categoryCount = categories?.length ?? 0;
   const contentStyle = useScrollContentStyle('window');
+  const listRef = useRef<FlatList<Schemas['Category']>>(null);
+  const inputScrollProps = useFocusedInputScroll((offset) =>
+    listRef.current?.scrollToOffset({ offset, animated: false }),
+  );
 
   async function addCategory(name: string) {
     await list.createCategory(name);
@@ -48,6 +55,8 @@ export function CategoriesScreen({ route }: StackScreenProps<'Categories'>) {
     <Screen avoidsKeyboard>
       <HeaderBar title={t(`${kind}.title`)} />
       <FlatList
+        {...inputScrollProps}
+        ref={listRef}
         data={categories}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"

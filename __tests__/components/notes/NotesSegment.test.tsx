@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { Linking } from 'react-native';
+import { Linking, TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { buildAgendaItem, buildNote, buildTask, buildTaskNote } from '@tests/support/factories';
 import {
@@ -46,6 +47,15 @@ describe('the current item', () => {
     await pressButton('Add a note to “1. Report”');
 
     expect(getComposer()).toHaveProp('placeholder', 'Note on “Report”');
+  });
+
+  it('reopens a hidden keyboard from its empty row', async () => {
+    await renderNotes({ agendaItems, notes: [buildNote({ agendaItemId: REPORT.id })] });
+    screen.UNSAFE_getByType(TextInput).instance.isFocused.mockReturnValueOnce(true);
+
+    await pressButton('Add a note to “1. Report”');
+
+    expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('current');
   });
 
   it('becomes Other when it is deleted', async () => {

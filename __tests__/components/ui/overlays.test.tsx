@@ -98,8 +98,8 @@ it('runs a menu action on iOS only after the native dismissal', async () => {
 });
 
 it.each([
-  { inputTop: 300, expectedCalls: [[{ y: 180, animated: false }]] },
-  { inputTop: 100, expectedCalls: [] },
+  { inputTop: 300, expectedCalls: [[{ y: 212, animated: false }]] },
+  { inputTop: 50, expectedCalls: [] },
 ])(
   'reveals a focused input at inputTop=$inputTop only if the keyboard covers it',
   ({ inputTop, expectedCalls }) => {

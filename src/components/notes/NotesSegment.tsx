@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { Schemas } from '@/api/types';
 import { MAX_NOTES } from '@/constants/limits';
@@ -26,6 +27,13 @@ type Note = Schemas['Note'];
 interface NotesSegmentProps {
   readonly meeting: Schemas['Meeting'];
   readonly highlightedNoteId?: string;
+}
+
+/** Android's Back hides the keyboard but leaves the input focused, and then focus() does nothing. */
+function showKeyboard(input: TextInput): void {
+  if (input.isFocused() && !KeyboardController.isVisible())
+    KeyboardController.setFocusTo('current');
+  else input.focus();
 }
 
 export function NotesSegment({ meeting, highlightedNoteId }: NotesSegmentProps) {
@@ -86,7 +94,7 @@ export function NotesSegment({ meeting, highlightedNoteId }: NotesSegmentProps) 
       runAfterEditing(() => {
         selectItem(sectionId);
         // After an edit, the composer is mounted by the next render.
-        if (inputRef.current) inputRef.current.focus();
+        if (inputRef.current) showKeyboard(inputRef.current);
         else requestAnimationFrame(() => inputRef.current?.focus());
       }),
     [runAfterEditing, selectItem],
