@@ -40,6 +40,16 @@ describe('a new meeting', () => {
     expect(screen.getByRole('heading', { name: 'Meetings' })).toBeOnTheScreen();
   });
 
+  it('is listed after an offline restart that follows the save', async () => {
+    const { save, goOffline, restartApp } = await renderTitledForm();
+    await save();
+    await goOffline();
+
+    await restartApp({});
+
+    expect(screen.getByRole('button', { name: /AGM/ })).toBeOnTheScreen();
+  });
+
   it('is not saved without a title', async () => {
     const { save, getCreateBodies } = await renderMeetingForm();
 
@@ -200,7 +210,7 @@ describe('a follow-up', () => {
     return { previous, ...(await renderMeetingForm({ meetings: [previous], params })) };
   }
 
-  it('counts only the open task as carried over', async () => {
+  it('acceptance check 4: only the open task carries over', async () => {
     await renderFollowUpForm();
 
     expect(screen.getByText('Board meeting · 1 open task carries over')).toBeOnTheScreen();

@@ -4,6 +4,9 @@ import type { ApiClient } from './client';
 import { createResource } from './resource';
 import type { Schemas } from './types';
 
+/** The lists of the Meetings tab. */
+export const LIST_SCOPES = ['upcoming', 'past', 'drafts'] as const;
+
 export function getMeetingResource(meetingId: string) {
   return createResource('/meetings/{meetingId}', { path: { meetingId } });
 }

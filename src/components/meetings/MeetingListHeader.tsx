@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LIST_SCOPES } from '@/api/meetings';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SearchButton } from '@/components/ui/SearchField';
 import { createStyles } from '@/hooks/use-theme';
 import { joinDetails } from '@/utils/formatters';
-
-const LIST_SCOPES = ['upcoming', 'past', 'drafts'] as const;
 
 export type ListScope = (typeof LIST_SCOPES)[number];
 

@@ -4,13 +4,15 @@ import { useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/api-error';
-import { createMeeting, updateMeeting } from '@/api/meetings';
+import { createMeeting, getMeetingListResource, LIST_SCOPES, updateMeeting } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
+import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useErrorToast, useToast } from '@/hooks/use-toast';
 import type { StackNavigation } from '@/navigation/types';
+import { getToday } from '@/utils/calendar-date';
 import type { PrefillContext } from '@/utils/meeting-form/prefill';
 import { buildCreateBody, buildUpdateBody } from '@/utils/meeting-form/request-body';
 import { validateMeetingForm, type FormErrors } from '@/utils/meeting-form/validate';
@@ -40,6 +42,7 @@ export function useMeetingForm(
   const navigation = useNavigation<StackNavigation>();
   const client = useApiClient();
   const storeMeeting = useStoreMeeting();
+  const { refetch } = useSnapshots();
   const showToast = useToast();
   const showError = useErrorToast();
   // One id for every attempt, so that saving again after a timeout creates no second meeting.
@@ -71,6 +74,8 @@ export function useMeetingForm(
     storeMeeting(savedMeeting);
     // If the user has left during the request, navigating would remove another screen.
     if (!navigation.isFocused()) return;
+    // After an offline restart, the cached lists are the only way to the meeting.
+    for (const scope of LIST_SCOPES) void refetch(getMeetingListResource(scope, getToday()));
     allowLeaving();
     if (meeting) navigation.goBack();
     else navigation.replace('Meeting', { meetingId: savedMeeting.id });
