@@ -4,16 +4,28 @@ export interface PersonIdentity {
   readonly name?: string | null;
 }
 
-const WHITESPACE = /\s+/;
+const WORD_SEPARATOR = /[\s,]+/;
+const SURNAME_COMMA_GIVEN_NAME = /^((?:\p{Ll}{2,5} ){0,2}[^\s,]+), ?([^,()]+)$/u;
+const NAME_SUFFIX = /^(?:Jr|Sr|II|III|PhD|MD|Esq|Inc|Ltd|LLC)\.?$/i;
+const LEADING_HONORIFIC = /^(?:Mrs?|Ms|Miss|Mx|Dra?|Prof|Revd?|Cllr|Sra?|Mme|Sig|Dott)\.? +/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 export function getDisplayName(person: PersonIdentity): string {
   return person.name?.trim() || person.email;
 }
 
-/** Returns the first word of the name, or the local part of the address when there is no name. */
+/** Turns a directory name such as "Lind, Bo" into "Bo Lind", which reads correctly in a list. */
+export function putGivenNameFirst(name: string): string {
+  const [, surname, givenName] = SURNAME_COMMA_GIVEN_NAME.exec(name.trim()) ?? [];
+  return givenName && !NAME_SUFFIX.test(givenName) ? `${givenName} ${surname}` : name;
+}
+
+/** Returns the given name, or the local part of the address when there is no name. */
 export function getFirstName(person: PersonIdentity): string {
-  return person.name?.trim().split(WHITESPACE)[0] || person.email.split('@')[0] || person.email;
+  const name = putGivenNameFirst(person.name ?? '')
+    .trim()
+    .replace(LEADING_HONORIFIC, '');
+  return name.split(WORD_SEPARATOR)[0] || person.email.split('@')[0] || person.email;
 }
 
 export function getInitial(person: PersonIdentity): string {

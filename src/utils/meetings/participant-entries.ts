@@ -2,6 +2,7 @@ import type { Schemas } from '@/api/types';
 import { MAX_PERSON_NAME_LENGTH } from '@/constants/limits';
 import { foldText } from '@/utils/fold-text';
 import { parseParticipants } from '@/utils/parsers/participant-list/parse-participants';
+import { putGivenNameFirst } from '@/utils/person';
 import { truncateText } from '@/utils/truncate-text';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -33,10 +34,11 @@ export function mergeEntries(
   const contactNames = new Map(contacts.map(({ email, name }) => [email, name]));
   const entriesByEmail = new Map(entries.map((entry) => [entry.email, entry]));
   for (const addition of additions.filter(({ email }) => email !== organizerEmail)) {
-    const entry = entriesByEmail.get(addition.email) ?? addition;
-    const name = entry.name ?? addition.name ?? contactNames.get(entry.email);
-    entriesByEmail.set(entry.email, {
-      ...entry,
+    const entry = entriesByEmail.get(addition.email);
+    const addedName = addition.name && putGivenNameFirst(addition.name);
+    const name = entry?.name ?? addedName ?? contactNames.get(addition.email);
+    entriesByEmail.set(addition.email, {
+      ...(entry ?? addition),
       name: name ? truncateText(name, MAX_PERSON_NAME_LENGTH) : null,
     });
   }
