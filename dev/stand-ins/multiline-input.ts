@@ -1,7 +1,7 @@
 // react-native-web renders a multiline TextInput as a textarea that neither grows with its text nor
 // supports submitBehavior="submit".
 
-/** Presses the send button, which follows the input's frame in MessageInput. */
+/** Presses the send button, which follows the input's frame in MessageInput and EntryRow. */
 function submitOnReturn(event: KeyboardEvent): void {
   const { target } = event;
   const isReturn = event.key === 'Enter' && !event.shiftKey && !event.isComposing;

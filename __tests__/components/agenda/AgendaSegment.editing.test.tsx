@@ -9,7 +9,7 @@ import {
   renderAgenda,
 } from '@tests/support/agenda';
 import { findDialogButton } from '@tests/support/dialog';
-import { buildAgendaItem, buildNote } from '@tests/support/factories';
+import { buildAgendaItem, buildNote, buildParticipant } from '@tests/support/factories';
 import { runAndSettle } from '@tests/support/render-app';
 
 const SERVER_ERROR = { status: 500, code: 'internal_error' } as const;
@@ -33,6 +33,23 @@ describe('adding', () => {
 
     expect(meeting.agendaItems).toMatchObject([{ title: 'Budget', minutes: 10 }]);
     expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('');
+  });
+
+  it('offers a list that is pasted into the row for review', async () => {
+    await renderAgenda({ agendaItems: [] });
+
+    fireEvent.changeText(screen.getByLabelText('Add an item'), '1. Welcome\n2. Budget');
+
+    expect(await screen.findByLabelText('Your list')).toHaveDisplayValue('1. Welcome\n2. Budget');
+  });
+
+  it('reads a participant’s name as the presenter', async () => {
+    const participants = [buildParticipant({ name: 'Tomás Ruiz' })];
+    const { meeting } = await renderAgenda({ agendaItems: [], participants });
+
+    await enterItem('Roof – Tomas');
+
+    expect(meeting.agendaItems).toMatchObject([{ title: 'Roof', presenter: 'Tomas' }]);
   });
 
   it('shows items at once and sends them one at a time', async () => {

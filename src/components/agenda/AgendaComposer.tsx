@@ -9,8 +9,9 @@ import { ItemComposer } from './ItemComposer';
 interface AgendaComposerProps {
   readonly meetingId: string;
   readonly editor: ItemEditor;
+  readonly participantNames: readonly string[];
   readonly onFocusChange: (isFocused: boolean) => void;
-  readonly onPaste: () => void;
+  readonly onPaste: (text: string) => void;
 }
 
 /** ItemComposer with a stored draft. Holding the draft here keeps typing from rendering the list. */

@@ -44,6 +44,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
     edit: isEditable ? storedEdit : null,
     setEdit: (edit) => storeEdit(edit ?? undefined),
   });
+  const participantNames = meeting.participants.flatMap(({ name }) => name ?? []);
   const startOffsets = listStartOffsets(items);
 
   /** An item that follows one without a duration has no start time of its own. */
@@ -90,6 +91,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
         editor={editor}
         renderItem={renderItem}
         hasPresenters
+        participantNames={participantNames}
         hasComposer={canEdit}
         highlightedItemId={highlightedItemId}
         onRefresh={() => refetch(getMeetingResource(meetingId))}
@@ -106,7 +108,14 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
         }
         renderFooter={(callbacks) => (
           <>
-            {canEdit && <AgendaComposer meetingId={meetingId} editor={editor} {...callbacks} />}
+            {canEdit && (
+              <AgendaComposer
+                meetingId={meetingId}
+                editor={editor}
+                participantNames={participantNames}
+                {...callbacks}
+              />
+            )}
             <FailedChangeList
               changes={failedChanges}
               canRetry={isEditable}

@@ -60,6 +60,8 @@ export function EntryRow(props: EntryRowProps) {
             <View style={styles.input}>
               <Input
                 isInline
+                // A single-line input would drop the line breaks of a pasted list.
+                multiline
                 label={label}
                 value={text}
                 placeholder={isFocused ? example : label}

@@ -13,10 +13,11 @@ import { EntryRow } from './EntryRow';
 interface ItemComposerProps {
   readonly editor: ItemEditor;
   readonly hasPresenters: boolean;
+  readonly participantNames?: readonly string[];
   readonly text: string;
   readonly onChangeText: (text: string) => void;
   readonly onFocusChange: (isFocused: boolean) => void;
-  readonly onPaste: () => void;
+  readonly onPaste: (text: string) => void;
   readonly disabledReason?: string;
 }
 
@@ -24,6 +25,7 @@ interface ItemComposerProps {
 export function ItemComposer({
   editor,
   hasPresenters,
+  participantNames,
   text,
   onChangeText,
   onFocusChange,
@@ -31,9 +33,15 @@ export function ItemComposer({
   disabledReason,
 }: ItemComposerProps) {
   const { t } = useTranslation(['agenda', 'errors']);
-  const input = parseItemLine(text, hasPresenters);
+  const input = parseItemLine(text, hasPresenters, participantNames);
   const error = useItemErrorMessage(text.trim() ? validateItemInput(input) : null);
   const itemCount = editor.items.length;
+
+  function handleChangeText(newText: string) {
+    const isList = newText.trim().includes('\n');
+    if (isList) onPaste(newText);
+    onChangeText(isList ? '' : newText.replaceAll('\n', ''));
+  }
 
   function handleSubmit() {
     editor.addItems([input]);
@@ -57,7 +65,7 @@ export function ItemComposer({
         disabledReason={
           itemCount < MAX_AGENDA_ITEMS ? disabledReason : t('errors:agenda_item_limit')
         }
-        onChangeText={onChangeText}
+        onChangeText={handleChangeText}
         onSubmit={handleSubmit}
         onFocusChange={handleFocusChange}
         secondaryAction={
@@ -66,7 +74,7 @@ export function ItemComposer({
             size="compact"
             icon="content-paste"
             label={t('paste.title')}
-            onPress={onPaste}
+            onPress={() => onPaste('')}
           />
         }
       />

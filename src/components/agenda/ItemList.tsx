@@ -20,7 +20,8 @@ type AgendaItem = Schemas['AgendaItem'];
 interface FooterCallbacks {
   /** Reports an entry row's focus, so that the list keeps it above the keyboard. */
   readonly onFocusChange: (isFocused: boolean) => void;
-  readonly onPaste: () => void;
+  /** Opens the paste sheet with `text` in it. */
+  readonly onPaste: (text: string) => void;
 }
 
 interface ItemListProps {
@@ -30,6 +31,7 @@ interface ItemListProps {
   readonly header: ReactElement;
   readonly renderFooter: (callbacks: FooterCallbacks) => ReactElement;
   readonly hasPresenters: boolean;
+  readonly participantNames?: readonly string[];
   /** Whether the footer begins with an ItemComposer, which closes the card. */
   readonly hasComposer: boolean;
   readonly highlightedItemId?: string;
@@ -43,6 +45,7 @@ export function ItemList({
   header,
   renderFooter,
   hasPresenters,
+  participantNames,
   hasComposer,
   highlightedItemId,
   onRefresh,
@@ -51,6 +54,7 @@ export function ItemList({
   const contentStyle = useScrollContentStyle('bar');
   const { items, edit } = editor;
   const [isPasting, setIsPasting] = useState(false);
+  const [pastedText, setPastedText] = useState('');
   const { dragProps, isDragging } = useDragGesture();
   const { listRef, scrollProps, setComposerFocused } = useItemListScroll<AgendaItem>({
     editedIndex: items.findIndex(({ id }) => id === edit?.itemId),
@@ -89,13 +93,19 @@ export function ItemList({
         ListHeaderComponent={header}
         ListFooterComponent={renderFooter({
           onFocusChange: setComposerFocused,
-          onPaste: () => setIsPasting(true),
+          onPaste: (text) => {
+            setPastedText(text);
+            setIsPasting(true);
+          },
         })}
       />
       {/* A sibling of the list, because the sheet contains a virtualized list of its own. */}
       <PasteSheet
         isVisible={isPasting}
         hasPresenters={hasPresenters}
+        participantNames={participantNames}
+        text={pastedText}
+        onChangeText={setPastedText}
         capacity={MAX_AGENDA_ITEMS - items.length}
         onAdd={editor.addItems}
         onClose={() => setIsPasting(false)}

@@ -19,6 +19,9 @@ import { PastedItemList, type PastedItem } from './PastedItemList';
 
 interface PasteSheetProps extends ModalProps {
   readonly hasPresenters: boolean;
+  readonly participantNames?: readonly string[];
+  readonly text: string;
+  readonly onChangeText: (text: string) => void;
   /** The number of items that can still be added. */
   readonly capacity: number;
   readonly onAdd: (inputs: readonly ItemInput[]) => void;
@@ -27,6 +30,9 @@ interface PasteSheetProps extends ModalProps {
 /** Takes a pasted list, then shows its items for correction. */
 export function PasteSheet({
   hasPresenters,
+  participantNames,
+  text,
+  onChangeText,
   capacity,
   onAdd,
   isVisible,
@@ -34,7 +40,6 @@ export function PasteSheet({
 }: PasteSheetProps) {
   const { t } = useTranslation(['agenda', 'common']);
   const confirmDiscard = useConfirmDiscard();
-  const [text, setText] = useState('');
   const [parseError, setParseError] = useState<string | null>(null);
   const [items, setItems] = useState<readonly PastedItem[]>([]);
   const lengthError = useLengthError(text, MAX_PASTED_TEXT_LENGTH);
@@ -42,12 +47,12 @@ export function PasteSheet({
   const invalidIndex = items.findIndex((item) => validateItemInput(item) !== null);
 
   function changeText(newText: string) {
-    setText(newText);
+    onChangeText(newText);
     setParseError(null);
   }
 
   function reviewItems() {
-    const inputs = parseItemInputs(text, hasPresenters);
+    const inputs = parseItemInputs(text, hasPresenters, participantNames);
     const found = inputs.length;
     if (found === 0) setParseError(t('paste.noItems'));
     else if (found > capacity) {

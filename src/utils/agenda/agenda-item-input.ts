@@ -52,8 +52,12 @@ export function validateItemInput(input: ItemInput): ItemInputError | null {
 }
 
 /** Without `hasPresenters`, as in a template, a recognized presenter is kept in the title. */
-export function parseItemInputs(text: string, hasPresenters: boolean): ItemInput[] {
-  return parseAgenda(text).map((item) =>
+export function parseItemInputs(
+  text: string,
+  hasPresenters: boolean,
+  participantNames?: readonly string[],
+): ItemInput[] {
+  return parseAgenda(text, participantNames).map((item) =>
     hasPresenters || !item.presenter
       ? toItemInput(item)
       : toItemInput({ ...item, title: `${item.title} (${item.presenter})`, presenter: null }),
@@ -61,8 +65,12 @@ export function parseItemInputs(text: string, hasPresenters: boolean): ItemInput
 }
 
 /** Parses one typed line, such as "Budget (10 min)". Any other line is a title as it stands. */
-export function parseItemLine(text: string, hasPresenters: boolean): ItemInput {
-  const [input, ...otherInputs] = parseItemInputs(text, hasPresenters);
+export function parseItemLine(
+  text: string,
+  hasPresenters: boolean,
+  participantNames?: readonly string[],
+): ItemInput {
+  const [input, ...otherInputs] = parseItemInputs(text, hasPresenters, participantNames);
   return input && otherInputs.length === 0 ? input : { title: text, presenter: '', minutes: '' };
 }
 

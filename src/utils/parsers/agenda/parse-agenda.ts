@@ -13,8 +13,11 @@ export type { ParsedAgendaItem };
  * Parse a pasted agenda into a flat list of items in source order. Text that is not clearly a list
  * marker, a time, a duration or a presenter stays in the title.
  */
-export function parseAgenda(text: string): ParsedAgendaItem[] {
+export function parseAgenda(
+  text: string,
+  participantNames: readonly string[] = [],
+): ParsedAgendaItem[] {
   const lines = removeHeadings(parseListLines(splitAgendaLines(text)));
   const rows = mergeDetailRows(parseAgendaRows(lines));
-  return extractPresenters(extractTimings(rows));
+  return extractPresenters(extractTimings(rows), participantNames);
 }

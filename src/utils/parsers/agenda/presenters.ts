@@ -1,3 +1,5 @@
+import { foldText } from '@/utils/fold-text';
+
 import { hasKnownPerson, isPersonList } from './person-names';
 import type { ParsedAgendaItem } from './types';
 
@@ -26,7 +28,11 @@ export function parsePresenterLabel(text: string): string | null {
 }
 
 /** Move presenters out of the titles. An unknown name needs evidence from the other items. */
-export function extractPresenters(items: readonly ParsedAgendaItem[]): ParsedAgendaItem[] {
+export function extractPresenters(
+  items: readonly ParsedAgendaItem[],
+  participantNames: readonly string[],
+): ParsedAgendaItem[] {
+  const participantGivenNames = new Set(participantNames.map(foldFirstWord));
   const candidates = items.map((item) => (item.presenter ? null : findCandidate(item.title)));
   const foundCandidates = candidates.filter((candidate) => candidate !== null);
   const certainPatterns = new Set(
@@ -40,9 +46,14 @@ export function extractPresenters(items: readonly ParsedAgendaItem[]): ParsedAge
     const hasEvidence =
       isPresenterUsual &&
       (certainPatterns.has(candidate.pattern) || (isFullName(candidate) && fullNameCount > 1));
-    if (!candidate.isCertain && !hasEvidence) return item;
+    const isParticipant = participantGivenNames.has(foldFirstWord(candidate.presenter));
+    if (!candidate.isCertain && !isParticipant && !hasEvidence) return item;
     return { ...item, title: candidate.title, presenter: candidate.presenter };
   });
+}
+
+function foldFirstWord(name: string): string | undefined {
+  return foldText(name).split(' ')[0];
 }
 
 function isFullName({ presenter }: PresenterCandidate): boolean {
