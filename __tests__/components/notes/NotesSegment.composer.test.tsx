@@ -54,6 +54,14 @@ describe('adding', () => {
     expect(screen.getByText('Note on “Spring fair”')).toBeOnTheScreen();
   });
 
+  it('reads a typed "Decision:" as the kind', async () => {
+    const { listBodies } = await renderNotes();
+
+    await addNote('decision: Doors open at 18:30');
+
+    expect(listBodies('put')).toMatchObject([{ kind: 'decision', text: 'Doors open at 18:30' }]);
+  });
+
   it('returns to the Note kind after a decision', async () => {
     const { listBodies } = await renderNotes();
     await pressControl('radio', 'Decision');

@@ -12,7 +12,7 @@ import { useTaskParser } from '@/hooks/notes/use-task-parser';
 import { useLengthError } from '@/hooks/use-length-error';
 import type { NewNote } from '@/sync/note-mutations';
 import { joinDetails } from '@/utils/formatters';
-import { resolveTask, type NoteDraft } from '@/utils/notes/note-draft';
+import { removeLabel, resolveTask, type NoteDraft } from '@/utils/notes/note-draft';
 import { truncateText } from '@/utils/truncate-text';
 
 import { KindControl } from './KindControl';
@@ -58,11 +58,16 @@ export const NoteComposer = memo(function NoteComposer({
     [parseTask, text, kind, isPrivate],
   );
   const task = resolveTask(draft, parsedTask);
-  const savedText = kind === 'task' ? task.text : text.trim();
+  // The minutes put "Decision:" before a decision, so a typed label is not saved.
+  const decisionText = removeLabel(text, t('kind.decision'));
+  const savedText = { note: text.trim(), decision: decisionText || text.trim(), task: task.text }[
+    kind
+  ];
 
   function changeText(newText: string) {
     if (text === '') onWrite();
-    changeDraft({ text: newText });
+    const isLabelNew = decisionText === null && removeLabel(newText, t('kind.decision')) !== null;
+    changeDraft({ text: newText, ...(isLabelNew && !isPrivate && { kind: 'decision' }) });
   }
 
   function changeAndFocus(changes: Partial<NoteDraft>) {

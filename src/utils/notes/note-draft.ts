@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import type { CalendarDate } from '@/utils/calendar-date';
+import { foldText } from '@/utils/fold-text';
 
 type Note = Schemas['Note'];
 
@@ -46,6 +47,14 @@ export function resolveTask(draft: TaskDraft, parsedTask: ParsedTask | null): Pa
     (parsedTask.owner === null || parsedTask.owner.email === owner?.email) &&
     (parsedTask.dueDate === null || parsedTask.dueDate === dueDate);
   return { text: usesParsedTitle ? parsedTask.text : draft.text.trim(), owner, dueDate };
+}
+
+/** Returns what follows a typed label such as "Decision:", or null when `text` has no such label. */
+export function removeLabel(text: string, label: string): string | null {
+  const [head = '', ...rest] = text.split(':');
+  return rest.length > 0 && foldText(head.trim()) === foldText(label)
+    ? rest.join(':').trim()
+    : null;
 }
 
 /** Puts a draft that could not be stored back in front of whatever has been typed since. */
