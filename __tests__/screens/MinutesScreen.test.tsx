@@ -119,7 +119,7 @@ describe('summary', () => {
 });
 
 describe('sending', () => {
-  it('sends the previewed minutes and shows the result (acceptance check 7)', async () => {
+  it('acceptance check 7: sends the previewed minutes and shows the result', async () => {
     const { server, press } = await renderMinutes();
     server.on('get', '/meetings/{meetingId}/deliveries', () => ({
       items: [buildDelivery(), buildDelivery({ name: 'June Park' })],

@@ -132,7 +132,7 @@ describe('fields', () => {
 });
 
 describe('comments', () => {
-  it('shows a change made by email on the next poll (acceptance check 8)', async () => {
+  it('acceptance check 8: shows a change made by email on the next poll', async () => {
     const { server, task } = await renderTask();
     server.records.tasks[0].status = 'done';
     server.records.comments[task.id] = [buildComment({ author: SAM, via: 'email' })];

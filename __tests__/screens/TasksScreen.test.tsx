@@ -118,7 +118,7 @@ describe('filters', () => {
     expect(listTaskTitles()).toEqual(['Hire a band']);
   });
 
-  it('lists the task of a task note under its owner (acceptance check 5)', async () => {
+  it('acceptance check 5: lists the task of a task note under its owner', async () => {
     const { task, note } = buildTaskNote({ owner: { email: 'x@test.example', name: null } });
     const meetings = [buildMeeting({ tasks: [task], notes: [note] })];
     const app = await renderApp({ route: 'Tasks', meetings, tasks: [buildTask({ title: 'Own' })] });

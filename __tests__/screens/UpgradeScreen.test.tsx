@@ -20,7 +20,7 @@ function queryButton(name: string) {
   return screen.queryByRole('button', { name });
 }
 
-it('opens instead of the meeting form for a free account', async () => {
+it('acceptance check 1: opens instead of the meeting form for a free account', async () => {
   const { user } = await renderApp({ server: createAccountServer() });
 
   await pressButton(user, 'New meeting');
@@ -30,9 +30,9 @@ it('opens instead of the meeting form for a free account', async () => {
 });
 
 it.each([
-  [START_TRIAL, 'trial'],
-  ['Buy Pro', 'pro'],
-])('continues to the meeting form after "%s"', async (buttonName, expectedPlan) => {
+  ['acceptance check 2: the trial', START_TRIAL, 'trial'],
+  ['a purchase', 'Buy Pro', 'pro'],
+])('%s continues to the meeting form', async (_, buttonName, expectedPlan) => {
   const { user, getStores } = await renderUpgrade();
 
   await pressButton(user, buttonName);
