@@ -1,4 +1,4 @@
-/** Build an argument for parseCalendarEvent: a one-hour iOS event without attendees. */
+/** Builds an argument for parseCalendarEvent: a one-hour iOS event without attendees. */
 export function buildCalendarInput(eventOverrides = {}, inputOverrides = {}) {
   return {
     platform: 'ios',

@@ -1,6 +1,6 @@
 import { FakeDatePicker } from './FakeDatePicker';
 
-/** Services whose functions are all `jest.fn`, each resolving to its least eventful result. */
+/** Services whose functions are all `jest.fn`, each resolving to a default result. */
 export function createFakeServices() {
   return {
     apiBaseUrl: 'https://api.test.example',

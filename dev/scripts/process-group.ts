@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-// The server logs every request at this level, which would bury warnings and test results.
+// The server logs every request at this level, which would obscure warnings and test results.
 const INFO_LOG_LINE = / INFO /;
 
 export interface Command {

@@ -14,7 +14,7 @@ export function getDeliveriesResource(meetingId: string, kind: Schemas['Delivery
   });
 }
 
-/** email is the participant's corrected address. */
+/** `email` is the participant's corrected address. */
 export function retryDelivery(client: ApiClient, path: DeliveryPath, email?: string) {
   const options = { path, body: { email } };
   return client.request('post', '/meetings/{meetingId}/deliveries/{deliveryId}/retry', options);

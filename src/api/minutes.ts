@@ -39,7 +39,7 @@ export function fetchVersionPrintout(client: ApiClient, versionId: string) {
   return client.request('get', '/minutes-versions/{versionId}/printout', { path: { versionId } });
 }
 
-/** meetingId is the follow-up that approves them. */
+/** `meetingId` is the follow-up that approves them. */
 export function approvePreviousMinutes(client: ApiClient, meetingId: string, fingerprint: string) {
   const options = { path: { meetingId }, body: { fingerprint } };
   return client.request('post', '/meetings/{meetingId}/approval', options);

@@ -1,4 +1,5 @@
 import { ApiError } from '@/api/api-error';
+import { fetchSubscription, requestTrial, submitReceipt } from '@/api/billing';
 import type { ApiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
 
@@ -26,14 +27,14 @@ export function createBillingService(
   purchaseClient: PurchaseClient | null,
 ): BillingService {
   async function getPlan(): Promise<Subscription> {
-    const subscription = await client.request('get', '/billing/plan');
+    const subscription = await fetchSubscription(client);
     const isPurchaseAvailable = subscription.isPurchaseAvailable && purchaseClient !== null;
     return { ...subscription, isPurchaseAvailable };
   }
 
   async function startTrial(): Promise<UpgradeResult> {
     try {
-      return { status: 'upgraded', subscription: await client.request('post', '/billing/trial') };
+      return { status: 'upgraded', subscription: await requestTrial(client) };
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'trial_already_used')) throw error;
       // An earlier request whose response was lost may have started the trial.
@@ -46,8 +47,7 @@ export function createBillingService(
   async function redeemReceipt(result: RestoreResult | undefined): Promise<UpgradeResult> {
     if (result?.status !== 'purchased') return result ?? { status: 'failed' };
     try {
-      const body = { receipt: result.receipt };
-      const subscription = await client.request('post', '/billing/receipts', { body });
+      const subscription = await submitReceipt(client, result.receipt);
       return { status: 'upgraded', subscription };
     } catch (error) {
       if (!(error instanceof ApiError) || error.code === 'invalid_receipt') throw error;

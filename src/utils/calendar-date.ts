@@ -3,12 +3,12 @@ import { addDays, differenceInCalendarDays, lightFormat, parseISO } from 'date-f
 /** A date without a time or a time zone, as `YYYY-MM-DD`. String order is chronological order. */
 export type CalendarDate = string;
 
-/** Return the date on which `date` falls in the device's time zone. */
+/** Returns the date on which `date` falls in the device's time zone. */
 export function toCalendarDate(date: Date): CalendarDate {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
-/** Return the start of `calendarDate` in the device's time zone; `new Date(string)` would use UTC. */
+/** Returns the start of `calendarDate` in the device's time zone; `new Date(string)` would use UTC. */
 export function toLocalDate(calendarDate: CalendarDate): Date {
   return parseISO(calendarDate);
 }
@@ -21,7 +21,7 @@ export function addCalendarDays(calendarDate: CalendarDate, dayCount: number): C
   return toCalendarDate(addDays(toLocalDate(calendarDate), dayCount));
 }
 
-/** Return the number of days from `start` to `end`, negative when `end` is earlier. */
+/** Returns the number of days from `start` to `end`, negative when `end` is earlier. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
   return differenceInCalendarDays(toLocalDate(end), toLocalDate(start));
 }

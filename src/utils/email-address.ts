@@ -11,7 +11,7 @@ const FINAL_LETTER = /[\p{L}\p{M}]$/u;
 // The special-use names that the server's email-validator package rejects.
 const RESERVED_TOP_LEVEL_DOMAIN = /\.(?:arpa|invalid|local|localhost|onion|test)$/;
 
-/** Return the form in which the API stores and compares `address`. */
+/** Returns the form in which the API stores and compares `address`. */
 export function normalizeEmailAddress(address: string): string {
   return removeInvisibleCharacters(address)
     .replace(ZERO_WIDTH_JOINERS, '')
@@ -21,7 +21,7 @@ export function normalizeEmailAddress(address: string): string {
     .toLowerCase();
 }
 
-/** Check the syntax of `address` after normalization. */
+/** Checks the syntax of `address` after normalization. */
 export function isValidEmailAddress(address: string): boolean {
   const normalizedAddress = normalizeEmailAddress(address);
   if (normalizedAddress.length > MAX_EMAIL_LENGTH) return false;

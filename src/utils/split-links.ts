@@ -9,7 +9,7 @@ const linkDetector = new LinkifyIt().add('ftp:', null).add('//', null);
 // Common top-level domains that are missing from linkify-it's default list.
 linkDetector.tlds(['app', 'church', 'club', 'dev', 'example', 'online', 'school'], true);
 
-/** Split `text` into consecutive segments whose texts concatenate to `text`. */
+/** Splits `text` into consecutive segments whose texts concatenate to `text`. */
 export function splitLinks(text: string): TextSegment[] {
   const segments: TextSegment[] = [];
   let offset = 0;
@@ -26,4 +26,8 @@ export function splitLinks(text: string): TextSegment[] {
   }
   segments.push({ kind: 'plain', text: text.slice(offset) });
   return segments.filter((segment) => segment.text !== '');
+}
+
+export function findWebLinks(text: string): string[] {
+  return splitLinks(text).flatMap((segment) => (segment.kind === 'web' ? segment.url : []));
 }

@@ -16,3 +16,8 @@ export function joinLines(text: string): string {
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '');
 }
+
+/** Orders by UTF-16 code unit, so the result does not depend on the device's locale. */
+export function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}

@@ -8,6 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_PERSON_NAME_LENGTH } from '@/constants/limits';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useConfirmDiscard } from '@/hooks/use-discard-guard';
+import { useLengthError } from '@/hooks/use-length-error';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
 import type { ParticipantEntry } from '@/utils/meetings/participant-entries';
 
@@ -80,11 +81,11 @@ function ParticipantForm({
   }
 
   const emailError = getEmailError();
-  const isNameTooLong = name.trim().length > MAX_PERSON_NAME_LENGTH;
+  const nameError = useLengthError(name, MAX_PERSON_NAME_LENGTH);
 
   const save = useAsyncAction(async () => {
     setIsSubmitted(true);
-    if (emailError || isNameTooLong) return;
+    if (emailError || nameError) return;
     await onSave({
       id: participant.id,
       email,
@@ -102,7 +103,7 @@ function ParticipantForm({
         onChangeText={(text) => onEdit({ name: text })}
         editable={!hasAccountName}
         hint={hasAccountName ? t('participant.accountName') : undefined}
-        error={isNameTooLong ? t('common:tooLong', { limit: MAX_PERSON_NAME_LENGTH }) : null}
+        error={nameError}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"

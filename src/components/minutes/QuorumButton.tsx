@@ -9,6 +9,7 @@ import { MAX_PARTICIPANTS } from '@/constants/limits';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useApiClient } from '@/hooks/use-api-client';
+import { validateInteger } from '@/utils/meeting-form/validate';
 
 export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const { t } = useTranslation('minutes');
@@ -19,9 +20,8 @@ export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting']
   const label = t(meeting.quorum ? 'quorum.change' : 'quorum.set');
 
   function validateQuorum(text: string): string | null {
-    const quorum = Number(text);
-    const isValid = Number.isInteger(quorum) && quorum >= 1 && quorum <= MAX_PARTICIPANTS;
-    return text === '' || isValid ? null : t('quorum.invalid', { limit: MAX_PARTICIPANTS });
+    const isValid = text === '' || validateInteger(text, 1, MAX_PARTICIPANTS) === null;
+    return isValid ? null : t('quorum.invalid', { limit: MAX_PARTICIPANTS });
   }
 
   async function saveQuorum(text: string) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
 import { SearchField } from '@/components/ui/SearchField';
-import { foldText } from '@/utils/fold-text';
+import { createTextMatcher } from '@/utils/fold-text';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 10;
 
@@ -29,11 +29,9 @@ export function FilterChip<Value extends string>({
   const { t } = useTranslation('tasks');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [query, setQuery] = useState('');
-  const foldedQuery = foldText(query.trim());
-  const listedOptions: readonly SheetOption<Value | null>[] = foldedQuery
-    ? options.filter(({ label, description = '' }) =>
-        foldText(`${label} ${description}`).includes(foldedQuery),
-      )
+  const isMatch = createTextMatcher(query);
+  const listedOptions: readonly SheetOption<Value | null>[] = query.trim()
+    ? options.filter(({ label, description = '' }) => isMatch(`${label} ${description}`))
     : [{ value: null, label: defaultLabel }, ...options];
 
   return (

@@ -15,7 +15,7 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextField } from '@/components/ui/TextField';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useTemplateForm } from '@/hooks/templates/use-template-form';
 import { useItemSummary, useSaveTemplate } from '@/hooks/templates/use-templates';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -31,9 +31,9 @@ interface TemplateFormProps {
 
 export function TemplateForm({ template, isNew }: TemplateFormProps) {
   const styles = useStyles();
-  const { t } = useTranslation(['templates', 'common']);
+  const { t } = useTranslation('templates');
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const saveTemplate = useSaveTemplate();
   const summarizeItems = useItemSummary();
   const form = useTemplateForm(template, isNew);
@@ -59,7 +59,7 @@ export function TemplateForm({ template, isNew }: TemplateFormProps) {
           <Button
             label={t('save')}
             isLoading={save.isPending}
-            disabledReason={isOnline ? undefined : t('common:needsConnection')}
+            disabledReason={offlineReason}
             onPress={save.run}
           />
         </BottomBar>

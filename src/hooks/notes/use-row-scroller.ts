@@ -37,7 +37,7 @@ export function useRowScroller<Row extends { key: string }>(initialTarget: Scrol
     const maxTop = Math.max(0, viewportHeight - row.height - 2 * ROW_MARGIN);
     const viewPosition = VIEW_POSITIONS[target.alignment];
 
-    const placeRow = (viewportTop: number) =>
+    const positionRow = (viewportTop: number) =>
       list.scrollToOffset({ offset: Math.max(0, row.contentTop - viewportTop), animated: false });
 
     const isDistant = row.viewportTop < -viewportHeight || row.viewportTop > 2 * viewportHeight;
@@ -54,11 +54,11 @@ export function useRowScroller<Row extends { key: string }>(initialTarget: Scrol
     }
     if (!isJumpingRef.current) targetRef.current = null;
     if (isJumpingRef.current || target.alignment !== 'nearest') {
-      placeRow(ROW_MARGIN + maxTop * viewPosition);
+      positionRow(ROW_MARGIN + maxTop * viewPosition);
     } else if (row.viewportTop < 0) {
-      placeRow(ROW_MARGIN);
+      positionRow(ROW_MARGIN);
     } else if (row.viewportTop > ROW_MARGIN + maxTop) {
-      placeRow(ROW_MARGIN + maxTop);
+      positionRow(ROW_MARGIN + maxTop);
     }
   }, []);
 

@@ -1,11 +1,10 @@
-import { foldText } from '@/utils/fold-text';
+import { createTextMatcher } from '@/utils/fold-text';
 
 const MAX_SUGGESTION_COUNT = 12;
 
 /** Returns the names that contain `typedText`, or none once it is a complete name. */
 export function suggestPresenters(names: readonly string[], typedText: string): string[] {
   if (names.includes(typedText)) return [];
-  const query = foldText(typedText.trim());
-  const matches = [...new Set(names)].filter((name) => foldText(name).includes(query));
+  const matches = [...new Set(names)].filter(createTextMatcher(typedText));
   return matches.slice(0, MAX_SUGGESTION_COUNT);
 }

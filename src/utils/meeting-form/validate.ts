@@ -5,7 +5,7 @@ import {
   MAX_PARTICIPANTS,
   MAX_VIDEO_LINK_LENGTH,
 } from '@/constants/limits';
-import { splitLinks } from '@/utils/split-links';
+import { findWebLinks } from '@/utils/split-links';
 import { countCharacters } from '@/utils/text';
 
 import type { MeetingFormValues } from './values';
@@ -40,10 +40,7 @@ export function validateInteger(text: string, minimum: number, maximum: number):
 
 /** Returns the first web link in `text`, which can be a pasted invitation or lack its scheme. */
 export function extractWebLink(text: string): string | null {
-  const [url] = splitLinks(text).flatMap((segment) =>
-    segment.kind === 'web' ? [segment.url] : [],
-  );
-  return url ?? null;
+  return findWebLinks(text)[0] ?? null;
 }
 
 function validateLength(text: string, limit: number): FieldError | null {

@@ -1,9 +1,7 @@
 import type { Schemas } from '@/api/types';
-import { getDefaultStart } from '@/utils/meetings/meeting-times';
+import { DEFAULT_MEETING_MINUTES, getDefaultStart } from '@/utils/meetings/meeting-times';
 import type { ParticipantEntry } from '@/utils/meetings/participant-entries';
 import type { ParsedAgendaItem } from '@/utils/parsers/agenda/parse-agenda';
-
-const DEFAULT_DURATION_MINUTES = 60;
 
 export interface FollowUpSource {
   readonly kind: 'followUp';
@@ -51,7 +49,7 @@ export function createBlankValues(organizationId: string, now: Date): MeetingFor
     organizationId,
     title: '',
     startsAt: getDefaultStart(now),
-    durationMin: DEFAULT_DURATION_MINUTES,
+    durationMin: DEFAULT_MEETING_MINUTES,
     isStartChosen: false,
     isDurationChosen: false,
     location: '',

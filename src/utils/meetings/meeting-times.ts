@@ -11,6 +11,7 @@ import { daysInWeek, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Schemas } from '@/api/types';
 
+export const DEFAULT_MEETING_MINUTES = 60;
 const NOTES_LEAD_MINUTES = 30;
 const NOTES_OVERRUN_MINUTES = 15;
 

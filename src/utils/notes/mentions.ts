@@ -5,8 +5,8 @@ import {
   findMentionSigns,
   listDisplayNames,
   matchName,
-  type Person,
 } from '@/utils/parsers/task-text/name-index';
+import type { PersonIdentity } from '@/utils/person';
 
 export interface MentionQuery {
   /** The text between the `@` and the cursor. */
@@ -21,7 +21,7 @@ export interface MentionQuery {
 const QUERY = /^(?:\S+(?: \S+)?)?$/;
 const REST_OF_WORD = /^(?:[.'’@_+-]?[\p{L}\p{M}\p{N}])*/u;
 
-/** Return the mention that is being typed at `cursorIndex`, or null when there is none. */
+/** Returns the mention that is being typed at `cursorIndex`, or null when there is none. */
 export function findMentionQuery(text: string, cursorIndex: number): MentionQuery | null {
   const start = findMentionSigns(text.slice(0, cursorIndex)).pop();
   if (start === undefined) return null;
@@ -31,8 +31,11 @@ export function findMentionQuery(text: string, cursorIndex: number): MentionQuer
   return { query, start, end: cursorIndex + restOfWord.length };
 }
 
-/** Return the participants that match `query`, then `query` itself if it is another address. */
-export function listMentionCandidates(query: string, participants: readonly Person[]): Person[] {
+/** Returns the participants that match `query`, then `query` itself if it is another address. */
+export function listMentionCandidates(
+  query: string,
+  participants: readonly PersonIdentity[],
+): PersonIdentity[] {
   const foldedQuery = foldText(query);
   const candidates = participants.filter((person) =>
     [person.email, ...listDisplayNames(person)].some((label) =>
@@ -45,12 +48,12 @@ export function listMentionCandidates(query: string, participants: readonly Pers
   return isNewAddress ? [...candidates, { email, name: null }] : candidates;
 }
 
-/** Replace `mentionQuery` with the shortest label that identifies `person` among `participants`. */
+/** Replaces `mentionQuery` with the shortest label that identifies `person` among `participants`. */
 export function insertMention(
   text: string,
   mentionQuery: MentionQuery,
-  person: Person,
-  participants: readonly Person[],
+  person: PersonIdentity,
+  participants: readonly PersonIdentity[],
 ): { text: string; cursorIndex: number } {
   const nameIndex = buildNameIndex(participants);
   const uniqueName = listDisplayNames(person).find((name) => {

@@ -3,6 +3,7 @@
 import type { TaskQuery } from '@/api/tasks';
 import type { Schemas } from '@/api/types';
 import type { CalendarDate } from '@/utils/calendar-date';
+import { compareText } from '@/utils/text';
 
 type Task = Schemas['Task'];
 
@@ -10,6 +11,10 @@ const LAST_DATE = '9999-12-31';
 
 export function isActiveTask(task: Pick<Task, 'status'>): boolean {
   return task.status === 'open' || task.status === 'inProgress';
+}
+
+export function isClosedStatus(status: TaskQuery['status']): status is 'done' | 'cancelled' {
+  return status === 'done' || status === 'cancelled';
 }
 
 export function isOverdueTask(
@@ -33,13 +38,9 @@ function matchesStatus(task: Task, { status, overdue, today }: TaskQuery): boole
   return !status || task.status === status;
 }
 
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
 /** Orders by due date, undated last; a list of closed tasks, most recently changed first. */
 export function compareTasks(first: Task, second: Task, { status }: TaskQuery): number {
-  if (status === 'done' || status === 'cancelled') {
+  if (isClosedStatus(status)) {
     return compareText(second.updatedAt, first.updatedAt) || compareText(second.id, first.id);
   }
   return (

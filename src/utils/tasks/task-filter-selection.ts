@@ -1,8 +1,9 @@
 import type { TaskQuery } from '@/api/tasks';
 import type { Schemas } from '@/api/types';
-import { foldText } from '@/utils/fold-text';
+import { sortByFoldedText } from '@/utils/fold-text';
 import { getDisplayName } from '@/utils/person';
 
+import { isClosedStatus } from './filter-tasks';
 import { listDistinctOwners } from './task-owners';
 
 type Category = Schemas['Category'];
@@ -39,10 +40,6 @@ export function buildTaskFilters(selection: FilterSelection): Omit<TaskQuery, 't
   };
 }
 
-export function isClosedStatus(status: StatusFilter): status is 'done' | 'cancelled' {
-  return status === 'done' || status === 'cancelled';
-}
-
 export function isCountSelected({ status, overdue }: FilterSelection, count: CountFilter): boolean {
   if (count === 'overdue') return overdue;
   return count === 'active' ? status === 'active' && !overdue : status === count;
@@ -69,18 +66,11 @@ export function getEmptyListReason(
   return status === 'active' && !overdue ? 'noOpenTasks' : 'noMatches';
 }
 
-function sortByLabel<Item>(items: readonly Item[], getLabel: (item: Item) => string): Item[] {
-  return items
-    .map((item) => ({ item, key: foldText(getLabel(item)) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
-    .map(({ item }) => item);
-}
-
 function listDistinctCategories(categories: readonly (Category | null)[]): Category[] {
   const entries = categories.flatMap((category) =>
     category ? [[category.id, category] as const] : [],
   );
-  return sortByLabel([...new Map(entries).values()], ({ name }) => name);
+  return sortByFoldedText([...new Map(entries).values()], ({ name }) => name);
 }
 
 /** Adds the values of `tasks`, which may exist only in the queue, to the server's. `user` is first. */
@@ -92,7 +82,7 @@ export function mergeFilterOptions(
   const { owners = [], projects = [], departments = [] } = serverOptions ?? {};
   const otherOwners = listDistinctOwners([...owners, ...tasks.map(({ owner }) => owner)]);
   return {
-    owners: listDistinctOwners([user, ...sortByLabel(otherOwners, getDisplayName)]),
+    owners: listDistinctOwners([user, ...sortByFoldedText(otherOwners, getDisplayName)]),
     projects: listDistinctCategories([...tasks.map(({ project }) => project), ...projects]),
     departments: listDistinctCategories([
       ...tasks.map(({ department }) => department),

@@ -3,8 +3,8 @@ import { isSameISOWeek } from 'date-fns';
 import type { Schemas } from '@/api/types';
 import { type CalendarDate, countDaysBetween, toLocalDate } from '@/utils/calendar-date';
 
-import { compareTasks } from './filter-tasks';
-import { isClosedStatus, type StatusFilter } from './task-filter-selection';
+import { compareTasks, isClosedStatus } from './filter-tasks';
+import type { StatusFilter } from './task-filter-selection';
 
 type Task = Schemas['Task'];
 type DueDateGroup = 'overdue' | 'today' | 'tomorrow' | 'thisWeek' | 'later' | 'undated';

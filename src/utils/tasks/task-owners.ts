@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
-import { foldText } from '@/utils/fold-text';
+import { createTextMatcher } from '@/utils/fold-text';
 import { getDisplayName, getFirstName } from '@/utils/person';
 
 type Person = Schemas['Person'];
@@ -34,10 +34,8 @@ export function searchOwners(owners: readonly Person[], query: string): Person[]
     const exactMatch = owners.find((owner) => owner.email === email);
     return [exactMatch ?? { email, name: null }, ...longerMatches];
   }
-  const foldedQuery = foldText(query.trim());
-  return owners.filter(({ name, email }) =>
-    foldText(`${name ?? ''} ${email}`).includes(foldedQuery),
-  );
+  const isMatch = createTextMatcher(query);
+  return owners.filter(({ name, email }) => isMatch(`${name ?? ''} ${email}`));
 }
 
 /** Returns the first MAX_CHIP_COUNT people, after `selected` when it is not among them. */

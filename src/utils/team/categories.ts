@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { foldText } from '@/utils/fold-text';
+import { createTextMatcher } from '@/utils/fold-text';
 
 type Category = Schemas['Category'];
 
@@ -20,6 +20,6 @@ export function findCategoryByName(
 }
 
 export function searchCategories(categories: readonly Category[], query: string): Category[] {
-  const key = foldText(normalizeCategoryName(query));
-  return categories.filter((category) => foldText(category.name).includes(key));
+  const isMatch = createTextMatcher(normalizeCategoryName(query));
+  return categories.filter((category) => isMatch(category.name));
 }

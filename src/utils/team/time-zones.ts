@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { foldText } from '@/utils/fold-text';
+import { foldText, sortByFoldedText } from '@/utils/fold-text';
 
 type TimeZone = Schemas['TimeZone'];
 
@@ -18,13 +18,10 @@ export function searchTimeZones(
   selectedId: string,
 ): TimeZone[] {
   const words = foldText(query).split(SEPARATORS);
-  return timeZones
-    .filter(({ id, city, country, name, offset }) => {
-      const shortOffset = offset.replace(OFFSET_LEADING_ZERO, '$1');
-      const text = foldText([id, city, country, name, offset, shortOffset].join(' '));
-      return words.every((word) => text.includes(word));
-    })
-    .map((zone) => ({ zone, key: zone.id === selectedId ? '' : foldText(zone.city) }))
-    .sort((first, second) => (first.key < second.key ? -1 : 1))
-    .map(({ zone }) => zone);
+  const matches = timeZones.filter(({ id, city, country, name, offset }) => {
+    const shortOffset = offset.replace(OFFSET_LEADING_ZERO, '$1');
+    const text = foldText([id, city, country, name, offset, shortOffset].join(' '));
+    return words.every((word) => text.includes(word));
+  });
+  return sortByFoldedText(matches, ({ id, city }) => (id === selectedId ? '' : city));
 }

@@ -19,7 +19,7 @@ interface Cell {
   readonly role: ColumnRole | undefined;
 }
 
-/** Convert lines to rows, reading the cells of Markdown tables and tab-separated text. */
+/** Converts lines to rows, reading the cells of Markdown tables and tab-separated text. */
 export function parseAgendaRows(lines: readonly ListLine[]): AgendaRow[] {
   let roles: readonly ColumnRole[] = [];
   return removeTableCaption(lines).flatMap((line) => {
@@ -40,7 +40,7 @@ export function parseAgendaRows(lines: readonly ListLine[]): AgendaRow[] {
   });
 }
 
-/** Remove the lines above a table's header row, unless one of them is a list item. */
+/** Removes the lines above a table's header row, unless one of them is a list item. */
 function removeTableCaption(lines: readonly ListLine[]): readonly ListLine[] {
   const headerIndex = lines.findIndex(({ text }) => parseHeaderRow(splitCells(text, false)));
   if (headerIndex < 0 || headerIndex > MAX_CAPTION_LINE_COUNT) return lines;

@@ -23,7 +23,7 @@ export interface TimeSpan {
   readonly minutes: number | null;
 }
 
-/** Parse `text` if all of it is a start time, or a time range that an item can have. */
+/** Parses `text` if all of it is a start time, or a time range that an item can have. */
 export function parseTimeSpan(text: string): TimeSpan | null {
   const [, startText, endText] = TIME.exec(text) ?? [];
   if (startText === undefined) return null;
@@ -37,7 +37,7 @@ export function parseTimeSpan(text: string): TimeSpan | null {
   return minutes === null ? null : { start, minutes };
 }
 
-/** Count modulo 12 hours: an item is shorter than that, so "am" and "pm" need not be present. */
+/** Counts modulo 12 hours: an item is shorter than that, so "am" and "pm" need not be present. */
 export function countMinutesBetween(start: number, end: number): number | null {
   return toItemMinutes((end - start + 4 * HALF_DAY_MINUTES) % HALF_DAY_MINUTES);
 }

@@ -6,7 +6,7 @@ const DURATION_LABEL = /^(?:duration|time|duraci[oó]n|tiempo|dur[eé]e|durata) 
 const ENCLOSING_BRACKETS = /^[([]|[)\]]$/g;
 
 /**
- * Merge rows that contain only a detail into their item: a presenter or a duration into the
+ * Merges rows that contain only a detail into their item: a presenter or a duration into the
  * previous row, a time into the next.
  */
 export function mergeDetailRows(rows: readonly AgendaRow[]): AgendaRow[] {

@@ -13,7 +13,7 @@ const DURATION = new RegExp(`^${DURATION_SOURCE}$`, 'i');
 // "3M" and "5M" are a company and an amount.
 const MILLIONS = /^\d+M$/;
 
-/** Return the minutes in `text`, or null unless all of it is a duration that an item can have. */
+/** Returns the minutes in `text`, or null unless all of it is a duration that an item can have. */
 export function parseDuration(text: string): number | null {
   const match = MILLIONS.test(text) ? null : DURATION.exec(text);
   if (!match) return null;
@@ -22,7 +22,7 @@ export function parseDuration(text: string): number | null {
   return toItemMinutes(Math.round(hourCount * 60) + Number(extraMinutes) + Number(minutes));
 }
 
-/** Return `minutes`, or null when it is outside the range that the API accepts. */
+/** Returns `minutes`, or null when it is outside the range that the API accepts. */
 export function toItemMinutes(minutes: number): number | null {
   return minutes >= 0 && minutes <= MAX_ITEM_MINUTES ? minutes : null;
 }

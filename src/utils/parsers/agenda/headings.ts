@@ -21,7 +21,7 @@ const CODE_FENCE = /^```\w*$/;
 const ALPHANUMERIC = /[\p{L}\p{N}\p{So}]/u;
 const SEPARATOR_LINE = /^[\s─-╿]*$/;
 
-/** Check whether all of `text` is a heading such as "Agenda:" or "Ordre du jour". */
+/** Whether all of `text` is a heading such as "Agenda:" or "Ordre du jour". */
 export function isAgendaHeading(text: string): boolean {
   return HEADING.test(foldText(text.trim()));
 }
@@ -38,7 +38,7 @@ export function isListItem({ marker, text }: ListLine): boolean {
   return marker === 'number' || marker === 'bullet' || hasLeadingTime(text.replaceAll('\t', ' '));
 }
 
-/** Remove empty lines, separator lines, and the heading and meeting details above the items. */
+/** Removes empty lines, separator lines, and the heading and meeting details above the items. */
 export function removeHeadings(allLines: readonly ListLine[]): ListLine[] {
   const lines = allLines.filter(
     ({ text }) => ALPHANUMERIC.test(text) && !SEPARATOR_LINE.test(text) && !CODE_FENCE.test(text),
@@ -77,7 +77,7 @@ function isAgendaTitle(text: string): boolean {
   return mentionsAgenda(text) && !APPROVAL.test(foldText(text));
 }
 
-/** Check whether `first` is the only heading, as opposed to the first of several sections. */
+/** Whether `first` is the only heading, as opposed to the first of several sections. */
 function isDocumentTitle(first: ListLine, lines: readonly ListLine[]): boolean {
   const otherLines = lines.slice(1);
   if (first.marker === 'heading') return otherLines.every((line) => line.marker !== 'heading');
@@ -88,7 +88,7 @@ function isDocumentTitle(first: ListLine, lines: readonly ListLine[]): boolean {
   );
 }
 
-/** Split "Agenda: budget; hiring" into one line for each item. */
+/** Splits "Agenda: budget; hiring" into one line for each item. */
 function splitInlineItems(line: ListLine): ListLine[] {
   const items = HEADING_WITH_ITEMS.exec(line.text)?.[1];
   if (items === undefined) return [line];

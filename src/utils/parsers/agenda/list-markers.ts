@@ -15,7 +15,7 @@ const AMBIGUOUS_LABEL =
 const LEADING_LABEL = /^\(?(\d{1,3}(?:\.\d{1,2}){0,3}|[a-zA-Z]{1,6})(?=[\s.)°º]|$)/;
 const ROMAN_NUMERALS = 'I II III IV V VI VII VIII IX X XI XII XIII XIV XV'.split(' ');
 
-/** Separate each line's bullet, number, letter or Markdown heading marker from its text. */
+/** Separates each line's bullet, number, letter or Markdown heading marker from its text. */
 export function parseListLines(lines: readonly string[]): ListLine[] {
   const unnumberedLines = lines.map(removeBullet);
   const labels = new Set(unnumberedLines.map(({ text }) => LEADING_LABEL.exec(text)?.[1] ?? ''));

@@ -10,12 +10,12 @@ const INITIAL = /^\p{Lu}\./u;
 const ACRONYM = /^\p{Lu}{2,}s?$/u;
 const ABSTRACT_NOUN = /...(?:tions?|sions?|ments|ities|ology|cion|zione|ness)$/;
 
-/** Check whether `text` has the form of one or more names or roles. */
+/** Whether `text` has the form of one or more names or roles. */
 export function isPersonList(text: string): boolean {
   return text.length <= MAX_LIST_LENGTH && text.split(NAME_SEPARATOR).every(isPerson);
 }
 
-/** Check whether `text` has a role, an honorific, an initial or a common given name. */
+/** Whether `text` has a role, an honorific, an initial or a common given name. */
 export function hasKnownPerson(text: string): boolean {
   return text.split(NAME_SEPARATOR).some((name) => isRole(name) || hasKnownPrefix(name));
 }

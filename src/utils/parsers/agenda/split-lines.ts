@@ -15,7 +15,7 @@ const MARKDOWN_EMPHASIS =
 const MARKDOWN_CODE = /`([^`]{1,300})`/g;
 const MARKDOWN_ESCAPE = /\\([.*_#()[\]-])(?=\s|$)/g;
 
-/** Split `text` into lines without invisible characters, repeated spaces or inline Markdown. */
+/** Splits `text` into lines without invisible characters, repeated spaces or inline Markdown. */
 export function splitAgendaLines(text: string): string[] {
   return text
     .replace(QUOTED_CELL, unquoteCell)
@@ -24,7 +24,7 @@ export function splitAgendaLines(text: string): string[] {
     .map(removeMarkdown);
 }
 
-/** Remove invisible characters from `line` and replace each run of spaces with one space. */
+/** Removes invisible characters from `line` and replaces each run of spaces with one space. */
 export function cleanLine(line: string): string {
   return removeInvisibleCharacters(line)
     .replace(CONTROL_CHARACTERS, '')

@@ -22,7 +22,7 @@ const COLUMN_NAMES: readonly (readonly [ColumnRole, RegExp])[] = [
 ];
 const UNIT_SUFFIX = / ?\([a-z.]{1,10}\)$|[:.]$/;
 
-/** Return the role of each column if `cells` is a header row, otherwise null. */
+/** Returns the role of each column if `cells` is a header row, otherwise null. */
 export function parseHeaderRow(cells: readonly string[]): ColumnRole[] | null {
   const roles = cells.map(getColumnRole);
   const knownRoleCount = roles.filter((role) => role !== 'other').length;

@@ -42,7 +42,7 @@ interface TimingMatch extends Timing {
   readonly isTrailingTime: boolean;
 }
 
-/** Parse `text` if all of it is a duration, a start time or a time range. */
+/** Parses `text` if all of it is a duration, a start time or a time range. */
 export function parseTiming(text: string): Timing | null {
   const minutes = parseDuration(text);
   return minutes === null ? parseTimeSpan(text) : { start: null, minutes };
@@ -53,7 +53,7 @@ export function hasLeadingTime(text: string): boolean {
   return match !== null && match.start !== null && !match.isTrailingTime;
 }
 
-/** Move times and durations out of the titles. An item with a start time lasts until the next. */
+/** Moves times and durations out of the titles. An item with a start time lasts until the next. */
 export function extractTimings(rows: readonly AgendaRow[]): ParsedAgendaItem[] {
   const firstMatches = rows.map((row) => findTiming(row.title));
   // "9:30 service review" is a title unless other rows have timings too.
@@ -79,7 +79,7 @@ export function extractTimings(rows: readonly AgendaRow[]): ParsedAgendaItem[] {
   });
 }
 
-/** Find the duration that accompanies a time, or the time that accompanies a duration. */
+/** Finds the duration that accompanies a time, or the time that accompanies a duration. */
 function findComplementaryTiming(first: TimingMatch): TimingMatch | null {
   const second = findTiming(first.remainder);
   if (!second || second.isAmbiguous || second.isTrailingTime) return null;

@@ -15,7 +15,7 @@ const DISCUSSION_WORD =
 const LINK_TARGET = / ?<https?:[^\s<>]{1,2000}>/g;
 const INDENTATION = /^\s/;
 
-/** Return the items below an agenda heading in `description`, or else those of its first list. */
+/** Returns the items below an agenda heading in `description`, or else those of its first list. */
 export function findAgendaItems(description: string): ParsedAgendaItem[] {
   const texts = splitAgendaLines(description.replace(LINK_TARGET, ''));
   const lines = parseListLines(texts);
@@ -37,7 +37,7 @@ function isHeading(line: ListLine, nextLine: ListLine | undefined): boolean {
   return introducesList && mentionsAgenda(line.text);
 }
 
-/** Check that a list begins at `index` and has no introduction such as "Please bring:". */
+/** Checks that a list begins at `index` and has no introduction such as "Please bring:". */
 function isListStart(lines: readonly ListLine[], index: number): boolean {
   const linesAbove = lines.slice(Math.max(index - 2, 0), index).filter(({ text }) => text !== '');
   const previous = linesAbove.at(-1);

@@ -1,7 +1,8 @@
 import { foldText } from '@/utils/fold-text';
 import { cleanLine } from '@/utils/parsers/agenda/split-lines';
+import { findWebLinks } from '@/utils/split-links';
 
-import { findWebLinks, isJoinLink, replaceWebLinks } from './links';
+import { isJoinLink, replaceWebLinks } from './links';
 
 /**
  * - `opening`: specific to a provider, so it can start a block.

@@ -17,7 +17,7 @@ interface SeparatedNotes {
 }
 
 /**
- * Separate the blocks that Teams, Meet, Zoom and Webex add to `notes` from the user's text.
+ * Separates the blocks that Teams, Meet, Zoom and Webex add to `notes` from the user's text.
  * An unrecognized line is the user's, except between Google's two delimiters.
  */
 export function removeBoilerplate(notes: string): SeparatedNotes {
@@ -27,14 +27,14 @@ export function removeBoilerplate(notes: string): SeparatedNotes {
   const removedLines = new Set([...findGoogleBlocks(lines), ...findProviderBlocks(lines)]);
   const userLines = lines.filter((line) => !removedLines.has(line));
   return {
-    userText: joinLines(userLines)
+    userText: joinLineTexts(userLines)
       .replace(/\n{3,}/g, '\n\n')
       .trim(),
-    boilerplate: joinLines([...removedLines]),
+    boilerplate: joinLineTexts([...removedLines]),
   };
 }
 
-function joinLines(lines: readonly Line[]): string {
+function joinLineTexts(lines: readonly Line[]): string {
   return lines.map(({ text }) => text).join('\n');
 }
 
@@ -78,7 +78,7 @@ function hasLink({ text }: Line): boolean {
   return /https?:/.test(text);
 }
 
-/** Return the index of the last provider line of the block that begins at `start`. */
+/** Returns the index of the last provider line of the block that begins at `start`. */
 function findBlockEnd(lines: readonly Line[], start: number): number {
   let end = start;
   for (let index = start + 1; index < lines.length; index += 1) {
@@ -91,7 +91,7 @@ function findBlockEnd(lines: readonly Line[], start: number): number {
   return end;
 }
 
-/** Check whether `line` follows from `previous`, the last provider line above it, across `gap`. */
+/** Whether `line` follows from `previous`, the last provider line above it, across `gap`. */
 function continuesBlock(line: Line, [previous, ...gap]: readonly Line[]): boolean {
   if (line.kind === 'opening' || line.kind === 'label' || line.kind === 'footer') return true;
   if (line.kind === 'text' || gap.some(({ kind }) => kind === 'separator')) return false;
@@ -100,7 +100,7 @@ function continuesBlock(line: Line, [previous, ...gap]: readonly Line[]): boolea
   return previous?.kind === 'label' || (previous?.kind === 'value' && gap.length === 0);
 }
 
-/** Return the provider's separator line next to `edgeIndex`, skipping blank lines. */
+/** Returns the provider's separator line next to `edgeIndex`, skipping blank lines. */
 function findSeparator(lines: readonly Line[], edgeIndex: number, direction: 1 | -1): Line[] {
   let index = edgeIndex + direction;
   while (lines[index]?.kind === 'blank') index += direction;

@@ -12,7 +12,7 @@ const LINE_STRUCTURE_TAG = /<(?:br|p|div|tr)\b/i;
 const MAX_DEPTH = 200;
 const CHUNK_LENGTH = 1000;
 
-/** Return `notes` as plain text with `\n` line breaks, converting it if it is HTML. */
+/** Returns `notes` as plain text with `\n` line breaks, converting it if it is HTML. */
 export function convertNotesToText(notes: string): string {
   const text = notes.replace(/\r\n?/g, '\n');
   if (!HTML_TAG.test(text)) return text;

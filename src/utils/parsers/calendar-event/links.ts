@@ -1,4 +1,4 @@
-import { splitLinks } from '@/utils/split-links';
+import { findWebLinks, splitLinks } from '@/utils/split-links';
 
 const SAFE_LINK =
   /^https:\/\/(?:[\w-]+\.){0,2}safelinks\.protection\.(?:outlook\.com|office365\.us)\/[^?]*\?(?:[^#]*?&)?url=([^&#]+)/i;
@@ -15,11 +15,7 @@ const JOIN_LINK = new RegExp(
   'i',
 );
 
-export function findWebLinks(text: string): string[] {
-  return splitLinks(text).flatMap((segment) => (segment.kind === 'web' ? segment.url : []));
-}
-
-/** Replace each web link in `text` with the result of `getReplacement`, unless that is its URL. */
+/** Replaces each web link in `text` with the result of `getReplacement`, unless that is its URL. */
 export function replaceWebLinks(text: string, getReplacement: (url: string) => string): string {
   return splitLinks(text)
     .map((segment) => {
@@ -30,12 +26,12 @@ export function replaceWebLinks(text: string, getReplacement: (url: string) => s
     .join('');
 }
 
-/** Replace each Safe Links or Google redirect URL in `text` with its target. */
+/** Replaces each Safe Links or Google redirect URL in `text` with its target. */
 export function unwrapLinks(text: string): string {
   return replaceWebLinks(text, unwrapLink);
 }
 
-/** Remove each wrapper with one decoding, which preserves the target's own percent-encoding. */
+/** Removes each wrapper with one decoding, which preserves the target's own percent-encoding. */
 export function unwrapLink(url: string): string {
   // An invitation from Google Calendar to an Outlook mailbox has both wrappers, in this order.
   return extractTarget(extractTarget(url, SAFE_LINK), GOOGLE_REDIRECT);
@@ -45,7 +41,7 @@ export function isJoinLink(url: string): boolean {
   return JOIN_LINK.test(url);
 }
 
-/** Return the first link that joins a video call, searching `texts` in order. */
+/** Returns the first link that joins a video call, searching `texts` in order. */
 export function findVideoLink(texts: readonly string[]): string | null {
   return texts.flatMap(findWebLinks).find(isJoinLink) ?? null;
 }

@@ -8,17 +8,17 @@ const PROVIDER_NAME =
 const EMPTY_BRACKETS = /\(\)|<>|\[\]/g;
 const DANGLING_SEPARATOR = /^[,/|–-] | ?[,/|–-]$/g;
 
-/** Return `location` on one line without join links and provider names, or null if that is all. */
+/** Returns `location` on one line without join links and provider names, or null if that is all. */
 export function getPhysicalLocation(location: string): string | null {
-  const places = replaceWebLinks(location, (url) => (isJoinLink(url) ? '' : url))
+  const locations = replaceWebLinks(location, (url) => (isJoinLink(url) ? '' : url))
     .replace(EMPTY_BRACKETS, '')
     .replace(/[\r\n]+/g, ', ')
     .split(';')
     .map((part) => cleanLine(part).trim().replace(DANGLING_SEPARATOR, ''))
-    .map((part) => part.split(', ').filter(isPlace).join(', '));
-  return places.filter(isPlace).join('; ') || null;
+    .map((part) => part.split(', ').filter(isPhysicalLocation).join(', '));
+  return locations.filter(isPhysicalLocation).join('; ') || null;
 }
 
-function isPlace(text: string): boolean {
+function isPhysicalLocation(text: string): boolean {
   return text !== '' && !PROVIDER_NAME.test(foldText(text));
 }

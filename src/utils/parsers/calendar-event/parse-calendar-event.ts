@@ -27,7 +27,7 @@ export interface ParsedCalendarEvent extends EventSchedule {
   readonly agendaItems: ParsedAgendaItem[];
 }
 
-/** Convert a device calendar event to the values of the meeting form. */
+/** Converts a device calendar event to the values of the meeting form. */
 export function parseCalendarEvent(input: CalendarEventInput): ParsedCalendarEvent {
   const { platform, event, attendees, currentUserEmail } = input;
   const location = unwrapLinks(event.location ?? '');

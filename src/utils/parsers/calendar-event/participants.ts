@@ -14,7 +14,7 @@ export interface EventParticipant {
   readonly name: string | null;
 }
 
-/** Return each person who has a valid address once, without the current user. */
+/** Returns each person who has a valid address once, without the current user. */
 export function getParticipants(
   attendees: readonly Attendee[],
   currentUserEmail = '',

@@ -14,7 +14,7 @@ const ADDRESS_LINE = /^[^\s@,;]+@[^\s@,;]+$/;
 const RECIPIENT_LABEL =
   /^ *(?:to|cc[cno]?|cci|bcc|from|para|de|da|[aà]|(?:required|optional)(?: attendees)?|attendees|participant[es]s?|partecipanti|asistentes|guests|invitees) ?:/i;
 
-/** Split pasted `text` into non-empty lines with ASCII separators and no markup around the addresses. */
+/** Splits pasted `text` into non-empty lines with ASCII separators and no markup around the addresses. */
 export function splitCleanLines(text: string): string[] {
   const lines = unwrapMailtoLinks(joinWrappedLines(normalizeCharacters(text)))
     .split('\n')
@@ -23,7 +23,7 @@ export function splitCleanLines(text: string): string[] {
   return joinNameAndAddressLines(lines);
 }
 
-/** Join each pair of lines into a row when the whole text alternates names and addresses. */
+/** Joins each pair of lines into a row when the whole text alternates names and addresses. */
 function joinNameAndAddressLines(lines: string[]): string[] {
   const isAlternating =
     lines.length >= 4 &&

@@ -23,7 +23,7 @@ export function parseAddress(text: string): string | null {
   return isValidEmailAddress(address) ? normalizeEmailAddress(address) : null;
 }
 
-/** Check whether `text` was meant as an address, valid or not. */
+/** Whether `text` was meant as an address, valid or not. */
 export function resemblesAddress(text: string): boolean {
   return text.includes('@') || DOMAIN_WITHOUT_AT_SIGN.test(text.trim());
 }
@@ -32,7 +32,7 @@ export function removeQuotes(text: string): string {
   return text.trim().replace(ENCLOSED_TEXT, '$1$2$3').replace(ESCAPED_QUOTE, '"').trim();
 }
 
-/** Return `text` without the quotes and separators around it, or null when nothing is left. */
+/** Returns `text` without the quotes and separators around it, or null when nothing is left. */
 export function cleanName(text: string): string | null {
   const name = text
     .replace(/\s+/g, ' ')
@@ -43,7 +43,7 @@ export function cleanName(text: string): string | null {
   return removeQuotes(removeQuotes(name)) || null;
 }
 
-/** Split `text` at each of the `delimiters` characters that is outside quotes and brackets. */
+/** Splits `text` at each of the `delimiters` characters that is outside quotes and brackets. */
 export function splitFields(text: string, delimiters: string): string[] {
   const fields: string[] = [];
   let start = 0;

@@ -10,7 +10,7 @@ export interface ParsedParticipants {
   readonly invalidEntries: string[];
 }
 
-/** Parse recipients that were typed, or pasted from a mail client or a spreadsheet. */
+/** Parses recipients that were typed, or pasted from a mail client or a spreadsheet. */
 export function parseParticipants(text: string): ParsedParticipants {
   const entries = parseLines(splitCleanLines(text));
   return {

@@ -4,14 +4,14 @@ const TOKEN = /(?<!\\)"(?:[^"\\]|\\.){0,500}"|<[^<>]{0,300}>|\([^()]{0,300}\)|[^
 const NAME_BEFORE_BRACKET = /^([^<>@"]+)</;
 const COMMENT = /^\([^@]*\)$/;
 
-/** Parse one line of recipients, as in the To field of a mail client. */
+/** Parses one line of recipients, as in the To field of a mail client. */
 export function parseRecipients(line: string): Entry[] {
   const segments = splitFields(line, ';\t|');
   const hasSemicolons = segments.length > 1;
   return segments.flatMap((segment) => splitAtCommas(segment, hasSemicolons)).flatMap(parseField);
 }
 
-/** Split `segment` at the commas between recipients, but not the one in "Okafor, Ada". */
+/** Splits `segment` at the commas between recipients, but not the one in "Okafor, Ada". */
 function splitAtCommas(segment: string, hasSemicolons: boolean): string[] {
   const parts = splitFields(segment, ',');
   const isOneRecipient =
@@ -36,7 +36,7 @@ function isLastNameOf(field: string, nextField: string): boolean {
   return !lastName.includes(' ') || !firstName.includes(' ');
 }
 
-/** Parse text without delimiters: addresses, each with the name before it or after it. */
+/** Parses text without delimiters: addresses, each with the name before it or after it. */
 function parseField(field: string): Entry[] {
   const entries: Entry[] = [];
   const tokens = [...field.matchAll(TOKEN)];
@@ -72,7 +72,7 @@ function buildEntry(nameText: string, addressText: string): Entry {
   return { email, name: name && parseAddress(name) === email ? null : name };
 }
 
-/** Give the last entry a name if it is a participant without one, and report whether it was. */
+/** Gives the last entry a name if it is a participant without one, and reports whether it was. */
 function nameLastEntry(entries: Entry[], nameText: string): boolean {
   const entry = entries[entries.length - 1];
   if (typeof entry !== 'object' || entry.name !== null || nameText.includes('@')) return false;

@@ -30,7 +30,7 @@ const LOWER_CASE_WORD = /^[a-z.]+$/;
 const LETTER = /\p{L}/u;
 const MARKDOWN_RULE = /^[\s|:-]*$/;
 
-/** Return the columns that `line` names, or null when it is not a header row. */
+/** Returns the columns that `line` names, or null when it is not a header row. */
 export function parseHeader(line: string): TableHeader | null {
   if (line.includes('@')) return null;
   const delimiter = DELIMITERS.find((candidate) => line.includes(candidate)) ?? '\t';
@@ -57,7 +57,7 @@ export function parseHeader(line: string): TableHeader | null {
   return { delimiter, addressIndex, nameIndexes };
 }
 
-/** Parse a row under `header`, or return null when its address column does not explain it. */
+/** Parses a row under `header`, or returns null when its address column does not explain it. */
 export function parseRow(line: string, header: TableHeader): Entry[] | null {
   if (MARKDOWN_RULE.test(line)) return [];
   const cells = splitFields(line, header.delimiter).map(removeQuotes);
@@ -72,7 +72,7 @@ export function parseRow(line: string, header: TableHeader): Entry[] | null {
   return email ? [{ email, name }] : parseRecipients(addressCell);
 }
 
-/** Parse a row with one address cell and no header, or return null when `line` is not one. */
+/** Parses a row with one address cell and no header, or returns null when `line` is not one. */
 export function parseHeaderlessRow(line: string): Entry[] | null {
   const delimiter = DELIMITERS.find((candidate) => splitFields(line, candidate).length > 1);
   if (!delimiter) return null;
@@ -99,7 +99,7 @@ function isRecipientList(line: string, delimiter: string, cells: readonly string
   return hasSpacedDelimiter && (delimiter === ';' || cells.length > 2);
 }
 
-/** Take the first text cell, and the next one too when the two are a first and a last name. */
+/** Takes the first text cell, and the next one too when the two are a first and a last name. */
 function guessName(cells: readonly string[], addressIndex: number): string | null {
   const isName = (cell: string): boolean => NAME_CELL.test(cell) && LETTER.test(cell);
   const cellsBefore = cells.slice(0, addressIndex).filter(isName);

@@ -37,7 +37,7 @@ const AMBIGUOUS_ABBREVIATION = /^(?!(?:mon|tue|thu|fri|hoy|tmr)$)[a-z]{3}$/;
 // "Cancel the meeting on Friday" may name the meeting's date rather than the deadline.
 const EVENT_PREPOSITION = /^on /;
 
-/** Find the due date in `text`, and remove its phrase only where the rest keeps its meaning. */
+/** Finds the due date in `text`, and removes its phrase only where the rest keeps its meaning. */
 export function extractDeadline(
   text: string,
   context: DeadlineContext,
@@ -58,7 +58,7 @@ export function extractDeadline(
   return { text, dueDate: null };
 }
 
-/** Find a date after a marker such as "by", anywhere in `text`. */
+/** Finds a date after a marker such as "by", anywhere in `text`. */
 function findMarkedDeadline(
   text: string,
   grammar: Grammar,
@@ -84,7 +84,7 @@ function findMarkedDeadline(
   return null;
 }
 
-/** Find a date without a marker at the end of `text`. */
+/** Finds a date without a marker at the end of `text`. */
 function findTrailingDeadline(
   text: string,
   grammar: Grammar,

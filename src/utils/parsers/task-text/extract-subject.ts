@@ -19,7 +19,7 @@ const SPEAKER_SEPARATOR = /^ ?(?::|[-–—] )/;
 // The rest of "Sam to Priya: thank you".
 const ADDRESSEE = /^\p{L}+:\s/u;
 
-/** Match the person at the start of `text`: "Sam to", "@sam", "Sam:", "Sam and Priya will", "I'll". */
+/** Matches the person at the start of `text`: "Sam to", "@sam", "Sam:", "Sam and Priya will", "I'll". */
 export function extractSubject(
   text: string,
   grammars: readonly Grammar[],

@@ -4,7 +4,7 @@ const WORD = /\S+/g;
 const NO_BREAK_SPACE_OR_TAB = /[\t\u00a0\u202f]/g;
 
 /**
- * Fold `text` so that an index into the result is also an index into `text`.
+ * Folds `text` so that an index into the result is also an index into `text`.
  * A word whose length would change, as in Korean, is left unfolded.
  */
 export function foldAligned(text: string): string {

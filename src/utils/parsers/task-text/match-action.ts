@@ -11,12 +11,12 @@ export interface Action {
 const PREFIX_LENGTH = 80;
 const LOWER_CASE_WORD = /^\p{Ll}+(?= |$)/u;
 
-/** Fold the start of `text`, which is all that patterns anchored with `^` need. */
+/** Folds the start of `text`, which is all that patterns anchored with `^` need. */
 export function foldPrefix(text: string): string {
   return foldAligned(text.slice(0, PREFIX_LENGTH));
 }
 
-/** Match the words after a subject, such as "will book the hall", in the first grammar that fits. */
+/** Matches the words after a subject, such as "will book the hall", in the first grammar that fits. */
 export function matchAction(predicate: string, grammars: readonly Grammar[]): Action | null {
   for (const grammar of grammars) {
     const text =

@@ -1,11 +1,7 @@
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
+import type { PersonIdentity } from '@/utils/person';
 
 import { foldAligned } from './fold-aligned';
-
-export interface Person {
-  readonly email: string;
-  readonly name?: string | null;
-}
 
 /** Maps each folded name to its address, or to null when several participants share the name. */
 export type NameIndex = ReadonlyMap<string, string | null>;
@@ -25,15 +21,15 @@ const WORD_END = /[\p{L}\p{M}\p{N}](?![\p{L}\p{M}\p{N}@]|[-._]\p{L}|'(?!ll |s go
 const LEADING_ADDRESS = /^[^\s@]{1,64}@[^\s@,;:!?()]*[\p{L}\p{N}]/u;
 const MENTION_SIGN = /(?<![^\s(,])@/g;
 
-/** Return the first name and the full name of `person` as written, or nothing without a name. */
-export function listDisplayNames(person: Person): string[] {
+/** Returns the first name and the full name of `person` as written, or nothing without a name. */
+export function listDisplayNames(person: PersonIdentity): string[] {
   const name = person.name?.normalize('NFC').trim().replace(LAST_COMMA_FIRST, '$2 $1');
   if (!name) return [];
   const [firstName = name] = name.replace(HONORIFIC, '').split(' ');
   return [firstName, name];
 }
 
-function listAliases(person: Person): string[] {
+function listAliases(person: PersonIdentity): string[] {
   const [localPart = ''] = person.email.split('@');
   const [localPartStart = ''] = localPart.split(LOCAL_PART_SEPARATOR);
   if (!person.name) return [localPart, localPartStart];
@@ -41,7 +37,7 @@ function listAliases(person: Person): string[] {
   return [...names, ...names.map((name) => name.replace(HONORIFIC, '')), localPart];
 }
 
-export function buildNameIndex(participants: readonly Person[]): NameIndex {
+export function buildNameIndex(participants: readonly PersonIdentity[]): NameIndex {
   const nameIndex = new Map<string, string | null>();
   for (const person of participants) {
     for (const alias of [...new Set(listAliases(person))].map(foldAligned)) {
@@ -52,7 +48,7 @@ export function buildNameIndex(participants: readonly Person[]): NameIndex {
   return nameIndex;
 }
 
-/** Match any address, or else the longest participant name, at index `start` of `text`. */
+/** Matches any address, or else the longest participant name, at index `start` of `text`. */
 export function matchName(text: string, start: number, nameIndex: NameIndex): NameMatch | null {
   const address = LEADING_ADDRESS.exec(text.slice(start))?.[0];
   if (address && isValidEmailAddress(address)) {
@@ -67,12 +63,12 @@ export function matchName(text: string, start: number, nameIndex: NameIndex): Na
   return null;
 }
 
-/** Return the index of each `@` that starts a word, which excludes the one inside an address. */
+/** Returns the index of each `@` that starts a word, which excludes the one inside an address. */
 export function findMentionSigns(text: string): number[] {
   return [...text.matchAll(MENTION_SIGN)].map((match) => match.index);
 }
 
-/** Match the mention whose `@` is at index `start` of `text`. */
+/** Matches the mention whose `@` is at index `start` of `text`. */
 export function matchMention(text: string, start: number, nameIndex: NameIndex): NameMatch | null {
   const nameMatch = text[start] === '@' ? matchName(text, start + 1, nameIndex) : null;
   return nameMatch && { ...nameMatch, start };

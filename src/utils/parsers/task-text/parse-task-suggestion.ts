@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@/utils/calendar-date';
 import { foldText } from '@/utils/fold-text';
+import type { PersonIdentity } from '@/utils/person';
 
 import { extractDeadline } from './extract-deadline';
 import { extractSubject } from './extract-subject';
@@ -11,13 +12,12 @@ import {
   matchMention,
   type NameIndex,
   type NameMatch,
-  type Person,
 } from './name-index';
 import { selectGrammars } from './select-grammars';
 import { endsWithDanglingWord, formatTitle, removeRange } from './title';
 
 export interface TaskParseContext {
-  readonly participants: readonly Person[];
+  readonly participants: readonly PersonIdentity[];
   readonly today: CalendarDate;
   /** A BCP 47 tag. Its region decides whether "3/4" in English is 3 April or 4 March. */
   readonly locale: string;
@@ -46,7 +46,7 @@ const CHECKBOX = /^(?:\[ ?\]|☐) */;
 const ONLY_PUNCTUATION = /^[.!)]*$/;
 const SEVERAL_WORDS = /\S\s+\S/;
 
-/** Return the task that a note assigns, or null when the note does not read as an assignment. */
+/** Returns the task that a note assigns, or null when the note does not read as an assignment. */
 export function parseTaskSuggestion(text: string, context: TaskParseContext): TaskFields | null {
   const assignment = readAssignment(text, context);
   if (!assignment.isTask) return null;
@@ -54,7 +54,7 @@ export function parseTaskSuggestion(text: string, context: TaskParseContext): Ta
   return fields.title ? fields : null;
 }
 
-/** Return the fields of text that is known to be a task. Only blank text gives an empty title. */
+/** Returns the fields of text that is known to be a task. Only blank text gives an empty title. */
 export function parseTaskFields(text: string, context: TaskParseContext): TaskFields {
   const fields = buildTaskFields(readAssignment(text, context), context.today);
   return { ...fields, title: fields.title || text.trim() };
@@ -117,7 +117,7 @@ function buildTaskFields(assignment: Assignment, today: CalendarDate): TaskField
   return { title: formatTitle(title), ownerEmail, dueDate };
 }
 
-/** Remove the owner's mention unless the sentence needs it: "Call @sam", "Send it to @sam". */
+/** Removes the owner's mention unless the sentence needs it: "Call @sam", "Send it to @sam". */
 function removeTrailingMention(text: string, assignment: Assignment): string {
   const mention = assignment.mention && findLastMention(text, assignment.nameIndex);
   if (!mention || !ONLY_PUNCTUATION.test(text.slice(mention.end))) return text;

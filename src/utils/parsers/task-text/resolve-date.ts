@@ -19,7 +19,7 @@ const BARE_NUMBER = /^\d+$/;
 const DECIMAL_OR_RANGE = /^\d+[.-]\d+$/;
 const NOON_HOUR = 12;
 
-/** Resolve a folded `phrase` that is, in its entirety, a date on or after `today`. */
+/** Resolves a folded `phrase` that is, in its entirety, a date on or after `today`. */
 export function resolveDate(
   phrase: string,
   grammar: Grammar,

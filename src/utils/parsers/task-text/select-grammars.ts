@@ -6,7 +6,7 @@ import { SPANISH } from './grammars/spanish';
 
 const MONTH_FIRST_LOCALE = /^en$|-(?:US|PH)\b/;
 
-/** Return every grammar, with the language of `locale` first: people write in other languages too. */
+/** Returns every grammar, with the language of `locale` first: people write in other languages too. */
 export function selectGrammars(locale: string): Grammar[] {
   const english = MONTH_FIRST_LOCALE.test(locale) ? ENGLISH_MONTH_FIRST : ENGLISH_DAY_FIRST;
   const grammars = [english, SPANISH, FRENCH, ITALIAN];

@@ -23,12 +23,12 @@ export function getLastWord(text: string): string {
   return trimmedText.slice(trimmedText.lastIndexOf(' ') + 1);
 }
 
-/** Check whether `text` would be an incomplete sentence without the phrase that follows it. */
+/** Whether `text` would be an incomplete sentence without the phrase that follows it. */
 export function endsWithDanglingWord(text: string, grammar: Grammar): boolean {
   return grammar.danglingWord.test(foldText(getLastWord(text)));
 }
 
-/** Remove a range of `text` with the separators before it and the parentheses around it. */
+/** Removes a range of `text` with the separators before it and the parentheses around it. */
 export function removeRange(text: string, start: number, end: number): string {
   const padding = text[start - 1] === '(' && text[end] === ')' ? 1 : 0;
   return trimTrailingSeparators(text.slice(0, start - padding)) + text.slice(end + padding);
