@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { Language } from '@/config/i18n';
+
 export interface Preferences {
   readonly appearance: 'system' | 'light' | 'dark';
   readonly textSize: 'small' | 'default' | 'large' | 'largest';
-  readonly language: 'system' | 'en' | 'es' | 'fr' | 'it';
+  readonly language: 'system' | Language;
 }
 
 export interface PreferencesState extends Preferences {

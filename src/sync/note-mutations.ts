@@ -24,7 +24,7 @@ function applyKindRules(context: WriteContext, note: Note): Note {
   return { ...note, motion, owner: note.owner ?? note.author ?? getAuthor(context) };
 }
 
-function findNoteTask(meeting: Meeting, note: Note): Schemas['Task'] | undefined {
+export function findNoteTask(meeting: Meeting, note: Note): Schemas['Task'] | undefined {
   return meeting.tasks.find(({ noteId }) => noteId === note.id);
 }
 

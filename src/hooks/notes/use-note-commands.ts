@@ -4,7 +4,7 @@ import type { Schemas } from '@/api/types';
 import { useNoteActions } from '@/hooks/sync/use-write-actions';
 import { useChoice, useConfirm } from '@/hooks/use-confirm';
 import type { DialogChoice } from '@/stores/overlay-store';
-import type { NoteFields } from '@/sync/note-mutations';
+import { findNoteTask, type NoteFields } from '@/sync/note-mutations';
 import { isActiveTask } from '@/utils/tasks/filter-tasks';
 import { getExcerpt } from '@/utils/truncate-text';
 
@@ -19,7 +19,7 @@ export function useNoteCommands(meeting: Schemas['Meeting']) {
   const choose = useChoice();
   const confirm = useConfirm();
 
-  const findTask = (note: Note) => meeting.tasks.find(({ noteId }) => noteId === note.id);
+  const findTask = (note: Note) => findNoteTask(meeting, note);
   const findDisplayedNote = (note: Note) => meeting.notes.find(({ id }) => id === note.id);
 
   function chooseTaskAction(task: Task, cause: 'deleteNote' | 'changeKind') {
