@@ -9,11 +9,13 @@ import { documents, downloadTextFile } from './stand-ins/files';
 import { createMailComposer, MAIL_COMPOSERS } from './stand-ins/mail-composer';
 import { emulateMultilineInput } from './stand-ins/multiline-input';
 import { emulateNextKey } from './stand-ins/next-key';
+import { emulatePhoneSwitch } from './stand-ins/switch-style';
 import { pdf } from './stand-ins/pdf';
 
 export function createPreviewServices(): Services {
   emulateMultilineInput();
   emulateNextKey();
+  emulatePhoneSwitch();
   const query = new URLSearchParams(window.location.search);
   return {
     apiBaseUrl: resolveApiOrigin(window.location.origin),

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AgendaExportButton } from '@/components/announcements/AgendaExportButton';
@@ -15,7 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useMeeting } from '@/hooks/meetings/use-meeting';
-import { useTheme } from '@/hooks/use-theme';
+import { useScaledWindow } from '@/hooks/use-scaled-window';
 import type { MeetingSegment, StackScreenProps } from '@/navigation/types';
 
 const NOTES_POLL_INTERVAL_MS = 2000;
@@ -30,8 +29,7 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
   const { data: meeting, error, refresh } = useMeeting(meetingId, pollIntervalMs);
   const [openSheetName, setOpenSheetName] = useState<MeetingSheetName | null>(null);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { height } = useWindowDimensions();
-  const { fontScale } = useTheme();
+  const { height } = useScaledWindow();
 
   if (!meeting) return <MeetingFallback error={error} onRetry={refresh} />;
 
@@ -39,12 +37,12 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
     navigation.setParams({ segment: newSegment, noteId: undefined, agendaItemId: undefined });
   }
 
-  const isCompact =
-    segment === 'notes' || isKeyboardVisible || height / fontScale < MIN_LARGE_HEADER_HEIGHT;
+  const isCompact = segment === 'notes' || isKeyboardVisible || height < MIN_LARGE_HEADER_HEIGHT;
   return (
     <Screen avoidsKeyboard>
       <HeaderBar
         title={isCompact ? meeting.title : undefined}
+        titleLineCount={1}
         actions={
           <>
             <FinishMeetingButton

@@ -1,4 +1,4 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { PlanHeading } from '@/components/billing/PlanHeading';
 import { ProBenefits } from '@/components/billing/ProBenefits';
@@ -8,7 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useBilling } from '@/hooks/use-billing';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { useCurrentUser } from '@/hooks/use-session';
-import { createStyles, useTheme } from '@/hooks/use-theme';
+import { useScaledWindow } from '@/hooks/use-scaled-window';
+import { createStyles } from '@/hooks/use-theme';
 import type { StackScreenProps } from '@/navigation/types';
 
 // In a shorter window the benefits follow the buttons, which they would push out of view.
@@ -17,8 +18,7 @@ const MIN_TALL_WINDOW_HEIGHT = 740;
 export function UpgradeScreen({ navigation, route }: StackScreenProps<'Upgrade'>) {
   const styles = useStyles();
   const contentStyle = useScrollContentStyle('window');
-  const isWindowTall =
-    useWindowDimensions().height / useTheme().fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isWindowTall = useScaledWindow().height >= MIN_TALL_WINDOW_HEIGHT;
   const user = useCurrentUser();
   const next = route.params?.next;
 

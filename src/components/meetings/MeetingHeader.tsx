@@ -111,5 +111,5 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  shortcuts: { paddingBottom: spacing.xs },
+  shortcuts: { paddingBottom: spacing.sm },
 }));

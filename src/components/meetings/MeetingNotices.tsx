@@ -60,5 +60,5 @@ export function MeetingNotices({ meeting, segment }: MeetingNoticesProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  notice: { marginHorizontal: spacing.screen, marginTop: spacing.sm, marginBottom: 0 },
+  notice: { marginHorizontal: spacing.screen, marginTop: spacing.sm, marginBottom: spacing.xs },
 }));

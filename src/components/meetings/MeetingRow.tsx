@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { useNow } from '@/hooks/use-now';
@@ -22,25 +24,36 @@ export const MeetingRow = memo(function MeetingRow({
   item: meeting,
   ...dayProps
 }: DayRow<MeetingSummary>) {
+  const styles = useStyles();
   const { t } = useTranslation(['meetings', 'common']);
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { id, startsAt, project, agendaItemCount, openTaskCount } = meeting;
+  const details = joinDetails([
+    agendaItemCount > 0 && t('common:itemCount', { count: agendaItemCount }),
+    openTaskCount > 0 && t('list.openTaskCount', { count: openTaskCount }),
+    meeting.location ?? (meeting.videoLink && t('videoCall')),
+  ]);
   return (
     <DayCardRow {...dayProps}>
       <Row
         hasDivider={!dayProps.isFirst}
         gutter={<ScheduleGutter startsAt={startsAt} durationMin={meeting.durationMin} />}
         stripeColor={project ? getProjectColor(project.id) : colors.border}
-        title={meeting.title}
-        subtitle={joinDetails([
-          agendaItemCount > 0 && t('common:itemCount', { count: agendaItemCount }),
-          openTaskCount > 0 && t('list.openTaskCount', { count: openTaskCount }),
-          meeting.location ?? (meeting.videoLink && t('videoCall')),
-        ])}
-        accessory={<MeetingStatusBadge status={meeting.status} />}
         onPress={() => navigation.navigate('Meeting', { meetingId: id })}
-      />
+      >
+        <View style={styles.titleLine}>
+          <AppText weight="semibold" style={styles.title}>
+            {meeting.title}
+          </AppText>
+          <MeetingStatusBadge status={meeting.status} />
+        </View>
+        {details ? (
+          <AppText variant="caption" color="textMuted">
+            {details}
+          </AppText>
+        ) : null}
+      </Row>
       {meeting.status === 'scheduled' && <TakeNotesButton meeting={meeting} />}
     </DayCardRow>
   );
@@ -65,5 +78,16 @@ function TakeNotesButton({ meeting }: { readonly meeting: MeetingSummary }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  // The badge wraps below a title that needs the whole line.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+    rowGap: 2,
+    marginBottom: 2,
+  },
+  title: { flexShrink: 1 },
   button: { marginBottom: spacing.md },
 }));

@@ -47,7 +47,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes, fontScale }) =>
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     padding: 6,
     paddingLeft: 10,
     borderRadius: radii.control,

@@ -58,5 +58,5 @@ const useStyles = createStyles(({ spacing, radii, fontScale }) => ({
     gap: spacing.sm,
     padding: spacing.sm,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 }));

@@ -1,11 +1,15 @@
 import { View } from 'react-native';
 
+import { useScaledWindow } from '@/hooks/use-scaled-window';
 import { createStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { DiaryPageDrawing } from './DiaryPageDrawing';
 import type { IconName } from './Icon';
+
+// In a shorter scaled window the drawing would push the text out of view.
+const MIN_HEIGHT_FOR_DRAWING = 560;
 
 interface EmptyStateProps {
   readonly title: string;
@@ -23,9 +27,10 @@ interface EmptyStateProps {
 /** Fills its parent. As a ListEmptyComponent or inside a ScrollView it scrolls with large text. */
 export function EmptyState({ title, message, icon, action }: EmptyStateProps) {
   const styles = useStyles();
+  const { height } = useScaledWindow();
   return (
     <View style={styles.container}>
-      <DiaryPageDrawing icon={icon} />
+      {height >= MIN_HEIGHT_FOR_DRAWING && <DiaryPageDrawing icon={icon} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" weight="bold" align="center">
           {title}

@@ -1,8 +1,12 @@
+import { useScaledWindow } from '@/hooks/use-scaled-window';
 import { createStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+// In a narrower scaled window the label would cover a whole row of the list.
+const MIN_WIDTH_FOR_LABEL = 290;
 
 interface FloatingButtonProps {
   readonly label: string;
@@ -12,12 +16,20 @@ interface FloatingButtonProps {
 /** A tab's create action. The list under it needs sizes.floatingButtonClearance of padding. */
 export function FloatingButton({ label, onPress }: FloatingButtonProps) {
   const styles = useStyles();
+  const { width } = useScaledWindow();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name="add" size={24} color="onAccent" />
-      <AppText weight="semibold" color="onAccent" maxFontSizeMultiplier={1.3} style={styles.label}>
-        {label}
-      </AppText>
+      {width >= MIN_WIDTH_FOR_LABEL && (
+        <AppText
+          weight="semibold"
+          color="onAccent"
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -32,11 +44,10 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
     gap: spacing.sm,
     maxWidth: '90%',
     minHeight: 52,
-    paddingLeft: spacing.lg,
-    paddingRight: 20,
+    paddingHorizontal: 14,
     borderRadius: radii.round,
     backgroundColor: colors.accent,
     boxShadow: shadows.floating,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, marginRight: 6 },
 }));

@@ -17,13 +17,20 @@ const MAX_FONT_MULTIPLIER = 1.3;
 
 interface HeaderBarProps {
   readonly title?: string;
+  readonly titleLineCount?: 1 | 2;
   readonly leading?: 'back' | 'close' | 'cancel';
   /** Defaults to navigation.goBack(). */
   readonly onLeadingPress?: () => void;
   readonly actions?: ReactNode;
 }
 
-export function HeaderBar({ title, leading = 'back', onLeadingPress, actions }: HeaderBarProps) {
+export function HeaderBar({
+  title,
+  titleLineCount = 2,
+  leading = 'back',
+  onLeadingPress,
+  actions,
+}: HeaderBarProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -56,7 +63,7 @@ export function HeaderBar({ title, leading = 'back', onLeadingPress, actions }: 
             role="heading"
             weight="semibold"
             align="center"
-            numberOfLines={1}
+            numberOfLines={titleLineCount}
             maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
             style={styles.title}
           >

@@ -1,9 +1,14 @@
 import { ScrollView, View } from 'react-native';
 
+import { useScaledWindow } from '@/hooks/use-scaled-window';
 import { createStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+// Scaled window widths below which four French labels need no counts, then smaller text, to fit.
+const MIN_WIDTH_FOR_COUNTS = 350;
+const MIN_WIDTH_FOR_LABEL_SIZE = 290;
 
 interface SegmentedTabsProps<Value extends string> {
   readonly tabs: readonly {
@@ -22,6 +27,7 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: SegmentedTabsProps<Value>) {
   const styles = useStyles();
+  const { width } = useScaledWindow();
   return (
     <View style={styles.bar}>
       <ScrollView
@@ -43,13 +49,13 @@ export function SegmentedTabs<Value extends string>({
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <AppText
-                variant="label"
+                variant={width >= MIN_WIDTH_FOR_LABEL_SIZE ? 'label' : 'badge'}
                 weight={isSelected ? 'bold' : 'medium'}
                 color={isSelected ? 'text' : 'textMuted'}
               >
                 {tab.label}
               </AppText>
-              {tab.count ? (
+              {tab.count && width >= MIN_WIDTH_FOR_COUNTS ? (
                 <AppText variant="badge" color="textMuted" isTabular>
                   {tab.count}
                 </AppText>

@@ -70,7 +70,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     padding: spacing.sm,
     paddingLeft: spacing.screen,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   shrinking: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
