@@ -18,6 +18,8 @@ import { DayCardRow } from './DayCardRow';
 import { MeetingStatusBadge } from './MeetingStatusBadge';
 import { ScheduleGutter } from './ScheduleGutter';
 
+const MIN_TITLE_WIDTH = 125;
+
 type MeetingSummary = Schemas['MeetingSummary'];
 
 export const MeetingRow = memo(function MeetingRow({
@@ -77,17 +79,16 @@ function TakeNotesButton({ meeting }: { readonly meeting: MeetingSummary }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  // The badge wraps below a title that needs the whole line.
+const useStyles = createStyles(({ spacing, fontScale }) => ({
+  // The badge wraps below the title when it would leave less than MIN_TITLE_WIDTH.
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'flex-start',
     columnGap: spacing.xs,
     rowGap: 2,
     marginBottom: 2,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * fontScale },
   button: { marginBottom: spacing.md },
 }));

@@ -87,6 +87,6 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
   cancel: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
   center: { flex: 1, flexDirection: 'row', marginHorizontal: spacing.sm },
   spacer: { flexGrow: 1, flexShrink: 1 },
-  title: { maxWidth: '100%' },
+  title: { flexShrink: 0, maxWidth: '100%' },
   actions: { flexDirection: 'row', alignItems: 'center' },
 }));
