@@ -21,13 +21,16 @@ async function submitInvitation(app: Awaited<ReturnType<typeof renderTeam>>, ema
   await pressDialogButton(app.user, 'Invite');
 }
 
-it('lists an invited address as pending', async () => {
-  const app = await renderTeam();
+it.each([' June@Test.example ', 'June Park <june@test.example>'])(
+  'lists %j as a pending invitation',
+  async (text) => {
+    const app = await renderTeam();
 
-  await submitInvitation(app, ' June@Test.example ');
+    await submitInvitation(app, text);
 
-  expect(getButton('Withdraw the invitation to june@test.example')).toBeOnTheScreen();
-});
+    expect(getButton('Withdraw the invitation to june@test.example')).toBeOnTheScreen();
+  },
+);
 
 it('refuses an invalid address without a request', async () => {
   const app = await renderTeam();

@@ -7,7 +7,15 @@ import { PromptDialog } from '@/components/ui/PromptDialog';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useOrganizationActions } from '@/hooks/team/use-organization';
 import { useToast } from '@/hooks/use-toast';
-import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
+import { parseParticipants } from '@/utils/parsers/participant-list/parse-participants';
+
+/** Returns the only address in `text`, which may be pasted as "Name <address>". */
+function parseSingleAddress(text: string): string | undefined {
+  const { participants, invalidEntries } = parseParticipants(text);
+  return participants.length === 1 && invalidEntries.length === 0
+    ? participants[0]?.email
+    : undefined;
+}
 
 interface InviteButtonProps {
   readonly invitations: readonly Schemas['SentInvitation'][];
@@ -21,13 +29,13 @@ export function InviteButton({ invitations }: InviteButtonProps) {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function validateAddress(text: string): string | null {
-    const email = normalizeEmailAddress(text);
-    if (!isValidEmailAddress(email)) return t('accounts:fieldErrors.invalidEmail');
+    const email = parseSingleAddress(text);
+    if (!email) return t('accounts:fieldErrors.invalidEmail');
     return invitations.some((sent) => sent.email === email) ? t('invite.duplicate') : null;
   }
 
   async function sendInvitation(text: string) {
-    const email = normalizeEmailAddress(text);
+    const email = parseSingleAddress(text) ?? text;
     await inviteMember(email);
     showToast({ message: t('invite.done', { email }) });
   }
