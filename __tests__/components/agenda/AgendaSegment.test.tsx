@@ -14,6 +14,15 @@ const PROPOSAL = {
   proposer: { email: 'sam@test.example', name: 'Sam Reyes' },
 };
 
+it('fills an empty agenda from a template', async () => {
+  const { user } = await renderAgenda({ agendaItems: [] });
+
+  await user.press(getButton('Use a template'));
+  await user.press(await screen.findByRole('radio', { name: /One-on-one/ }));
+
+  expect(await screen.findByText('1. Check-in')).toBeOnTheScreen();
+});
+
 it('shows start times and the planned time', async () => {
   await renderAgenda({ startsAt: new Date(2027, 0, 11, 18, 30).toISOString() });
 
@@ -75,6 +84,12 @@ describe('proposals', () => {
     await renderAgenda({ ...AS_PARTICIPANT, finishedAt: new Date().toISOString() });
 
     expect(screen.queryByLabelText('Propose an item')).toBeNull();
+  });
+
+  it('are above the organizer’s agenda', async () => {
+    await renderAgenda({ proposals: [PROPOSAL] });
+
+    expect(screen.getAllByText(/Bike racks|Welcome/)[0]).toHaveTextContent('Bike racks');
   });
 
   it('lets the organizer accept one', async () => {

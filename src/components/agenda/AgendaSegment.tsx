@@ -1,8 +1,10 @@
 import { addMinutes } from 'date-fns';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
+import { TemplatePicker } from '@/components/templates/TemplatePicker';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAgendaChanges } from '@/hooks/agenda/use-agenda-changes';
 import { useItemEditor } from '@/hooks/agenda/use-item-editor';
@@ -10,7 +12,7 @@ import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useStoredValue } from '@/hooks/sync/use-stored-value';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { ItemEdit } from '@/utils/agenda/agenda-item-input';
+import { toItemInput, type ItemEdit } from '@/utils/agenda/agenda-item-input';
 import { listStartOffsets } from '@/utils/agenda/agenda-schedule';
 
 import { AgendaBar } from './AgendaBar';
@@ -33,7 +35,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
   const { t } = useTranslation('agenda');
   const { formatTime } = useFormatters();
   const { refetch } = useSnapshots();
-  const { id: meetingId, canEdit, startsAt } = meeting;
+  const { id: meetingId, canEdit, isOrganizer, startsAt } = meeting;
   const isEditable = useIsOnline() && canEdit;
   const { items, submitChange, failedChanges, retryChange, discardChange } =
     useAgendaChanges(meeting);
@@ -44,6 +46,13 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
     edit: isEditable ? storedEdit : null,
     setEdit: (edit) => storeEdit(edit ?? undefined),
   });
+  // Null until first opened, so that the templates are fetched only on request.
+  const [isPickerVisible, setIsPickerVisible] = useState<boolean | null>(null);
+  const templateAction = {
+    label: t('empty.useTemplate'),
+    variant: 'soft',
+    onPress: () => setIsPickerVisible(true),
+  } as const;
   const participantNames = meeting.participants.flatMap(({ name }) => name ?? []);
   const startOffsets = listStartOffsets(items);
 
@@ -96,15 +105,19 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
         highlightedItemId={highlightedItemId}
         onRefresh={() => refetch(getMeetingResource(meetingId))}
         header={
-          items.length > 0 ? (
-            <PlannedTime meeting={meeting} items={items} />
-          ) : (
-            <EmptyState
-              icon="format-list-numbered"
-              title={t('empty.title')}
-              message={t(canEdit ? 'empty.organizer' : 'empty.readOnly')}
-            />
-          )
+          <>
+            {isOrganizer && <ProposalSection meeting={meeting} />}
+            {items.length > 0 ? (
+              <PlannedTime meeting={meeting} items={items} />
+            ) : (
+              <EmptyState
+                icon="format-list-numbered"
+                title={t('empty.title')}
+                message={t(canEdit ? 'empty.organizer' : 'empty.readOnly')}
+                action={isEditable ? templateAction : undefined}
+              />
+            )}
+          </>
         }
         renderFooter={(callbacks) => (
           <>
@@ -122,10 +135,21 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
               onRetry={retryChange}
               onDiscard={discardChange}
             />
-            <ProposalSection meeting={meeting} onFocusChange={callbacks.onFocusChange} />
+            {!isOrganizer && (
+              <ProposalSection meeting={meeting} onFocusChange={callbacks.onFocusChange} />
+            )}
           </>
         )}
       />
+      {isPickerVisible !== null && (
+        <TemplatePicker
+          isVisible={isPickerVisible}
+          onClose={() => setIsPickerVisible(false)}
+          onSelect={(template) =>
+            editor.addItems(template.items.map((item) => toItemInput({ ...item, presenter: null })))
+          }
+        />
+      )}
       <AgendaBar meeting={meeting} onTakeNotes={handleTakeNotes} />
     </>
   );

@@ -10,12 +10,13 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ProposalComposer } from './ProposalComposer';
 import { ProposalRow } from './ProposalRow';
 
-// The rows are in the agenda list's footer, so they are not virtualized.
+// The rows are in the agenda list's header or footer, so they are not virtualized.
 const COLLAPSED_ROW_COUNT = 10;
 
 interface ProposalSectionProps {
   readonly meeting: Schemas['Meeting'];
-  readonly onFocusChange: (isFocused: boolean) => void;
+  /** For the row in which a participant proposes an item. */
+  readonly onFocusChange?: (isFocused: boolean) => void;
 }
 
 /** The organizer's proposals to answer, or a participant's own with a row to add one. */
@@ -51,7 +52,9 @@ export function ProposalSection({ meeting, onFocusChange }: ProposalSectionProps
           />
         )}
         {canPropose && hasProposals && <Divider />}
-        {canPropose && <ProposalComposer meeting={meeting} onFocusChange={onFocusChange} />}
+        {canPropose && onFocusChange && (
+          <ProposalComposer meeting={meeting} onFocusChange={onFocusChange} />
+        )}
       </Card>
     </>
   );
