@@ -23,9 +23,15 @@ def create_database(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    name = sql.Identifier(get_database_name(database_url))
+    """WITH (FORCE) is not used: during an autovacuum, it fails for a role that is no superuser."""
+    name = get_database_name(database_url)
     with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
 def get_database_name(database_url: str) -> str:
