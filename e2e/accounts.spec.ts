@@ -1,5 +1,5 @@
-import { clickButton, fillFields, openSettings } from './support/account-forms';
 import { createAccount, createEmailAddress, signIn } from './support/accounts';
+import { clickButton, fillFields, openSettings } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { extractCode, waitForEmail } from './support/inbox';
 

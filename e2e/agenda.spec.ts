@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { createAccount, readBody, signIn, type Account } from './support/accounts';
 import { getItemTitles, openAgenda, openTemplates, typeEntries } from './support/agenda';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { createMeeting, pressButton, selectMeetingAction } from './support/meeting-steps';
+import { createMeeting, selectMeetingAction } from './support/meetings';
 
 const ITEMS = ['Welcome', 'Budget', 'Fair'].map((title) => ({ title, minutes: 15 }));
 
@@ -26,14 +27,14 @@ async function dragItem(page: Page, title: string, distance: number) {
 
 test('acceptance check 3: a meeting from a template has its items in order', async ({ page }) => {
   await openTemplates(page, await createAccount());
-  await pressButton(page, 'New template');
+  await clickButton(page, 'New template');
   await page.getByRole('textbox', { name: 'Template name' }).fill('Fair planning');
   await typeEntries(page, 'Add an item', ['Stalls (20 min)', 'Volunteers (15 min)', 'Publicity']);
-  await pressButton(page, 'Save template');
+  await clickButton(page, 'Save template');
 
-  await pressButton(page, /^Fair planning/);
-  await pressButton(page, 'Create a meeting');
-  await pressButton(page, 'Save meeting');
+  await clickButton(page, /^Fair planning/);
+  await clickButton(page, 'Create a meeting');
+  await clickButton(page, 'Save meeting');
 
   await expect(page.getByRole('tab', { name: /Agenda/ })).toBeVisible();
   await expect(getItemTitles(page)).toHaveText(['1. Stalls', '2. Volunteers', '3. Publicity']);
@@ -45,13 +46,13 @@ test('typed, pasted and edited items are stored in order', async ({ page }) => {
   await openAgenda(page, account);
 
   await typeEntries(page, 'Add an item', ['Welcome', 'Budget (10 min)']);
-  await pressButton(page, 'Paste a list');
+  await clickButton(page, 'Paste a list');
   await page.getByRole('textbox', { name: 'Your list' }).fill('a) Fair (1 hour)\nb) Roof');
-  await pressButton(page, 'Check the items');
-  await pressButton(page, 'Add 2 items');
-  await pressButton(page, /2\. Budget/);
-  await pressButton(page, 'Ada Okafor');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Check the items');
+  await clickButton(page, 'Add 2 items');
+  await clickButton(page, /2\. Budget/);
+  await clickButton(page, 'Ada Okafor');
+  await clickButton(page, 'Done');
 
   await expect
     .poll(() => listStoredItems(account, meeting.id))
@@ -82,7 +83,7 @@ test('an agenda is saved as a template', async ({ page }) => {
   await openAgenda(page, account);
 
   await selectMeetingAction(page, 'Save as template');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(page.getByText('Template saved')).toBeVisible();
   const { items } = await readBody(account.api.GET('/templates'));
@@ -98,7 +99,7 @@ test('the organizer accepts a proposed item', async ({ page, secondPage }) => {
   await expect(secondPage.getByText('Waiting for the organizer')).toBeVisible();
 
   await openAgenda(page, organizer);
-  await pressButton(page, 'Accept “Bike racks”');
+  await clickButton(page, 'Accept “Bike racks”');
 
   await expect(page.getByRole('button', { name: /1\. Bike racks.*Sam Lind/ })).toBeVisible();
 });
@@ -109,9 +110,9 @@ test('a search result opens an agenda of 200 items at the match', async ({ page 
   await createMeeting(account, { agendaItems: [...agendaItems, { title: 'Boiler' }] });
   await signIn(page, account);
 
-  await pressButton(page, /^Search/);
+  await clickButton(page, /^Search/);
   await page.getByRole('searchbox').fill('boiler');
-  await pressButton(page, /Boiler/);
+  await clickButton(page, /Boiler/);
 
   await expect(page.getByText('200. Boiler')).toBeInViewport({ timeout: 20_000 });
 });
@@ -120,11 +121,11 @@ test('the last of many pasted items can be reached', async ({ page }) => {
   const account = await createAccount();
   await createMeeting(account);
   await openAgenda(page, account);
-  await pressButton(page, 'Paste a list');
+  await clickButton(page, 'Paste a list');
   await page.getByRole('textbox', { name: 'Your list' }).fill('- Topic\n'.repeat(10));
-  await pressButton(page, 'Check the items');
+  await clickButton(page, 'Check the items');
 
-  await pressButton(page, 'Remove item 10');
+  await clickButton(page, 'Remove item 10');
 
   await expect(page.getByRole('button', { name: 'Add 9 items' })).toBeInViewport();
 });

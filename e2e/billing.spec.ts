@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import { clickButton, fillFields } from './support/account-forms';
 import { createAccount, readBody, signIn } from './support/accounts';
+import { clickButton, fillFields } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { runFlaskCommand } from './support/test-environment';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function openUpgrade(page: Page) {
   const account = await createAccount({ plan: 'free' });
@@ -33,7 +32,7 @@ test('acceptance check 2: the trial unlocks meeting creation', async ({ page }) 
   await expect(page.getByRole('tab', { name: /Agenda/ })).toBeVisible();
   const { plan, trialEndsAt } = await readBody(api.GET('/me'));
   expect(plan).toBe('trial');
-  expect((Date.parse(trialEndsAt ?? '') - Date.now()) / DAY_MS).toBeCloseTo(30, 1);
+  expect((Date.parse(trialEndsAt ?? '') - Date.now()) / millisecondsInDay).toBeCloseTo(30, 1);
 });
 
 test('a purchase grants Pro and continues to the meeting form', async ({ page }) => {

@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
 import { createAccount, createEmailAddress, signIn } from './support/accounts';
+import { clickButton } from './support/controls';
 import { addFile, openFiles } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { waitForEmail } from './support/inbox';
-import { createMeeting, pressButton } from './support/meeting-steps';
+import { createMeeting } from './support/meetings';
 
 const DOCUMENT_LINK = /http\S+\/documents\/\S+/;
 
@@ -17,7 +18,7 @@ test('files keep their exact names and bytes', async ({ page }) => {
   for (const name of ['Протокол.pdf', '議事録.pdf']) {
     await addFile(page, name, Buffer.from(name));
     const downloadEvent = page.waitForEvent('download');
-    await pressButton(page, new RegExp(`^${name}`));
+    await clickButton(page, new RegExp(`^${name}`));
     const download = await downloadEvent;
 
     expect(download.suggestedFilename()).toBe(name);
@@ -37,8 +38,8 @@ test('a participant without an account downloads a file from the agenda email', 
   await expect(page.getByText('1 KB · Ada')).toBeVisible();
 
   await page.getByRole('tab', { name: /Agenda/ }).click();
-  await pressButton(page, 'Send agenda');
-  await pressButton(page, /Send from Minutebook/);
+  await clickButton(page, 'Send agenda');
+  await clickButton(page, /Send from Minutebook/);
 
   const [link] = DOCUMENT_LINK.exec((await waitForEmail(email, /^Agenda/)).text);
   expect(await (await fetch(link)).text()).toBe('%PDF accounts');

@@ -1,16 +1,15 @@
 import { createAccount, createEmailAddress, readBody, signIn } from './support/accounts';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { listEmails, waitForEmail } from './support/inbox';
-import { createMeeting, pressButton } from './support/meeting-steps';
+import { createMeeting, getMeetingOptions, openMeeting } from './support/meetings';
 import {
-  addNotes,
   buildCarriedMotion,
   deferItem,
   finishOpenMeeting,
-  getMeetingOptions,
-  openMeeting,
   openMeetingNotes,
 } from './support/minutes';
+import { addItemNotes } from './support/notes';
 
 const MOTION_SENTENCE = 'Moved by Ada, seconded by June, and carried (3 for, 1 against).';
 
@@ -22,14 +21,14 @@ async function createMeetingWithNotes() {
     participants: [june],
     agendaItems: [{ title: 'Finance' }, { title: 'Car park' }],
   });
-  await addNotes(organizer, meeting, 'Finance', [
+  await addItemNotes(organizer, meeting, 'Finance', [
     { kind: 'decision', text: 'Budget freeze', motion: buildCarriedMotion('Ada', 'June') },
     { kind: 'task', text: 'Get roof quotes', ownerEmail: june.email, dueDate: '2099-03-10' },
   ]);
   return { organizer, june, meeting };
 }
 
-test('finishing produces the decision line and the task row (acceptance check 6)', async ({
+test('acceptance check 6: finishing produces the decision line and the task row', async ({
   page,
 }) => {
   const { organizer, meeting } = await createMeetingWithNotes();
@@ -42,13 +41,13 @@ test('finishing produces the decision line and the task row (acceptance check 6)
   await expect(page.getByText('Get roof quotesJune Park10 Mar 2099')).toBeVisible();
 });
 
-test('sending emails each participant once (acceptance check 7)', async ({ page }) => {
+test('acceptance check 7: sending emails each participant once', async ({ page }) => {
   const { organizer, june, meeting } = await createMeetingWithNotes();
   await signIn(page, organizer);
   await openMeeting(page, meeting);
   await finishOpenMeeting(page);
 
-  await pressButton(page, 'Send minutes to 2 people');
+  await clickButton(page, 'Send minutes to 2 people');
 
   await expect(page.getByRole('dialog').getByText('Sent to 2 people')).toBeVisible();
   for (const { email } of [organizer, june]) {
@@ -73,18 +72,18 @@ test('three monthly board meetings in a chain', async ({ page, secondPage }) => 
   }
 
   async function approvePreviousMinutes(expectedText: string) {
-    await pressButton(page, 'Review and approve');
+    await clickButton(page, 'Review and approve');
     // A cached preview appears first, and the server refuses to approve an outdated one.
     await expect(page.getByText(expectedText).last()).toBeVisible();
-    await pressButton(page, 'Mark approved');
-    await pressButton(page, 'Approve');
+    await clickButton(page, 'Mark approved');
+    await clickButton(page, 'Approve');
     await expect(page.getByText(/^Approved .*on /)).toBeVisible();
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
   }
 
   async function finishAndSend() {
     await finishOpenMeeting(page);
-    await pressButton(page, /^Send minutes/);
+    await clickButton(page, /^Send minutes/);
     await expect(page.getByRole('dialog').getByText(/^Sent to/)).toBeVisible();
   }
 
@@ -100,17 +99,17 @@ test('three monthly board meetings in a chain', async ({ page, secondPage }) => 
   const february = await createFollowUp('February board meeting', january.id);
 
   await test.step('a new member reads the January minutes once they are shared', async () => {
-    await pressButton(page, 'Share');
-    await pressButton(page, 'Share minutes');
+    await clickButton(page, 'Share');
+    await clickButton(page, 'Share minutes');
     await expect(page.getByText('Everyone in this meeting can read them.')).toBeVisible();
     await signIn(secondPage, newMember);
     await openMeetingNotes(secondPage, february);
-    await pressButton(secondPage, 'Read minutes');
+    await clickButton(secondPage, 'Read minutes');
     await expect(secondPage.getByText(MOTION_SENTENCE)).toBeVisible();
   });
 
   await test.step('February approves them as corrected and takes up the deferred item', async () => {
-    await addNotes(organizer, january, 'Finance', [{ text: 'The freeze ends in April.' }]);
+    await addItemNotes(organizer, january, 'Finance', [{ text: 'The freeze ends in April.' }]);
     await approvePreviousMinutes('The freeze ends in April.');
     await finishAndSend();
     const { text } = await waitForEmail(june.email, /^Minutes: February/);
@@ -128,7 +127,7 @@ test('three monthly board meetings in a chain', async ({ page, secondPage }) => 
   });
 
   await test.step('a later note does not alter the approved January minutes', async () => {
-    await addNotes(organizer, january, 'Finance', [{ text: 'An afterthought' }]);
+    await addItemNotes(organizer, january, 'Finance', [{ text: 'An afterthought' }]);
     const { text } = await readBody(
       organizer.api.GET('/meetings/{meetingId}/minutes/printout', getMeetingOptions(january)),
     );

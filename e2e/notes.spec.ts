@@ -2,15 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { createAccount, createEmailAddress, signIn } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { fetchMeeting } from './support/meetings';
 import {
   addNote,
+  addNotes,
   buildNumberedNotes,
   createRunningMeeting,
-  fetchMeeting,
   getComposer,
   getNoteRow,
   openNotes,
-  putNotes,
   signInAndOpenNotes,
 } from './support/notes';
 import { goOffline, goOnline } from './support/offline';
@@ -138,14 +138,14 @@ test('shows a private note to its author only', async ({ page, secondPage }) => 
 
 test('keeps the visible notes still when a note arrives above them', async ({ page }) => {
   const { ada, sam, meeting } = await createSharedMeeting();
-  await putNotes(ada, meeting, buildNumberedNotes(meeting, 90));
+  await addNotes(ada, meeting, buildNumberedNotes(meeting, 90));
   await signInAndOpenNotes(page, ada);
   const lastRow = getNoteRow(page, 'Remark 90.');
   await expect(lastRow).toBeInViewport({ ratio: 1 });
   await getComposer(page).fill('Typing');
   const expectedBox = await lastRow.boundingBox();
 
-  await putNotes(sam, meeting, [{ text: 'Late', agendaItemId: meeting.agendaItems[0]?.id }]);
+  await addNotes(sam, meeting, [{ text: 'Late', agendaItemId: meeting.agendaItems[0]?.id }]);
 
   await expect(page.getByRole('tab', { name: /Notes.*91/ })).toBeVisible();
   await expect
@@ -156,7 +156,7 @@ test('keeps the visible notes still when a note arrives above them', async ({ pa
 test('keeps the newest note in view when the keyboard takes its space', async ({ page }) => {
   const ada = await createAccount();
   const meeting = await createRunningMeeting(ada);
-  await putNotes(ada, meeting, buildNumberedNotes(meeting, 30));
+  await addNotes(ada, meeting, buildNumberedNotes(meeting, 30));
   await signInAndOpenNotes(page, ada);
   await expect(getNoteRow(page, 'Remark 30.')).toBeInViewport({ ratio: 1 });
 
@@ -169,7 +169,7 @@ test('keeps the newest note in view when the keyboard takes its space', async ({
 test('scrolls back to the current item for a new note', async ({ page }) => {
   const ada = await createAccount();
   const meeting = await createRunningMeeting(ada);
-  await putNotes(ada, meeting, buildNumberedNotes(meeting, 150));
+  await addNotes(ada, meeting, buildNumberedNotes(meeting, 150));
   await signInAndOpenNotes(page, ada);
   await getComposer(page).fill('Budget freeze');
   await getNoteRow(page, 'Remark 150.').hover();
@@ -188,7 +188,7 @@ test('opens a search result at its note among 1,000', async ({ page }) => {
   const ada = await createAccount();
   const meeting = await createRunningMeeting(ada);
   const notes = buildNumberedNotes(meeting, 1000);
-  await putNotes(ada, meeting, notes.with(700, { ...notes[700], text: 'Budget freeze' }));
+  await addNotes(ada, meeting, notes.with(700, { ...notes[700], text: 'Budget freeze' }));
   await signIn(page, ada);
 
   await page.getByRole('button', { name: /^Search/ }).click();

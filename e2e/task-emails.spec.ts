@@ -1,7 +1,7 @@
-import { assignTaskByEmail, getRelativeDate } from './support/emailed-tasks';
+import { assignTaskByEmail } from './support/emailed-tasks';
 import { expect, test } from './support/fixtures';
 import { listEmails, waitForEmail } from './support/inbox';
-import { openTask, openTasksTab } from './support/tasks';
+import { getRelativeDate, openTask, openTasksTab } from './support/tasks';
 import { runFlaskCommand } from './support/test-environment';
 
 test('acceptance check 8: an owner without an account marks a task done from the email', async ({

@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
 import { createAccount, createEmailAddress, readBody, signIn } from './support/accounts';
-import { createTask } from './support/emailed-tasks';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/offline';
-import { openTask, openTasksTab, selectFilter } from './support/tasks';
+import { createTask, openTask, openTasksTab, selectFilter } from './support/tasks';
 
 test('acceptance check 5: the task of a task note is listed under its owner', async ({ page }) => {
   const account = await createAccount();

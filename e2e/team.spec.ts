@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { clickButton, fillFields, openSettings } from './support/account-forms';
 import { createAccount, createEmailAddress, readBody, signIn } from './support/accounts';
+import { clickButton, fillFields, openSettings } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { waitForEmail } from './support/inbox';
+import { createTask } from './support/tasks';
 import { addTeammate, createMeetingWithTask } from './support/team';
 
 const BOARD_MEETING = { title: 'Board meeting', taskTitle: 'Book the hall' };
@@ -19,14 +19,7 @@ test('an invited teammate sees stand-alone tasks but not a one-on-one or its tas
     taskTitle: 'Review Priya’s pay',
     emails: [createEmailAddress('priya')],
   });
-  await ada.api.PUT('/tasks/{taskId}', {
-    params: { path: { taskId: randomUUID() } },
-    body: {
-      title: 'Renew the insurance',
-      organizationId: ada.user.organization.id,
-      updatedAt: new Date().toISOString(),
-    },
-  });
+  await createTask(ada, { title: 'Renew the insurance' });
   const email = createEmailAddress('sam');
 
   await signIn(page, ada);

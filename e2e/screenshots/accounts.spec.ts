@@ -1,6 +1,6 @@
-import { clickButton, fillFields } from '../support/account-forms';
 import { createAccount, createEmailAddress, signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
+import { clickButton, fillFields } from '../support/controls';
 import { test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
 

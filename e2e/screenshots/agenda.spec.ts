@@ -1,8 +1,9 @@
 import { createAccount, getSeededAccount } from '../support/accounts';
 import { openAgenda, typeEntries } from '../support/agenda';
 import { captureScreen } from '../support/capture-screen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { createMeeting, pressButton, selectMeetingAction } from '../support/meeting-steps';
+import { createMeeting, selectMeetingAction } from '../support/meetings';
 import { goOffline } from '../support/offline';
 
 const PASTED_TEXT = `Agenda
@@ -28,22 +29,22 @@ test('building an agenda', async ({ page }) => {
   await createMeeting(account, { participants: [{ email: 'sam@test.example', name: 'Sam Lind' }] });
   await openAgenda(page, account);
   await captureScreen(page, 'agenda-empty');
-  await pressButton(page, 'Paste a list');
+  await clickButton(page, 'Paste a list');
   await captureScreen(page, 'agenda-paste');
   await page.getByRole('textbox', { name: 'Your list' }).fill(PASTED_TEXT);
-  await pressButton(page, 'Check the items');
+  await clickButton(page, 'Check the items');
   await captureScreen(page, 'agenda-paste-review');
-  await pressButton(page, 'Add 4 items');
-  await pressButton(page, /4\. Spring fair/);
+  await clickButton(page, 'Add 4 items');
+  await clickButton(page, /4\. Spring fair/);
   await captureScreen(page, 'agenda-edit');
-  await pressButton(page, 'Delete item');
+  await clickButton(page, 'Delete item');
   await captureScreen(page, 'agenda-delete');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Defer to next meeting');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Defer to next meeting');
   await captureScreen(page, 'agenda-too-long');
   await selectMeetingAction(page, 'Save as template');
   await captureScreen(page, 'agenda-save-as-template');
-  await pressButton(page, 'Cancel');
+  await clickButton(page, 'Cancel');
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.route('**/agenda-items', (route) => route.abort());
   await typeEntries(page, 'Add an item', ['Any other business']);

@@ -2,18 +2,19 @@ import path from 'node:path';
 
 import { createAccount, createEmailAddress, readBody, signIn } from '../support/accounts';
 import { captureScreen, SCREENSHOT_DIRECTORY } from '../support/capture-screen';
+import { clickButton } from '../support/controls';
 import { addFile, openFiles } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
-import { createMeeting, pressButton, raiseTask } from '../support/meeting-steps';
-import { getMeetingOptions } from '../support/minutes';
+import { createMeeting, getMeetingOptions } from '../support/meetings';
+import { addTaskNote } from '../support/notes';
 
 test('Send agenda and Tell participants', async ({ page, secondPage }) => {
   test.slow();
   const organizer = await createAccount();
   const email = createEmailAddress('june');
   const previousMeeting = await createMeeting(organizer, { title: 'December board meeting' });
-  await raiseTask(organizer, previousMeeting.id, 'Get three roof quotes');
+  await addTaskNote(organizer, previousMeeting, 'Get three roof quotes');
   const meeting = await createMeeting(organizer, {
     title: 'January board meeting',
     location: 'Library, room 2',
@@ -34,12 +35,12 @@ test('Send agenda and Tell participants', async ({ page, secondPage }) => {
 
   async function tellParticipants(name: string) {
     await page.reload();
-    await pressButton(page, /January board meeting/);
+    await clickButton(page, /January board meeting/);
     await expect(page.getByText('Tell participants')).toBeVisible();
     await captureScreen(page, name);
-    await pressButton(page, 'Tell participants');
+    await clickButton(page, 'Tell participants');
     await captureScreen(page, `${name}-confirmation`);
-    await pressButton(page, 'Send email');
+    await clickButton(page, 'Send email');
   }
 
   page.on('dialog', (composer) => composer.dismiss());
@@ -47,14 +48,14 @@ test('Send agenda and Tell participants', async ({ page, secondPage }) => {
   await openFiles(page, meeting.title);
   await addFile(page, 'Accounts December.pdf', Buffer.alloc(1000));
   await page.getByRole('tab', { name: /Agenda/ }).click();
-  await pressButton(page, 'Send agenda');
+  await clickButton(page, 'Send agenda');
   await captureScreen(page, 'send-agenda-choice');
-  await pressButton(page, /Open in my mail app/);
+  await clickButton(page, /Open in my mail app/);
   await expect(page.getByText('Did you send the agenda?')).toBeVisible();
   await captureScreen(page, 'send-agenda-question');
-  await pressButton(page, 'Not yet');
-  await pressButton(page, 'Send agenda');
-  await pressButton(page, /Send from Minutebook/);
+  await clickButton(page, 'Not yet');
+  await clickButton(page, 'Send agenda');
+  await clickButton(page, /Send from Minutebook/);
   await captureEmail(/^Agenda/, 'send-agenda-email');
   await captureScreen(page, 'send-agenda-progress');
 

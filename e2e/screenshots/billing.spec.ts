@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, openSettings } from '../support/account-forms';
 import { createAccount, getSeededAccount, signIn, type Account } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
+import { clickButton, openSettings } from '../support/controls';
 import { test } from '../support/fixtures';
 import { goOffline } from '../support/offline';
 

@@ -1,8 +1,9 @@
 import { createAccount, signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
+import { clickButton } from '../support/controls';
 import { addFile, openFiles } from '../support/documents';
 import { expect, test } from '../support/fixtures';
-import { createMeeting, pressButton } from '../support/meeting-steps';
+import { createMeeting } from '../support/meetings';
 import { goOffline } from '../support/offline';
 import { getTestEnvironment } from '../support/test-environment';
 
@@ -22,12 +23,12 @@ test('Files', async ({ page }) => {
   await expect(page.getByText('84 KB')).toBeVisible();
   await captureScreen(page, 'files-list');
 
-  await pressButton(page, 'More actions for Accounts December.pdf');
+  await clickButton(page, 'More actions for Accounts December.pdf');
   await captureScreen(page, 'files-menu');
-  await pressButton(page, 'Delete');
+  await clickButton(page, 'Delete');
   await expect(page.getByText(/removed for everyone/)).toBeVisible();
   await captureScreen(page, 'files-delete');
-  await pressButton(page, 'Cancel');
+  await clickButton(page, 'Cancel');
 
   await page.route(DOCUMENT_URL, () => undefined, { times: 1 });
   await addFile(page, 'Roof damage.jpg', Buffer.alloc(1000));

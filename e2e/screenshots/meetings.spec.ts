@@ -3,14 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { createAccount, getSeededAccount, signIn } from '../support/accounts';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, captureWithText } from '../support/capture-screen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import {
-  createMeeting,
-  pressButton,
-  raiseTask,
-  selectMeetingAction,
-} from '../support/meeting-steps';
+import { createMeeting, selectMeetingAction } from '../support/meetings';
+import { addTaskNote } from '../support/notes';
 import { goOffline } from '../support/offline';
 
 const LIST_URL = '**/api/v1/meetings?*';
@@ -22,13 +19,8 @@ const PARTICIPANTS = [
 
 test.describe.configure({ timeout: 180_000 });
 
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 async function closeSheet(page: Page) {
-  await pressButton(page, 'Close');
+  await clickButton(page, 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -60,9 +52,9 @@ test('the meeting form', async ({ page }) => {
   const account = await createAccount();
   await createMeeting(account, { participants: PARTICIPANTS });
   await signIn(page, account, '/?calendar=denied');
-  await pressButton(page, 'New meeting');
+  await clickButton(page, 'New meeting');
   await captureWithText(page, 'Sam Lind', 'meeting-form');
-  await pressButton(page, /Duration/);
+  await clickButton(page, /Duration/);
   await captureWithText(page, 'Or enter the minutes', 'meeting-form-duration');
   await closeSheet(page);
   await page.getByLabel('Title').fill('February board meeting');
@@ -71,15 +63,15 @@ test('the meeting form', async ({ page }) => {
     .fill('sam.lind@test.example, priya.nair@test.example, june@');
   await page.getByText('isn’t a complete email address').scrollIntoViewIfNeeded();
   await captureScreen(page, 'meeting-form-invalid');
-  await pressButton(page, 'Edit june@');
+  await clickButton(page, 'Edit june@');
   await captureWithText(page, 'Edit participant', 'meeting-form-participant');
-  await pressButton(page, 'Remove');
-  await pressButton(page, 'Import from calendar');
+  await clickButton(page, 'Remove');
+  await clickButton(page, 'Import from calendar');
   await captureWithText(page, 'Open Settings', 'meeting-form-calendar-denied');
-  await pressButton(page, 'Open Settings');
-  await pressButton(page, 'Import from calendar');
+  await clickButton(page, 'Open Settings');
+  await clickButton(page, 'Import from calendar');
   await captureWithText(page, 'Finance review', 'meeting-form-calendar');
-  await pressButton(page, /Finance review/);
+  await clickButton(page, /Finance review/);
   await page.getByRole('button', { name: 'Set a quorum' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'meeting-form-imported');
   await page.getByRole('radio', { name: 'Follow-up' }).click();
@@ -98,7 +90,7 @@ test('a meeting and its follow-up', async ({ page }) => {
     ],
     description: 'Please read the December accounts first: riverside.example/accounts',
   });
-  await raiseTask(account, previous.id, 'Get three roof quotes');
+  await addTaskNote(account, previous, 'Get three roof quotes');
   await account.api.PUT('/meetings/{meetingId}/notes/{noteId}', {
     params: { path: { meetingId: previous.id, noteId: randomUUID() } },
     body: {
@@ -109,26 +101,26 @@ test('a meeting and its follow-up', async ({ page }) => {
     },
   });
   await signIn(page, account);
-  await pressButton(page, /Board meeting/);
+  await clickButton(page, /Board meeting/);
   await captureWithText(page, 'Join call', 'meeting');
-  await pressButton(page, 'Details');
+  await clickButton(page, 'Details');
   await captureWithText(page, 'Copy details', 'meeting-details');
   await closeSheet(page);
-  await pressButton(page, /4 people/);
+  await clickButton(page, /4 people/);
   await captureWithText(page, 'Take attendance', 'meeting-people');
   await closeSheet(page);
-  await pressButton(page, 'More actions');
+  await clickButton(page, 'More actions');
   await captureWithText(page, 'Schedule follow-up', 'meeting-menu');
-  await pressButton(page, /Schedule follow-up/);
+  await clickButton(page, /Schedule follow-up/);
   await captureWithText(page, 'carries over', 'meeting-form-follow-up');
-  await pressButton(page, 'Save meeting');
+  await clickButton(page, 'Save meeting');
   await expect(page.getByRole('button', { name: 'Previous meeting' })).toBeVisible();
-  await raiseTask(account, previous.id, 'Book the hall');
+  await addTaskNote(account, previous, 'Book the hall');
   await page.getByRole('tab', { name: /Notes/ }).click();
   await page.waitForResponse(/api\/v1\/meetings\//);
   await page.getByRole('tab', { name: /Agenda/ }).click();
   await captureWithText(page, 'Add 1 newer task', 'meeting-follow-up');
-  await pressButton(page, 'Previous meeting');
+  await clickButton(page, 'Previous meeting');
   await captureWithText(page, 'Budget freeze', 'meeting-previous-decisions');
 });
 
@@ -144,10 +136,10 @@ test('a meeting with long text that is cancelled and deleted', async ({ page }) 
   });
   await signIn(page, account);
   await captureWithText(page, 'Take notes', 'meetings-long-text');
-  await pressButton(page, /Extraordinary/);
+  await clickButton(page, /Extraordinary/);
   await selectMeetingAction(page, 'Cancel meeting');
   await captureWithText(page, 'Keep meeting', 'meeting-cancel-dialog');
-  await pressButton(page, 'Cancel meeting');
+  await clickButton(page, 'Cancel meeting');
   await captureWithText(page, 'cancelled and read-only', 'meeting-cancelled');
   await page.getByRole('tab', { name: /Notes/ }).click();
   await account.api.DELETE('/meetings/{meetingId}', {

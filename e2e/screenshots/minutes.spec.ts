@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page, Route } from '@playwright/test';
 
-import type { components } from '@/api/schema';
+import type { Schemas } from '@/api/types';
 
 import {
   createAccount,
@@ -11,20 +11,15 @@ import {
   readBody,
   signIn,
 } from '../support/accounts';
-import { captureScreen, SCREENSHOT_DIRECTORY } from '../support/capture-screen';
-import { getRelativeDate } from '../support/emailed-tasks';
-import { expect, test } from '../support/fixtures';
+import { captureScreen, captureWithText, SCREENSHOT_DIRECTORY } from '../support/capture-screen';
+import { clickButton } from '../support/controls';
+import { test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
-import { createMeeting, pressButton } from '../support/meeting-steps';
-import {
-  addNotes,
-  buildCarriedMotion,
-  deferItem,
-  getMeetingOptions,
-  openMeeting,
-  openMeetingNotes,
-} from '../support/minutes';
+import { createMeeting, getMeetingOptions, openMeeting } from '../support/meetings';
+import { buildCarriedMotion, deferItem, openMeetingNotes } from '../support/minutes';
+import { addItemNotes } from '../support/notes';
 import { goOffline } from '../support/offline';
+import { getRelativeDate } from '../support/tasks';
 
 const MINUTES_URL = '**/meetings/*/minutes';
 const DISCUSSION =
@@ -44,7 +39,7 @@ async function createTrustMeeting() {
     agendaItems: ['Treasurer’s report', 'Spring fair', 'Car park'].map((title) => ({ title })),
   });
   const dueDate = getRelativeDate(4);
-  await addNotes(organizer, meeting, 'Treasurer’s report', [
+  await addItemNotes(organizer, meeting, 'Treasurer’s report', [
     { text: 'Reserves cover four months of running costs.' },
     {
       kind: 'decision',
@@ -53,7 +48,7 @@ async function createTrustMeeting() {
     },
     { kind: 'task', text: 'Send the revised budget', ownerEmail: priya.email, dueDate },
   ]);
-  await addNotes(organizer, meeting, 'Spring fair', [
+  await addItemNotes(organizer, meeting, 'Spring fair', [
     { kind: 'decision', text: 'The fair will be on 24 April.' },
     { kind: 'task', text: 'Book the hall', ownerEmail: sam.email, dueDate },
     { kind: 'task', text: 'Design the poster', ownerEmail: olena.email },
@@ -68,13 +63,8 @@ async function createFinishedMeeting() {
   return records;
 }
 
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, `minutes-${name}`);
-}
-
 /** The test inbox accepts every address, so the second recipient's status is replaced. */
-function replaceDeliveryStatus(page: Page, status: components['schemas']['DeliveryStatus']) {
+function replaceDeliveryStatus(page: Page, status: Schemas['DeliveryStatus']) {
   return page.route('**/deliveries?*', async (route) => {
     const response = await route.fetch();
     const json = await response.json();
@@ -91,40 +81,40 @@ test('the seeded club’s minutes', async ({ page }) => {
   if (!meeting) throw new Error('The seed has no meeting with status minutesSent.');
   await signIn(page, ada);
   await openMeeting(page, meeting, 'Past');
-  await pressButton(page, 'Minutes');
-  await captureWithText(page, 'Present:', 'seeded');
+  await clickButton(page, 'Minutes');
+  await captureWithText(page, 'Present:', 'minutes-seeded');
 });
 
 test('finishing and sending', async ({ page }) => {
   const { organizer, priya, meeting } = await createTrustMeeting();
   await signIn(page, organizer);
   await openMeeting(page, meeting);
-  await pressButton(page, 'Finish');
-  await captureWithText(page, '4 of 4 present', 'finish');
+  await clickButton(page, 'Finish');
+  await captureWithText(page, '4 of 4 present', 'minutes-finish');
   await page.getByRole('radio', { name: 'Apologies' }).last().click();
-  await pressButton(page, 'Add a guest');
+  await clickButton(page, 'Add a guest');
   await page.getByLabel('Name', { exact: true }).fill('Lena Fischer');
   await captureScreen(page, 'minutes-guest');
-  await pressButton(page, 'Add');
-  await pressButton(page, 'Set a quorum');
+  await clickButton(page, 'Add');
+  await clickButton(page, 'Set a quorum');
   await page.getByLabel('Number of people').fill('3');
   await captureScreen(page, 'minutes-quorum');
-  await pressButton(page, 'Save');
-  await captureWithText(page, 'Quorum of 3 met', 'attendance');
-  await pressButton(page, 'Finish meeting');
-  await captureWithText(page, 'Send minutes to 4 people', 'preview');
+  await clickButton(page, 'Save');
+  await captureWithText(page, 'Quorum of 3 met', 'minutes-attendance');
+  await clickButton(page, 'Finish meeting');
+  await captureWithText(page, 'Send minutes to 4 people', 'minutes-preview');
   await page.getByText('Design the poster').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'minutes-tasks');
-  await pressButton(page, 'Edit summary');
-  await captureWithText(page, /^Until you change it/, 'summary');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Share or print');
-  await captureWithText(page, 'Share as PDF', 'export');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Send minutes to 4 people');
-  await captureWithText(page, 'Sent to 4 people', 'deliveries');
-  await pressButton(page, 'Done');
-  await captureWithText(page, 'Schedule follow-up', 'sent');
+  await clickButton(page, 'Edit summary');
+  await captureWithText(page, /^Until you change it/, 'minutes-summary');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Share or print');
+  await captureWithText(page, 'Share as PDF', 'minutes-export');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Send minutes to 4 people');
+  await captureWithText(page, 'Sent to 4 people', 'minutes-deliveries');
+  await clickButton(page, 'Done');
+  await captureWithText(page, 'Schedule follow-up', 'minutes-sent');
 
   const { html } = await waitForEmail(priya.email, /^Minutes/);
   await page.goto('about:blank');
@@ -137,22 +127,22 @@ test('delivery problems and updated minutes', async ({ page }) => {
   const { organizer, meeting } = await createFinishedMeeting();
   await signIn(page, organizer);
   await openMeeting(page, meeting);
-  await pressButton(page, 'Minutes');
+  await clickButton(page, 'Minutes');
   await replaceDeliveryStatus(page, 'pending');
-  await pressButton(page, /^Send minutes/);
-  await captureWithText(page, 'Sending: 3 of 4', 'deliveries-pending');
+  await clickButton(page, /^Send minutes/);
+  await captureWithText(page, 'Sending: 3 of 4', 'minutes-deliveries-pending');
   await replaceDeliveryStatus(page, 'delayed');
-  await captureWithText(page, '1 email is delayed', 'deliveries-delayed');
+  await captureWithText(page, '1 email is delayed', 'minutes-deliveries-delayed');
   await replaceDeliveryStatus(page, 'failed');
-  await captureWithText(page, '1 email wasn’t sent', 'deliveries-failed');
-  await pressButton(page, 'Correct address');
-  await captureWithText(page, /^The new address/, 'correct-address');
-  await addNotes(organizer, meeting, 'Spring fair', [{ text: DISCUSSION }]);
+  await captureWithText(page, '1 email wasn’t sent', 'minutes-deliveries-failed');
+  await clickButton(page, 'Correct address');
+  await captureWithText(page, /^The new address/, 'minutes-correct-address');
+  await addItemNotes(organizer, meeting, 'Spring fair', [{ text: DISCUSSION }]);
   await openMeeting(page, meeting);
-  await pressButton(page, 'Minutes');
-  await captureWithText(page, 'Send updated minutes', 'changed');
-  await pressButton(page, 'More actions');
-  await captureWithText(page, 'Version 1', 'menu');
+  await clickButton(page, 'Minutes');
+  await captureWithText(page, 'Send updated minutes', 'minutes-changed');
+  await clickButton(page, 'More actions');
+  await captureWithText(page, 'Version 1', 'minutes-menu');
 });
 
 test('a participant’s states', async ({ page }) => {
@@ -162,20 +152,20 @@ test('a participant’s states', async ({ page }) => {
   await openMeeting(page, meeting);
   const heldRoutes: Route[] = [];
   await page.route(MINUTES_URL, (route) => void heldRoutes.push(route));
-  await pressButton(page, 'Minutes');
+  await clickButton(page, 'Minutes');
   await captureScreen(page, 'minutes-loading');
   const error = { code: 'internal_error', message: '', fields: {} };
   const headers = { 'x-server-time': String(Date.now()) };
   await Promise.all(
     heldRoutes.map((route) => route.fulfill({ status: 500, headers, json: { error } })),
   );
-  await captureWithText(page, 'This didn’t load', 'error');
+  await captureWithText(page, 'This didn’t load', 'minutes-error');
   await page.unrouteAll();
   await openMeeting(page, meeting);
-  await pressButton(page, 'Minutes');
-  await captureWithText(page, /^Sent /, 'participant');
+  await clickButton(page, 'Minutes');
+  await captureWithText(page, /^Sent /, 'minutes-participant');
   await goOffline(page);
-  await captureWithText(page, 'Offline', 'offline');
+  await captureWithText(page, 'Offline', 'minutes-offline');
 });
 
 test('approval, and the approved minutes as a PDF', async ({ page }) => {
@@ -188,8 +178,8 @@ test('approval, and the approved minutes as a PDF', async ({ page }) => {
     dueDate: getRelativeDate(index + 10),
   }));
   const decision = { kind: 'decision', text: '预算冻结' } as const;
-  await addNotes(organizer, meeting, 'Treasurer’s report', [...discussion, decision]);
-  await addNotes(organizer, meeting, 'Spring fair', [...discussion, ...discussion, ...tasks]);
+  await addItemNotes(organizer, meeting, 'Treasurer’s report', [...discussion, decision]);
+  await addItemNotes(organizer, meeting, 'Spring fair', [...discussion, ...discussion, ...tasks]);
   const followUp = await createMeeting(organizer, {
     title: 'February board meeting',
     previousMeetingId: meeting.id,
@@ -197,16 +187,16 @@ test('approval, and the approved minutes as a PDF', async ({ page }) => {
   });
   await signIn(page, organizer);
   await openMeetingNotes(page, followUp);
-  await captureWithText(page, /never sent/, 'approval-row');
-  await pressButton(page, 'Share');
-  await captureWithText(page, 'Share the previous minutes?', 'approval-share');
-  await pressButton(page, 'Share minutes');
-  await pressButton(page, 'Review and approve');
-  await captureWithText(page, 'Correct notes', 'approval-preview');
-  await pressButton(page, 'Mark approved');
-  await captureWithText(page, 'Approve these minutes?', 'approval-confirm');
-  await pressButton(page, 'Approve');
-  await captureWithText(page, 'Send approved minutes', 'approved');
+  await captureWithText(page, /never sent/, 'minutes-approval-row');
+  await clickButton(page, 'Share');
+  await captureWithText(page, 'Share the previous minutes?', 'minutes-approval-share');
+  await clickButton(page, 'Share minutes');
+  await clickButton(page, 'Review and approve');
+  await captureWithText(page, 'Correct notes', 'minutes-approval-preview');
+  await clickButton(page, 'Mark approved');
+  await captureWithText(page, 'Approve these minutes?', 'minutes-approval-confirm');
+  await clickButton(page, 'Approve');
+  await captureWithText(page, 'Send approved minutes', 'minutes-approved');
 
   const printout = await readBody(
     organizer.api.GET('/meetings/{meetingId}/minutes/printout', options),

@@ -8,10 +8,11 @@ import {
   createRunningMeeting,
   getComposer,
   getNoteRow,
-  putNotes,
+  addNotes,
   signInAndOpenNotes,
 } from '../support/notes';
 import { goOffline, goOnline } from '../support/offline';
+import { getRelativeDate } from '../support/tasks';
 
 async function openBoardMeeting(page: Page) {
   const [ada, tomas] = await Promise.all([
@@ -28,8 +29,8 @@ async function openBoardMeeting(page: Page) {
     ],
   });
   const [reportId, fairId] = meeting.agendaItems.map(({ id }) => id);
-  const dueDate = new Date(Date.now() + 4 * 86_400_000).toISOString().slice(0, 10);
-  await putNotes(ada, meeting, [
+  const dueDate = getRelativeDate(4);
+  await addNotes(ada, meeting, [
     { agendaItemId: reportId, text: 'Reserves cover four months of running costs.' },
     {
       agendaItemId: reportId,
@@ -44,7 +45,7 @@ async function openBoardMeeting(page: Page) {
       dueDate,
     },
   ]);
-  await putNotes(tomas, meeting, [
+  await addNotes(tomas, meeting, [
     { agendaItemId: fairId, text: 'The hall is free on 17 and 24 April.' },
     { agendaItemId: fairId, kind: 'decision', text: 'The fair will be on 24 April.' },
   ]);
@@ -75,7 +76,7 @@ test('no notes', async ({ page }) => {
 test('a follow-up with open tasks and minutes to approve', async ({ page }) => {
   const ada = await createAccount();
   const previousMeeting = await createRunningMeeting(ada, { startsAt: '2026-12-14T18:30:00Z' });
-  await putNotes(ada, previousMeeting, [
+  await addNotes(ada, previousMeeting, [
     { kind: 'task', text: 'Get three roof quotes' },
     { kind: 'task', text: 'Update the volunteer list', ownerEmail: createEmailAddress('june') },
   ]);

@@ -1,14 +1,14 @@
 import { getSeededAccount, signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/meeting-steps';
 import { goOffline } from '../support/offline';
 
 const SEARCH_URL = '**/search?*';
 
 test('Search', async ({ page }) => {
   await signIn(page, await getSeededAccount('ada'));
-  await pressButton(page, /^Search/);
+  await clickButton(page, /^Search/);
   const field = page.getByRole('searchbox');
   await captureScreen(page, 'search-start');
 

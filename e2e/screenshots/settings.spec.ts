@@ -1,6 +1,6 @@
-import { clickButton, fillFields, openSettings } from '../support/account-forms';
 import { createAccount, createEmailAddress, getSeededAccount, signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
+import { clickButton, fillFields, openSettings } from '../support/controls';
 import { test } from '../support/fixtures';
 import { goOffline } from '../support/offline';
 

@@ -6,9 +6,10 @@ import { runPythonModule } from '@dev/scripts/server';
 
 import { createAccount, createEmailAddress } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
-import { assignTaskByEmail, createTask, getRelativeDate } from '../support/emailed-tasks';
+import { assignTaskByEmail } from '../support/emailed-tasks';
 import { expect, test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
+import { createTask, getRelativeDate } from '../support/tasks';
 import { getTestEnvironment, runFlaskCommand } from '../support/test-environment';
 
 const DESCRIPTION = 'Ask for the big room, from 10:00 to 16:00.\nPrices: https://example.com/hall';

@@ -4,10 +4,16 @@ import type { Page } from '@playwright/test';
 
 import { createAccount, getSeededAccount, readBody } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
-import { createTask, getRelativeDate } from '../support/emailed-tasks';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { goOffline } from '../support/offline';
-import { openTask, openTasksTab, selectFilter } from '../support/tasks';
+import {
+  createTask,
+  getRelativeDate,
+  openTask,
+  openTasksTab,
+  selectFilter,
+} from '../support/tasks';
 
 const TASK_LIST_URL = /\/api\/v1\/tasks\?/;
 
@@ -106,7 +112,7 @@ test('long text, offline changes and deletion', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete task' }).click();
   await page.getByText('Delete this task?').waitFor();
   await captureScreen(page, 'task-delete');
-  await page.getByRole('button', { name: 'Cancel', exact: true }).click();
+  await clickButton(page, 'Cancel');
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('checkbox', { name: /^Overdue:/ }).click();
   await captureScreen(page, 'tasks-offline');

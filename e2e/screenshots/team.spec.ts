@@ -1,6 +1,5 @@
 import type { Page, Route } from '@playwright/test';
 
-import { clickButton, fillFields, openSettings } from '../support/account-forms';
 import {
   createAccount,
   createEmailAddress,
@@ -9,6 +8,7 @@ import {
   type Account,
 } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
+import { clickButton, fillFields, openSettings } from '../support/controls';
 import { test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
 import { goOffline } from '../support/offline';

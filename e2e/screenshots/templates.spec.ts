@@ -1,8 +1,8 @@
 import { createAccount } from '../support/accounts';
 import { openTemplates } from '../support/agenda';
 import { captureScreen } from '../support/capture-screen';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/meeting-steps';
 
 const LIST_URL = '**/api/v1/templates';
 
@@ -12,25 +12,25 @@ test('the Templates tab and its form', async ({ page }) => {
   await openTemplates(page, await createAccount());
   await expect(page.getByText('No templates of your own yet')).toBeVisible();
   await captureScreen(page, 'templates-empty');
-  await pressButton(page, 'New template');
-  await pressButton(page, 'Save template');
+  await clickButton(page, 'New template');
+  await clickButton(page, 'Save template');
   await captureScreen(page, 'template-form-errors');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, /^Weekly team/);
-  await pressButton(page, 'Edit a copy');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, /^Weekly team/);
+  await clickButton(page, 'Edit a copy');
   await page.getByRole('textbox', { name: 'Template name' }).fill('Monday stand-up');
-  await pressButton(page, /2\. Team updates$/);
+  await clickButton(page, /2\. Team updates$/);
   await captureScreen(page, 'template-form');
-  await pressButton(page, 'Save template');
-  await pressButton(page, /^Monday stand-up/);
+  await clickButton(page, 'Save template');
+  await clickButton(page, /^Monday stand-up/);
   await expect(page.getByText('Template saved')).toBeHidden({ timeout: 15_000 });
   await captureScreen(page, 'template-sheet');
-  await pressButton(page, 'Duplicate');
+  await clickButton(page, 'Duplicate');
   await expect(page.getByText('Monday stand-up (copy)')).toBeVisible();
   await expect(page.getByText('Template saved')).toBeHidden({ timeout: 15_000 });
   await captureScreen(page, 'templates');
   await page.getByRole('tab', { name: /Meetings/ }).click();
-  await pressButton(page, 'New meeting');
+  await clickButton(page, 'New meeting');
   await page.getByRole('radio', { name: 'Template' }).click();
   await captureScreen(page, 'template-picker');
 });

@@ -3,12 +3,13 @@ import { randomBytes } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import createClient, { type Client } from 'openapi-fetch';
 
-import type { components, paths } from '@/api/schema';
+import type { paths } from '@/api/schema';
+import type { Schemas } from '@/api/types';
 
 import { extractCode, listEmails, waitForEmail } from './inbox';
 import { getTestEnvironment } from './test-environment';
 
-type Session = components['schemas']['Session'];
+type Session = Schemas['Session'];
 
 export interface Account {
   readonly email: string;

@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '@dev/scripts/paths';
 
 import { expectAccessible } from './accessibility';
+import { expect } from './fixtures';
 import { updatePreferences } from './preview-stores';
 
 export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -47,4 +48,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   // Pages that the server renders, such as emails, have no preferences.
   const isApp = await page.evaluate(() => 'minutebookStores' in window);
   if (process.env.SCREENSHOT_NARROW && isApp) await captureNarrowVariant(page, name);
+}
+
+/** `captureScreen`, once `text` is visible. */
+export async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
 }

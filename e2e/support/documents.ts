@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './meeting-steps';
+import { clickButton } from './controls';
 
 /** Picks a file on the Files segment. */
 export async function addFile(page: Page, name: string, content: Buffer): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /Add a file/);
+  await clickButton(page, /Add a file/);
   await (await fileChooser).setFiles({ name, mimeType: 'application/pdf', buffer: content });
 }
 

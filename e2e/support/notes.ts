@@ -4,8 +4,8 @@ import type { Page } from '@playwright/test';
 
 import type { Schemas } from '@/api/types';
 
-import { createEmailAddress, readBody, signIn, type Account } from './accounts';
-import { createMeeting } from './meeting-steps';
+import { createEmailAddress, signIn, type Account } from './accounts';
+import { createMeeting } from './meetings';
 
 type Meeting = Schemas['Meeting'];
 type NoteInput = Omit<Schemas['NoteCreate'], 'updatedAt' | 'kind'> & { kind?: Schemas['NoteKind'] };
@@ -30,12 +30,8 @@ export function createRunningMeeting(
   });
 }
 
-export function fetchMeeting(account: Account, { id: meetingId }: Meeting): Promise<Meeting> {
-  return readBody(account.api.GET('/meetings/{meetingId}', { params: { path: { meetingId } } }));
-}
-
 /** Adds the notes through the API, in the given order. */
-export async function putNotes(author: Account, meeting: Meeting, notes: NoteInput[]) {
+export async function addNotes(author: Account, meeting: Meeting, notes: NoteInput[]) {
   const firstTime = Date.now() - notes.length;
   const bodies = notes.map((note, index) => ({
     kind: 'note' as const,
@@ -53,6 +49,28 @@ export async function putNotes(author: Account, meeting: Meeting, notes: NoteInp
       ),
     );
   }
+}
+
+/** `addNotes` under the agenda item with the title `itemTitle`. */
+export function addItemNotes(
+  author: Account,
+  meeting: Meeting,
+  itemTitle: string,
+  notes: NoteInput[],
+) {
+  const agendaItemId = meeting.agendaItems.find(({ title }) => title === itemTitle)?.id;
+  return addNotes(
+    author,
+    meeting,
+    notes.map((note) => ({ agendaItemId, ...note })),
+  );
+}
+
+/** Adds a task note, and returns its task's id. */
+export async function addTaskNote(author: Account, meeting: Meeting, text: string) {
+  const taskId = randomUUID();
+  await addNotes(author, meeting, [{ kind: 'task', text, taskId }]);
+  return taskId;
 }
 
 /** Notes of uneven height, numbered from 1 and spread evenly over the agenda. */

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { readBody, type Account } from './accounts';
+import { createMeeting, getMeetingOptions } from './meetings';
+import { addTaskNote } from './notes';
 
 export function getOrganizationOptions({ user }: Account) {
   return { params: { path: { organizationId: user.organization.id } } };
@@ -26,15 +26,14 @@ export async function createMeetingWithTask(
   organizer: Account,
   { title, taskTitle, emails }: { title: string; taskTitle: string; emails: string[] },
 ) {
-  const meetingId = randomUUID();
-  const now = new Date().toISOString();
   const participants = emails.map((email) => ({ email }));
-  await organizer.api.POST('/meetings', {
-    body: { id: meetingId, title, startsAt: now, durationMin: 30, participants },
+  const startsAt = new Date().toISOString();
+  const meeting = await createMeeting(organizer, {
+    title,
+    startsAt,
+    durationMin: 30,
+    participants,
   });
-  await organizer.api.PUT('/meetings/{meetingId}/notes/{noteId}', {
-    params: { path: { meetingId, noteId: randomUUID() } },
-    body: { kind: 'task', text: taskTitle, taskId: randomUUID(), updatedAt: now },
-  });
-  return { params: { path: { meetingId } } };
+  await addTaskNote(organizer, meeting, taskTitle);
+  return getMeetingOptions(meeting);
 }

@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 // Earlier screens of the stack stay in the DOM; getByRole skips them because they are hidden.
 
+// Among buttons of the same name, the last one is in the frontmost dialog.
 export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
+  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 export async function fillFields(page: Page, textsByLabel: Record<string, string>): Promise<void> {
