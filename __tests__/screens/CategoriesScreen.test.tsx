@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, getButton, pressButton } from '@tests/support/accounts';
+import {
+  fillFields,
+  getButton,
+  pressButton,
+  pressDialogButton,
+  queryButton,
+} from '@tests/support/controls';
 import { renderApp } from '@tests/support/render-app';
-import { CATEGORIES_ROUTE, createTeamServer, pressDialogButton } from '@tests/support/team';
+import { CATEGORIES_ROUTE, createTeamServer } from '@tests/support/team';
 
 function renderProjects(server = createTeamServer()) {
   server.on('get', `${CATEGORIES_ROUTE}/{categoryId}/usage`, () => ({
@@ -13,21 +19,21 @@ function renderProjects(server = createTeamServer()) {
 }
 
 it('adds a project and clears the input', async () => {
-  const { user } = await renderProjects();
+  await renderProjects();
 
   await fillFields({ 'Add a project': ' Spring  fair ' });
-  await pressButton(user, 'Add');
+  await pressButton('Add');
 
   expect(getButton('Rename Spring fair')).toBeOnTheScreen();
   expect(screen.getByLabelText('Add a project')).toHaveDisplayValue('');
 });
 
 it('keeps a duplicate name in the input with the reason', async () => {
-  const { user, server } = await renderProjects();
+  const { server } = await renderProjects();
   server.fail('post', CATEGORIES_ROUTE, { status: 409, code: 'duplicate_name' });
 
   await fillFields({ 'Add a project': 'BOARD' });
-  await pressButton(user, 'Add');
+  await pressButton('Add');
 
   expect(screen.getByText('That name is already in use.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Add a project')).toHaveDisplayValue('BOARD');
@@ -43,28 +49,28 @@ it('names the length limit before a request', async () => {
 });
 
 it('renames a project in place', async () => {
-  const { user } = await renderProjects();
+  await renderProjects();
 
-  await pressButton(user, 'Rename Board');
+  await pressButton('Rename Board');
   await fillFields({ 'New name': 'Trustees' });
-  await pressButton(user, 'Save');
+  await pressButton('Save');
 
   expect(getButton('Rename Trustees')).toBeOnTheScreen();
 });
 
 it('says how many records use a project before deleting it', async () => {
-  const { user } = await renderProjects();
+  await renderProjects();
 
-  await pressButton(user, 'Delete Board');
+  await pressButton('Delete Board');
 
   expect(await screen.findByText(/used by 1 meeting and 3 tasks/)).toBeOnTheScreen();
 });
 
 it('shows the empty state after the last project is deleted', async () => {
-  const { user } = await renderProjects();
+  await renderProjects();
 
-  await pressButton(user, 'Delete Board');
-  await pressDialogButton(user, 'Delete');
+  await pressButton('Delete Board');
+  await pressDialogButton('Delete');
 
   expect(screen.getByText('No projects yet')).toBeOnTheScreen();
 });
@@ -73,5 +79,5 @@ it('offers a member neither rename nor delete', async () => {
   await renderProjects(createTeamServer({ canEdit: false }));
 
   expect(screen.getByText('Board')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Rename|Delete/ })).toBeNull();
+  expect(queryButton(/Rename|Delete/)).toBeNull();
 });

@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
-import { fillFields, getButton, pressButton } from '@tests/support/accounts';
+import {
+  fillFields,
+  getButton,
+  pressButton,
+  pressDialogButton,
+  pressOption,
+} from '@tests/support/controls';
 import { renderApp } from '@tests/support/render-app';
-import { createTeamServer, pressDialogButton, pressOption, SAM } from '@tests/support/team';
+import { createTeamServer, TEAMMATE } from '@tests/support/team';
 
-const SUCCESSION = { id: 'club-id', name: 'Hillside Choir', candidates: [SAM] };
+const SUCCESSION = { id: 'club-id', name: 'Hillside Choir', candidates: [TEAMMATE] };
 
 function renderDeletion(successions: Schemas['Succession'][] = []) {
   const server = createTeamServer();
@@ -24,10 +30,10 @@ function renderDeletion(successions: Schemas['Succession'][] = []) {
   return renderApp({ route: 'DeleteAccount', server });
 }
 
-async function submitDeletion({ user }: Awaited<ReturnType<typeof renderDeletion>>) {
+async function submitDeletion() {
   await fillFields({ 'Your password': 'correct horse' });
-  await pressButton(user, 'Delete my account');
-  await pressDialogButton(user, 'Delete forever');
+  await pressButton('Delete my account');
+  await pressDialogButton('Delete forever');
 }
 
 it('says what goes and what stays', async () => {
@@ -40,7 +46,7 @@ it('says what goes and what stays', async () => {
 it('signs out and erases the files on the device', async () => {
   const app = await renderDeletion();
 
-  await submitDeletion(app);
+  await submitDeletion();
 
   expect(getButton('Sign in')).toBeOnTheScreen();
   expect(app.services.clearFileCache).toHaveBeenCalled();
@@ -50,7 +56,7 @@ it('shows a wrong password beside the field', async () => {
   const app = await renderDeletion();
   app.server.fail('post', '/me/deletion', { status: 403, code: 'wrong_password' });
 
-  await submitDeletion(app);
+  await submitDeletion();
 
   expect(screen.getByText('That password isn’t right.')).toBeOnTheScreen();
 });
@@ -63,20 +69,20 @@ it('is disabled until a successor is chosen', async () => {
 
 it('sends the chosen successor', async () => {
   const app = await renderDeletion([SUCCESSION]);
-  await pressButton(app.user, /Hillside Choir/);
-  await pressOption(app.user, /Sam Reyes/);
+  await pressButton(/Hillside Choir/);
+  await pressOption(/Sam Reyes/);
 
-  await submitDeletion(app);
+  await submitDeletion();
 
   expect(app.server.getRequests('post', '/me/deletion')).toMatchObject([
-    { body: { successors: [{ organizationId: 'club-id', userId: SAM.id }] } },
+    { body: { successors: [{ organizationId: 'club-id', userId: TEAMMATE.id }] } },
   ]);
 });
 
 it('downloads the export as a JSON file', async () => {
-  const { user, services } = await renderDeletion();
+  const { services } = await renderDeletion();
 
-  await pressButton(user, /Export my data/);
+  await pressButton(/Export my data/);
 
   expect(services.documents.openDocument).toHaveBeenCalledWith(
     expect.objectContaining({

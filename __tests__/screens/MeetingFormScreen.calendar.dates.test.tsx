@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { CalendarOccurrence } from '@/services/types';
+import { getButton } from '@tests/support/controls';
 import { buildMeeting } from '@tests/support/factories';
 import { renderMeetingForm } from '@tests/support/meeting-form';
 import { runAndSettle } from '@tests/support/render-app';
@@ -52,7 +53,7 @@ async function openCalendar(
 ) {
   const app = await renderMeetingForm(options);
   app.services.calendar.listUpcomingEvents.mockResolvedValue(occurrences);
-  await app.user.press(screen.getByRole('button', { name: 'Import from calendar' }));
+  await app.user.press(getButton('Import from calendar'));
   return {
     ...app,
     async selectEvent(index: number) {
@@ -65,11 +66,11 @@ async function openCalendar(
 async function denyCalendar() {
   const app = await renderMeetingForm();
   app.services.calendar.requestPermission.mockResolvedValue('denied');
-  await app.user.press(screen.getByRole('button', { name: 'Import from calendar' }));
+  await app.user.press(getButton('Import from calendar'));
   return app;
 }
 
-it('acceptance check 11: explains a denied permission and leaves the form usable', async () => {
+it('explains a denied permission and leaves the form usable', async () => {
   const { user, save, getCreateBodies } = await denyCalendar();
 
   expect(await screen.findByText(/isn’t allowed to read your calendar/)).toBeOnTheScreen();

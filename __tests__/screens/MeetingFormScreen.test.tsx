@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { findDialogButton } from '@tests/support/dialog';
+import { findDialogButton, getButton } from '@tests/support/controls';
 import { buildAgendaItem, buildMeeting, buildTask } from '@tests/support/factories';
 import { confirmDatePicker } from '@tests/support/FakeDatePicker';
 import { renderMeetingForm } from '@tests/support/meeting-form';
@@ -31,7 +31,7 @@ describe('a new meeting', () => {
     const { user, server, save } = await renderTitledForm();
     const releaseResponse = server.delayNextResponse('post', '/meetings');
     await save();
-    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+    await user.press(getButton('Cancel'));
     await user.press(await findDialogButton('Discard'));
     await screen.findByRole('heading', { name: 'Meetings' });
 
@@ -47,7 +47,7 @@ describe('a new meeting', () => {
 
     await restartApp({});
 
-    expect(screen.getByRole('button', { name: /AGM/ })).toBeOnTheScreen();
+    expect(getButton(/AGM/)).toBeOnTheScreen();
   });
 
   it('is not saved without a title', async () => {
@@ -63,7 +63,7 @@ describe('a new meeting', () => {
     const { user, save, getCreateBodies } = await renderTitledForm();
     const start = new Date(2030, 1, 8, 18, 30);
 
-    await user.press(screen.getByRole('button', { name: /Starts/ }));
+    await user.press(getButton(/Starts/));
     await confirmDatePicker(new Date(2030, 1, 8, 9, 0));
     await confirmDatePicker(start);
     await save();
@@ -74,14 +74,14 @@ describe('a new meeting', () => {
   it('is a draft once its date is removed', async () => {
     const { user } = await renderTitledForm();
 
-    await user.press(screen.getByRole('button', { name: 'Remove the date' }));
+    await user.press(getButton('Remove the date'));
 
-    expect(screen.getByRole('button', { name: 'Save draft' })).toBeOnTheScreen();
+    expect(getButton('Save draft')).toBeOnTheScreen();
   });
 
   it('refuses a duration outside the limits', async () => {
     const { user } = await renderMeetingForm();
-    await user.press(screen.getByRole('button', { name: /Duration/ }));
+    await user.press(getButton(/Duration/));
 
     await user.paste(await screen.findByLabelText('Or enter the minutes'), '601');
     await user.press(await findDialogButton('Done'));
@@ -127,13 +127,13 @@ describe('a new meeting', () => {
 
     await goOffline();
 
-    expect(screen.getByRole('button', { name: 'Save meeting' })).toBeDisabled();
+    expect(getButton('Save meeting')).toBeDisabled();
   });
 
   it('asks before discarding input', async () => {
     const { user } = await renderTitledForm();
 
-    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+    await user.press(getButton('Cancel'));
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -154,9 +154,9 @@ describe('participants', () => {
     const { user } = await renderMeetingForm({ contacts: [PRIYA] });
 
     await user.type(getParticipantInput(), 'nair');
-    await user.press(screen.getByRole('button', { name: 'Add Priya Nair' }));
+    await user.press(getButton('Add Priya Nair'));
 
-    expect(screen.getByRole('button', { name: 'Edit Priya Nair' })).toBeOnTheScreen();
+    expect(getButton('Edit Priya Nair')).toBeOnTheScreen();
   });
 
   it('block saving while an address is invalid', async () => {
@@ -172,7 +172,7 @@ describe('participants', () => {
   it('keep a correction when its dialog is dismissed by mistake', async () => {
     const { user } = await renderTitledForm();
     await user.type(getParticipantInput(), 'june@');
-    await user.press(screen.getByRole('button', { name: 'Edit june@' }));
+    await user.press(getButton('Edit june@'));
     await user.paste(await screen.findByLabelText('Email'), 'june@test.example');
 
     await runAndSettle(() => void fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
@@ -185,7 +185,7 @@ describe('participants', () => {
     const { user, save, getCreateBodies } = await renderTitledForm();
     await user.type(getParticipantInput(), 'june@');
 
-    await user.press(screen.getByRole('button', { name: 'Edit june@' }));
+    await user.press(getButton('Edit june@'));
     await user.paste(await screen.findByLabelText('Email'), 'june@test.example');
     await user.press(await findDialogButton('Save'));
     await save();
@@ -210,7 +210,7 @@ describe('a follow-up', () => {
     return { previous, ...(await renderMeetingForm({ meetings: [previous], params })) };
   }
 
-  it('acceptance check 4: only the open task carries over', async () => {
+  it('only the open task carries over', async () => {
     await renderFollowUpForm();
 
     expect(screen.getByText('Board meeting · 1 open task carries over')).toBeOnTheScreen();

@@ -4,11 +4,15 @@ import { Linking } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import type { MeetingSegment } from '@/navigation/types';
-import { findDialogButton } from '@tests/support/dialog';
+import {
+  findDialogButton,
+  getButton,
+  pressButton,
+  pressDialogButton,
+} from '@tests/support/controls';
 import { buildAgendaItem, buildMeeting, buildNote } from '@tests/support/factories';
-import { advanceTime, renderApp } from '@tests/support/render-app';
-
-const MEETING_ROUTE = '/meetings/{meetingId}';
+import { advanceTime, renderApp, runAndSettle } from '@tests/support/render-app';
+import { MEETING_ROUTE } from '@tests/support/routes';
 
 async function renderMeeting(
   fields: Partial<Schemas['Meeting']> = {},
@@ -21,9 +25,8 @@ async function renderMeeting(
     ...app,
     meeting,
     async selectAction(name: string) {
-      await app.user.press(screen.getByRole('button', { name: 'More actions' }));
-      await app.user.press(await findDialogButton(name));
-      await advanceTime(1000);
+      await pressButton('More actions');
+      await pressDialogButton(name);
     },
   };
 }
@@ -52,7 +55,7 @@ it('says so when the meeting is deleted or access is removed', async () => {
 it('offers a participant no action of the organizer', async () => {
   const { user } = await renderMeeting({ isOrganizer: false, canEdit: false });
 
-  await user.press(screen.getByRole('button', { name: 'More actions' }));
+  await user.press(getButton('More actions'));
 
   expect(await findDialogButton('Copy details')).toBeOnTheScreen();
   expect(screen.queryByText(/Edit meeting|Cancel meeting|follow-up/)).not.toBeOnTheScreen();
@@ -70,7 +73,7 @@ it('copies the details with the agenda', async () => {
 it('opens the video link', async () => {
   const { user } = await renderMeeting({ videoLink: 'https://meet.example.com/board' });
 
-  await user.press(screen.getByRole('button', { name: 'Join call' }));
+  await user.press(getButton('Join call'));
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://meet.example.com/board');
 });
@@ -93,7 +96,7 @@ it('restores a cancelled meeting', async () => {
   const { user, server, meeting } = await renderMeeting({ status: 'cancelled', canEdit: false });
   server.on('post', `${MEETING_ROUTE}/restore`, () => ({ ...meeting, status: 'scheduled' }));
 
-  await user.press(screen.getByRole('button', { name: 'Restore' }));
+  await user.press(getButton('Restore'));
 
   expect(await screen.findByText('Scheduled')).toBeOnTheScreen();
 });
@@ -113,11 +116,11 @@ it('corrects an address from the people sheet', async () => {
   const route = `${MEETING_ROUTE}/participants/{participantId}` as const;
   server.on('patch', route, () => meeting);
 
-  await user.press(screen.getByRole('button', { name: /2 people/ }));
+  await user.press(getButton(/2 people/));
   await user.press(await findDialogButton('Edit Sam Reyes'));
   await user.paste(await screen.findByLabelText('Email'), ' Sam.Reyes@test.example');
   await user.press(await findDialogButton('Save'));
-  await advanceTime(0);
+  await runAndSettle();
 
   expect(server.getRequests('patch', route)).toMatchObject([
     { body: { email: 'sam.reyes@test.example' } },
@@ -125,11 +128,10 @@ it('corrects an address from the people sheet', async () => {
 });
 
 it('adds the newer tasks of the previous meeting', async () => {
-  const { user, server, meeting } = await renderMeeting({ newerTaskCount: 2 });
+  const { server, meeting } = await renderMeeting({ newerTaskCount: 2 });
   server.on('post', `${MEETING_ROUTE}/carried-tasks`, () => ({ ...meeting, newerTaskCount: 0 }));
 
-  await user.press(screen.getByRole('button', { name: 'Add 2 newer tasks' }));
-  await advanceTime(0);
+  await pressButton('Add 2 newer tasks');
 
   expect(screen.queryByText('Add 2 newer tasks')).not.toBeOnTheScreen();
 });
@@ -142,7 +144,7 @@ it('shows the decisions of the previous meeting in one tap', async () => {
   const previousMeeting = buildMeeting({ notes });
   const { user } = await renderMeeting({ previousMeeting }, { others: [previousMeeting] });
 
-  await user.press(screen.getByRole('button', { name: 'Previous meeting' }));
+  await user.press(getButton('Previous meeting'));
 
   expect(await screen.findByText('Budget freeze')).toBeOnTheScreen();
   expect(screen.queryByText('Chat')).not.toBeOnTheScreen();
@@ -152,7 +154,7 @@ it('opens the next meeting of the chain', async () => {
   const nextMeeting = buildMeeting({ title: 'February board' });
   const { user } = await renderMeeting({ nextMeetings: [nextMeeting] }, { others: [nextMeeting] });
 
-  await user.press(screen.getByRole('button', { name: /^Next:/ }));
+  await user.press(getButton(/^Next:/));
 
   expect(await screen.findByRole('heading', { name: 'February board' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton } from '@tests/support/controls';
 import { buildMeeting } from '@tests/support/factories';
 import { renderApp } from '@tests/support/render-app';
 import { createServer } from '@tests/support/server';
@@ -14,7 +15,7 @@ it('offers to create the first meeting', async () => {
   const { user } = await renderApp();
 
   expect(screen.getByText('No meetings yet')).toBeOnTheScreen();
-  await user.press(screen.getByRole('button', { name: 'New meeting' }));
+  await user.press(getButton('New meeting'));
 
   expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
 });
@@ -36,7 +37,7 @@ it('opens the notes of a meeting that is about to start', async () => {
     meetings: [buildMeetingAt('Board', new Date(2027, 0, 11, 18, 30))],
   });
 
-  await user.press(screen.getByRole('button', { name: 'Take notes · starts in 12 min' }));
+  await user.press(getButton('Take notes · starts in 12 min'));
 
   expect(await screen.findByRole('tab', { name: /Notes/ })).toBeSelected();
 });
@@ -67,5 +68,5 @@ it('offers Retry when the list fails to load', async () => {
 
   await renderApp({ server });
 
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(getButton('Retry')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { RootStackParamList } from '@/navigation/types';
-import { findDialogButton } from '@tests/support/dialog';
+import { findDialogButton, getButton, pressButton, queryButton } from '@tests/support/controls';
 import {
   buildDelivery,
   buildMinutes,
@@ -10,7 +10,7 @@ import {
   createMinutesServer,
   SENT_VERSION,
 } from '@tests/support/minutes';
-import { renderApp, runAndSettle } from '@tests/support/render-app';
+import { renderApp } from '@tests/support/render-app';
 
 const SENT = { versions: [SENT_VERSION], unsentRecipientCount: 0 };
 const PRINTOUT = { title: 'Minutes: January', html: '<h1>January</h1>', text: 'January' };
@@ -23,12 +23,7 @@ async function renderMinutes(
   const { server, meetingId } = createMinutesServer(minutes);
   server.on('post', SEND_ROUTE, () => buildMinutes(SENT));
   server.on('get', '/meetings/{meetingId}/minutes/printout', () => PRINTOUT);
-  const app = await renderApp({ route: 'Minutes', params: { meetingId, ...params }, server });
-  async function press(name: string | RegExp) {
-    await app.user.press(await screen.findByRole('button', { name }));
-    await runAndSettle();
-  }
-  return { ...app, press };
+  return renderApp({ route: 'Minutes', params: { meetingId, ...params }, server });
 }
 
 describe('reading', () => {
@@ -49,7 +44,7 @@ describe('reading', () => {
     await renderMinutes(buildMinutes({ ...SENT, canEdit: false, canSend: false }));
 
     expect(screen.getByText('January board meeting')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Edit|Send|Schedule/ })).not.toBeOnTheScreen();
+    expect(queryButton(/Edit|Send|Schedule/)).not.toBeOnTheScreen();
   });
 
   it('shows the cached minutes after an offline restart, with sending disabled', async () => {
@@ -59,7 +54,7 @@ describe('reading', () => {
     await restartApp();
 
     expect(screen.getByText('Decision: Budget freeze')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /Send minutes/ })).toBeDisabled();
+    expect(getButton(/Send minutes/)).toBeDisabled();
   });
 
   it('says so when access was removed', async () => {
@@ -72,12 +67,12 @@ describe('reading', () => {
   });
 
   it('opens an earlier version from the menu', async () => {
-    const { server, press } = await renderMinutes(buildMinutes(SENT));
+    const { server } = await renderMinutes(buildMinutes(SENT));
     const document = buildMinutesDocument({ summary: 'First wording' });
     server.on('get', '/minutes-versions/{versionId}', () => ({ ...SENT_VERSION, document }));
 
-    await press('More actions');
-    await press(/Version 1/);
+    await pressButton('More actions');
+    await pressButton(/Version 1/);
 
     expect(await screen.findByText('First wording')).toBeOnTheScreen();
   });
@@ -85,47 +80,47 @@ describe('reading', () => {
 
 describe('summary', () => {
   it('shows the edited summary after saving', async () => {
-    const { server, user, press } = await renderMinutes();
+    const { server, user } = await renderMinutes();
     server.on('patch', '/meetings/{meetingId}/minutes', ({ body }) =>
       buildMinutes({ document: buildMinutesDocument(body) }),
     );
-    await press('Edit summary');
+    await pressButton('Edit summary');
     await user.paste(screen.getByLabelText('Summary'), 'A short meeting.');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('A short meeting.')).toBeOnTheScreen();
   });
 
   it('keeps the text when saving fails', async () => {
-    const { server, user, press } = await renderMinutes();
+    const { server, user } = await renderMinutes();
     server.fail('patch', '/meetings/{meetingId}/minutes', { status: 500, code: 'internal_error' });
-    await press('Edit summary');
+    await pressButton('Edit summary');
     await user.paste(screen.getByLabelText('Summary'), 'A short meeting.');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByLabelText('Summary')).toHaveDisplayValue('A short meeting.');
   });
 
   it('does not save an unchanged generated summary', async () => {
-    const { server, press } = await renderMinutes();
-    await press('Edit summary');
+    const { server } = await renderMinutes();
+    await pressButton('Edit summary');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(server.getRequests('patch', '/meetings/{meetingId}/minutes')).toEqual([]);
   });
 });
 
 describe('sending', () => {
-  it('acceptance check 7: sends the previewed minutes and shows the result', async () => {
-    const { server, press } = await renderMinutes();
+  it('sends the previewed minutes and shows the result', async () => {
+    const { server } = await renderMinutes();
     server.on('get', '/meetings/{meetingId}/deliveries', () => ({
       items: [buildDelivery(), buildDelivery({ name: 'June Park' })],
     }));
 
-    await press('Send minutes to 2 people');
+    await pressButton('Send minutes to 2 people');
 
     expect(server.getRequests('post', SEND_ROUTE)).toMatchObject([
       { body: { fingerprint: 'previewed' } },
@@ -135,12 +130,12 @@ describe('sending', () => {
   });
 
   it('reloads the preview when the minutes changed before sending', async () => {
-    const { server, press } = await renderMinutes();
+    const { server } = await renderMinutes();
     const document = buildMinutesDocument({ summary: 'A late decision' });
     server.on('get', '/meetings/{meetingId}/minutes', () => buildMinutes({ document }));
     server.fail('post', SEND_ROUTE, { status: 409, code: 'minutes_changed' });
 
-    await press(/Send minutes/);
+    await pressButton(/Send minutes/);
 
     expect(await screen.findByText(/The minutes have just changed/)).toBeOnTheScreen();
     expect(screen.getByText('A late decision')).toBeOnTheScreen();
@@ -150,31 +145,31 @@ describe('sending', () => {
     await renderMinutes(buildMinutes({ versions: [SENT_VERSION], hasChangedSinceSent: true }));
 
     expect(screen.getByText('Changed since they were sent')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Send updated minutes' })).toBeEnabled();
+    expect(getButton('Send updated minutes')).toBeEnabled();
   });
 
   it('offers a follow-up once everyone has been sent the minutes', async () => {
     await renderMinutes(buildMinutes(SENT));
 
-    expect(screen.getByRole('button', { name: 'Schedule follow-up' })).toBeOnTheScreen();
+    expect(getButton('Schedule follow-up')).toBeOnTheScreen();
   });
 });
 
 describe('exporting', () => {
   it('shares the server’s HTML as a PDF', async () => {
-    const { services, press } = await renderMinutes();
+    const { services } = await renderMinutes();
 
-    await press('Share or print');
-    await press('Share as PDF');
+    await pressButton('Share or print');
+    await pressButton('Share as PDF');
 
     await waitFor(() => expect(services.pdf.sharePdf).toHaveBeenCalledWith(PRINTOUT));
   });
 
   it('copies the server’s text', async () => {
-    const { press } = await renderMinutes();
+    await renderMinutes();
 
-    await press('Share or print');
-    await press('Copy as text');
+    await pressButton('Share or print');
+    await pressButton('Copy as text');
 
     await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith(PRINTOUT.text));
   });
@@ -182,7 +177,7 @@ describe('exporting', () => {
 
 describe('approving', () => {
   it('approves the previewed minutes at the follow-up after a confirmation', async () => {
-    const { server, user, press } = await renderMinutes(buildMinutes(SENT), {
+    const { server, user } = await renderMinutes(buildMinutes(SENT), {
       approvingMeetingId: 'follow-up',
     });
     const document = buildMinutesDocument({ approval: 'Approved on 2 February.' });
@@ -190,7 +185,7 @@ describe('approving', () => {
       status: 'approved' as const,
       managedMeetingId: null,
     }));
-    await press('Mark approved');
+    await pressButton('Mark approved');
     server.on('get', '/meetings/{meetingId}/minutes', () =>
       buildMinutes({ document, canEdit: false }),
     );

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton, pressButton } from '@tests/support/controls';
 import { buildUser } from '@tests/support/factories';
-import { renderApp, runAndSettle } from '@tests/support/render-app';
-import { getButton } from '@tests/support/tasks';
+import { renderApp } from '@tests/support/render-app';
 
 it('says who will see the task', async () => {
   await renderApp({ route: 'NewTask' });
@@ -14,8 +14,7 @@ it('creates a task on the free plan, with a pasted title on one line', async () 
   const { user, server } = await renderApp({ route: 'NewTask', user: buildUser({ plan: 'free' }) });
   await user.paste(screen.getByLabelText('Title'), ' Book\nthe hall ');
 
-  await user.press(getButton('Save task'));
-  await runAndSettle();
+  await pressButton('Save task');
 
   expect(server.records.tasks).toMatchObject([{ title: 'Book the hall' }]);
 });

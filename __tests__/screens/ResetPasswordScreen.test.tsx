@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAccountServer, fillFields, pressButton } from '@tests/support/accounts';
+import { createAccountServer } from '@tests/support/accounts';
+import { fillFields, pressButton } from '@tests/support/controls';
 import { renderApp } from '@tests/support/render-app';
 
 async function renderCodeStep(code: string) {
@@ -10,15 +11,15 @@ async function renderCodeStep(code: string) {
     params: { email: 'ada@example.com' },
     server: createAccountServer(),
   });
-  await pressButton(app.user, 'Send code');
+  await pressButton('Send code');
   await fillFields({ '6-digit code': code, 'New password': 'long password' });
   return app;
 }
 
 it('signs in with the code and the new password', async () => {
-  const { user, server } = await renderCodeStep('012345');
+  const { server } = await renderCodeStep('012345');
 
-  await pressButton(user, 'Set password');
+  await pressButton('Set password');
 
   expect(server.getRequests('post', '/auth/reset-password')).toMatchObject([
     { body: { email: 'ada@example.com', code: '012345', password: 'long password' } },
@@ -27,9 +28,9 @@ it('signs in with the code and the new password', async () => {
 });
 
 it('reports an incomplete code', async () => {
-  const { user } = await renderCodeStep('012');
+  await renderCodeStep('012');
 
-  await pressButton(user, 'Set password');
+  await pressButton('Set password');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter the 6 digits from the email.');
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton } from '@tests/support/controls';
 import { buildMeeting, buildNote } from '@tests/support/factories';
 import { advanceTime, renderApp, runAndSettle } from '@tests/support/render-app';
 
@@ -32,11 +33,11 @@ async function renderSearch() {
   return { ...app, search, listQueries };
 }
 
-it('acceptance check 12: finds a note and opens its meeting on the notes', async () => {
+it('finds a note and opens its meeting on the notes', async () => {
   const { search, user } = await renderSearch();
   await search('freeze');
 
-  await user.press(screen.getByRole('button', { name: /budget freeze/ }));
+  await user.press(getButton(/budget freeze/));
 
   expect(await screen.findByRole('tab', { name: /Notes/, selected: true })).toBeOnTheScreen();
 });
@@ -90,7 +91,7 @@ it('remembers a submitted search after a restart', async () => {
   await runAndSettle(() => fireEvent(screen.getByLabelText('Search'), 'submitEditing'));
   await restartApp();
 
-  expect(screen.getByRole('button', { name: 'freeze' })).toBeOnTheScreen();
+  expect(getButton('freeze')).toBeOnTheScreen();
 });
 
 it('names the word limit without a request', async () => {
@@ -117,7 +118,7 @@ it('retries a failed search', async () => {
   await search('freeze');
   recover();
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await user.press(getButton('Retry'));
 
   expect(await screen.findByText('Finance committee')).toBeOnTheScreen();
 });

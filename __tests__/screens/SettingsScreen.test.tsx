@@ -3,8 +3,14 @@ import { addDays } from 'date-fns';
 
 import type { Schemas } from '@/api/types';
 import { createTaskActions } from '@/stores/write-actions';
-import { createAccountServer, fillFields, getButton, pressButton } from '@tests/support/accounts';
-import { findDialogButton } from '@tests/support/dialog';
+import { createAccountServer } from '@tests/support/accounts';
+import {
+  fillFields,
+  findDialogButton,
+  getButton,
+  pressButton,
+  pressControl,
+} from '@tests/support/controls';
 import { buildTask } from '@tests/support/factories';
 import { renderApp, runAndSettle } from '@tests/support/render-app';
 
@@ -14,9 +20,8 @@ function renderSettings(subscription: Partial<Schemas['Subscription']> = {}) {
 
 async function selectOption(rowName: RegExp, optionName: string) {
   const app = await renderSettings();
-  await pressButton(app.user, rowName);
-  await app.user.press(await screen.findByRole('radio', { name: optionName }));
-  await runAndSettle();
+  await pressButton(rowName);
+  await pressControl('radio', optionName);
   return app;
 }
 
@@ -33,9 +38,9 @@ it.each([
 });
 
 it('opens the privacy page in the app’s language', async () => {
-  const { user, services } = await renderSettings();
+  const { services } = await renderSettings();
 
-  await pressButton(user, /Privacy/);
+  await pressButton(/Privacy/);
 
   expect(services.openBrowser).toHaveBeenCalledWith(`${services.apiBaseUrl}/privacy?language=en`);
 });
@@ -79,31 +84,31 @@ describe('preferences', () => {
 describe('profile', () => {
   async function editName(name: string) {
     const app = await renderSettings();
-    await pressButton(app.user, /Ada Okafor/);
+    await pressButton(/Ada Okafor/);
     await fillFields({ Name: name });
     return app;
   }
 
   it('shows the saved name', async () => {
-    const { user } = await editName('Ada Lind');
+    await editName('Ada Lind');
 
-    await pressButton(user, 'Save');
+    await pressButton('Save');
 
     expect(getButton(/Ada Lind/)).toBeOnTheScreen();
   });
 
   it('names the length limit', async () => {
-    const { user } = await editName('x'.repeat(121));
+    await editName('x'.repeat(121));
 
-    await pressButton(user, 'Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Use at most 120 characters.');
   });
 
   it('asks before dropping an edited name', async () => {
-    const { user } = await editName('Ada Lind');
+    await editName('Ada Lind');
 
-    await pressButton(user, 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -112,15 +117,15 @@ describe('profile', () => {
 describe('change password', () => {
   async function fillPasswords() {
     const app = await renderSettings();
-    await pressButton(app.user, /Change password/);
+    await pressButton(/Change password/);
     await fillFields({ 'Current password': 'previous', 'New password': 'long password' });
     return app;
   }
 
   it('sends both passwords', async () => {
-    const { user, server } = await fillPasswords();
+    const { server } = await fillPasswords();
 
-    await pressButton(user, 'Save');
+    await pressButton('Save');
 
     expect(server.getRequests('post', '/me/password')).toMatchObject([
       { body: { currentPassword: 'previous', newPassword: 'long password' } },
@@ -128,10 +133,10 @@ describe('change password', () => {
   });
 
   it('shows a wrong current password beside its field', async () => {
-    const { user, server } = await fillPasswords();
+    const { server } = await fillPasswords();
     server.fail('post', '/me/password', { status: 403, code: 'wrong_password' });
 
-    await pressButton(user, 'Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('That password isn’t right.');
   });
@@ -142,14 +147,14 @@ describe('sign-out', () => {
     const app = await renderSettings();
     await app.goOffline();
     await runAndSettle(() => createTaskActions(app.getStores()).deleteTask(buildTask()));
-    await pressButton(app.user, 'Sign out');
+    await pressButton('Sign out');
     return app;
   }
 
   it('returns to Sign in without the expiry notice', async () => {
-    const { user } = await renderSettings();
+    await renderSettings();
 
-    await pressButton(user, 'Sign out');
+    await pressButton('Sign out');
 
     expect(getButton('Sign in')).toBeOnTheScreen();
     expect(screen.queryByText(/You’ve been signed out/)).not.toBeOnTheScreen();

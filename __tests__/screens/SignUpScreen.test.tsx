@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAccountServer, fillFields, getButton, pressButton } from '@tests/support/accounts';
+import { createAccountServer } from '@tests/support/accounts';
+import { fillFields, getButton, pressButton } from '@tests/support/controls';
 import { advanceTime, renderApp } from '@tests/support/render-app';
 
 const DETAILS = { 'Name (optional)': 'Ada', Email: 'ada@example.com', Password: 'long password' };
@@ -8,7 +9,7 @@ const DETAILS = { 'Name (optional)': 'Ada', Email: 'ada@example.com', Password: 
 async function submitDetails(details = DETAILS) {
   const app = await renderApp({ user: null, route: 'SignUp', server: createAccountServer() });
   await fillFields(details);
-  await pressButton(app.user, 'Continue');
+  await pressButton('Continue');
   return app;
 }
 
@@ -47,9 +48,9 @@ it('shows a wrong code beside the field', async () => {
 });
 
 it('goes back from the code to the entered details', async () => {
-  const { user } = await submitDetails();
+  await submitDetails();
 
-  await pressButton(user, 'Back');
+  await pressButton('Back');
 
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('long password');
 });
@@ -58,20 +59,20 @@ it.each([
   ['ada@example.com', 1],
   ['ada@example.org', 2],
 ])('requests another code only for a changed address: %s', async (email, requestCount) => {
-  const { user, server } = await submitDetails();
-  await pressButton(user, 'Use another address');
+  const { server } = await submitDetails();
+  await pressButton('Use another address');
   await fillFields({ Email: email });
 
-  await pressButton(user, 'Continue');
+  await pressButton('Continue');
 
   expect(server.getRequests('post', '/auth/sign-up-code')).toHaveLength(requestCount);
 });
 
 it('allows one resend every 30 seconds', async () => {
-  const { user, server } = await submitDetails();
+  const { server } = await submitDetails();
 
-  await pressButton(user, 'Send a new code');
-  await pressButton(user, 'Send a new code');
+  await pressButton('Send a new code');
+  await pressButton('Send a new code');
   await advanceTime(30_000);
 
   expect(server.getRequests('post', '/auth/sign-up-code')).toHaveLength(2);

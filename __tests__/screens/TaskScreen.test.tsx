@@ -1,17 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
-import { findDialogButton } from '@tests/support/dialog';
-import { buildComment, buildMeeting, buildTask } from '@tests/support/factories';
+import {
+  findDialogButton,
+  findOption,
+  finishAnimations,
+  getButton,
+  pressButton,
+  queryButton,
+} from '@tests/support/controls';
+import { buildComment, buildMeeting, buildTask, SAM } from '@tests/support/factories';
 import { advanceTime, renderApp, runAndSettle } from '@tests/support/render-app';
 import { rejectStorageWrites } from '@tests/support/storage';
-import { findOption, getButton, getDateInDays, SAM } from '@tests/support/tasks';
+import { getDateInDays } from '@tests/support/tasks';
 
 async function renderTask(fields: Partial<Schemas['Task']> = {}) {
   const task = buildTask(fields);
   const app = await renderApp({ route: 'Task', params: { taskId: task.id }, tasks: [task] });
   async function getSavedTask() {
-    await advanceTime(1000);
+    await finishAnimations();
     return app.server.records.tasks[0];
   }
   return { ...app, task, getSavedTask };
@@ -35,8 +42,7 @@ describe('fields', () => {
     await user.press(getButton('Add a description'));
 
     await user.paste(await screen.findByLabelText('Description'), ' The large one ');
-    await user.press(getButton('Save'));
-    await runAndSettle();
+    await pressButton('Save');
 
     expect(server.getRequests('patch', '/tasks/{taskId}').map(({ body }) => body)).toEqual([
       { description: 'The large one', updatedAt: expect.any(String) },
@@ -127,12 +133,12 @@ describe('fields', () => {
     await renderTask({ meeting: { id: 'private', title: 'One-on-one', canOpen: false } });
 
     expect(screen.getByText('One-on-one')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /One-on-one/ })).not.toBeOnTheScreen();
+    expect(queryButton(/One-on-one/)).not.toBeOnTheScreen();
   });
 });
 
 describe('comments', () => {
-  it('acceptance check 8: shows a change made by email on the next poll', async () => {
+  it('shows a change made by email on the next poll', async () => {
     const { server, task } = await renderTask();
     server.records.tasks[0].status = 'done';
     server.records.comments[task.id] = [buildComment({ author: SAM, via: 'email' })];
@@ -147,8 +153,7 @@ describe('comments', () => {
     const { user, server, task, goOffline, goOnline, restartApp } = await renderTask();
     await goOffline();
     await user.paste(screen.getByLabelText('Write a comment'), 'Asked today');
-    await user.press(getButton('Send comment'));
-    await runAndSettle();
+    await pressButton('Send comment');
 
     await restartApp();
     await goOnline();
@@ -183,7 +188,7 @@ describe('permissions', () => {
     await renderTask({ canEdit: false, canDelete: false });
 
     expect(await findOption('Done')).toBeDisabled();
-    expect(screen.queryByRole('button', { name: /Owner|Project|Edit/ })).not.toBeOnTheScreen();
+    expect(queryButton(/Owner|Project|Edit/)).not.toBeOnTheScreen();
     expect(screen.getByLabelText('Write a comment')).toBeOnTheScreen();
   });
 

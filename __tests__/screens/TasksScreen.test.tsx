@@ -2,43 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { getToday } from '@/utils/calendar-date';
 import { countTasks } from '@/utils/tasks/filter-tasks';
-import { buildMeeting, buildTask, buildTaskNote } from '@tests/support/factories';
+import { finishAnimations, getButton, getCheckbox, pressButton } from '@tests/support/controls';
+import { buildTask } from '@tests/support/factories';
 import { advanceTime, renderApp, runAndSettle } from '@tests/support/render-app';
 import { createServer } from '@tests/support/server';
 import { rejectStorageWrites } from '@tests/support/storage';
-import { findOption, getButton, getCheckbox, getDateInDays, SAM } from '@tests/support/tasks';
-
-const FAIR = { id: 'fair', name: 'Spring fair' };
-
-function buildTasks() {
-  return [
-    buildTask({ title: 'Get quotes', dueDate: getDateInDays(-3), owner: SAM }),
-    buildTask({ title: 'Send budget', dueDate: getToday(), status: 'inProgress', project: FAIR }),
-    buildTask({ title: 'Book the hall', owner: SAM, project: FAIR }),
-    buildTask({ title: 'Order badges', status: 'done' }),
-    buildTask({ title: 'Hire a band', status: 'cancelled' }),
-  ];
-}
-
-function renderTasks(tasks = buildTasks()) {
-  return renderApp({ route: 'Tasks', tasks });
-}
-
-/** The checkboxes after the four counts belong to the rows. */
-function listTaskTitles() {
-  const rowCheckboxes = screen.getAllByRole('checkbox').slice(4);
-  return rowCheckboxes.map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
-}
-
-async function selectFilter(
-  { user }: Awaited<ReturnType<typeof renderApp>>,
-  chip: string,
-  option: string | RegExp,
-) {
-  await user.press(getButton(chip));
-  await user.press(await findOption(option));
-  await advanceTime(1000);
-}
+import { buildTasks, listTaskTitles, renderTasks, selectFilter } from '@tests/support/tasks';
 
 describe('list', () => {
   it('groups the active tasks by due date', async () => {
@@ -69,10 +38,9 @@ describe('list', () => {
       counts: countTasks([first, second], { today: getToday() }),
       nextCursor: query.cursor ? null : 'next',
     }));
-    const { user } = await renderApp({ route: 'Tasks', server });
+    await renderApp({ route: 'Tasks', server });
 
-    await user.press(getButton('Show more'));
-    await runAndSettle();
+    await pressButton('Show more');
 
     expect(listTaskTitles()).toEqual(['Get quotes', 'Send budget']);
   });
@@ -95,93 +63,6 @@ describe('list', () => {
     await renderTasks(tasks);
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-  });
-});
-
-describe('filters', () => {
-  it.each([
-    ['Overdue: 1', 'Get quotes'],
-    ['In progress: 1', 'Send budget'],
-    ['Done: 1', 'Order badges'],
-  ])('lists the tasks of the count "%s"', async (count, title) => {
-    const { user } = await renderTasks();
-
-    await user.press(getCheckbox(count));
-    await runAndSettle();
-
-    expect(listTaskTitles()).toEqual([title]);
-  });
-
-  it('lists cancelled tasks through the status chip', async () => {
-    await selectFilter(await renderTasks(), 'Status', 'Cancelled');
-
-    expect(listTaskTitles()).toEqual(['Hire a band']);
-  });
-
-  it('acceptance check 5: lists the task of a task note under its owner', async () => {
-    const { task, note } = buildTaskNote({ owner: { email: 'x@test.example', name: null } });
-    const meetings = [buildMeeting({ tasks: [task], notes: [note] })];
-    const app = await renderApp({ route: 'Tasks', meetings, tasks: [buildTask({ title: 'Own' })] });
-
-    await selectFilter(app, 'Person', 'x@test.example');
-
-    expect(listTaskTitles()).toEqual([task.title]);
-  });
-
-  it('offers "Me" as the first person', async () => {
-    const { user } = await renderTasks();
-
-    await user.press(getButton('Person'));
-
-    const [, firstPerson] = await screen.findAllByRole('radio');
-    expect(firstPerson).toHaveTextContent(/Me/);
-  });
-
-  it('combines filters', async () => {
-    const app = await renderTasks();
-
-    await selectFilter(app, 'Person', /Sam Reyes/);
-    await selectFilter(app, 'Project', 'Spring fair');
-
-    expect(listTaskTitles()).toEqual(['Book the hall']);
-  });
-
-  it('clears a filter with one press', async () => {
-    const app = await renderTasks();
-    await selectFilter(app, 'Project', 'Spring fair');
-
-    await app.user.press(getButton('Clear filter: Spring fair'));
-
-    expect(listTaskTitles()).toHaveLength(3);
-  });
-
-  it('remembers the filters across a restart', async () => {
-    const app = await renderTasks();
-    await selectFilter(app, 'Person', /Sam Reyes/);
-
-    await app.restartApp();
-
-    expect(listTaskTitles()).toEqual(['Get quotes', 'Book the hall']);
-  });
-
-  it('offers to clear filters that match nothing', async () => {
-    const app = await renderTasks();
-    await selectFilter(app, 'Project', 'Spring fair');
-    await app.user.press(getCheckbox('Overdue: 0'));
-
-    await app.user.press(await screen.findByRole('button', { name: 'Clear filters' }));
-
-    expect(listTaskTitles()).toHaveLength(3);
-  });
-
-  it('filters the cached tasks offline', async () => {
-    const app = await renderTasks();
-    await app.goOffline();
-
-    await selectFilter(app, 'Person', /Sam Reyes/);
-
-    expect(listTaskTitles()).toEqual(['Get quotes', 'Book the hall']);
-    expect(screen.getByText(/Only tasks saved on this phone/)).toBeOnTheScreen();
   });
 });
 
@@ -247,11 +128,11 @@ describe('export', () => {
   it('shares the CSV of the current filters', async () => {
     const app = await renderTasks();
     app.server.on('get', '/task-export', ({ query }) => `${query.ownerEmail},${query.language}`);
-    await selectFilter(app, 'Person', /Sam Reyes/);
+    await selectFilter('Person', /Sam Reyes/);
 
     await app.user.press(getButton('More actions'));
     await app.user.press(await screen.findByRole('button', { name: /Export/ }));
-    await advanceTime(1000);
+    await finishAnimations();
 
     expect(app.services.shareTextFile).toHaveBeenCalledWith({
       fileName: `Tasks ${getToday()}.csv`,

@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
-import { getButton } from '@tests/support/accounts';
 import { listItemTitles } from '@tests/support/agenda';
-import { findDialogButton } from '@tests/support/dialog';
+import { findDialogButton, getButton } from '@tests/support/controls';
 import { buildAgendaItem, buildMeeting, buildUser } from '@tests/support/factories';
 import { renderApp } from '@tests/support/render-app';
 import { createServer } from '@tests/support/server';
@@ -36,7 +35,7 @@ async function selectAction(user, templateName: RegExp, actionName: string) {
   await user.press(await findDialogButton(actionName));
 }
 
-it('acceptance check 3: a meeting from a saved template has its items in order', async () => {
+it('a meeting from a saved template has its items in order', async () => {
   const { user, server } = await renderTemplates([]);
   server.on('post', '/meetings', ({ body }) => {
     const meeting = buildMeeting({ agendaItems: body.agendaItems?.map(buildAgendaItem) });

@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { createNoteActions } from '@/stores/write-actions';
+import { findDialogButton, getButton } from '@tests/support/controls';
 import { buildMeeting } from '@tests/support/factories';
-import { findDialogButton } from '@tests/support/dialog';
 import { renderApp, runAndSettle } from '@tests/support/render-app';
-
-const NOTE_ROUTE = '/meetings/{meetingId}/notes/{noteId}';
+import { NOTE_ROUTE } from '@tests/support/routes';
 
 async function renderRejectedNote() {
   const meeting = buildMeeting();
@@ -36,7 +35,7 @@ it('sends the note again on Retry', async () => {
   const { user, server, acceptNotes } = await renderRejectedNote();
   acceptNotes();
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await user.press(getButton('Retry'));
 
   expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
   expect(server.records.meetings[0]?.notes).toMatchObject([{ text: 'Budget freeze' }]);
@@ -45,14 +44,14 @@ it('sends the note again on Retry', async () => {
 it('copies the text', async () => {
   const { user } = await renderRejectedNote();
 
-  await user.press(screen.getByRole('button', { name: 'Copy' }));
+  await user.press(getButton('Copy'));
 
   expect(setStringAsync).toHaveBeenCalledWith('Budget freeze');
 });
 
 it('discards the note after a confirmation', async () => {
   const { user } = await renderRejectedNote();
-  await user.press(screen.getByRole('button', { name: 'Discard' }));
+  await user.press(getButton('Discard'));
 
   await user.press(await findDialogButton('Discard'));
 

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
-import {
-  createAccountServer,
-  getButton,
-  pressButton,
-  TRIAL_ENDS_AT,
-} from '@tests/support/accounts';
+import { createAccountServer, TRIAL_ENDS_AT } from '@tests/support/accounts';
+import { getButton, pressButton, queryButton } from '@tests/support/controls';
 import { renderApp } from '@tests/support/render-app';
 
 const START_TRIAL = 'Start 30-day free trial';
@@ -16,45 +12,41 @@ function renderUpgrade(subscription: Partial<Schemas['Subscription']> = {}) {
   return renderApp({ route: 'Upgrade', params: { next: {} }, server });
 }
 
-function queryButton(name: string) {
-  return screen.queryByRole('button', { name });
-}
+it('opens instead of the meeting form for a free account', async () => {
+  await renderApp({ server: createAccountServer() });
 
-it('acceptance check 1: opens instead of the meeting form for a free account', async () => {
-  const { user } = await renderApp({ server: createAccountServer() });
-
-  await pressButton(user, 'New meeting');
+  await pressButton('New meeting');
 
   expect(getButton(START_TRIAL)).toBeOnTheScreen();
   expect(queryButton('Save meeting')).not.toBeOnTheScreen();
 });
 
 it.each([
-  ['acceptance check 2: the trial', START_TRIAL, 'trial'],
+  ['the trial', START_TRIAL, 'trial'],
   ['a purchase', 'Buy Pro', 'pro'],
 ])('%s continues to the meeting form', async (_, buttonName, expectedPlan) => {
-  const { user, getStores } = await renderUpgrade();
+  const { getStores } = await renderUpgrade();
 
-  await pressButton(user, buttonName);
+  await pressButton(buttonName);
 
   expect(getStores().session.getState().account?.user.plan).toBe(expectedPlan);
   expect(getButton('Save meeting')).toBeOnTheScreen();
 });
 
 it('goes back after an upgrade that interrupted nothing', async () => {
-  const { user } = await renderApp({ route: 'Settings', server: createAccountServer() });
-  await pressButton(user, /Subscription/);
+  await renderApp({ route: 'Settings', server: createAccountServer() });
+  await pressButton(/Subscription/);
 
-  await pressButton(user, 'Buy Pro');
+  await pressButton('Buy Pro');
 
   expect(getButton(/Subscription/)).toHaveTextContent(/Pro/);
 });
 
 it('restores a purchase with the receipt from the store', async () => {
-  const { user, server, services } = await renderUpgrade();
+  const { server, services } = await renderUpgrade();
   services.purchaseClient.restore.mockResolvedValue({ status: 'purchased', receipt: 'earlier' });
 
-  await pressButton(user, 'Restore purchase');
+  await pressButton('Restore purchase');
 
   expect(server.getRequests('post', '/billing/receipts')).toMatchObject([
     { body: { receipt: 'earlier' } },
@@ -62,28 +54,28 @@ it('restores a purchase with the receipt from the store', async () => {
 });
 
 it('says that there is no purchase to restore', async () => {
-  const { user } = await renderUpgrade();
+  await renderUpgrade();
 
-  await pressButton(user, 'Restore purchase');
+  await pressButton('Restore purchase');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/no earlier purchase/);
 });
 
 it('stays open without an error when the purchase is cancelled', async () => {
-  const { user, services } = await renderUpgrade();
+  const { services } = await renderUpgrade();
   services.purchaseClient.purchase.mockResolvedValue({ status: 'cancelled' });
 
-  await pressButton(user, 'Buy Pro');
+  await pressButton('Buy Pro');
 
   expect(getButton('Buy Pro')).toBeEnabled();
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 it('reports a failed purchase', async () => {
-  const { user, services } = await renderUpgrade();
+  const { services } = await renderUpgrade();
   services.purchaseClient.purchase.mockResolvedValue({ status: 'failed' });
 
-  await pressButton(user, 'Buy Pro');
+  await pressButton('Buy Pro');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/The store couldn’t complete that/);
 });
@@ -93,10 +85,10 @@ it.each([
   [409, 'conflict', /belongs to another Minutebook account/],
   [503, 'service_unavailable', /Don’t buy again/],
 ] as const)('explains a %i for the receipt', async (status, code, message) => {
-  const { user, server } = await renderUpgrade();
+  const { server } = await renderUpgrade();
   server.fail('post', '/billing/receipts', { status, code });
 
-  await pressButton(user, 'Buy Pro');
+  await pressButton('Buy Pro');
 
   expect(screen.getByRole('alert')).toHaveTextContent(message);
 });
@@ -142,10 +134,10 @@ it('disables the trial while offline', async () => {
 it('loads the plan again on Retry', async () => {
   const server = createAccountServer();
   const stopFailing = server.fail('get', '/billing/plan', { status: 500, code: 'internal_error' });
-  const { user } = await renderApp({ route: 'Upgrade', server });
+  await renderApp({ route: 'Upgrade', server });
   stopFailing();
 
-  await pressButton(user, 'Retry');
+  await pressButton('Retry');
 
   expect(getButton(START_TRIAL)).toBeOnTheScreen();
 });

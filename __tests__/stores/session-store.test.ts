@@ -1,6 +1,7 @@
 import { selectIsOnline } from '@/stores/connectivity-store';
 import { flushPromises } from '@tests/support/flush-promises';
-import { MEETING_ROUTE, startDevice } from '@tests/support/start-device';
+import { MEETING_ROUTE } from '@tests/support/routes';
+import { startDevice } from '@tests/support/start-device';
 import { readStoredText, rejectStorageReads, restoreStorage } from '@tests/support/storage';
 
 async function startWithUnsentNote() {

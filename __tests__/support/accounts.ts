@@ -1,29 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { Schemas } from '@/api/types';
 
 import { buildUser } from './factories';
-import { runAndSettle, type renderApp } from './render-app';
 import { createServer } from './server';
 
-type UserEvent = Awaited<ReturnType<typeof renderApp>>['user'];
-
 export const TRIAL_ENDS_AT = '2099-02-10T12:00:00.000Z';
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
-
-export async function pressButton(user: UserEvent, name: string | RegExp) {
-  await user.press(getButton(name));
-  await runAndSettle();
-}
-
-export async function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
-  }
-}
 
 /** A server that accepts every account and billing request. */
 export function createAccountServer(overrides: Partial<Schemas['Subscription']> = {}) {

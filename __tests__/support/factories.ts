@@ -8,6 +8,8 @@ type Fields<Name extends keyof Schemas> = Partial<Schemas[Name]>;
 const ORGANIZATION_ID = '00000000-0000-4000-8000-00000000000a';
 /** The default user, who organizes and writes every record unless a test says otherwise. */
 export const ADA = { email: 'ada@test.example', name: 'Ada Okafor' };
+/** The other participant of a default meeting. */
+export const SAM = { email: 'sam@test.example', name: 'Sam Reyes' };
 
 let lastTime = Date.parse('2026-01-05T09:00:00Z');
 
@@ -32,8 +34,7 @@ export function buildUser(fields: Fields<'User'> = {}): Schemas['User'] {
 export function buildParticipant(fields: Fields<'Participant'> = {}): Schemas['Participant'] {
   return {
     id: randomUUID(),
-    email: 'sam@test.example',
-    name: 'Sam Reyes',
+    ...SAM,
     attendance: null,
     hasAccount: false,
     isGuest: fields.email === null,

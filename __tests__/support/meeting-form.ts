@@ -1,10 +1,9 @@
-import { screen } from '@testing-library/react-native';
-
 import type { Schemas } from '@/api/types';
 import type { MeetingFormParams } from '@/navigation/types';
 
+import { pressButton } from './controls';
 import { buildMeeting } from './factories';
-import { renderApp, runAndSettle } from './render-app';
+import { renderApp } from './render-app';
 import { createServer } from './server';
 
 interface FormOptions {
@@ -33,8 +32,7 @@ export async function renderMeetingForm(options: FormOptions = {}) {
   return {
     ...app,
     async save() {
-      await app.user.press(screen.getByRole('button', { name: /^Save (meeting|draft)$/ }));
-      await runAndSettle();
+      await pressButton(/^Save (meeting|draft)$/);
     },
     getCreateBodies: () => server.getRequests('post', '/meetings').map(({ body }) => body),
   };

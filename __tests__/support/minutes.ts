@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/api/types';
 
-import { buildMeeting } from './factories';
+import { buildMeeting, SAM } from './factories';
 import { createServer } from './server';
 
 export const SENT_VERSION = { id: randomUUID(), sentAt: '2026-01-05T20:00:00Z', approvedAt: null };
@@ -53,8 +53,7 @@ export function buildMinutes(fields: Partial<Schemas['Minutes']> = {}): Schemas[
 }
 
 export function buildDelivery(fields: Partial<Schemas['Delivery']> = {}): Schemas['Delivery'] {
-  const person = { email: 'sam@test.example', name: 'Sam Reyes' };
-  return { id: randomUUID(), ...person, status: 'sent', canCorrectAddress: false, ...fields };
+  return { id: randomUUID(), ...SAM, status: 'sent', canCorrectAddress: false, ...fields };
 }
 
 /** A server with one meeting, and the routes that read its minutes and deliveries. */

@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 
+import { pressButton } from './controls';
 import { buildMeeting } from './factories';
-import { renderApp, runAndSettle } from './render-app';
-
-export const NOTE_ROUTE = '/meetings/{meetingId}/notes/{noteId}';
+import { renderApp } from './render-app';
+import { NOTE_ROUTE } from './routes';
 
 /** Opens Notes of a meeting that has just started. */
 export async function renderNotes(fields: Partial<Schemas['Meeting']> = {}, noteId?: string) {
@@ -32,16 +32,6 @@ export function enterText(text: string, input = getComposer()) {
   fireEvent(input, 'selectionChange', {
     nativeEvent: { selection: { start: text.length, end: text.length } },
   });
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  // The handler’s promise is not awaited, since it can be waiting for a dialog.
-  await runAndSettle(() => void fireEvent.press(control));
-}
-
-export function pressButton(name: string | RegExp) {
-  return pressControl('button', name);
 }
 
 export function addNote(text: string) {

@@ -15,9 +15,6 @@ import { createFakeServices } from './fake-services';
 import { flushPromises } from './flush-promises';
 import { createServer } from './server';
 
-export const MEETING_ROUTE = '/meetings/{meetingId}';
-export const NOTE_ROUTE = '/meetings/{meetingId}/notes/{noteId}';
-
 let stopStores = () => {};
 
 beforeEach(() => void jest.useFakeTimers());

@@ -1,37 +1,18 @@
-import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 
 import type { Schemas } from '@/api/types';
 
-import { findDialogButton } from './dialog';
-import { ADA, buildUser } from './factories';
-import { advanceTime, type renderApp } from './render-app';
+import { ADA, buildUser, SAM } from './factories';
 import { createServer } from './server';
-
-type UserEvent = Awaited<ReturnType<typeof renderApp>>['user'];
-
-const MODAL_ANIMATION_MS = 1000;
 
 export const ORGANIZATION_ROUTE = '/organizations/{organizationId}';
 export const CATEGORIES_ROUTE = `${ORGANIZATION_ROUTE}/categories` as const;
 export const BOARD = { id: 'board-id', name: 'Board' };
-export const SAM: Schemas['Member'] = {
+export const TEAMMATE: Schemas['Member'] = {
   id: 'sam-id',
-  email: 'sam@test.example',
-  name: 'Sam Reyes',
+  ...SAM,
   role: 'member',
 };
-
-export async function pressDialogButton(user: UserEvent, name: string | RegExp) {
-  await advanceTime(MODAL_ANIMATION_MS);
-  await user.press(await findDialogButton(name));
-  await advanceTime(MODAL_ANIMATION_MS);
-}
-
-export async function pressOption(user: UserEvent, name: string | RegExp) {
-  await user.press(await screen.findByRole('radio', { name }));
-  await advanceTime(MODAL_ANIMATION_MS);
-}
 
 /** A server with an organization in which the default user is the only admin. */
 export function createTeamServer(overrides: Partial<Schemas['Organization']> = {}) {
@@ -39,7 +20,7 @@ export function createTeamServer(overrides: Partial<Schemas['Organization']> = {
   const user = buildUser();
   const organization: Schemas['Organization'] = {
     ...user.organization,
-    members: [{ id: user.id, ...ADA, role: 'admin' }, SAM],
+    members: [{ id: user.id, ...ADA, role: 'admin' }, TEAMMATE],
     invitations: [],
     canEdit: true,
     canLeave: true,
@@ -62,7 +43,7 @@ export function createTeamServer(overrides: Partial<Schemas['Organization']> = {
     Object.assign(organization, { invitations: [] }),
   );
   server.on('patch', `${ORGANIZATION_ROUTE}/members/{userId}`, ({ body }) =>
-    Object.assign(organization, { members: [organization.members[0], { ...SAM, ...body }] }),
+    Object.assign(organization, { members: [organization.members[0], { ...TEAMMATE, ...body }] }),
   );
   server.on('delete', `${ORGANIZATION_ROUTE}/members/{userId}`, () =>
     Object.assign(organization, { members: organization.members.slice(0, 1) }),

@@ -1,6 +1,7 @@
 import { buildMeeting, buildNote, buildTask, buildUser } from '@tests/support/factories';
 import { flushPromises } from '@tests/support/flush-promises';
-import { MEETING_ROUTE, NOTE_ROUTE, startDevice } from '@tests/support/start-device';
+import { MEETING_ROUTE, NOTE_ROUTE } from '@tests/support/routes';
+import { startDevice } from '@tests/support/start-device';
 import { delayStorageReads, rejectStorageWrites } from '@tests/support/storage';
 
 it('keeps an offline note across a restart and sends it on reconnect', async () => {

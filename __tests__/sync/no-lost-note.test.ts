@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
 import { flushPromises } from '@tests/support/flush-promises';
-import { MEETING_ROUTE, NOTE_ROUTE, startDevice } from '@tests/support/start-device';
+import { MEETING_ROUTE, NOTE_ROUTE } from '@tests/support/routes';
+import { startDevice } from '@tests/support/start-device';
 import { rejectStorageRemovals, rejectStorageWrites, restoreStorage } from '@tests/support/storage';
 
 type Device = Awaited<ReturnType<typeof startDevice>>;

@@ -1,14 +1,17 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getMeetingListResource, getMeetingResource } from '@/api/meetings';
 import { getDisplayedData } from '@/sync/displayed-data';
 import { getToday } from '@/utils/calendar-date';
 import { buildMeeting, buildNote } from '@tests/support/factories';
 import { flushPromises } from '@tests/support/flush-promises';
-import { MEETING_ROUTE, startDevice } from '@tests/support/start-device';
-
-const DAY_MS = 86_400_000;
+import { MEETING_ROUTE } from '@tests/support/routes';
+import { startDevice } from '@tests/support/start-device';
 
 function buildMeetingInDays(dayCount: number) {
-  return buildMeeting({ startsAt: new Date(Date.now() + dayCount * DAY_MS).toISOString() });
+  return buildMeeting({
+    startsAt: new Date(Date.now() + dayCount * millisecondsInDay).toISOString(),
+  });
 }
 
 it('keeps the identity of unchanged notes when another user adds one', async () => {
@@ -74,7 +77,7 @@ it('prefetches the meetings of the next seven days only', async () => {
 it("shows yesterday's meeting list offline today", async () => {
   const device = await startDevice();
   await device.goOffline();
-  jest.setSystemTime(Date.now() + DAY_MS);
+  jest.setSystemTime(Date.now() + millisecondsInDay);
 
   await device.restart();
 

@@ -2,7 +2,8 @@ import { waitForMeetingWrites } from '@/sync/wait-for-meeting-writes';
 import { setAppState } from '@tests/support/device';
 import { buildMeeting, buildNote, buildTask } from '@tests/support/factories';
 import { flushPromises } from '@tests/support/flush-promises';
-import { NOTE_ROUTE, startDevice } from '@tests/support/start-device';
+import { NOTE_ROUTE } from '@tests/support/routes';
+import { startDevice } from '@tests/support/start-device';
 import { rejectStorageRemovals, rejectStorageWrites, restoreStorage } from '@tests/support/storage';
 
 const FORBIDDEN = { status: 403, code: 'forbidden' } as const;

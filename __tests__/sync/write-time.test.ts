@@ -1,11 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { buildMeeting, buildNote } from '@tests/support/factories';
 import { startDevice } from '@tests/support/start-device';
 
-const DAY_MS = 86_400_000;
-
 describe.each([
-  ['a day fast', -DAY_MS],
-  ['a day slow', DAY_MS],
+  ['a day fast', -millisecondsInDay],
+  ['a day slow', millisecondsInDay],
 ])('with a device clock that is %s', (_name, offsetMs) => {
   async function startSkewedDevice() {
     const device = await startDevice();
@@ -46,7 +46,7 @@ it('keeps notes in writing order when the clock moves back', async () => {
   const device = await startDevice();
   await device.goOffline();
   await device.addNote('First');
-  jest.setSystemTime(Date.now() - DAY_MS);
+  jest.setSystemTime(Date.now() - millisecondsInDay);
 
   await device.addNote('Second');
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getButton } from '@tests/support/accounts';
 import {
   ITEM_ROUTE,
   ITEMS_ROUTE,
@@ -8,7 +7,7 @@ import {
   MOVE_ROUTE,
   renderAgenda,
 } from '@tests/support/agenda';
-import { findDialogButton } from '@tests/support/dialog';
+import { findDialogButton, getButton, pressButton } from '@tests/support/controls';
 import { buildAgendaItem, buildNote, buildParticipant } from '@tests/support/factories';
 import { runAndSettle } from '@tests/support/render-app';
 
@@ -66,15 +65,14 @@ describe('adding', () => {
   });
 
   it('keeps a failed item across a restart and saves it on Retry', async () => {
-    const { user, server, restartApp } = await renderAgenda({ agendaItems: [] });
+    const { server, restartApp } = await renderAgenda({ agendaItems: [] });
     const restoreRoute = server.fail('post', ITEMS_ROUTE, SERVER_ERROR);
     await enterItem('Budget');
     restoreRoute();
     await restartApp();
     expect(screen.getByText('Not saved: Budget')).toBeOnTheScreen();
 
-    await user.press(getButton('Retry'));
-    await runAndSettle();
+    await pressButton('Retry');
 
     expect(listItemTitles()).toEqual(['1. Budget']);
     expect(screen.queryByText(/Not saved/)).toBeNull();
@@ -103,8 +101,7 @@ describe('pasting', () => {
 
     await user.paste(screen.getByDisplayValue('Welcom'), 'Welcome');
     await user.press(getButton('Remove item 3'));
-    await user.press(getButton('Add 2 items'));
-    await runAndSettle();
+    await pressButton('Add 2 items');
 
     expect(meeting.agendaItems).toMatchObject([
       { title: 'Welcome', minutes: 5 },

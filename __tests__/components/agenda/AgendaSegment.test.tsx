@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getButton } from '@tests/support/accounts';
 import { listItemTitles, renderAgenda } from '@tests/support/agenda';
-import { findDialogButton } from '@tests/support/dialog';
-import { buildAgendaItem } from '@tests/support/factories';
+import { findDialogButton, getButton, queryButton } from '@tests/support/controls';
+import { buildAgendaItem, SAM } from '@tests/support/factories';
 
 const PROPOSALS_ROUTE = '/meetings/{meetingId}/proposals';
 const PROPOSAL_ROUTE = '/meetings/{meetingId}/proposals/{proposalId}';
@@ -11,7 +10,7 @@ const AS_PARTICIPANT = { isOrganizer: false, canEdit: false };
 const PROPOSAL = {
   id: 'proposal-1',
   title: 'Bike racks',
-  proposer: { email: 'sam@test.example', name: 'Sam Reyes' },
+  proposer: SAM,
 };
 
 it('fills an empty agenda from a template', async () => {
@@ -44,14 +43,14 @@ it('is readable but not editable offline', async () => {
   await goOffline();
 
   expect(listItemTitles()).toHaveLength(3);
-  expect(screen.queryByRole('button', { name: /Budget|Paste a list/ })).toBeNull();
+  expect(queryButton(/Budget|Paste a list/)).toBeNull();
 });
 
 it('offers a participant no editing', async () => {
   await renderAgenda(AS_PARTICIPANT);
 
   expect(listItemTitles()).toHaveLength(3);
-  expect(screen.queryByRole('button', { name: /Budget|Send agenda/ })).toBeNull();
+  expect(queryButton(/Budget|Send agenda/)).toBeNull();
   expect(screen.queryByLabelText('Add an item')).toBeNull();
 });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import { DeliverySheet } from '@/components/deliveries/DeliverySheet';
-import { findDialogButton } from '@tests/support/dialog';
+import { findDialogButton, getButton } from '@tests/support/controls';
 import { buildDelivery } from '@tests/support/minutes';
 import { advanceTime, renderSignedIn } from '@tests/support/render-app';
 import { createServer } from '@tests/support/server';
@@ -59,7 +59,7 @@ it('explains a delay while the mail server is down', async () => {
 it('retries a failed email', async () => {
   const { user } = await renderSheet(FAILED);
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await user.press(getButton('Retry'));
 
   expect(await screen.findByText('Sending: 1 of 2')).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ it('retries a failed email', async () => {
 it('retries a skipped email', async () => {
   const { user } = await renderSheet({ status: 'skipped' });
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await user.press(getButton('Retry'));
 
   expect(await screen.findByText('Sending: 1 of 2')).toBeOnTheScreen();
 });
@@ -78,14 +78,14 @@ it('skips a failed email', async () => {
     buildList({ status: 'skipped' }),
   );
 
-  await user.press(screen.getByRole('button', { name: 'Skip' }));
+  await user.press(getButton('Skip'));
 
   expect(await screen.findByText('Sent to 1 person')).toBeOnTheScreen();
 });
 
 it('retries with the normalized corrected address', async () => {
   const { server, user } = await renderSheet(FAILED);
-  await user.press(screen.getByRole('button', { name: 'Correct address' }));
+  await user.press(getButton('Correct address'));
   await user.paste(await screen.findByLabelText('Email'), ' June@Test.Example ');
 
   await user.press(await findDialogButton('Send'));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_DOCUMENTS } from '@/constants/limits';
-import { findDialogButton } from '@tests/support/dialog';
+import { findDialogButton, getButton, pressButton, queryButton } from '@tests/support/controls';
 import { ADA, buildMeeting } from '@tests/support/factories';
 import { renderApp, runAndSettle } from '@tests/support/render-app';
 
@@ -32,8 +32,7 @@ async function renderFiles(meetingFields = {}) {
   async function addFile(sizeBytes = 1024) {
     const file = { fileName: 'Протокол.pdf', mimeType: 'application/pdf', formDataValue: 'bytes' };
     app.services.documents.pickDocument.mockResolvedValue({ ...file, sizeBytes });
-    await app.user.press(screen.getByRole('button', { name: /Add a file/ }));
-    await runAndSettle();
+    await pressButton(/Add a file/);
   }
 
   return { ...app, meeting, addFile };
@@ -45,7 +44,7 @@ describe('uploading', () => {
 
     await addFile(26_214_400);
 
-    expect(screen.getByRole('button', { name: /^Протокол.pdf/ })).toBeOnTheScreen();
+    expect(getButton(/^Протокол.pdf/)).toBeOnTheScreen();
   });
 
   it('refuses a larger file before any request', async () => {
@@ -73,7 +72,7 @@ describe('uploading', () => {
     const respond = server.delayNextResponse('put', ROUTE);
     await addFile();
 
-    await user.press(screen.getByRole('button', { name: /Cancel uploading/ }));
+    await user.press(getButton(/Cancel uploading/));
     await runAndSettle(respond);
 
     expect(screen.getByText('No files yet')).toBeOnTheScreen();
@@ -89,12 +88,11 @@ describe('uploading', () => {
   });
 
   it('retries under the same id after a lost response', async () => {
-    const { addFile, server, user } = await renderFiles();
+    const { addFile, server } = await renderFiles();
     server.loseNextResponse('put', ROUTE);
     await addFile();
 
-    await user.press(screen.getByRole('button', { name: /Retry uploading/ }));
-    await runAndSettle();
+    await pressButton(/Retry uploading/);
 
     const [first, second] = server.getRequests('put', ROUTE);
     expect(second.path).toEqual(first.path);
@@ -105,7 +103,7 @@ describe('uploading', () => {
 
     await goOffline();
 
-    expect(screen.getByRole('button', { name: /Add a file/ })).toBeDisabled();
+    expect(getButton(/Add a file/)).toBeDisabled();
   });
 
   it('names the limit of a full meeting', async () => {
@@ -150,7 +148,7 @@ describe('a document', () => {
     const { user, server, meeting } = await renderFiles({ documents: [buildDocument()] });
     server.on('delete', ROUTE, () => ({ ...meeting, documents: [] }));
 
-    await user.press(screen.getByRole('button', { name: 'More actions for Accounts.pdf' }));
+    await user.press(getButton('More actions for Accounts.pdf'));
     await user.press(await findDialogButton('Delete'));
     await screen.findByText('Delete “Accounts.pdf”?');
     await user.press(await findDialogButton('Delete'));
@@ -161,6 +159,6 @@ describe('a document', () => {
   it('has no write action in a read-only meeting', async () => {
     await renderFiles({ canContribute: false, documents: [buildDocument({ canDelete: false })] });
 
-    expect(screen.queryByRole('button', { name: /Add a file|More actions for/ })).toBeNull();
+    expect(queryButton(/Add a file|More actions for/)).toBeNull();
   });
 });

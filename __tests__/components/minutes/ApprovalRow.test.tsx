@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import { ApprovalRow } from '@/components/minutes/ApprovalRow';
-import { findDialogButton } from '@tests/support/dialog';
+import { findDialogButton, getButton } from '@tests/support/controls';
 import { buildAgendaItem, buildMeeting } from '@tests/support/factories';
 import { buildMinutesDocument, SENT_VERSION } from '@tests/support/minutes';
 import { renderApp, renderSignedIn } from '@tests/support/render-app';
@@ -29,7 +29,7 @@ function renderRow(...followUpArguments: Parameters<typeof createFollowUp>) {
 
 it('shares only after the organizer confirms', async () => {
   const { server, user } = await renderRow({ status: 'pending', managedMeetingId: 'previous' });
-  await user.press(screen.getByRole('button', { name: 'Share' }));
+  await user.press(getButton('Share'));
   expect(server.getRequests('put', SHARING_ROUTE)).toHaveLength(0);
 
   await user.press(await findDialogButton('Share minutes'));
@@ -52,7 +52,7 @@ it('offers a participant nothing before the minutes are shared', async () => {
 it('offers a participant the shared minutes', async () => {
   await renderRow(PARTICIPANT_VIEW, SENT_VERSION.id);
 
-  expect(screen.getByRole('button', { name: 'Read minutes' })).toBeOnTheScreen();
+  expect(getButton('Read minutes')).toBeOnTheScreen();
 });
 
 it('opens the shared minutes of an upcoming meeting offline, without an earlier visit', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@tests/support/controls';
 import { buildNote } from '@tests/support/factories';
-import { enterText, pressButton, pressControl, renderNotes } from '@tests/support/notes';
+import { enterText, renderNotes } from '@tests/support/notes';
 import { advanceTime } from '@tests/support/render-app';
 
 const ATTENDANCE_TITLE = 'Who was there?';

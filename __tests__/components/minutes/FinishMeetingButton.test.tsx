@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
-import { findDialogButton } from '@tests/support/dialog';
+import { findDialogButton, getButton } from '@tests/support/controls';
 import { buildMeeting } from '@tests/support/factories';
 import { buildMinutes, createMinutesServer } from '@tests/support/minutes';
 import { renderApp, runAndSettle } from '@tests/support/render-app';
@@ -17,7 +17,7 @@ async function openFinishSheet(fields: Partial<Schemas['Meeting']> = {}) {
     canReadMinutes: true,
   }));
   const app = await renderApp({ route: 'Meeting', params: { meetingId }, server });
-  await app.user.press(screen.getByRole('button', { name: 'Finish' }));
+  await app.user.press(getButton('Finish'));
   await screen.findByText('Who was there?');
 
   async function markApologies() {
@@ -37,7 +37,7 @@ function listStoredAttendance({ records }: { records: { meetings: Schemas['Meeti
   return records.meetings[0].participants.map(({ attendance }) => attendance);
 }
 
-it('acceptance check 6: opens minutes with the decision line and the task row', async () => {
+it('opens minutes with the decision line and the task row', async () => {
   const { finish } = await openFinishSheet();
 
   await finish();
@@ -111,7 +111,7 @@ it('asks before finishing without a write that was not saved', async () => {
 
 it('adds a guest by name', async () => {
   const { user } = await openFinishSheet();
-  await user.press(screen.getByRole('button', { name: 'Add a guest' }));
+  await user.press(getButton('Add a guest'));
   await user.paste(await screen.findByLabelText('Name'), 'Lena Fischer');
 
   await user.press(await findDialogButton('Add'));
@@ -121,7 +121,7 @@ it('adds a guest by name', async () => {
 
 it('refuses a quorum that is not a whole number', async () => {
   const { user } = await openFinishSheet();
-  await user.press(screen.getByRole('button', { name: 'Set a quorum' }));
+  await user.press(getButton('Set a quorum'));
   await user.paste(await screen.findByLabelText('Number of people'), '2.5');
 
   await user.press(await findDialogButton('Save'));

@@ -1,24 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_NOTE_LENGTH, MAX_NOTES } from '@/constants/limits';
-import { addCalendarDays, getToday } from '@/utils/calendar-date';
-import { buildAgendaItem, buildNote } from '@tests/support/factories';
 import {
-  addNote,
-  enterText,
-  getComposer,
+  finishAnimations,
+  getButton,
   pressButton,
   pressControl,
-  renderNotes,
-} from '@tests/support/notes';
-import { advanceTime, runAndSettle } from '@tests/support/render-app';
+  queryButton,
+} from '@tests/support/controls';
+import { buildAgendaItem, buildNote, SAM } from '@tests/support/factories';
+import { addNote, enterText, getComposer, renderNotes } from '@tests/support/notes';
+import { runAndSettle } from '@tests/support/render-app';
 import { rejectStorageWrites } from '@tests/support/storage';
+import { getDateInDays } from '@tests/support/tasks';
 
-const SAM = 'sam@test.example';
-
-const getTomorrow = () => addCalendarDays(getToday(), 1);
-
-it('acceptance check 10: an offline note survives a restart and syncs', async () => {
+it('an offline note survives a restart and syncs', async () => {
   const { goOffline, goOnline, restartApp, storedMeeting } = await renderNotes();
   await goOffline();
   await addNote('Budget freeze');
@@ -75,7 +71,7 @@ describe('adding', () => {
   it('adds one note for two presses in one frame', async () => {
     const { listBodies } = await renderNotes();
     enterText('Budget freeze');
-    const button = screen.getByRole('button', { name: 'Add note' });
+    const button = getButton('Add note');
 
     await runAndSettle(() => {
       fireEvent.press(button);
@@ -149,7 +145,7 @@ describe('tasks', () => {
     await pressButton('Add as task');
 
     expect(listBodies('put')).toMatchObject([
-      { kind: 'task', text: 'Book the hall', ownerEmail: SAM, dueDate: getTomorrow() },
+      { kind: 'task', text: 'Book the hall', ownerEmail: SAM.email, dueDate: getDateInDays(1) },
     ]);
   });
 
@@ -191,7 +187,7 @@ describe('tasks', () => {
     await pressButton('Add note');
 
     expect(listBodies('put')).toMatchObject([
-      { kind: 'task', text: 'Book the hall', ownerEmail: SAM, dueDate: getTomorrow() },
+      { kind: 'task', text: 'Book the hall', ownerEmail: SAM.email, dueDate: getDateInDays(1) },
     ]);
   });
 
@@ -217,7 +213,7 @@ describe('tasks', () => {
     await pressButton('Add note');
 
     expect(listBodies('put')).toMatchObject([
-      { kind: 'task', text: 'Book the hall', ownerEmail: SAM, dueDate: null },
+      { kind: 'task', text: 'Book the hall', ownerEmail: SAM.email, dueDate: null },
     ]);
   });
 
@@ -241,7 +237,7 @@ describe('private notes', () => {
 
     enterText('Sam to book the hall by Friday');
 
-    expect(screen.queryByRole('button', { name: 'Add as task' })).toBeNull();
+    expect(queryButton('Add as task')).toBeNull();
     expect(screen.queryByRole('radio', { name: 'Decision' })).toBeNull();
   });
 
@@ -272,7 +268,7 @@ describe('motions', () => {
     enterText('3', screen.getByLabelText('Against'));
     await pressControl('radio', 'Defeated');
     await pressButton('Done');
-    await advanceTime(1000);
+    await finishAnimations();
 
     await addNote('That fees rise');
 

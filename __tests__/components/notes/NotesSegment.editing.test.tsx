@@ -1,19 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { findDialogButton } from '@tests/support/dialog';
+import { getButton, pressButton, pressControl, pressDialogButton } from '@tests/support/controls';
 import { buildAgendaItem, buildNote, buildTaskNote } from '@tests/support/factories';
-import {
-  enterText,
-  NOTE_ROUTE,
-  pressButton,
-  pressControl,
-  renderNotes,
-} from '@tests/support/notes';
-import { advanceTime } from '@tests/support/render-app';
+import { enterText, renderNotes } from '@tests/support/notes';
+import { NOTE_ROUTE } from '@tests/support/routes';
 import { rejectStorageWrites } from '@tests/support/storage';
-
-const MODAL_ANIMATION_MS = 1000;
 
 const getEditor = () => screen.getByLabelText('Edit note');
 const buildTimestamped = (fields) => ({ ...fields, updatedAt: expect.any(String) });
@@ -30,11 +22,6 @@ async function editTaskNote(taskFields = {}) {
   const app = await renderNotes({ notes: [note], tasks: [task] });
   await pressButton(/^Book the hall/);
   return app;
-}
-
-async function answerDialog(user, name) {
-  await user.press(await findDialogButton(name));
-  await advanceTime(MODAL_ANIMATION_MS);
 }
 
 it('sends only the field that was edited', async () => {
@@ -72,15 +59,15 @@ it('refuses blank text', async () => {
 
   enterText(' ', getEditor());
 
-  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(getButton('Save')).toBeDisabled();
 });
 
 it('asks before discarding typed text', async () => {
-  const { user } = await editNote();
+  await editNote();
   enterText('No freeze', getEditor());
 
   await pressButton('Cancel');
-  await answerDialog(user, 'Keep editing');
+  await pressDialogButton('Keep editing');
 
   expect(getEditor()).toHaveDisplayValue('No freeze');
 });
@@ -136,10 +123,10 @@ it('copies a note', async () => {
 });
 
 it('deletes a note after a confirmation', async () => {
-  const { user, storedMeeting } = await editNote();
+  const { storedMeeting } = await editNote();
 
   await pressButton('Delete note');
-  await answerDialog(user, 'Delete');
+  await pressDialogButton('Delete');
 
   expect(storedMeeting.notes).toMatchObject([{ text: 'Raffle' }]);
   expect(screen.queryByLabelText('Edit note')).toBeNull();
@@ -165,11 +152,11 @@ it('changes the owner of a task note', async () => {
 });
 
 it('asks about the task when a task note changes kind', async () => {
-  const { user, listBodies } = await editTaskNote();
+  const { listBodies } = await editTaskNote();
 
   await pressControl('radio', 'Decision');
   await pressButton('Save');
-  await answerDialog(user, 'Delete task');
+  await pressDialogButton('Delete task');
 
   expect(listBodies('patch')).toMatchObject([{ kind: 'decision', taskAction: 'delete' }]);
 });
@@ -179,10 +166,10 @@ it.each([
   ['Delete note and cancel task', { canDelete: false }, 'cancel'],
   ['Delete note only', { canDelete: false, canEdit: false }, 'keep'],
 ])('offers %j for a task with %j', async (choice, permissions, taskAction) => {
-  const { user, server } = await editTaskNote(permissions);
+  const { server } = await editTaskNote(permissions);
 
   await pressButton('Delete note');
-  await answerDialog(user, choice);
+  await pressDialogButton(choice);
 
   expect(server.getRequests('delete', NOTE_ROUTE)).toMatchObject([{ query: { taskAction } }]);
 });

@@ -1,9 +1,9 @@
 import * as noteContentModule from '@/components/notes/NoteContent';
 import * as noteListModule from '@/components/notes/NoteList';
 import * as notesSegmentModule from '@/components/notes/NotesSegment';
+import { finishAnimations } from '@tests/support/controls';
 import { buildNote } from '@tests/support/factories';
 import { addNote, enterText, getComposer, renderNotes } from '@tests/support/notes';
-import { advanceTime } from '@tests/support/render-app';
 
 const renderSpies = {
   segment: jest.spyOn(notesSegmentModule, 'NotesSegment'),
@@ -13,7 +13,7 @@ const renderSpies = {
 
 async function renderLargeMeeting() {
   await renderNotes({ notes: Array.from({ length: 1000 }, () => buildNote()) });
-  await advanceTime(1000);
+  await finishAnimations();
   // A spy that saw no render would make the tests below pass whatever the code does.
   for (const spy of Object.values(renderSpies)) {
     expect(spy).toHaveBeenCalled();

@@ -1,27 +1,27 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Linking, TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { buildAgendaItem, buildNote, buildTask, buildTaskNote } from '@tests/support/factories';
+import { pressButton, pressControl, queryButton } from '@tests/support/controls';
 import {
-  addNote,
-  enterText,
-  getComposer,
-  pressButton,
-  pressControl,
-  renderNotes,
-} from '@tests/support/notes';
+  buildAgendaItem,
+  buildNote,
+  buildTask,
+  buildTaskNote,
+  SAM,
+} from '@tests/support/factories';
+import { addNote, enterText, getComposer, renderNotes } from '@tests/support/notes';
 import { advanceTime } from '@tests/support/render-app';
 
-const MINUTE_MS = 60_000;
 const REPORT = buildAgendaItem({ title: 'Report', minutes: 10 });
 const FAIR = buildAgendaItem({ title: 'Spring fair', minutes: 15 });
 const agendaItems = [REPORT, FAIR];
 
 /** Moves the clock without running every poll in between. */
 async function skipMinutes(minutes) {
-  jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+  jest.setSystemTime(Date.now() + minutes * millisecondsInMinute);
   await advanceTime(10_000);
 }
 
@@ -93,7 +93,7 @@ describe('the current item', () => {
 it('shows another participant’s note within 3 seconds without disturbing the composer', async () => {
   const { storedMeeting } = await renderNotes({ agendaItems });
   enterText('Half a thou');
-  const author = { email: 'sam@test.example', name: 'Sam Reyes' };
+  const author = SAM;
 
   storedMeeting.notes.push(buildNote({ text: 'From Sam', author, agendaItemId: FAIR.id }));
   await advanceTime(3000);
@@ -149,7 +149,7 @@ it('has no composer in a cancelled meeting', async () => {
   await renderNotes({ status: 'cancelled', canContribute: false, canEdit: false, notes });
 
   expect(screen.getByText('Budget freeze')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Add (a )?note/ })).toBeNull();
+  expect(queryButton(/^Add (a )?note/)).toBeNull();
 });
 
 it.each([

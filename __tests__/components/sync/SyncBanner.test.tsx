@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { createNoteActions, createTaskActions } from '@/stores/write-actions';
+import { getButton } from '@tests/support/controls';
 import { buildMeeting, buildTask } from '@tests/support/factories';
 import { advanceTime, renderApp, renderSignedIn, runAndSettle } from '@tests/support/render-app';
 
@@ -77,7 +78,7 @@ it('marks a rejected write and offers to review it', async () => {
   await completeTask();
 
   expect(screen.getByText('1 change not saved')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Review' })).toBeOnTheScreen();
+  expect(getButton('Review')).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: 'Not saved' })).toBeOnTheScreen();
 });
 

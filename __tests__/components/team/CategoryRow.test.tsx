@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { CategoryRow } from '@/components/team/CategoryRow';
-import { fillFields, getButton, pressButton } from '@tests/support/accounts';
+import {
+  fillFields,
+  getButton,
+  pressButton,
+  pressOption,
+  queryButton,
+} from '@tests/support/controls';
 import { buildUser } from '@tests/support/factories';
 import { renderSignedIn } from '@tests/support/render-app';
-import { BOARD, createTeamServer, pressOption } from '@tests/support/team';
+import { BOARD, createTeamServer } from '@tests/support/team';
 
 async function renderRow(organizationId = buildUser().organization.id) {
   const onChange = jest.fn();
@@ -17,25 +23,25 @@ async function renderRow(organizationId = buildUser().organization.id) {
 
 async function searchProjects(query: string) {
   const app = await renderRow();
-  await pressButton(app.user, /Project/);
+  await pressButton(/Project/);
   await fillFields({ 'Find or add a project': query });
   return app;
 }
 
 it('picks a cached project while offline', async () => {
-  const { user, onChange, goOffline } = await renderRow();
+  const { onChange, goOffline } = await renderRow();
   await goOffline();
 
-  await pressButton(user, /Project/);
-  await pressOption(user, 'Board');
+  await pressButton(/Project/);
+  await pressOption('Board');
 
   expect(onChange).toHaveBeenCalledWith(BOARD);
 });
 
 it('adds and picks the typed name', async () => {
-  const { user, onChange } = await searchProjects('Spring fair');
+  const { onChange } = await searchProjects('Spring fair');
 
-  await pressButton(user, 'Add “Spring fair”');
+  await pressButton('Add “Spring fair”');
 
   expect(onChange).toHaveBeenCalledWith({ id: 'created-id', name: 'Spring fair' });
 });
@@ -44,7 +50,7 @@ it('offers the existing project instead of a duplicate', async () => {
   await searchProjects(' BOARD ');
 
   expect(screen.getByRole('radio', { name: 'Board' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Add/ })).toBeNull();
+  expect(queryButton(/Add/)).toBeNull();
 });
 
 it('disables adding while offline', async () => {

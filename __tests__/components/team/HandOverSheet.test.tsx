@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { HandOverSheet } from '@/components/team/HandOverSheet';
+import { pressDialogButton, pressOption } from '@tests/support/controls';
 import { buildMeeting, buildParticipant } from '@tests/support/factories';
 import { renderSignedIn } from '@tests/support/render-app';
-import { pressDialogButton, pressOption } from '@tests/support/team';
 
 const ROUTE = '/meetings/{meetingId}/hand-over';
 
@@ -18,10 +18,10 @@ async function renderSheet({ hasAccount }: { hasAccount: boolean }) {
 }
 
 it('hands the meeting over after a confirmation', async () => {
-  const { user, server, participant } = await renderSheet({ hasAccount: true });
+  const { server, participant } = await renderSheet({ hasAccount: true });
 
-  await pressOption(user, /Sam Reyes/);
-  await pressDialogButton(user, 'Hand over');
+  await pressOption(/Sam Reyes/);
+  await pressDialogButton('Hand over');
 
   expect(server.getRequests('post', ROUTE)).toMatchObject([
     { body: { participantId: participant.id } },
@@ -29,10 +29,10 @@ it('hands the meeting over after a confirmation', async () => {
 });
 
 it('sends nothing when the confirmation is cancelled', async () => {
-  const { user, server } = await renderSheet({ hasAccount: true });
+  const { server } = await renderSheet({ hasAccount: true });
 
-  await pressOption(user, /Sam Reyes/);
-  await pressDialogButton(user, 'Cancel');
+  await pressOption(/Sam Reyes/);
+  await pressDialogButton('Cancel');
 
   expect(server.getRequests('post', ROUTE)).toEqual([]);
 });

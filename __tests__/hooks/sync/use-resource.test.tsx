@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useMeeting } from '@/hooks/meetings/use-meeting';
-import { useStoredValue } from '@/hooks/sync/use-stored-value';
 import { setAppState } from '@tests/support/device';
 import { buildMeeting } from '@tests/support/factories';
 import { advanceTime, renderSignedInHook, runAndSettle } from '@tests/support/render-app';
@@ -88,13 +87,4 @@ it('reports the error of a resource without a snapshot', async () => {
     isLoading: false,
     error: { code: 'not_found' },
   });
-});
-
-it('keeps a stored value across a restart', async () => {
-  const { getResult, restartApp } = await renderSignedInHook(() => useStoredValue('draft', ''));
-  await runAndSettle(() => getResult()[1]('Half a sentence'));
-
-  await restartApp();
-
-  expect(getResult()[0]).toBe('Half a sentence');
 });

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { addCalendarDays } from '@/utils/calendar-date';
-import { listDueDatePresets } from '@/utils/tasks/due-date-presets';
 import { getDueDateGroup, groupListedTasks } from '@/utils/tasks/task-groups';
 import { buildTask } from '@tests/support/factories';
 
@@ -31,22 +30,6 @@ it('starts each group exactly once', () => {
 
       const startedGroups = rows.filter(({ isFirst }) => isFirst).map(({ group }) => group);
       expect(startedGroups).toEqual([...new Set(rows.map(({ group }) => group))]);
-    }),
-  );
-});
-
-it('offers tomorrow, Friday and the same weekday of next week on a Monday', () => {
-  const dates = listDueDatePresets(MONDAY).map(({ date }) => date);
-
-  expect(dates).toEqual(['2027-03-09', '2027-03-12', '2027-03-15']);
-});
-
-it('offers distinct future presets in order on any day', () => {
-  fc.assert(
-    fc.property(anyToday, (today) => {
-      const dates = [today, ...listDueDatePresets(today).map(({ date }) => date)];
-
-      expect(dates).toEqual([...new Set(dates)].sort());
     }),
   );
 });

@@ -1,22 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { findDialogButton } from '@tests/support/dialog';
+import { findDialogButton, pressButton, pressDialogButton } from '@tests/support/controls';
 import { buildMeeting } from '@tests/support/factories';
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { buildDelivery } from '@tests/support/minutes';
+import { renderApp } from '@tests/support/render-app';
 
 const SEND_ROUTE = '/meetings/{meetingId}/agenda/send';
 const MARK_SENT_ROUTE = '/meetings/{meetingId}/agenda/mark-sent';
 const NOTICE_ROUTE = '/meetings/{meetingId}/change-notice';
 const DRAFT = { recipients: ['sam@test.example'], subject: 'Agenda: Board', body: '1. Welcome' };
 const PRINTOUT = { title: 'Agenda: Board', html: '<h1>Board</h1>', text: 'Board' };
-const DELIVERY = {
-  id: 'delivery',
-  email: 'sam@test.example',
-  name: 'Sam Lind',
-  status: 'sent',
-  canCorrectAddress: false,
-};
-const MODAL_TRANSITION_MS = 1000;
 
 async function renderMeeting(fields = {}) {
   const meeting = buildMeeting(fields);
@@ -24,27 +17,22 @@ async function renderMeeting(fields = {}) {
   const app = await renderApp({ route: 'Meeting', params, meetings: [meeting] });
   app.server.on('get', '/meetings/{meetingId}/agenda/mail-draft', () => DRAFT);
   app.server.on('get', '/meetings/{meetingId}/agenda/printout', () => PRINTOUT);
-  app.server.on('get', '/meetings/{meetingId}/deliveries', () => ({ items: [DELIVERY] }));
+  app.server.on('get', '/meetings/{meetingId}/deliveries', () => ({
+    items: [buildDelivery({ name: 'Sam Lind' })],
+  }));
   app.server.on('post', MARK_SENT_ROUTE, () => meeting);
   app.server.on('post', SEND_ROUTE, () => undefined);
   app.server.on('post', NOTICE_ROUTE, () => undefined);
 
-  async function choose(name) {
-    await app.user.press(await findDialogButton(name));
-    await advanceTime(MODAL_TRANSITION_MS);
-    await advanceTime(MODAL_TRANSITION_MS);
-  }
-
-  const press = (name) => app.user.press(screen.getByRole('button', { name }));
-  return { ...app, press, choose };
+  return app;
 }
 
 async function composeAgenda(outcome) {
   const app = await renderMeeting();
   app.services.mailComposer.isAvailable.mockResolvedValue(true);
   app.services.mailComposer.composeMail.mockResolvedValue(outcome);
-  await app.press('Send agenda');
-  await app.choose(/Open in my mail app/);
+  await pressButton('Send agenda');
+  await pressDialogButton(/Open in my mail app/);
   return app;
 }
 
@@ -68,40 +56,40 @@ describe('Send agenda', () => {
     ['Yes, I sent it', 1],
     ['Not yet', 0],
   ])('asks after an unknown outcome, and records “%s” %i times', async (answer, requestCount) => {
-    const { server, choose } = await composeAgenda('unknown');
+    const { server } = await composeAgenda('unknown');
 
-    await choose(answer);
+    await pressDialogButton(answer);
 
     expect(server.getRequests('post', MARK_SENT_ROUTE)).toHaveLength(requestCount);
   });
 
   it('offers only the server without a composer', async () => {
-    const { press } = await renderMeeting();
+    await renderMeeting();
 
-    await press('Send agenda');
+    await pressButton('Send agenda');
 
     expect(await findDialogButton(/Send from Minutebook/)).toBeOnTheScreen();
     expect(screen.queryByText('Open in my mail app')).toBeNull();
   });
 
   it('shows each recipient’s result after the server has sent', async () => {
-    const { press, choose } = await renderMeeting();
-    await press('Send agenda');
+    await renderMeeting();
+    await pressButton('Send agenda');
 
-    await choose(/Send from Minutebook/);
+    await pressDialogButton(/Send from Minutebook/);
 
     expect(await screen.findByText('Sam Lind')).toBeOnTheScreen();
   });
 
   it('repeats the batch id after a lost response', async () => {
-    const { press, choose, server, refetch } = await renderMeeting();
+    const { server, refetch } = await renderMeeting();
     server.loseNextResponse('post', SEND_ROUTE);
-    await press('Send agenda');
-    await choose(/Send from Minutebook/);
+    await pressButton('Send agenda');
+    await pressDialogButton(/Send from Minutebook/);
     await refetch();
 
-    await press('Send agenda');
-    await choose(/Send from Minutebook/);
+    await pressButton('Send agenda');
+    await pressDialogButton(/Send from Minutebook/);
 
     const [first, second] = server.getRequests('post', SEND_ROUTE);
     expect(second.body).toEqual(first.body);
@@ -109,10 +97,10 @@ describe('Send agenda', () => {
 });
 
 it('shares the server’s printout of the agenda as PDF', async () => {
-  const { press, choose, services } = await renderMeeting();
-  await press('Share or print');
+  const { services } = await renderMeeting();
+  await pressButton('Share or print');
 
-  await choose('Share as PDF');
+  await pressDialogButton('Share as PDF');
 
   expect(services.pdf.sharePdf).toHaveBeenCalledWith(PRINTOUT);
 });
@@ -121,11 +109,11 @@ it.each([
   ['scheduled', /current date, time and agenda/],
   ['cancelled', /Everyone is told that .* is cancelled/],
 ])('tells participants of a %s meeting after a confirmation', async (status, message) => {
-  const { press, choose, server } = await renderMeeting({ status, hasUnannouncedChange: true });
-  await press('Tell participants');
+  const { server } = await renderMeeting({ status, hasUnannouncedChange: true });
+  await pressButton('Tell participants');
   await screen.findByText(message);
 
-  await choose('Send email');
+  await pressDialogButton('Send email');
 
   expect(server.getRequests('post', NOTICE_ROUTE)).toHaveLength(1);
 });

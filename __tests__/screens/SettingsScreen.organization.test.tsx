@@ -1,16 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { fillFields, getButton, pressButton } from '@tests/support/accounts';
+import { fillFields, getButton, pressButton, pressOption } from '@tests/support/controls';
 import { buildUser } from '@tests/support/factories';
 import { renderApp } from '@tests/support/render-app';
-import { createTeamServer, ORGANIZATION_ROUTE, pressOption, SAM } from '@tests/support/team';
+import { createTeamServer, ORGANIZATION_ROUTE, TEAMMATE } from '@tests/support/team';
 
 const CHOIR = { ...buildUser().organization, id: 'choir-id', name: 'Hillside Choir' };
 const CHOIR_USER = buildUser({ organization: CHOIR });
 
 function renderInvitation() {
   const server = createTeamServer();
-  const items = [{ id: 'invitation-id', organizationName: CHOIR.name, inviter: SAM }];
+  const items = [{ id: 'invitation-id', organizationName: CHOIR.name, inviter: TEAMMATE }];
   server.on('get', '/invitations', () => ({ items }));
   server.on('post', '/invitations/{invitationId}/decline', () => void items.pop());
   server.on('post', '/invitations/{invitationId}/accept', () => CHOIR_USER);
@@ -18,17 +18,17 @@ function renderInvitation() {
 }
 
 it('makes an accepted organization the current one', async () => {
-  const { user, getStores } = await renderInvitation();
+  const { getStores } = await renderInvitation();
 
-  await pressButton(user, 'Accept');
+  await pressButton('Accept');
 
   expect(getStores().session.getState().account?.user.organization).toEqual(CHOIR);
 });
 
 it('removes a declined invitation', async () => {
-  const { user } = await renderInvitation();
+  await renderInvitation();
 
-  await pressButton(user, 'Decline');
+  await pressButton('Decline');
 
   expect(screen.queryByText('Sam Reyes invited you to Hillside Choir')).toBeNull();
 });
@@ -43,10 +43,10 @@ it('switches the organization', async () => {
     })),
   }));
   server.on('post', `${ORGANIZATION_ROUTE}/select`, () => CHOIR_USER);
-  const { user } = await renderApp({ route: 'Settings', server });
+  await renderApp({ route: 'Settings', server });
 
-  await pressButton(user, 'Switch organization');
-  await pressOption(user, /Hillside Choir/);
+  await pressButton('Switch organization');
+  await pressOption(/Hillside Choir/);
 
   expect(screen.getByText('Switched to Hillside Choir')).toBeOnTheScreen();
 });
@@ -67,11 +67,11 @@ it('shows the time zone that was found and saved', async () => {
   server.on('get', '/time-zones', () => ({
     items: [{ ...zone, name: 'Eastern Time', offset: 'UTC-05:00' }],
   }));
-  const { user } = await renderApp({ route: 'Settings', server });
+  await renderApp({ route: 'Settings', server });
 
-  await pressButton(user, /Time zone/);
+  await pressButton(/Time zone/);
   await fillFields({ 'City or country': 'eastern' });
-  await pressOption(user, /New York/);
+  await pressOption(/New York/);
 
   expect(within(getButton(/Time zone/)).getByText('New York')).toBeOnTheScreen();
 });
