@@ -13,19 +13,18 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { NOTES_POLL_INTERVAL_MS, POLL_INTERVAL_MS } from '@/constants/polling';
 import { useMeeting } from '@/hooks/meetings/use-meeting';
 import { useScaledWindow } from '@/hooks/use-scaled-window';
 import type { MeetingSegment, StackScreenProps } from '@/navigation/types';
 
-const NOTES_POLL_INTERVAL_MS = 2000;
-const DEFAULT_POLL_INTERVAL_MS = 15_000;
 // In a shorter window, or with larger text, the large header leaves the segment no room.
 const MIN_LARGE_HEADER_HEIGHT = 560;
 
 export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>) {
   const { t } = useTranslation(['meetings', 'common']);
   const { meetingId, noteId, agendaItemId, segment = noteId ? 'notes' : 'agenda' } = route.params;
-  const pollIntervalMs = segment === 'notes' ? NOTES_POLL_INTERVAL_MS : DEFAULT_POLL_INTERVAL_MS;
+  const pollIntervalMs = segment === 'notes' ? NOTES_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
   const { data: meeting, error, refresh } = useMeeting(meetingId, pollIntervalMs);
   const [openSheetName, setOpenSheetName] = useState<MeetingSheetName | null>(null);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);

@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ItemEditor } from '@/hooks/agenda/use-item-editor';
-import { useIsOnline } from '@/hooks/sync/use-connectivity';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useStoredValue } from '@/hooks/sync/use-stored-value';
 
 import { ItemComposer } from './ItemComposer';
@@ -16,8 +14,7 @@ interface AgendaComposerProps {
 
 /** ItemComposer with a stored draft. Holding the draft here keeps typing from rendering the list. */
 export function AgendaComposer({ meetingId, ...composerProps }: AgendaComposerProps) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [text, setText] = useStoredValue(`agenda-draft:${meetingId}`, '');
   return (
     <ItemComposer
@@ -25,7 +22,7 @@ export function AgendaComposer({ meetingId, ...composerProps }: AgendaComposerPr
       hasPresenters
       text={text}
       onChangeText={(newText) => setText(newText || undefined)}
-      disabledReason={isOnline ? undefined : t('needsConnection')}
+      disabledReason={offlineReason}
     />
   );
 }

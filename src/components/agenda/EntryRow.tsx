@@ -40,7 +40,7 @@ export function EntryRow(props: EntryRowProps) {
   const [isFocused, setIsFocused] = useState(false);
   const isBlank = text.trim() === '';
   const canSubmit = !isBlank && !error && !disabledReason;
-  const isInviting = !isFocused && !disabledReason;
+  const isIdle = !isFocused && !disabledReason;
 
   function handleFocusChange(hasFocus: boolean) {
     setIsFocused(hasFocus);
@@ -65,8 +65,8 @@ export function EntryRow(props: EntryRowProps) {
                 label={label}
                 value={text}
                 placeholder={isFocused ? example : label}
-                placeholderTextColor={isInviting ? colors.accentText : colors.textMuted}
-                style={isInviting && isBlank && styles.invitation}
+                placeholderTextColor={isIdle ? colors.accentText : colors.textMuted}
+                style={isIdle && isBlank && styles.idlePlaceholder}
                 returnKeyType="next"
                 submitBehavior="submit"
                 onChangeText={props.onChangeText}
@@ -103,6 +103,6 @@ const useStyles = createStyles(({ spacing, sizes, fontScale }) => ({
     minHeight: sizes.row,
   },
   input: { flex: 1 },
-  invitation: { fontWeight: FONT_WEIGHTS.semibold },
+  idlePlaceholder: { fontWeight: FONT_WEIGHTS.semibold },
   withMessage: { paddingBottom: spacing.md },
 }));

@@ -19,8 +19,6 @@ interface HeaderBarProps {
   readonly title?: string;
   readonly titleLineCount?: 1 | 2;
   readonly leading?: 'back' | 'close' | 'cancel';
-  /** Defaults to navigation.goBack(). */
-  readonly onLeadingPress?: () => void;
   readonly actions?: ReactNode;
 }
 
@@ -28,7 +26,6 @@ export function HeaderBar({
   title,
   titleLineCount = 2,
   leading = 'back',
-  onLeadingPress,
   actions,
 }: HeaderBarProps) {
   const styles = useStyles();
@@ -36,13 +33,12 @@ export function HeaderBar({
   const navigation = useNavigation();
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
-  const handleLeadingPress = onLeadingPress ?? (() => navigation.goBack());
 
   return (
     <View style={styles.bar}>
       <View onLayout={(event) => setLeadingWidth(event.nativeEvent.layout.width)}>
         {leading === 'cancel' ? (
-          <Touchable onPress={() => handleLeadingPress()} style={styles.cancel}>
+          <Touchable onPress={() => navigation.goBack()} style={styles.cancel}>
             <AppText color="accentText" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
               {t('cancel')}
             </AppText>
@@ -51,7 +47,7 @@ export function HeaderBar({
           <IconButton
             icon={LEADING_ICONS[leading]}
             label={t(leading)}
-            onPress={handleLeadingPress}
+            onPress={navigation.goBack}
           />
         )}
       </View>

@@ -10,7 +10,7 @@ import type { ParsedAgendaItem } from './types';
 export type { ParsedAgendaItem };
 
 /**
- * Parse a pasted agenda into a flat list of items in source order. Text that is not clearly a list
+ * Parses a pasted agenda into a flat list of items in source order. Text that is not clearly a list
  * marker, a time, a duration or a presenter stays in the title.
  */
 export function parseAgenda(

@@ -22,12 +22,12 @@ interface PresenterCandidate {
   readonly pattern: RegExp;
 }
 
-/** Return the name in text such as "Presenter: Ada", or null when there is no such label. */
+/** Returns the name in text such as "Presenter: Ada", or null when there is no such label. */
 export function parsePresenterLabel(text: string): string | null {
   return PRESENTER_LABEL.exec(text)?.[1] ?? null;
 }
 
-/** Move presenters out of the titles. An unknown name needs evidence from the other items. */
+/** Moves presenters out of the titles. An unknown name needs evidence from the other items. */
 export function extractPresenters(
   items: readonly ParsedAgendaItem[],
   participantNames: readonly string[],
