@@ -26,6 +26,8 @@ MAX_CODE_ATTEMPT_COUNT = 5
 # A code that SMTP has not accepted within this time is no longer sent.
 DELIVERY_TIMEOUT = timedelta(hours=1)
 CODE_REQUEST_LIMIT = RateLimit("code_request", 5, timedelta(hours=1))
+# High enough for the participants of a large meeting who sign up on one network.
+CLIENT_CODE_REQUEST_LIMIT = RateLimit("code_request_by_client", 500, timedelta(hours=1))
 
 
 def request_code(email: str, purpose: CodePurpose, language: Language) -> None:

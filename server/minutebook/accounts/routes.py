@@ -1,7 +1,7 @@
 from flask import Blueprint, request
 
 from minutebook.accounts import service
-from minutebook.accounts.codes import request_code
+from minutebook.accounts.codes import CLIENT_CODE_REQUEST_LIMIT, request_code
 from minutebook.accounts.models import CodePurpose, User
 from minutebook.accounts.schemas import (
     CodeRequestSchema,
@@ -14,6 +14,7 @@ from minutebook.accounts.schemas import (
     UserUpdateSchema,
 )
 from minutebook.accounts.sessions import create_session_token, get_current_session, get_current_user
+from minutebook.accounts.throttling import record_attempt
 from minutebook.core.database import JsonObject, db
 from minutebook.core.operation import API_PREFIX, api_operation
 
@@ -28,6 +29,7 @@ def start_session(user: User) -> JsonObject:
 @api_operation(body=CodeRequestSchema, errors=[429], is_public=True)
 def request_sign_up_code(body: JsonObject) -> None:
     """Email a sign-up code, or a notice if the address already has an account."""
+    record_attempt(CLIENT_CODE_REQUEST_LIMIT, get_client_ip())
     request_code(body["email"], CodePurpose.SIGN_UP, body["language"])
 
 
@@ -42,8 +44,9 @@ def sign_up(body: JsonObject) -> JsonObject:
 @api_operation(body=SignInSchema, response=SessionSchema, errors=[401, 429], is_public=True)
 def sign_in(body: JsonObject) -> JsonObject:
     """Start a session."""
-    client_ip = request.remote_addr or ""
-    return start_session(service.authenticate_user(body["email"], body["password"], client_ip))
+    return start_session(
+        service.authenticate_user(body["email"], body["password"], get_client_ip())
+    )
 
 
 @blueprint.post("/auth/sign-out")
@@ -57,6 +60,7 @@ def sign_out() -> None:
 @api_operation(body=CodeRequestSchema, errors=[429], is_public=True)
 def request_reset_code(body: JsonObject) -> None:
     """Email a password reset code, or a notice if the address has no account."""
+    record_attempt(CLIENT_CODE_REQUEST_LIMIT, get_client_ip())
     request_code(body["email"], CodePurpose.RESET_PASSWORD, body["language"])
 
 
@@ -89,3 +93,7 @@ def update_me(body: JsonObject) -> User:
 def change_password(body: JsonObject) -> None:
     """Set a new password and end the user's other sessions."""
     service.change_password(get_current_session(), **body)
+
+
+def get_client_ip() -> str:
+    return request.remote_addr or ""

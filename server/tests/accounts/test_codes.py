@@ -3,8 +3,9 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select, text
 
-from minutebook.accounts.codes import delete_expired_codes
+from minutebook.accounts.codes import CLIENT_CODE_REQUEST_LIMIT, delete_expired_codes
 from minutebook.accounts.models import VerificationCode
+from minutebook.accounts.throttling import record_attempt
 from minutebook.core.database import db
 from tests.support.accounts import (
     EMAIL,
@@ -132,6 +133,18 @@ def test_address_gets_five_codes_under_concurrent_requests(anonymous_client):
     statuses = post_concurrently(anonymous_client, "/auth/sign-up-code", [{"email": EMAIL}] * 8)
 
     assert statuses == [204] * 5 + [429] * 3
+
+
+@pytest.mark.parametrize("path", CODE_PATHS)
+def test_client_past_its_limit_gets_no_code_for_new_address(anonymous_client, path):
+    for _ in range(CLIENT_CODE_REQUEST_LIMIT.max_attempt_count):
+        record_attempt(CLIENT_CODE_REQUEST_LIMIT, "192.0.2.1")
+
+    response = anonymous_client.post(
+        path, json={"email": EMAIL}, environ_base={"REMOTE_ADDR": "192.0.2.1"}
+    )
+
+    assert response.status_code == 429
 
 
 def test_code_limit_ends_after_an_hour(anonymous_client, clock):
