@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '@tests/support/accounts';
+import { buildTask } from '@tests/support/factories';
 import { renderApp, runAndSettle } from '@tests/support/render-app';
 
 const CREDENTIALS = { Email: ' Ada@Example.com ', Password: ' pässword 長い ' };
@@ -69,6 +70,23 @@ it('explains a 401 and fills in the address', async () => {
 
   expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(server.records.user.email);
+});
+
+it('closes an open confirmation on a 401', async () => {
+  const task = buildTask();
+  const { user, server, getStores } = await renderApp({
+    route: 'Task',
+    params: { taskId: task.id },
+    tasks: [task],
+  });
+  await pressButton(user, 'More actions');
+  await user.press(await screen.findByText('Delete task'));
+  await screen.findByText('Delete this task?');
+  server.fail('get', '/me', { status: 401, code: 'unauthorized' });
+
+  await runAndSettle(getStores().sessionActions.refreshUser);
+
+  expect(screen.queryByText('Delete this task?')).not.toBeOnTheScreen();
 });
 
 it('passes the typed address to password reset', async () => {

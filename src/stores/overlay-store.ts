@@ -69,6 +69,10 @@ export function createOverlayStore() {
     });
   }
 
+  function cancelQuestions(): void {
+    for (const question of store.getState().questions) question.resolve(null);
+  }
+
   /** Returns the function that unregisters the host. */
   function registerHost(id: string): () => void {
     store.setState(({ hostIds }) => ({ hostIds: [...hostIds, id] }));
@@ -88,5 +92,14 @@ export function createOverlayStore() {
       store.setState({ modals: modals.filter((modal) => modal.id !== id) });
   }
 
-  return { ...store, showToast, hideToast, askQuestion, registerHost, enqueueModal, dequeueModal };
+  return {
+    ...store,
+    showToast,
+    hideToast,
+    askQuestion,
+    cancelQuestions,
+    registerHost,
+    enqueueModal,
+    dequeueModal,
+  };
 }
