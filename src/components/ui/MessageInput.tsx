@@ -64,7 +64,7 @@ export function MessageInput({
 }
 
 const useStyles = createStyles(({ colors, spacing, radii, sizes, typography }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, marginTop: spacing.xs },
   field: { flex: 1 },
   input: { maxHeight: 132 },
   captionRow: {
