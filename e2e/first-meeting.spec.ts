@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { fillFields } from './support/account-forms';
+import { clickButton, fillFields } from './support/controls';
 import { createEmailAddress } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { extractCode, listEmails, waitForEmail } from './support/inbox';
-import { pressButton } from './support/meeting-steps';
 import { addNote, getComposer, openNotes } from './support/notes';
 import { goOffline, goOnline } from './support/offline';
 
@@ -78,7 +77,7 @@ async function pasteText(page: Page, label: string, text: string) {
 async function recordItems(page: Page, items: readonly Item[]) {
   for (const item of items) {
     const { notes, decision, task } = item;
-    if (item !== ITEMS[0]) await pressButton(page, 'Next item');
+    if (item !== ITEMS[0]) await clickButton(page, 'Next item');
     for (const note of notes) await addNote(page, note);
     if (decision) {
       await page.getByRole('radio', { name: 'Decision' }).click();
@@ -86,7 +85,7 @@ async function recordItems(page: Page, items: readonly Item[]) {
     }
     if (task) {
       await getComposer(page).fill(task);
-      await pressButton(page, 'Add as task');
+      await clickButton(page, 'Add as task');
     }
   }
 }
@@ -100,16 +99,16 @@ test('a new secretary runs a first meeting, partly offline, and sends its minute
 
   await test.step('sign up and start the trial', async () => {
     await page.goto('/');
-    await pressButton(page, 'Create a free account');
+    await clickButton(page, 'Create a free account');
     await fillFields(page, {
       'Name (optional)': 'Ada Okafor',
       Email: ada,
       Password: 'four oars and a cox',
     });
-    await pressButton(page, 'Continue');
+    await clickButton(page, 'Continue');
     await fillFields(page, { '6-digit code': extractCode(await waitForEmail(ada)) });
-    await pressButton(page, 'New meeting');
-    await pressButton(page, 'Start 30-day free trial');
+    await clickButton(page, 'New meeting');
+    await clickButton(page, 'Start 30-day free trial');
   });
 
   await test.step('paste the participants and the agenda', async () => {
@@ -119,12 +118,12 @@ test('a new secretary runs a first meeting, partly offline, and sends its minute
       'Participants',
       `Lind, Sam <${sam}>; "Priya Nair" <${priya}>; Tomás Ruiz <${tomas}>; June Park <${june}>`,
     );
-    await pressButton(page, 'Save meeting');
+    await clickButton(page, 'Save meeting');
     const lines = ITEMS.map(({ line }, index) => `${index + 1}.\t${line}`);
     await pasteText(page, 'Add an item', ['AGENDA', '', ...lines].join('\n'));
-    await pressButton(page, 'Check the items');
-    await pressButton(page, 'Add 10 items');
-    await pressButton(page, 'Take notes');
+    await clickButton(page, 'Check the items');
+    await clickButton(page, 'Add 10 items');
+    await clickButton(page, 'Take notes');
   });
 
   await test.step('take thirty notes, with a restart while offline', async () => {
@@ -140,13 +139,13 @@ test('a new secretary runs a first meeting, partly offline, and sends its minute
   });
 
   await test.step('finish and send the minutes', async () => {
-    await pressButton(page, 'Finish');
+    await clickButton(page, 'Finish');
     await page
       .getByRole('radiogroup', { name: 'June Park' })
       .getByRole('radio', { name: 'Apologies' })
       .click();
-    await pressButton(page, 'Finish meeting');
-    await pressButton(page, 'Send minutes to 5 people');
+    await clickButton(page, 'Finish meeting');
+    await clickButton(page, 'Send minutes to 5 people');
     await expect(page.getByRole('dialog').getByText('Sent to 5 people')).toBeVisible();
   });
 
