@@ -1,7 +1,7 @@
-// `npm run check:bundles`: exports the production app for iOS and Android, and fails if a bundle
-// contains development or test code.
+// `npm run check:bundles`: exports the production app for iOS and Android, prints the size of
+// each bundle, and fails if one contains development or test code.
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { getNodeToolPath, ROOT_DIRECTORY } from './paths';
@@ -25,19 +25,17 @@ function exportBundles(): void {
   );
 }
 
-/** Returns the path, from the repository root, of every module in the platform's bundle. */
-function listBundleSources(platform: string): string[] {
+/** The bundle is Hermes bytecode (.hbc), or JavaScript where the compiler does not run. */
+function findBundlePath(platform: string): string {
   const directory = path.join(ROOT_DIRECTORY, 'dist/_expo/static/js', platform);
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName): string[] =>
-        JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).sources,
-    );
+  const fileNames = readdirSync(directory).filter((fileName) => !fileName.endsWith('.map'));
+  if (fileNames.length !== 1) throw new Error(`Expected one bundle in ${directory}: ${fileNames}`);
+  return path.join(directory, ...fileNames);
 }
 
 function checkBundle(platform: string): void {
-  const sources = listBundleSources(platform);
+  const bundlePath = findBundlePath(platform);
+  const sources: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
   // Without this check, a change of the source map's path format would hide every violation.
   if (!sources.includes('/src/App.tsx')) {
     throw new Error(`The ${platform} source map does not list /src/App.tsx.`);
@@ -46,7 +44,8 @@ function checkBundle(platform: string): void {
   if (developmentSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}.`);
   }
-  console.log(`${platform}: ${sources.length} modules, none from dev/ or the tests.`);
+  const size = `${(statSync(bundlePath).size / 1e6).toFixed(2)} MB (${path.extname(bundlePath)})`;
+  console.log(`${platform}: ${size}, ${sources.length} modules, none from dev/ or the tests.`);
 }
 
 exportBundles();
