@@ -61,6 +61,13 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: ['src/constants/theme.ts'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: "Import from 'date-fns/<function>': Metro bundles all 300 modules of the index.",
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -1,4 +1,5 @@
-import { addDays, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 // The package root's *Async functions throw, and its object API is a stub in Expo Go.
 import * as Calendar from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';

@@ -1,4 +1,6 @@
-import { addMinutes, differenceInCalendarDays, parseISO } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 /** A Date, an ISO 8601 instant, or a CalendarDate, which is read as local midnight. */

@@ -1,12 +1,10 @@
-import {
-  addDays,
-  addMinutes,
-  addMonths,
-  addWeeks,
-  differenceInCalendarDays,
-  roundToNearestMinutes,
-  setDate,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { setDate } from 'date-fns/setDate';
 import { daysInWeek, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Schemas } from '@/api/types';

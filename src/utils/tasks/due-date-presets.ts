@@ -1,4 +1,4 @@
-import { nextFriday } from 'date-fns';
+import { nextFriday } from 'date-fns/nextFriday';
 
 import {
   addCalendarDays,

@@ -1,4 +1,4 @@
-import { isSameISOWeek } from 'date-fns';
+import { isSameISOWeek } from 'date-fns/isSameISOWeek';
 
 import type { Schemas } from '@/api/types';
 import { type CalendarDate, countDaysBetween, toLocalDate } from '@/utils/calendar-date';

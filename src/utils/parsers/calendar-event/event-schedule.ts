@@ -1,4 +1,5 @@
-import { differenceInMinutes, setHours } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { setHours } from 'date-fns/setHours';
 
 import { MAX_MEETING_MINUTES, MIN_MEETING_MINUTES } from '@/constants/limits';
 import type { CalendarOccurrence } from '@/services/types';

@@ -1,5 +1,11 @@
 import type { ParsedResult } from 'chrono-node/en';
-import { addDays, addMonths, addYears, endOfMonth, isFriday, nextFriday, setHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { isFriday } from 'date-fns/isFriday';
+import { nextFriday } from 'date-fns/nextFriday';
+import { setHours } from 'date-fns/setHours';
 
 import { type CalendarDate, toCalendarDate, toLocalDate } from '@/utils/calendar-date';
 
