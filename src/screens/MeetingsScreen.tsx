@@ -13,6 +13,7 @@ import { LargeTitle } from '@/components/ui/LargeTitle';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
 import { useMeetingList } from '@/hooks/meetings/use-meeting';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
@@ -56,6 +57,7 @@ export function MeetingsScreen() {
         key={scope}
         data={rows}
         keyExtractor={({ item }) => item.id}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item: row }) => <MeetingRow {...row} />}
         contentContainerStyle={contentStyle}
         refreshControl={<PullToRefresh onRefresh={refresh} />}

@@ -13,6 +13,7 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { LargeTitle } from '@/components/ui/LargeTitle';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useStoredValue } from '@/hooks/sync/use-stored-value';
 import { useTaskList } from '@/hooks/tasks/use-task';
 import { useToggledTasks } from '@/hooks/tasks/use-toggled-tasks';
@@ -63,6 +64,7 @@ export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
       <FlatList
         data={rows}
         keyExtractor={({ task }) => task.id}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => (
           <GroupedTaskRow
             {...item}

@@ -6,6 +6,7 @@ import { CardSegment } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { MAX_AGENDA_ITEMS } from '@/constants/limits';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useDragGesture } from '@/hooks/agenda/use-drag-gesture';
 import type { ItemEditor } from '@/hooks/agenda/use-item-editor';
 import { useItemListScroll } from '@/hooks/agenda/use-item-list-scroll';
@@ -86,7 +87,7 @@ export function ItemList({
           </CardSegment>
         )}
         onReorder={handleReorder}
-        windowSize={7}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <PullToRefresh enabled={!isDragging} onRefresh={onRefresh} />}

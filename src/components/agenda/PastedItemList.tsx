@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { createStyles } from '@/hooks/use-theme';
 import type { ItemInput } from '@/utils/agenda/agenda-item-input';
@@ -35,7 +36,7 @@ export function PastedItemList({ items, hasPresenters, onChange }: PastedItemLis
       data={items}
       keyExtractor={({ key }) => String(key)}
       style={styles.list}
-      windowSize={5}
+      windowSize={LIST_WINDOW_SIZE}
       // Clipping detaches a focused input on Android.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

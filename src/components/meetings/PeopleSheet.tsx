@@ -14,6 +14,7 @@ import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
@@ -69,6 +70,7 @@ export function PeopleSheet({ meeting, onTakeAttendance, ...modalProps }: People
         data={meeting.participants}
         style={styles.list}
         initialNumToRender={14}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => (
           <PersonRow
             participant={item}

@@ -8,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useAttendanceActions } from '@/hooks/sync/use-write-actions';
 import { createStyles } from '@/hooks/use-theme';
 import { useErrorToast } from '@/hooks/use-toast';
@@ -58,6 +59,7 @@ export function AttendanceSheet({ meeting, title, footer, ...modalProps }: Atten
         style={styles.list}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ participant }) => participant.id}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => (
           <AttendanceRow
             {...item}

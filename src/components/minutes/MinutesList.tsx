@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment } from '@/components/ui/Card';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles } from '@/hooks/use-theme';
 import { listMinutesRows, type MinutesRow } from '@/utils/minutes/minutes-rows';
@@ -47,6 +48,7 @@ export function MinutesList({ document, onRefresh, onEditSummary }: MinutesListP
       initialNumToRender={20}
       contentContainerStyle={contentStyle}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item }) => <MinutesListRow row={item} />}
       ListHeaderComponent={
         <CardSegment isFirst>

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
@@ -69,6 +70,7 @@ export function SearchResults({ query, kind, onClearKind, onOpenResult }: Search
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={refresh} />}
       onEndReached={loadMore}
+      windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item, index }) => {
         const isFirst = !isSameGroup(item, results?.[index - 1]);
         return (

@@ -6,6 +6,7 @@ import { getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useScrollToNewRow } from '@/hooks/tasks/use-scroll-to-new-row';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
@@ -28,6 +29,7 @@ export function MeetingTasksSegment({ meeting }: { readonly meeting: Schemas['Me
         ref={listRef}
         data={rows}
         keyExtractor={({ task }) => task.id}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <GroupedTaskRow {...item} isInMeeting />}
         contentContainerStyle={[contentStyle, { paddingTop: spacing.md }]}
         keyboardShouldPersistTaps="handled"

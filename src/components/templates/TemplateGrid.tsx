@@ -5,6 +5,7 @@ import { SectionList, useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useReadyMadeTemplates } from '@/hooks/templates/use-templates';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles, useTheme } from '@/hooks/use-theme';
@@ -64,6 +65,7 @@ export function TemplateGrid({
       renderSectionFooter={({ section }) =>
         section.data.length === 0 ? <View style={styles.placeholder}>{placeholder}</View> : null
       }
+      windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item: row }) => (
         <View style={styles.row}>
           {row.map((template, columnIndex) => (
@@ -79,7 +81,7 @@ export function TemplateGrid({
           ))}
         </View>
       )}
-      initialNumToRender={12}
+      initialNumToRender={7}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={contentStyle}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}

@@ -26,7 +26,7 @@ export function Chip({
   label,
   onPress,
   isSelected,
-  role = isSelected === undefined ? 'button' : 'radio',
+  role: requestedRole,
   icon,
   person,
   trailingIcon,
@@ -34,6 +34,7 @@ export function Chip({
   'aria-label': ariaLabel,
 }: ChipProps) {
   const styles = useStyles();
+  const role = requestedRole ?? (isSelected === undefined ? 'button' : 'radio');
   const validColor = isSelected ? 'accentText' : 'text';
   const color = isInvalid ? 'danger' : validColor;
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { createStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -84,6 +85,7 @@ export function OptionSheet<Value extends string | number | null>({
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => String(option.value)}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => (
           <OptionRow
             {...item}
