@@ -134,6 +134,7 @@ export function buildMeeting(fields: Fields<'Meeting'> = {}): Schemas['Meeting']
     canDelete: false,
     canContribute: true,
     canReadMinutes: false,
+    hasApprovedMinutes: false,
     ...fields,
   };
 }

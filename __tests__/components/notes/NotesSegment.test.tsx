@@ -160,3 +160,9 @@ it.each([
 
   expect(jest.mocked(useKeepAwake).mock.calls.length > 0).toBe(isKeptAwake);
 });
+
+it('says that changes no longer reach approved minutes', async () => {
+  await renderNotes({ hasApprovedMinutes: true });
+
+  expect(screen.getByText(/The minutes are approved/)).toBeOnTheScreen();
+});

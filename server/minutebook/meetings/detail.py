@@ -21,7 +21,7 @@ from minutebook.meetings.permissions import (
     is_organizer,
     select_visible_meeting_ids,
 )
-from minutebook.minutes.permissions import can_read_minutes
+from minutebook.minutes.permissions import can_read_minutes, has_approved_minutes
 from minutebook.notes.queries import list_meeting_notes
 from minutebook.tasks.queries import list_meeting_tasks
 
@@ -57,6 +57,7 @@ def build_meeting_detail(meeting: Meeting, user: User) -> JsonObject:
         "has_unannounced_change": is_organizer(meeting, user) and meeting.has_unannounced_change,
         "finished_at": meeting.finished_at,
         "minutes_sent_at": meeting.minutes_sent_at,
+        "has_approved_minutes": has_approved_minutes(meeting),
         "previous_meeting": next(
             (linked for linked in linked_meetings if linked.id == meeting.previous_meeting_id), None
         ),

@@ -115,6 +115,7 @@ class MeetingSchema(MeetingHeaderSchema):
     # Whether the user can add notes and documents.
     can_contribute = fields.Boolean()
     can_read_minutes = fields.Boolean()
+    has_approved_minutes = fields.Boolean()
 
 
 class MeetingListQuerySchema(PageQuerySchema):

@@ -18,6 +18,13 @@ from minutebook.minutes.models import MinutesVersion
 # The versions that the meeting's participants can read.
 IS_PUBLISHED = MinutesVersion.sent_at.is_not(None) | MinutesVersion.approved_at.is_not(None)
 HAS_PUBLISHED = select(exists().where(MinutesVersion.meeting_id == MEETING_ID, IS_PUBLISHED))
+HAS_APPROVED = select(
+    exists().where(MinutesVersion.meeting_id == MEETING_ID, MinutesVersion.approved_at.is_not(None))
+)
+
+
+def has_approved_minutes(meeting: Meeting) -> bool:
+    return bool(meeting.finished_at and db.session.scalar(HAS_APPROVED, {"meeting_id": meeting.id}))
 
 
 def can_read_minutes(meeting: Meeting, user: User) -> bool:

@@ -69,6 +69,18 @@ def test_sent_minutes_are_unreadable_until_shared(
     assert participant_client.get(f"/minutes-versions/{version['id']}").status_code == 404
 
 
+def test_meeting_reports_that_its_minutes_are_approved(
+    organizer_client, previous_meeting, follow_up
+):
+    path = f"/meetings/{previous_meeting.id}"
+    send_minutes(organizer_client, previous_meeting)
+    assert not organizer_client.get(path).json["hasApprovedMinutes"]
+
+    approve(organizer_client, follow_up)
+
+    assert organizer_client.get(path).json["hasApprovedMinutes"]
+
+
 def test_sharing_shows_the_sent_version(
     organizer_client, participant_client, previous_meeting, follow_up, note
 ):

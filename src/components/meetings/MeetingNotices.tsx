@@ -46,6 +46,9 @@ export function MeetingNotices({ meeting, segment }: MeetingNoticesProps) {
       {(segment === 'agenda' || meeting.status === 'cancelled') && (
         <ChangeNotice meeting={meeting} style={styles.notice} />
       )}
+      {segment === 'notes' && meeting.hasApprovedMinutes && (
+        <Banner icon="verified" message={t('approvedNotice')} style={styles.notice} />
+      )}
       {segment === 'agenda' && count > 0 && isOnline && (
         <Banner
           tone="accent"
