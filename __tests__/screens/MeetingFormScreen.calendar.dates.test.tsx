@@ -70,7 +70,7 @@ async function denyCalendar() {
   return app;
 }
 
-it('explains a denied permission and leaves the form usable', async () => {
+it('acceptance check 11: explains a denied permission and leaves the form usable', async () => {
   const { user, save, getCreateBodies } = await denyCalendar();
 
   expect(await screen.findByText(/isn’t allowed to read your calendar/)).toBeOnTheScreen();

@@ -210,7 +210,7 @@ describe('a follow-up', () => {
     return { previous, ...(await renderMeetingForm({ meetings: [previous], params })) };
   }
 
-  it('only the open task carries over', async () => {
+  it('acceptance check 4: only the open task carries over', async () => {
     await renderFollowUpForm();
 
     expect(screen.getByText('Board meeting · 1 open task carries over')).toBeOnTheScreen();

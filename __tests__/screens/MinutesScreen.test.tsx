@@ -114,7 +114,7 @@ describe('summary', () => {
 });
 
 describe('sending', () => {
-  it('sends the previewed minutes and shows the result', async () => {
+  it('acceptance check 7: sends the previewed minutes and shows the result', async () => {
     const { server } = await renderMinutes();
     server.on('get', '/meetings/{meetingId}/deliveries', () => ({
       items: [buildDelivery(), buildDelivery({ name: 'June Park' })],

@@ -33,7 +33,7 @@ async function renderSearch() {
   return { ...app, search, listQueries };
 }
 
-it('finds a note and opens its meeting on the notes', async () => {
+it('acceptance check 12: finds a note and opens its meeting on the notes', async () => {
   const { search, user } = await renderSearch();
   await search('freeze');
 

@@ -138,7 +138,7 @@ describe('fields', () => {
 });
 
 describe('comments', () => {
-  it('shows a change made by email on the next poll', async () => {
+  it('acceptance check 8: shows a change made by email on the next poll', async () => {
     const { server, task } = await renderTask();
     server.records.tasks[0].status = 'done';
     server.records.comments[task.id] = [buildComment({ author: SAM, via: 'email' })];

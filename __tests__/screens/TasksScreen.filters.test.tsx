@@ -26,7 +26,7 @@ it('lists cancelled tasks through the status chip', async () => {
   expect(listTaskTitles()).toEqual(['Hire a band']);
 });
 
-it('lists the task of a task note under its owner', async () => {
+it('acceptance check 5: lists the task of a task note under its owner', async () => {
   const { task, note } = buildTaskNote({ owner: { email: 'x@test.example', name: null } });
   const meetings = [buildMeeting({ tasks: [task], notes: [note] })];
   await renderApp({ route: 'Tasks', meetings, tasks: [buildTask({ title: 'Own' })] });

@@ -35,7 +35,7 @@ async function selectAction(user, templateName: RegExp, actionName: string) {
   await user.press(await findDialogButton(actionName));
 }
 
-it('a meeting from a saved template has its items in order', async () => {
+it('acceptance check 3: a meeting from a saved template has its items in order', async () => {
   const { user, server } = await renderTemplates([]);
   server.on('post', '/meetings', ({ body }) => {
     const meeting = buildMeeting({ agendaItems: body.agendaItems?.map(buildAgendaItem) });

@@ -12,7 +12,7 @@ function renderUpgrade(subscription: Partial<Schemas['Subscription']> = {}) {
   return renderApp({ route: 'Upgrade', params: { next: {} }, server });
 }
 
-it('opens instead of the meeting form for a free account', async () => {
+it('acceptance check 1: opens instead of the meeting form for a free account', async () => {
   await renderApp({ server: createAccountServer() });
 
   await pressButton('New meeting');
@@ -22,7 +22,7 @@ it('opens instead of the meeting form for a free account', async () => {
 });
 
 it.each([
-  ['the trial', START_TRIAL, 'trial'],
+  ['acceptance check 2: the trial', START_TRIAL, 'trial'],
   ['a purchase', 'Buy Pro', 'pro'],
 ])('%s continues to the meeting form', async (_, buttonName, expectedPlan) => {
   const { getStores } = await renderUpgrade();

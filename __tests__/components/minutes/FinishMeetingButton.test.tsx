@@ -37,7 +37,7 @@ function listStoredAttendance({ records }: { records: { meetings: Schemas['Meeti
   return records.meetings[0].participants.map(({ attendance }) => attendance);
 }
 
-it('opens minutes with the decision line and the task row', async () => {
+it('acceptance check 6: opens minutes with the decision line and the task row', async () => {
   const { finish } = await openFinishSheet();
 
   await finish();

@@ -14,7 +14,7 @@ import { runAndSettle } from '@tests/support/render-app';
 import { rejectStorageWrites } from '@tests/support/storage';
 import { getDateInDays } from '@tests/support/tasks';
 
-it('an offline note survives a restart and syncs', async () => {
+it('acceptance check 10: an offline note survives a restart and syncs', async () => {
   const { goOffline, goOnline, restartApp, storedMeeting } = await renderNotes();
   await goOffline();
   await addNote('Budget freeze');
