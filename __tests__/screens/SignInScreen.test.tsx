@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '@tests/support/accounts';
+import { fillFields, pressButton, pressDialogButton } from '@tests/support/controls';
 import { buildTask } from '@tests/support/factories';
 import { renderApp, runAndSettle } from '@tests/support/render-app';
 
@@ -13,9 +13,9 @@ async function renderFilledForm(fields = CREDENTIALS) {
 }
 
 it('sends the normalized address and the password as typed', async () => {
-  const { user, server } = await renderFilledForm();
+  const { server } = await renderFilledForm();
 
-  await pressButton(user, 'Sign in');
+  await pressButton('Sign in');
 
   expect(server.getRequests('post', '/auth/sign-in')).toMatchObject([
     { body: { email: 'ada@example.com', password: CREDENTIALS.Password } },
@@ -23,8 +23,8 @@ it('sends the normalized address and the password as typed', async () => {
 });
 
 it('stays signed in after a restart', async () => {
-  const { user, restartApp } = await renderFilledForm();
-  await pressButton(user, 'Sign in');
+  const { restartApp } = await renderFilledForm();
+  await pressButton('Sign in');
 
   await restartApp();
 
@@ -32,9 +32,9 @@ it('stays signed in after a restart', async () => {
 });
 
 it('reports an incomplete address without a request', async () => {
-  const { user, server } = await renderFilledForm({ ...CREDENTIALS, Email: 'ada@example' });
+  const { server } = await renderFilledForm({ ...CREDENTIALS, Email: 'ada@example' });
 
-  await pressButton(user, 'Sign in');
+  await pressButton('Sign in');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter an address like name@example.com.');
   expect(server.requests).toEqual([]);
@@ -44,19 +44,19 @@ it.each([
   [401, 'invalid_credentials', 'That email and password don’t match.'],
   [429, 'too_many_attempts', 'Too many attempts. Wait a while and try again.'],
 ] as const)('shows a %i beside the password', async (status, code, message) => {
-  const { user, server } = await renderFilledForm();
+  const { server } = await renderFilledForm();
   server.fail('post', '/auth/sign-in', { status, code });
 
-  await pressButton(user, 'Sign in');
+  await pressButton('Sign in');
 
   expect(screen.getByRole('alert')).toHaveTextContent(message);
 });
 
 it('keeps the input when the server is unreachable', async () => {
-  const { user, server } = await renderFilledForm();
+  const { server } = await renderFilledForm();
   server.setConnection('offline');
 
-  await pressButton(user, 'Sign in');
+  await pressButton('Sign in');
 
   expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue(/pässword/);
@@ -74,13 +74,13 @@ it('explains a 401 and fills in the address', async () => {
 
 it('closes an open confirmation on a 401', async () => {
   const task = buildTask();
-  const { user, server, getStores } = await renderApp({
+  const { server, getStores } = await renderApp({
     route: 'Task',
     params: { taskId: task.id },
     tasks: [task],
   });
-  await pressButton(user, 'More actions');
-  await user.press(await screen.findByText('Delete task'));
+  await pressButton('More actions');
+  await pressDialogButton('Delete task');
   await screen.findByText('Delete this task?');
   server.fail('get', '/me', { status: 401, code: 'unauthorized' });
 
@@ -90,9 +90,9 @@ it('closes an open confirmation on a 401', async () => {
 });
 
 it('passes the typed address to password reset', async () => {
-  const { user } = await renderFilledForm();
+  await renderFilledForm();
 
-  await pressButton(user, 'Forgot your password?');
+  await pressButton('Forgot your password?');
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('ada@example.com');
 });
