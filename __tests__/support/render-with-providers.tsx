@@ -6,6 +6,10 @@ import { createStores } from '@/stores/create-stores';
 
 import { createFakeServices } from './fake-services';
 
+// Under real timers, an animation's frames would update state outside `act`.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
 /** Renders one component with the app's providers and no session. */
 export function renderWithProviders(element) {
   const services = createFakeServices();
