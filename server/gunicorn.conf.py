@@ -16,5 +16,8 @@ control_socket_disable = True
 
 
 def post_worker_init(worker: object) -> None:
-    """Exempt the loaded app from garbage collection, which would pause a request to traverse it."""
+    """Shorten the pauses for garbage collection."""
+    # The loaded app is never garbage, so collections need not traverse it.
     gc.freeze()
+    # With the default of 700 allocations, one long response would cause dozens of collections.
+    gc.set_threshold(50_000)

@@ -5,6 +5,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+import orjson
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, Computed, DateTime, Enum, Index, MetaData, Text, make_url
@@ -79,6 +80,7 @@ def configure_database(app: Flask, database_url: str) -> None:
         "pool_use_lifo": True,
         # Parameters contain users' text, which must not reach the logs through an exception.
         "hide_parameters": True,
+        "json_deserializer": orjson.loads,
         "connect_args": {"connect_timeout": 5, "options": SESSION_OPTIONS},
     }
     db.init_app(app)

@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from functools import wraps
 from typing import Any
 
-from flask import Response, jsonify, request
+import orjson
+from flask import Response, request
 from marshmallow import Schema
 
 from minutebook.accounts.sessions import authenticate_request, get_current_user
@@ -117,6 +118,5 @@ def build_response(operation: Operation, result: Any) -> Response:
         return result
     if operation.serialize_response is None:
         return Response(status=204)
-    response = jsonify(operation.serialize_response(result))
-    response.status_code = operation.status
-    return response
+    body = orjson.dumps(operation.serialize_response(result))
+    return Response(body, operation.status, mimetype="application/json")

@@ -1,11 +1,10 @@
-"""Converts a view's result to JSON values, as its response schema declares.
+"""Converts a view's result to values for orjson, as its response schema declares.
 
-Schema.dump gives the same result, but inspects each field again for each record, which is
+Schema.dump gives the same JSON, but inspects each field again for each record, which is
 several times slower on a long list.
 """
 
 from collections.abc import Callable, Mapping
-from datetime import date
 from operator import attrgetter
 from typing import Any
 
@@ -16,12 +15,13 @@ from minutebook.core.fields import Choice, Instant, format_instant
 
 Serializer = Callable[[Any], Any]
 
-SCALAR_SERIALIZERS: list[tuple[type[fields.Field[Any]], Serializer]] = [
+# None means that orjson writes the value as it is.
+SCALAR_SERIALIZERS: list[tuple[type[fields.Field[Any]], Serializer | None]] = [
     (Instant, format_instant),
-    (fields.Date, date.isoformat),
-    (fields.UUID, str),
-    (fields.String, str),
-    (Choice, str),
+    (fields.Date, None),
+    (fields.UUID, None),
+    (fields.String, None),
+    (Choice, None),
     (fields.Integer, int),
     (fields.Boolean, bool),
     (fields.Dict, dict),
@@ -40,18 +40,20 @@ def build_serializer(schema: Schema) -> Serializer:
         serialized = {}
         for key, name, get_attribute, serialize_value in properties:
             value = record[name] if is_mapping else get_attribute(record)
-            serialized[key] = None if value is None else serialize_value(value)
+            if serialize_value and value is not None:
+                value = serialize_value(value)
+            serialized[key] = value
         return serialized
 
     return serialize_record
 
 
-def convert_field(field: fields.Field[Any]) -> Serializer:
+def convert_field(field: fields.Field[Any]) -> Serializer | None:
     if isinstance(field, fields.Nested):
         return build_serializer(field.schema)
     if isinstance(field, fields.List):
         serialize_item = convert_field(field.inner)
-        return lambda items: [serialize_item(item) for item in items]
+        return (lambda items: list(map(serialize_item, items))) if serialize_item else list
     for field_type, serializer in SCALAR_SERIALIZERS:
         if isinstance(field, field_type):
             return serializer
