@@ -38,6 +38,7 @@ class Note(FieldTimestamps, Base):
     __table_args__ = (
         Index(None, "meeting_id", "created_at"),
         Index(None, "owner_email", postgresql_where="owner_email IS NOT NULL"),
+        Index("ix_notes_private", "author_id", postgresql_where="is_private"),
         declare_search_index("notes"),
         CheckConstraint("kind <> 'task' OR owner_email IS NOT NULL", "task_has_owner"),
         CheckConstraint("NOT is_private OR kind = 'note'", "private_is_plain"),

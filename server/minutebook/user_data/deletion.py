@@ -48,10 +48,11 @@ def delete_account(user: User, successor_ids: Mapping[UUID, UUID]) -> None:
 
 
 def list_related_organization_ids(user: User) -> list[UUID]:
+    deleted_meeting_ids = select_deleted_meeting_ids(user)
     statement = union(
         select(Member.organization_id).filter_by(user_id=user.id),
         select(Meeting.organization_id).where(Meeting.id.in_(select_visible_meeting_ids(user))),
-        select(Task.organization_id).where(is_task_deleted(user)),
+        select(Task.organization_id).where(is_task_deleted(user, deleted_meeting_ids)),
     )
     return list(db.session.scalars(statement))
 
@@ -62,7 +63,7 @@ def delete_own_records(user: User) -> None:
     organized_ids = select(Meeting.id).filter_by(organizer_id=user.id)
     is_shared_for_approval = exists().where(AgendaItem.minutes_version_id == MinutesVersion.id)
     statements = [
-        delete(Task).where(is_task_deleted(user)),
+        delete(Task).where(is_task_deleted(user, meeting_ids)),
         delete(Note).where(is_own_private_note(user)),
         # A pending notice of a cancellation is still delivered.
         delete(Email).where(Email.meeting_id.in_(meeting_ids), Email.status != EmailStatus.PENDING),

@@ -1,12 +1,14 @@
 """Which records an account's deletion removes. The preview and the deletion share these rules."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, exists, func, or_, select
 from sqlalchemy.orm import joinedload
 
 from minutebook.accounts.models import User
+from minutebook.accounts.viewer import VIEWER, Viewer, bind_viewer
 from minutebook.agenda.models import CarriedTask
 from minutebook.agenda_templates.models import Template
 from minutebook.core.database import Base, JsonObject, db
@@ -24,13 +26,13 @@ from minutebook.tasks.models import Task
 from minutebook.tasks.permissions import is_task_visible
 
 
-def has_other_account_holder(user: User) -> ColumnElement[bool]:
+def has_other_account_holder(user: Viewer) -> ColumnElement[bool]:
     return exists().where(
         Participant.meeting_id == Meeting.id, Participant.email == User.email, User.id != user.id
     )
 
 
-def select_deleted_meeting_ids(user: User) -> Select[UUID]:
+def select_deleted_meeting_ids(user: Viewer) -> Select[UUID]:
     """The meetings of user, or of no organizer, except those finished with an account holder."""
     return (
         select(Meeting.id)
@@ -43,9 +45,8 @@ def select_deleted_meeting_ids(user: User) -> Select[UUID]:
     )
 
 
-def is_task_deleted(user: User) -> ColumnElement[bool]:
-    """The condition on a task that no other account would see after the deletion."""
-    meeting_ids = select_deleted_meeting_ids(user)
+def is_task_deleted(user: Viewer, meeting_ids: Select[UUID]) -> ColumnElement[bool]:
+    """The condition on a task that no other account sees once meeting_ids are deleted."""
     has_teammate = exists().where(
         Member.organization_id == Task.organization_id, Member.user_id != user.id
     )
@@ -56,10 +57,10 @@ def is_task_deleted(user: User) -> ColumnElement[bool]:
         exists().where(CarriedTask.task_id == Task.id, CarriedTask.meeting_id.not_in(meeting_ids)),
         Task.is_standalone & has_teammate,
     )
-    return is_task_visible(user) & ~is_kept
+    return is_task_visible(user, ~is_kept)
 
 
-def is_own_private_note(user: User) -> ColumnElement[bool]:
+def is_own_private_note(user: Viewer) -> ColumnElement[bool]:
     return Note.is_private & (Note.author_id == user.id)
 
 
@@ -68,33 +69,42 @@ def list_own_memberships(user: User) -> Sequence[Member]:
     return db.session.scalars(statement.options(joinedload(Member.organization))).all()
 
 
+def select_row_count(model: type[Base], *conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+    return select(func.count()).select_from(model).where(*conditions).scalar_subquery()
+
+
+def select_deletion_counts(user: Viewer) -> Select[*tuple[Any, ...]]:
+    # One CTE, so that the counts share one search for the deleted meetings.
+    meeting_ids = select(select_deleted_meeting_ids(user).cte().c.id)
+    is_deleted = Meeting.id.in_(meeting_ids)
+    is_kept = Participant.meeting_id.not_in(meeting_ids)
+    kept_meeting_ids = select_visible_meeting_ids(user).where(is_kept)
+    has_minutes = exists().where(MinutesVersion.meeting_id == Meeting.id, IS_PUBLISHED)
+    counts = {
+        "meeting_count": select_row_count(Meeting, is_deleted),
+        "transferable_meeting_count": select_row_count(
+            Meeting, is_deleted, Meeting.cancelled_at.is_(None), has_other_account_holder(user)
+        ),
+        "task_count": select_row_count(Task, is_task_deleted(user, meeting_ids)),
+        "document_count": select_row_count(Document, Document.meeting_id.in_(meeting_ids)),
+        "private_note_count": select_row_count(Note, is_own_private_note(user)),
+        "template_count": select_row_count(Template, Template.owner_id == user.id),
+        "kept_meeting_count": kept_meeting_ids.with_only_columns(func.count()).scalar_subquery(),
+        "unsent_minutes_count": select_row_count(
+            Meeting, Meeting.id.in_(kept_meeting_ids), Meeting.organizer_id == user.id, ~has_minutes
+        ),
+    }
+    return select(*(count.label(name) for name, count in counts.items()))
+
+
+DELETION_COUNTS = select_deletion_counts(VIEWER)
+
+
 def describe_deletion(user: User) -> JsonObject:
     """Return the values for DeletionPreviewSchema."""
     use_index_plans()
-    meeting_ids = select_deleted_meeting_ids(user)
-    is_deleted = Meeting.id.in_(meeting_ids)
-    is_kept = Meeting.id.in_(select_visible_meeting_ids(user)) & ~is_deleted
-    has_minutes = exists().where(MinutesVersion.meeting_id == Meeting.id, IS_PUBLISHED)
-    return {
-        "meeting_count": count_rows(Meeting, is_deleted),
-        "transferable_meeting_count": count_rows(
-            Meeting, is_deleted, Meeting.cancelled_at.is_(None), has_other_account_holder(user)
-        ),
-        "task_count": count_rows(Task, is_task_deleted(user)),
-        "document_count": count_rows(Document, Document.meeting_id.in_(meeting_ids)),
-        "private_note_count": count_rows(Note, is_own_private_note(user)),
-        "template_count": count_rows(Template, Template.owner_id == user.id),
-        "kept_meeting_count": count_rows(Meeting, is_kept),
-        "unsent_minutes_count": count_rows(
-            Meeting, is_kept, Meeting.organizer_id == user.id, ~has_minutes
-        ),
-        "successions": list_successions(user),
-    }
-
-
-def count_rows(model: type[Base], *conditions: ColumnElement[bool]) -> int:
-    statement = select(func.count()).select_from(model).where(*conditions)
-    return db.session.execute(statement).scalar_one()
+    counts = db.session.execute(DELETION_COUNTS, bind_viewer(user)).mappings().one()
+    return {**counts, "successions": list_successions(user)}
 
 
 def list_successions(user: User) -> list[JsonObject]:
