@@ -706,6 +706,9 @@ def upgrade() -> None:
         postgresql_where="owner_email IS NOT NULL",
     )
     op.create_index(
+        "ix_notes_private", "notes", ["author_id"], unique=False, postgresql_where="is_private"
+    )
+    op.create_index(
         "ix_notes_search_text",
         "notes",
         ["search_text"],
@@ -796,12 +799,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('open', 'inProgress') AND reminders_enabled"),
     )
     op.create_index(op.f("ix_tasks_meeting_id"), "tasks", ["meeting_id"], unique=False)
-    op.create_index(
-        op.f("ix_tasks_organization_id_is_standalone"),
-        "tasks",
-        ["organization_id", "is_standalone"],
-        unique=False,
-    )
+    op.create_index(op.f("ix_tasks_organization_id"), "tasks", ["organization_id"], unique=False)
     op.create_index(op.f("ix_tasks_owner_email"), "tasks", ["owner_email"], unique=False)
     op.create_index(op.f("ix_tasks_project_id"), "tasks", ["project_id"], unique=False)
     op.create_index(
@@ -811,6 +809,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_tasks_standalone",
+        "tasks",
+        ["organization_id"],
+        unique=False,
+        postgresql_where=sa.text("is_standalone"),
     )
     op.create_table(
         "action_tokens",
@@ -980,6 +985,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_action_tokens_expires_at"), table_name="action_tokens")
     op.drop_table("action_tokens")
     op.drop_index(
+        "ix_tasks_standalone", table_name="tasks", postgresql_where=sa.text("is_standalone")
+    )
+    op.drop_index(
         "ix_tasks_search_text",
         table_name="tasks",
         postgresql_using="gin",
@@ -987,7 +995,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_tasks_project_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_owner_email"), table_name="tasks")
-    op.drop_index(op.f("ix_tasks_organization_id_is_standalone"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_organization_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_meeting_id"), table_name="tasks")
     op.drop_index(
         op.f("ix_tasks_due_date"),
@@ -1003,6 +1011,7 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.drop_index("ix_notes_private", table_name="notes", postgresql_where="is_private")
     op.drop_index(
         op.f("ix_notes_owner_email"), table_name="notes", postgresql_where="owner_email IS NOT NULL"
     )

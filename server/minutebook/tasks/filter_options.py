@@ -12,13 +12,12 @@ from minutebook.core.database import JsonObject, db
 from minutebook.core.planner import use_index_plans
 from minutebook.organizations.models import Category, Department, Project
 from minutebook.tasks.models import Task
-from minutebook.tasks.permissions import restrict_to_visible_tasks
+from minutebook.tasks.permissions import select_all_visible_tasks
 
 # One CTE, so that the three lists share one read of the visible tasks.
-tasks = restrict_to_visible_tasks(
-    select(Task.owner_email, Task.meeting_id, Task.created_at, Task.project_id, Task.department_id),
-    VIEWER,
-).cte()
+tasks = select_all_visible_tasks(
+    VIEWER, Task.owner_email, Task.meeting_id, Task.created_at, Task.project_id, Task.department_id
+)
 
 
 def select_owners() -> ScalarSelect[Any]:

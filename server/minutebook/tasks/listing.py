@@ -32,7 +32,11 @@ from minutebook.core.pagination import (
 )
 from minutebook.core.planner import use_index_plans
 from minutebook.tasks.models import ACTIVE_STATUSES, Task, TaskStatus
-from minutebook.tasks.permissions import is_task_visible, restrict_to_visible_tasks
+from minutebook.tasks.permissions import (
+    is_task_visible,
+    restrict_to_visible_tasks,
+    select_all_visible_tasks,
+)
 from minutebook.tasks.queries import select_task_rows
 from minutebook.tasks.schemas import TaskStatusFilter
 
@@ -99,9 +103,11 @@ def select_task_page(filters: TaskFilters, paging: Paging) -> Rows:
 
 
 def select_tasks_in_scope(filters: TaskFilters) -> TaskColumns:
-    columns = select(Task.id, Task.status, Task.due_date, Task.created_at, Task.updated_at)
-    tasks = restrict_to_visible_tasks(columns.where(match_scope(filters)), VIEWER).subquery()
-    return select(tasks).distinct().cte().c
+    columns = (Task.id, Task.status, Task.due_date, Task.created_at, Task.updated_at)
+    if not filters.scope_fields:
+        return select_all_visible_tasks(VIEWER, *columns).c
+    tasks = restrict_to_visible_tasks(select(*columns).where(match_scope(filters)), VIEWER)
+    return select(tasks.subquery()).distinct().cte().c
 
 
 def list_sort_keys(tasks: TaskColumns, filters: TaskFilters) -> SortKeys:

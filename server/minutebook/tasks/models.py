@@ -39,7 +39,8 @@ class CommentChannel(StrEnum):
 class Task(FieldTimestamps, Base):
     __tablename__ = "tasks"
     __table_args__ = (
-        Index(None, "organization_id", "is_standalone"),
+        # Partial, because select_all_visible_tasks would recheck is_standalone as a key column.
+        Index("ix_tasks_standalone", "organization_id", postgresql_where=text("is_standalone")),
         Index(
             None,
             "due_date",
@@ -51,7 +52,7 @@ class Task(FieldTimestamps, Base):
     )
 
     id: Mapped[UuidPrimaryKey]
-    organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))
+    organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
     # Fixed at creation: deleting a task's meeting must not reveal the task to the organization.
     is_standalone: Mapped[bool]
     meeting_id: Mapped[UUID | None] = mapped_column(

@@ -1,10 +1,14 @@
+from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
     CompoundSelect,
     Select,
+    SQLColumnExpression,
+    any_,
     bindparam,
     exists,
     func,
@@ -23,20 +27,28 @@ from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.organizations.models import Member, Role
 from minutebook.tasks.models import Task
 
-
-def restrict_to_visible_tasks(
-    statement: Select[*tuple[Any, ...]], user: Viewer
-) -> CompoundSelect[*tuple[Any, ...]]:
-    """The one rule for who sees a task. A task is returned once per branch that it matches.
-
-    A union lets each branch use its index; OR would not.
-    """
-    in_visible_meeting = Task.meeting_id.in_(select_visible_meeting_ids(user))
-    conditions = [in_visible_meeting, *list_other_visibility_conditions(user)]
-    return union_all(*(statement.where(condition) for condition in conditions))
+Expression = SQLColumnExpression[Any]
+MembershipTest = Callable[[Expression, Select[Any]], ColumnElement[bool]]
 
 
-def list_other_visibility_conditions(user: Viewer) -> list[ColumnElement[bool]]:
+def is_in_subquery(column: Expression, ids: Select[Any]) -> ColumnElement[bool]:
+    return column.in_(ids)
+
+
+def is_in_array(column: Expression, ids: Select[Any]) -> ColumnElement[bool]:
+    """Unlike IN, this can use an index inside OR. Without an index it is a linear search."""
+    return column == any_(func.array(ids.scalar_subquery()))
+
+
+def list_visibility_conditions(user: Viewer, is_in: MembershipTest) -> list[ColumnElement[bool]]:
+    """The one rule for who sees a task: any one of these conditions is enough."""
+    in_visible_meeting = is_in(Task.meeting_id, select_visible_meeting_ids(user))
+    return [in_visible_meeting, *list_other_visibility_conditions(user, is_in)]
+
+
+def list_other_visibility_conditions(
+    user: Viewer, is_in: MembershipTest = is_in_subquery
+) -> list[ColumnElement[bool]]:
     """The ways to see a task without being in the meeting where it was raised."""
     meeting_ids = select_visible_meeting_ids(user)
     organization_ids = select(Member.organization_id).where(Member.user_id == user.id)
@@ -44,9 +56,30 @@ def list_other_visibility_conditions(user: Viewer) -> list[ColumnElement[bool]]:
     return [
         Task.owner_email == user.email,
         Task.creator_id == user.id,
-        Task.is_standalone & Task.organization_id.in_(organization_ids),
-        Task.id.in_(carried_task_ids),
+        Task.is_standalone & is_in(Task.organization_id, organization_ids),
+        is_in(Task.id, carried_task_ids),
     ]
+
+
+def select_all_visible_tasks(user: Viewer, *columns: Expression) -> CTE:
+    """Read each visible task once, in one bitmap scan. Call use_index_plans before executing.
+
+    Each condition needs an index that matches it exactly, or PostgreSQL searches the arrays for
+    every row. MATERIALIZED keeps the caller's filters from selecting another index.
+    """
+    is_visible = or_(*list_visibility_conditions(user, is_in_array))
+    return select(*columns).where(is_visible).cte().prefix_with("MATERIALIZED")
+
+
+def restrict_to_visible_tasks(
+    statement: Select[*tuple[Any, ...]], user: Viewer
+) -> CompoundSelect[*tuple[Any, ...]]:
+    """For a statement with its own filters. A task is returned once per branch that it matches.
+
+    A union lets each branch use its index; OR would not.
+    """
+    conditions = list_visibility_conditions(user, is_in_subquery)
+    return union_all(*(statement.where(condition) for condition in conditions))
 
 
 def is_task_visible(user: Viewer, *filters: ColumnElement[bool]) -> ColumnElement[bool]:
