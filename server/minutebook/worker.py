@@ -61,6 +61,12 @@ def run_worker() -> None:
         )
     # A delivery run that outlasts its interval is normal, and APScheduler warns of each.
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
+
+    def stop_scheduler(*_: object) -> None:
+        # Ctrl-C can be followed by a supervisor's SIGTERM, and a second shutdown raises.
+        if scheduler.running:
+            scheduler.shutdown(wait=False)
+
     for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: scheduler.shutdown(wait=False))
+        signal.signal(signal_number, stop_scheduler)
     scheduler.start()
