@@ -1,4 +1,4 @@
-"""Create the text folding function that search uses"""
+"""Create the text functions that search uses"""
 
 from alembic import op
 
@@ -29,7 +29,22 @@ def upgrade() -> None:
         )
         """
     )
+    # Pairs two slices of an array, because substr takes linear time for each position in UTF-8.
+    op.execute(
+        """
+        CREATE FUNCTION list_bigrams(value text) RETURNS text[]
+        LANGUAGE sql IMMUTABLE PARALLEL SAFE
+        RETURN ARRAY(
+            SELECT first || second
+            FROM (
+                SELECT unnest(characters[1:cardinality(characters) - 1]), unnest(characters[2:])
+                FROM string_to_array(value, NULL) AS characters
+            ) AS pairs (first, second)
+        )
+        """
+    )
 
 
 def downgrade() -> None:
+    op.execute("DROP FUNCTION list_bigrams")
     op.execute("DROP FUNCTION fold_text")

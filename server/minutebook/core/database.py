@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 import orjson
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, Computed, DateTime, Enum, Index, MetaData, Text, make_url
+from sqlalchemy import URL, Computed, DateTime, Enum, Index, MetaData, Text, make_url, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
 
@@ -56,9 +56,12 @@ def declare_search_text(source_sql: str) -> MappedColumn[str]:
 
 
 def declare_search_index(table_name: str) -> Index:
+    """Index the trigrams of search_text, and its bigrams for the words that have no trigram."""
     return Index(
         f"ix_{table_name}_search_text",
         "search_text",
+        # Comparing bytes is faster than a locale's collation.
+        text('list_bigrams(search_text) COLLATE "C"'),
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )

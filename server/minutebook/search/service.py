@@ -27,7 +27,7 @@ from minutebook.core.pagination import (
 )
 from minutebook.core.planner import use_index_plans
 from minutebook.meetings.models import Meeting
-from minutebook.search.matching import bind_words, find_candidate_meeting_ids
+from minutebook.search.matching import bind_words, find_candidates
 from minutebook.search.schemas import SearchResultKind
 from minutebook.search.snippets import build_snippet
 from minutebook.search.sources import select_meeting_matches, select_other_task_matches
@@ -62,10 +62,10 @@ def search_records(user: User, query: JsonObject) -> JsonObject:
 
 def fetch_matches(words: Sequence[str], user: User, query: JsonObject) -> JsonObject:
     use_index_plans()
-    candidate_ids = find_candidate_meeting_ids(words, user)
+    candidates = find_candidates(words, user)
     paging = Paging("search", is_descending=True, has_cursor=bool(query["cursor"]))
-    statement = select_matches(candidate_ids is not None, query["kind"], paging)
-    parameters = bind_viewer(user, candidate_ids=candidate_ids, **bind_words(words))
+    statement = select_matches(candidates is not None, query["kind"], paging)
+    parameters = bind_viewer(user, **bind_words(words), **(candidates or {}))
     return fetch_page(statement, paging, query, parameters)
 
 
@@ -73,7 +73,7 @@ def fetch_matches(words: Sequence[str], user: User, query: JsonObject) -> JsonOb
 def select_matches(is_narrowed: bool, kind: SearchResultKind | None, paging: Paging) -> Rows:
     sources = [
         limit_source(source, kind, paging)
-        for source in (select_meeting_matches(is_narrowed), select_other_task_matches())
+        for source in (select_meeting_matches(is_narrowed), select_other_task_matches(is_narrowed))
     ]
     matches = union_all(*sources).subquery().c
     statement = select(

@@ -3,19 +3,19 @@
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
+    ColumnElement,
     Double,
     SQLColumnExpression,
     Subquery,
     Text,
     Uuid,
-    bindparam,
     case,
     cast,
     exists,
     false,
     func,
     null,
+    or_,
     select,
     true,
     union_all,
@@ -30,7 +30,7 @@ from minutebook.minutes.models import Minutes, MinutesVersion
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.notes.models import Note, NoteKind
 from minutebook.notes.permissions import is_note_visible
-from minutebook.search.matching import contains_words
+from minutebook.search.matching import contains_words, is_candidate
 from minutebook.search.schemas import SearchResultKind
 from minutebook.tasks.models import Task
 from minutebook.tasks.permissions import list_other_visibility_conditions
@@ -41,14 +41,14 @@ KIND_RANKS = {kind.value: rank for rank, kind in enumerate(SearchResultKind)}
 
 
 def select_meetings(is_narrowed: bool) -> Subquery:
-    """The user's meetings, or with is_narrowed those among the candidate_ids parameter."""
+    """The user's meetings, or with is_narrowed those among the candidates."""
     time = func.coalesce(Meeting.starts_at, Meeting.created_at).label("time")
-    statement = select(Meeting.id, Meeting.organizer_id, time).where(
-        Meeting.id.in_(select_visible_meeting_ids(VIEWER))
-    )
+    is_searched: ColumnElement[bool] = Meeting.id.in_(select_visible_meeting_ids(VIEWER))
     if is_narrowed:
-        candidate_id = func.unnest(bindparam("candidate_ids", type_=ARRAY(Uuid)))
-        statement = statement.where(Meeting.id.in_(select(candidate_id)))
+        # As a join, the rule makes PostgreSQL expect one meeting and search them all before it
+        # sorts. IS TRUE makes it a filter.
+        is_searched = is_candidate(Meeting.id, "candidate_meeting_ids") & is_searched.is_(True)
+    statement = select(Meeting.id, Meeting.organizer_id, time).where(is_searched)
     return statement.order_by(time.desc(), Meeting.id.desc()).subquery()
 
 
@@ -65,17 +65,24 @@ def select_meeting_matches(is_narrowed: bool) -> Rows:
     ).join_from(meetings, matches, true())
 
 
-def select_other_task_matches() -> Rows:
+def select_other_task_matches(is_narrowed: bool) -> Rows:
     """The tasks from no meeting that the user sees, whose date is then not theirs to know."""
     is_outside = Task.meeting_id.in_(select_visible_meeting_ids(VIEWER)).is_not(True)
-    task_ids = select(Task.id).where(is_outside, contains_words(Task.search_text))
-    branches = (task_ids.where(each) for each in list_other_visibility_conditions(VIEWER))
+    is_match = is_outside & contains_words(Task.search_text)
+    conditions = list_other_visibility_conditions(VIEWER)
+    is_result: ColumnElement[bool]
+    if is_narrowed:
+        # Testing each candidate is faster than listing every task that the user sees.
+        is_result = is_candidate(Task.id, "candidate_task_ids") & is_match & or_(*conditions)
+    else:
+        branches = (select(Task.id).where(is_match, condition) for condition in conditions)
+        is_result = Task.id.in_(union_all(*branches))
     return select(
         Task.created_at.label("group_time"),
         Task.id.label("group_id"),
         cast(null(), Uuid).label("meeting_id"),
         *select_task_source().selected_columns,
-    ).where(Task.id.in_(union_all(*branches)))
+    ).where(is_result)
 
 
 def select_source(

@@ -34,6 +34,9 @@ def create_task_note(meeting, text, task_title):
         ("Réunion sur le budget", "re\u0301union", ["Réunion"]),
         ("Cafe\u0301 au lait", "café", ["Cafe\u0301"]),
         ("下周讨论预算冻结", "预算", ["预算"]),
+        ("下周讨论预算冻结", "冻结 周 下周", ["下周", "冻结"]),
+        ("Learn C++", "c++", ["C++"]),
+        ("Plan Z", "z", ["Z"]),
         ("Ask O'Neil", "O’Neil", ["O'Neil"]),
         ("🎉👩‍👩‍👧 Budget freeze", "FREEZE budget", ["Budget", "freeze"]),
         ("Große Straße", "strasse", ["Straße"]),
@@ -57,6 +60,12 @@ def test_other_text_does_not_match(organizer_client, meeting, query_text):
     create_note(meeting, text="Budget freeze")
 
     assert list_snippets(organizer_client, query_text) == []
+
+
+def test_bigrams_in_another_order_do_not_match(organizer_client, meeting):
+    create_note(meeting, text="-b a-")
+
+    assert list_snippets(organizer_client, "a-b") == []
 
 
 def test_common_word_is_found_beyond_the_candidate_limit(organizer_client, meeting, monkeypatch):
