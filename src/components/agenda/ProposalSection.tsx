@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useTheme } from '@/hooks/use-theme';
 
 import { ProposalComposer } from './ProposalComposer';
 import { ProposalRow } from './ProposalRow';
@@ -22,6 +23,7 @@ interface ProposalSectionProps {
 /** The organizer's proposals to answer, or a participant's own with a row to add one. */
 export function ProposalSection({ meeting, onFocusChange }: ProposalSectionProps) {
   const { t } = useTranslation('agenda');
+  const { spacing } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const { proposals, isOrganizer, canContribute, finishedAt } = meeting;
   const canPropose = canContribute && !isOrganizer && !finishedAt;
@@ -34,7 +36,7 @@ export function ProposalSection({ meeting, onFocusChange }: ProposalSectionProps
       {hasProposals && (
         <SectionLabel>{t(isOrganizer ? 'proposals.received' : 'proposals.own')}</SectionLabel>
       )}
-      <Card edgeColor="border">
+      <Card edgeColor="border" style={isOrganizer && { marginBottom: spacing.md }}>
         {visibleProposals.map((proposal, index) => (
           <ProposalRow
             key={proposal.id}
