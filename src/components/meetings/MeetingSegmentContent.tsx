@@ -1,9 +1,16 @@
+import { ScrollView } from 'react-native';
+
 import type { Schemas } from '@/api/types';
 import { AgendaSegment } from '@/components/agenda/AgendaSegment';
 import { FilesSegment } from '@/components/documents/FilesSegment';
 import { NotesSegment } from '@/components/notes/NotesSegment';
 import { MeetingTasksSegment } from '@/components/tasks/MeetingTasksSegment';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useAreRowsDeferred } from '@/hooks/use-are-rows-deferred';
+import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import type { MeetingSegment } from '@/navigation/types';
+
+const MIN_DEFERRED_ROW_COUNT = 100;
 
 interface MeetingSegmentContentProps {
   readonly meeting: Schemas['Meeting'];
@@ -14,6 +21,25 @@ interface MeetingSegmentContentProps {
 }
 
 export function MeetingSegmentContent(props: MeetingSegmentContentProps) {
+  const { agendaItems, notes, tasks, documents } = props.meeting;
+  const rowCounts = {
+    agenda: agendaItems.length,
+    notes: agendaItems.length + notes.length,
+    tasks: tasks.length,
+    files: documents.length,
+  };
+  const isLongList = rowCounts[props.segment] >= MIN_DEFERRED_ROW_COUNT;
+  const areRowsDeferred = useAreRowsDeferred(props.segment, isLongList);
+  const contentStyle = useScrollContentStyle('window');
+
+  if (areRowsDeferred) {
+    return (
+      <ScrollView contentContainerStyle={contentStyle}>
+        <Skeleton rowCounts={[4]} hasHeaders={false} />
+      </ScrollView>
+    );
+  }
+
   switch (props.segment) {
     case 'agenda':
       return (
