@@ -258,7 +258,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_meetings_search_text",
         "meetings",
-        ["search_text", sa.literal_column('list_bigrams(search_text) COLLATE "C"')],
+        ["search_text", sa.literal_column('list_bigrams(search_text COLLATE "C")')],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -469,7 +469,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_minutes_search_text",
         "minutes",
-        ["search_text", sa.literal_column('list_bigrams(search_text) COLLATE "C"')],
+        ["search_text", sa.literal_column('list_bigrams(search_text COLLATE "C")')],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -517,7 +517,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_minutes_versions_search_text",
         "minutes_versions",
-        ["search_text", sa.literal_column('list_bigrams(search_text) COLLATE "C"')],
+        ["search_text", sa.literal_column('list_bigrams(search_text COLLATE "C")')],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -626,7 +626,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_agenda_items_search_text",
         "agenda_items",
-        ["search_text", sa.literal_column('list_bigrams(search_text) COLLATE "C"')],
+        ["search_text", sa.literal_column('list_bigrams(search_text COLLATE "C")')],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -711,7 +711,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_notes_search_text",
         "notes",
-        ["search_text", sa.literal_column('list_bigrams(search_text) COLLATE "C"')],
+        ["search_text", sa.literal_column('list_bigrams(search_text COLLATE "C")')],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -805,7 +805,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_tasks_search_text",
         "tasks",
-        ["search_text", sa.literal_column('list_bigrams(search_text) COLLATE "C"')],
+        ["search_text", sa.literal_column('list_bigrams(search_text COLLATE "C")')],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},

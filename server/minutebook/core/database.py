@@ -60,8 +60,9 @@ def declare_search_index(table_name: str) -> Index:
     return Index(
         f"ix_{table_name}_search_text",
         "search_text",
-        # Comparing bytes is faster than a locale's collation.
-        text('list_bigrams(search_text) COLLATE "C"'),
+        # Comparing bytes is faster than a locale's collation. COLLATE is on the argument because
+        # Alembic does not reflect the collation of an index column.
+        text('list_bigrams(search_text COLLATE "C")'),
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )

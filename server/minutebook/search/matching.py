@@ -102,7 +102,8 @@ def match_by_trigrams(search_text: TextExpression, pattern: TextExpression) -> C
 
 def match_by_bigrams(search_text: TextExpression, word: TextExpression) -> ColumnElement[bool]:
     """The left operand repeats the expression in declare_search_index."""
-    return func.list_bigrams(search_text).collate("C").bool_op("@>")(func.list_bigrams(word))
+    bigrams = func.list_bigrams(search_text.collate("C"))
+    return bigrams.bool_op("@>")(func.list_bigrams(word))
 
 
 @cache
