@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import {
+  getDefaultStart,
   getMinutesUntilNotes,
   listFollowUpDates,
   suggestFollowUpStart,
@@ -75,3 +76,21 @@ it.each([
 
   expect(getMinutesUntilNotes(meeting, now)).toBe(expected);
 });
+
+it.each([
+  [29, 30],
+  [30, 0],
+  [30, 1],
+])(
+  'offers notes for a meeting given the default start at minute %i, second %i',
+  (minute, second) => {
+    const now = new Date(2027, 0, 11, 18, minute, second);
+    const meeting = {
+      status: 'scheduled',
+      startsAt: getDefaultStart(now),
+      durationMin: 60,
+    } as const;
+
+    expect(getMinutesUntilNotes(meeting, now)).not.toBeNull();
+  },
+);

@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -33,10 +32,10 @@ export function getMinutesUntilNotes(
   return minutes > NOTES_LEAD_MINUTES || isOver ? null : Math.max(minutes, 0);
 }
 
-/** The next half hour after `now`. */
+/** The next half hour, which is near enough to `now` for the list to offer "Take notes". */
 export function getDefaultStart(now: Date): string {
   const options = { nearestTo: 30, roundingMethod: 'ceil' } as const;
-  return roundToNearestMinutes(addMinutes(now, 1), options).toISOString();
+  return roundToNearestMinutes(now, options).toISOString();
 }
 
 /** Each date keeps the weekday and the local time of `previousStart`. */
