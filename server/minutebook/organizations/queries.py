@@ -9,6 +9,7 @@ from minutebook.organizations.invitations import list_sent_invitations
 from minutebook.organizations.members import list_members, needs_successor
 from minutebook.organizations.models import Member, Organization
 from minutebook.organizations.permissions import is_admin
+from minutebook.organizations.time_zones import normalize_time_zone
 
 
 def describe_organization(member: Member) -> JsonObject:
@@ -19,7 +20,7 @@ def describe_organization(member: Member) -> JsonObject:
     return {
         "id": organization.id,
         "name": organization.name,
-        "time_zone": organization.time_zone,
+        "time_zone": normalize_time_zone(organization.time_zone),
         "language": organization.language,
         "members": [describe_member(each) for each in members],
         "invitations": list_sent_invitations(organization.id) if is_admin(member) else [],

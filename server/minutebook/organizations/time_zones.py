@@ -15,6 +15,12 @@ from minutebook.core.translation import Language
 list_time_zones = cache(available_timezones)
 
 
+def normalize_time_zone(zone_id: str) -> str:
+    """Return the id that the list has for zone_id. Phones report aliases such as Asia/Calcutta."""
+    canonical_id = get_global("zone_aliases").get(zone_id, zone_id)
+    return "UTC" if canonical_id in {"Etc/UTC", "Etc/GMT"} else canonical_id
+
+
 def describe_time_zones(language: Language) -> list[JsonObject]:
     """Return the values for TimeZoneSchema: UTC, and each zone that belongs to a country."""
     now = get_current_time()

@@ -65,3 +65,20 @@ def test_time_zone_has_translated_names_and_current_offset(
     london = next(each for each in items if each["id"] == "Europe/London")
     assert (london["city"], london["country"]) == ("Londres", "Royaume-Uni")
     assert london["offset"] == expected_offset
+
+
+@pytest.mark.parametrize(
+    ("stored_id", "expected_id"),
+    [
+        ("Asia/Calcutta", "Asia/Kolkata"),
+        ("Europe/Oslo", "Europe/Oslo"),
+        ("GMT", "UTC"),
+        ("UTC", "UTC"),
+    ],
+)
+def test_stored_time_zone_is_returned_with_its_listed_id(
+    admin_client, path, stored_id, expected_id
+):
+    admin_client.user.organization.time_zone = stored_id
+
+    assert admin_client.get(path).json["timeZone"] == expected_id
