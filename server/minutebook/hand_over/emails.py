@@ -1,5 +1,6 @@
 """The email that tells a participant that they are now the organizer."""
 
+from minutebook.announcements.document import describe_schedule
 from minutebook.core.translation import gettext, use_language
 from minutebook.mail.messages import EmailContent, render_email
 from minutebook.mail.models import Email
@@ -11,4 +12,10 @@ def render_hand_over_email(email: Email) -> EmailContent | None:
         return None
     with use_language(meeting.organization.language):
         subject = gettext("You are now the organizer of %(title)s") % {"title": meeting.title}
-        return render_email("hand_over", subject, reply_to=sender.email if sender else None)
+        return render_email(
+            "hand_over",
+            subject,
+            reply_to=sender.email if sender else None,
+            organization_name=meeting.organization.name,
+            schedule=describe_schedule(meeting),
+        )

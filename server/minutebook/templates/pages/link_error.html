@@ -1,7 +1,6 @@
-{% extends "pages/action_layout.html" %}
-{% from "pages/icons.html" import icon %}
+{% extends "pages/message.html" %}
 
-{% set icon_name, heading, message = {
+{% set icon_name, title, message = {
   "invalid": ("warning", _("This link does not work"), _("Part of it may be missing. Go back to the email and use its button, or copy the whole link.")),
   "expired": ("clock", _("Link expired, a new one has been sent"), _("Links work for 30 days. Look for the new one in your inbox or spam folder. We send one a day at most.")),
   "reassigned": ("person", _("This task has a new owner"), _("It was given to someone else, so there is nothing more for you to do.")),
@@ -10,14 +9,8 @@
   "unavailable": ("warning", _("Something went wrong"), _("Nothing was changed. Please try again in a few minutes.")),
 }[reason] %}
 
-{% block title %}{{ heading }}{% endblock %}
-
 {% block content %}
-<section class="card card-accent">
-  <span class="icon-tile">{{ icon(icon_name) }}</span>
-  <h1>{{ heading }}</h1>
-  <p class="muted">{{ message }}</p>
-</section>
+{{ super() }}
 {% if unsent_comment %}
 <div class="card stack">
   <label for="unsent-comment">{{ _("Your comment was not sent. You can copy it from here.") }}</label>
