@@ -10,7 +10,12 @@ import { updatePreferences } from './preview-stores';
 
 export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
-const NARROW_VIEWPORT = { width: 320, height: 640 };
+const VIEWPORTS = {
+  narrow: { width: 320, height: 640 },
+  wide: { width: 430, height: 932 },
+  tablet: { width: 820, height: 1180 },
+};
+const NARROW_PREFERENCES = { language: 'fr', textSize: 'largest' } as const;
 const MAX_SETTLE_ATTEMPT_COUNT = 8;
 const SETTLE_INTERVAL_MS = 100;
 
@@ -26,18 +31,25 @@ async function saveScreenshot(page: Page, variant: string, name: string): Promis
   }
 }
 
-async function captureNarrowVariant(page: Page, name: string): Promise<void> {
+async function saveResizedScreenshot(page: Page, variant: keyof typeof VIEWPORTS, name: string) {
   const viewport = page.viewportSize();
-  const preferences = await updatePreferences(page, { language: 'fr', textSize: 'largest' });
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await saveScreenshot(page, 'narrow', name);
+  await page.setViewportSize(VIEWPORTS[variant]);
+  await saveScreenshot(page, variant, name);
   if (viewport) await page.setViewportSize(viewport);
-  await updatePreferences(page, preferences);
+}
+
+async function captureNarrowVariant(page: Page, name: string): Promise<void> {
+  // Pages that the server renders, such as emails, have no preferences.
+  const isApp = await page.evaluate(() => 'minutebookStores' in window);
+  const preferences = isApp && (await updatePreferences(page, NARROW_PREFERENCES));
+  await saveResizedScreenshot(page, 'narrow', name);
+  if (preferences) await updatePreferences(page, preferences);
 }
 
 /**
  * Writes screenshots/<variant>/<name>.png in the dark and light themes, and runs axe on each.
- * SCREENSHOT_NARROW=1 adds the app in French, 320 px wide, with the largest text size.
+ * SCREENSHOT_NARROW=1 adds a 320 px viewport, with the app in French at the largest text size.
+ * SCREENSHOT_WIDE=1 adds a large phone and a tablet.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -45,9 +57,11 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await saveScreenshot(page, colorScheme, name);
     await expectAccessible(page, `${colorScheme}/${name}`);
   }
-  // Pages that the server renders, such as emails, have no preferences.
-  const isApp = await page.evaluate(() => 'minutebookStores' in window);
-  if (process.env.SCREENSHOT_NARROW && isApp) await captureNarrowVariant(page, name);
+  if (process.env.SCREENSHOT_NARROW) await captureNarrowVariant(page, name);
+  if (process.env.SCREENSHOT_WIDE) {
+    await saveResizedScreenshot(page, 'wide', name);
+    await saveResizedScreenshot(page, 'tablet', name);
+  }
 }
 
 /** `captureScreen`, once `text` is visible. */
