@@ -21,7 +21,7 @@ from minutebook.minutes.document import (
     TaskTable,
 )
 from minutebook.minutes.source import MinutesSource, SourceItem, SourceNote
-from minutebook.minutes.summary import build_summary, is_adopted_decision
+from minutebook.minutes.summary import build_summary, is_adopted_decision, shorten_text
 from minutebook.notes.models import MotionOutcome, NoteKind
 from minutebook.tasks.labels import describe_task_status
 
@@ -68,11 +68,14 @@ def build_attendance(source: MinutesSource) -> list[AttendanceLine]:
 def build_sections(source: MinutesSource) -> list[Section]:
     year = source.local_start.year
     paragraphs: dict[UUID | None, list[Paragraph]] = defaultdict(list)
+    task_paragraphs: dict[UUID | None, list[Paragraph]] = defaultdict(list)
     for note in source.notes:
-        if note.kind != NoteKind.TASK and not is_withdrawn_motion(note):
+        if note.kind == NoteKind.TASK:
+            task_paragraphs[note.agenda_item_id].append(build_task_paragraph(note))
+        elif not is_withdrawn_motion(note):
             paragraphs[note.agenda_item_id].append(build_paragraph(note))
     sections = [
-        build_item_section(number, item, paragraphs[item.id], year)
+        build_item_section(number, item, paragraphs[item.id] or task_paragraphs[item.id], year)
         for number, item in enumerate(source.items, start=1)
     ]
     if paragraphs[None]:
@@ -130,6 +133,11 @@ def build_paragraph(note: SourceNote) -> Paragraph:
         text=note.text,
         detail=sentences.describe_motion(note.motion) if note.motion else None,
     )
+
+
+def build_task_paragraph(note: SourceNote) -> Paragraph:
+    text = shorten_text(note.text)
+    return Paragraph(kind=ParagraphKind.TASK, label=gettext("Task:"), text=text, detail=None)
 
 
 def build_remark(text: str) -> Paragraph:

@@ -10,6 +10,8 @@ from typing import TypedDict
 class ParagraphKind(StrEnum):
     NOTE = "note"
     DECISION = "decision"
+    # A task of the task table, named under an agenda item that has no other note.
+    TASK = "task"
     # A generated statement about an agenda item, such as its deferral.
     REMARK = "remark"
 

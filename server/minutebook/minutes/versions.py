@@ -10,7 +10,7 @@ from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
 from minutebook.minutes.builder import build_document
-from minutebook.minutes.document import MinutesDocument
+from minutebook.minutes.document import MinutesDocument, ParagraphKind
 from minutebook.minutes.models import MinutesVersion
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.minutes.queries import load_minutes_source
@@ -53,10 +53,26 @@ def compute_fingerprint(document: MinutesDocument) -> str:
     return sha256(json.dumps(document, sort_keys=True).encode()).hexdigest()
 
 
+def has_document(version: MinutesVersion, document: MinutesDocument) -> bool:
+    """Stored versions may predate ParagraphKind.TASK, whose absence alone is not a change."""
+    return version.document in (document, omit_task_paragraphs(document))
+
+
+def omit_task_paragraphs(document: MinutesDocument) -> MinutesDocument:
+    sections = [section.copy() for section in document["sections"]]
+    for section in sections:
+        section["paragraphs"] = [
+            paragraph
+            for paragraph in section["paragraphs"]
+            if paragraph["kind"] != ParagraphKind.TASK
+        ]
+    return {**document, "sections": sections}
+
+
 def store_version(meeting: Meeting, document: MinutesDocument) -> MinutesVersion:
     """Return the latest version if it has this document, else add one. meeting is locked."""
     latest_version = find_latest_version(meeting)
-    if latest_version and latest_version.document == document:
+    if latest_version and has_document(latest_version, document):
         return latest_version
     number = latest_version.number + 1 if latest_version else 1
     version = MinutesVersion(meeting_id=meeting.id, number=number, document=document)

@@ -8,10 +8,11 @@ import { createStyles } from '@/hooks/use-theme';
 export function MinutesParagraph({ kind, label, text, detail }: Schemas['MinutesParagraph']) {
   const styles = useStyles();
   const isRemark = kind === 'remark';
+  const labelColor = kind === 'task' ? 'task' : 'decision';
   return (
     <View style={styles.paragraph}>
       <AppText>
-        {label ? <AppText weight="semibold" color="decision">{`${label} `}</AppText> : null}
+        {label ? <AppText weight="semibold" color={labelColor}>{`${label} `}</AppText> : null}
         <LinkedText color={isRemark ? 'textMuted' : 'text'} style={isRemark && styles.italic}>
           {text}
         </LinkedText>
