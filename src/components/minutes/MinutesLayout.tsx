@@ -10,10 +10,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { createStyles } from '@/hooks/use-theme';
 
 import { MinutesList } from './MinutesList';
+import { MinutesSkeleton } from './MinutesSkeleton';
 
 interface MinutesLayoutProps {
   readonly document: Schemas['MinutesDocument'] | undefined;
@@ -59,11 +59,7 @@ export function MinutesLayout({
       );
     }
     if (error) return <ErrorState error={error} onRetry={onRefresh} />;
-    return (
-      <View style={styles.margins}>
-        <Skeleton rowCounts={[8]} />
-      </View>
-    );
+    return <MinutesSkeleton />;
   }
 
   return (

@@ -11,7 +11,7 @@ interface SkeletonLineProps {
   readonly height?: number;
 }
 
-function SkeletonLine({ width, height = 12 }: SkeletonLineProps) {
+export function SkeletonLine({ width, height = 12 }: SkeletonLineProps) {
   const styles = useStyles();
   return <View style={[styles.line, { width, height }]} />;
 }
