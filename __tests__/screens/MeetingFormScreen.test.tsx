@@ -83,7 +83,7 @@ describe('a new meeting', () => {
     const { user } = await renderMeetingForm();
     await user.press(getButton(/Duration/));
 
-    await user.paste(await screen.findByLabelText('Or enter the minutes'), '601');
+    await user.paste(await screen.findByLabelText('Duration in minutes'), '601');
     await user.press(await findDialogButton('Done'));
 
     expect(screen.getByText('Enter a number from 5 to 600.')).toBeOnTheScreen();

@@ -55,7 +55,7 @@ test('the meeting form', async ({ page }) => {
   await clickButton(page, 'New meeting');
   await captureWithText(page, 'Sam Lind', 'meeting-form');
   await clickButton(page, /Duration/);
-  await captureWithText(page, 'Or enter the minutes', 'meeting-form-duration');
+  await captureWithText(page, 'Duration in minutes', 'meeting-form-duration');
   await closeSheet(page);
   await page.getByLabel('Title').fill('February board meeting');
   await page
