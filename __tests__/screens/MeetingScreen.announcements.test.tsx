@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { findDialogButton, pressButton, pressDialogButton } from '@tests/support/controls';
 import { buildMeeting } from '@tests/support/factories';
 import { buildDelivery } from '@tests/support/minutes';
-import { renderApp } from '@tests/support/render-app';
+import { renderApp, runAndSettle } from '@tests/support/render-app';
 
 const SEND_ROUTE = '/meetings/{meetingId}/agenda/send';
 const MARK_SENT_ROUTE = '/meetings/{meetingId}/agenda/mark-sent';
@@ -79,6 +79,20 @@ describe('Send agenda', () => {
     await pressDialogButton(/Send from Minutebook/);
 
     expect(await screen.findByText('Sam Lind')).toBeOnTheScreen();
+  });
+
+  it('opens the sheets of another screen when the response arrives there', async () => {
+    const { server } = await renderMeeting();
+    const releaseResponse = server.delayNextResponse('post', SEND_ROUTE);
+    await pressButton('Send agenda');
+    await pressDialogButton(/Send from Minutebook/);
+    await pressButton('More actions');
+    await pressDialogButton('Edit meeting');
+    await runAndSettle(releaseResponse);
+
+    await pressButton(/^Duration/);
+
+    expect(await screen.findByLabelText('Or enter the minutes')).toBeOnTheScreen();
   });
 
   it('repeats the batch id after a lost response', async () => {

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useIsVisibleOnScreen } from '@/hooks/use-is-visible-on-screen';
 import { useOverlayStore } from '@/hooks/use-overlay-store';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
@@ -52,7 +53,8 @@ export function BaseModal(props: BaseModalProps) {
     store,
     (state) => state.modals.find((modal) => modal.parentId === parentId)?.id === id,
   );
-  const { isVisible, onClosed } = props;
+  // iOS cannot present from a covered screen, and a modal that waits there would block all others.
+  const isVisible = useIsVisibleOnScreen(props.isVisible);
 
   useEffect(() => {
     if (isVisible) store.enqueueModal(id, parentId);
@@ -63,13 +65,13 @@ export function BaseModal(props: BaseModalProps) {
 
   function handleClosed() {
     store.dequeueModal(id);
-    onClosed?.();
+    props.onClosed?.();
   }
 
   if (!isPresented) return null;
   return (
     <ParentModalIdContext value={id}>
-      <PresentedModal {...props} onClosed={handleClosed} />
+      <PresentedModal {...props} isVisible={isVisible} onClosed={handleClosed} />
     </ParentModalIdContext>
   );
 }
