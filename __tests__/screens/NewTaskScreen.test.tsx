@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getButton, pressButton } from '@tests/support/controls';
+import { getButton, pressButton, queryButton } from '@tests/support/controls';
 import { buildUser } from '@tests/support/factories';
 import { renderApp } from '@tests/support/render-app';
+import { createServer } from '@tests/support/server';
 
 it('says who will see the task', async () => {
   await renderApp({ route: 'NewTask' });
@@ -51,4 +52,45 @@ it('asks before discarding input', async () => {
   await user.press(getButton('Close'));
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('a title with an owner and a due date', () => {
+  const SAM = { email: 'sam@test.example', name: 'Sam Lind' };
+  const TITLE = 'Sam to book the hall by Friday';
+
+  async function renderFormWithTitle(title: string) {
+    jest.setSystemTime(new Date(2027, 0, 11, 12));
+    const server = createServer();
+    server.on('get', '/contacts', () => ({ items: [SAM] }));
+    const app = await renderApp({ route: 'NewTask', server });
+    await app.user.paste(screen.getByLabelText('Title'), title);
+    return app;
+  }
+
+  it('fills in both fields when the suggestion is applied', async () => {
+    const { server } = await renderFormWithTitle(TITLE);
+
+    await pressButton('Apply');
+    await pressButton('Save task');
+
+    expect(server.records.tasks).toMatchObject([
+      { title: 'Book the hall', owner: { email: SAM.email }, dueDate: '2027-01-15' },
+    ]);
+  });
+
+  it('is saved as typed when the suggestion is ignored', async () => {
+    const { server } = await renderFormWithTitle(TITLE);
+
+    await pressButton('Save task');
+
+    expect(server.records.tasks).toMatchObject([{ title: TITLE, dueDate: null }]);
+  });
+
+  it('hides an applied suggestion whose title keeps the mention', async () => {
+    await renderFormWithTitle('Send it to @sam');
+
+    await pressButton('Apply');
+
+    expect(queryButton('Apply')).toBeNull();
+  });
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { TaskFieldRows } from '@/components/tasks/TaskFieldRows';
 import { TaskTextFields } from '@/components/tasks/TaskTextFields';
+import { TitleSuggestion } from '@/components/tasks/TitleSuggestion';
 import { Banner } from '@/components/ui/Banner';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
@@ -27,6 +28,11 @@ export function NewTaskScreen({ navigation }: StackScreenProps<'NewTask'>) {
   const [editedFields, setEditedFields] = useState<TaskFields>({});
   const { allowLeaving } = useDiscardGuard(form.isDirty || Object.keys(editedFields).length > 0);
   const { organization } = user;
+  const values = { ...getDefaultTaskFields(user), ...editedFields };
+
+  function changeFields(fields: TaskFields) {
+    setEditedFields({ ...editedFields, ...fields });
+  }
 
   const save = useAsyncAction(async () => {
     const text = form.validateText();
@@ -54,12 +60,22 @@ export function NewTaskScreen({ navigation }: StackScreenProps<'NewTask'>) {
       }
     >
       <SyncBanner />
-      <TaskTextFields form={form} focusedField="title" />
-      <TaskFieldRows
-        values={{ ...getDefaultTaskFields(user), ...editedFields }}
-        organizationId={organization.id}
-        onChange={(fields) => setEditedFields({ ...editedFields, ...fields })}
+      <TaskTextFields
+        form={form}
+        focusedField="title"
+        suggestion={
+          <TitleSuggestion
+            title={form.titleField.value}
+            owner={values.owner}
+            dueDate={values.dueDate}
+            onApply={({ title, ...fields }) => {
+              form.titleField.onChangeText(title);
+              changeFields(fields);
+            }}
+          />
+        }
       />
+      <TaskFieldRows values={values} organizationId={organization.id} onChange={changeFields} />
       <Banner
         icon="visibility"
         message={

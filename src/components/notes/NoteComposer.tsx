@@ -101,6 +101,7 @@ export const NoteComposer = memo(function NoteComposer({
       {kind === 'note' && parsedTask && !error && (
         <TaskSuggestion
           task={parsedTask}
+          acceptLabel={t('suggestion.accept')}
           onAccept={() => addNote({ kind: 'task', ...parsedTask })}
           onAdjust={() => changeAndFocus({ kind: 'task', ...parsedTask })}
         />

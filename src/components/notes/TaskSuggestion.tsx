@@ -12,31 +12,45 @@ import type { ParsedTask } from '@/utils/notes/note-draft';
 
 interface TaskSuggestionProps {
   readonly task: ParsedTask;
+  readonly acceptLabel: string;
   readonly onAccept: () => void;
   /** Moves the suggestion into the composer, to change its owner or date first. */
-  readonly onAdjust: () => void;
+  readonly onAdjust?: () => void;
 }
 
-export function TaskSuggestion({ task, onAccept, onAdjust }: TaskSuggestionProps) {
+export function TaskSuggestion({ task, acceptLabel, onAccept, onAdjust }: TaskSuggestionProps) {
   const styles = useStyles();
   const { t } = useTranslation('notes');
   const user = useCurrentUser();
   const owner = task.owner ?? user;
   const caption = useTaskCaption(owner, task.dueDate);
+  const summary = (
+    <>
+      <Avatar person={owner} />
+      <View style={styles.texts}>
+        <AppText variant="label" weight="semibold" numberOfLines={2}>
+          {task.text}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {caption}
+        </AppText>
+      </View>
+    </>
+  );
   return (
     <View style={styles.suggestion}>
-      <Touchable accessibilityHint={t('suggestion.adjust')} onPress={onAdjust} style={styles.task}>
-        <Avatar person={owner} />
-        <View style={styles.texts}>
-          <AppText variant="label" weight="semibold" numberOfLines={2}>
-            {task.text}
-          </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {caption}
-          </AppText>
-        </View>
-      </Touchable>
-      <Button variant="task" size="compact" label={t('suggestion.accept')} onPress={onAccept} />
+      {onAdjust ? (
+        <Touchable
+          accessibilityHint={t('suggestion.adjust')}
+          onPress={onAdjust}
+          style={styles.task}
+        >
+          {summary}
+        </Touchable>
+      ) : (
+        <View style={styles.task}>{summary}</View>
+      )}
+      <Button variant="task" size="compact" label={acceptLabel} onPress={onAccept} />
     </View>
   );
 }

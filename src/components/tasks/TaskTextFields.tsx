@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -11,9 +11,11 @@ export type TaskTextField = 'title' | 'description';
 interface TaskTextFieldsProps {
   readonly form: ReturnType<typeof useTaskText>;
   readonly focusedField: TaskTextField | null;
+  /** Rendered below the title. */
+  readonly suggestion?: ReactNode;
 }
 
-export function TaskTextFields({ form, focusedField }: TaskTextFieldsProps) {
+export function TaskTextFields({ form, focusedField, suggestion }: TaskTextFieldsProps) {
   const { t } = useTranslation('tasks');
   const { sizes } = useTheme();
   const descriptionRef = useRef<TextInput>(null);
@@ -30,6 +32,7 @@ export function TaskTextFields({ form, focusedField }: TaskTextFieldsProps) {
         submitBehavior="submit"
         onSubmitEditing={() => descriptionRef.current?.focus()}
       />
+      {suggestion}
       <TextField
         {...form.descriptionField}
         ref={descriptionRef}
