@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, createEmailAddress, signIn } from './support/accounts';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { fetchMeeting } from './support/meetings';
 import {
@@ -59,6 +60,30 @@ test('acceptance check 10: an offline note survives a restart and syncs', async 
     .poll(fetchStoredMeeting)
     .toMatchObject({ notes: [{ text: 'Budget freeze until April' }] });
   await expect(page.getByRole('img', { name: 'Saved on this phone' })).toBeHidden();
+});
+
+test('“Take notes” on the Meetings tab focuses the composer', async ({ page }) => {
+  await startMeeting(page);
+
+  await expect(getComposer(page)).toBeFocused();
+});
+
+test('“Take notes” on the agenda focuses the composer', async ({ page }) => {
+  await startMeeting(page);
+  await page.getByRole('tab', { name: /^Agenda/ }).click();
+
+  await clickButton(page, 'Take notes');
+
+  await expect(getComposer(page)).toBeFocused();
+});
+
+test('the Notes tab opens without focusing the composer', async ({ page }) => {
+  await startMeeting(page);
+  await page.getByRole('tab', { name: /^Agenda/ }).click();
+
+  await page.getByRole('tab', { name: /^Notes/ }).click();
+
+  await expect(getComposer(page)).not.toBeFocused();
 });
 
 test('adds a task with its owner and due date in one tap', async ({ page }) => {

@@ -28,7 +28,14 @@ export type RootStackParamList = {
   /** next: the MeetingForm parameters to continue with after a trial or purchase. */
   Upgrade: { next?: MeetingFormParams } | undefined;
   MeetingForm: MeetingFormParams | undefined;
-  Meeting: { meetingId: string; segment?: MeetingSegment; noteId?: string; agendaItemId?: string };
+  Meeting: {
+    meetingId: string;
+    segment?: MeetingSegment;
+    /** Opens the keyboard on the notes segment. */
+    focusesComposer?: boolean;
+    noteId?: string;
+    agendaItemId?: string;
+  };
   Minutes: { meetingId: string; versionId?: string; approvingMeetingId?: string };
   Task: { taskId: string };
   NewTask: undefined;

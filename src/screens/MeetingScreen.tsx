@@ -32,8 +32,13 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
 
   if (!meeting) return <MeetingFallback error={error} onRetry={refresh} />;
 
-  function selectSegment(newSegment: MeetingSegment) {
-    navigation.setParams({ segment: newSegment, noteId: undefined, agendaItemId: undefined });
+  function selectSegment(newSegment: MeetingSegment, focusesComposer = false) {
+    navigation.setParams({
+      segment: newSegment,
+      focusesComposer,
+      noteId: undefined,
+      agendaItemId: undefined,
+    });
   }
 
   const isCompact = segment === 'notes' || isKeyboardVisible || height < MIN_LARGE_HEADER_HEIGHT;
@@ -74,7 +79,8 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
         segment={segment}
         highlightedItemId={agendaItemId}
         highlightedNoteId={noteId}
-        onTakeNotes={() => selectSegment('notes')}
+        focusesComposer={route.params.focusesComposer}
+        onTakeNotes={() => selectSegment('notes', true)}
       />
       <MeetingSheets
         meeting={meeting}

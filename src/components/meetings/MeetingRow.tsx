@@ -73,7 +73,13 @@ function TakeNotesButton({ meeting }: { readonly meeting: MeetingSummary }) {
       size="compact"
       icon="edit-note"
       label={minutes > 0 ? t('list.takeNotesSoon', { minutes }) : t('list.takeNotesNow')}
-      onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id, segment: 'notes' })}
+      onPress={() =>
+        navigation.navigate('Meeting', {
+          meetingId: meeting.id,
+          segment: 'notes',
+          focusesComposer: true,
+        })
+      }
       style={styles.button}
     />
   );

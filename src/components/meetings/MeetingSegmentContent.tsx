@@ -17,6 +17,7 @@ interface MeetingSegmentContentProps {
   readonly segment: MeetingSegment;
   readonly highlightedItemId?: string;
   readonly highlightedNoteId?: string;
+  readonly focusesComposer?: boolean;
   readonly onTakeNotes: () => void;
 }
 
@@ -51,7 +52,13 @@ export function MeetingSegmentContent(props: MeetingSegmentContentProps) {
       );
 
     case 'notes':
-      return <NotesSegment meeting={props.meeting} highlightedNoteId={props.highlightedNoteId} />;
+      return (
+        <NotesSegment
+          meeting={props.meeting}
+          highlightedNoteId={props.highlightedNoteId}
+          focusesComposer={props.focusesComposer}
+        />
+      );
 
     case 'tasks':
       return <MeetingTasksSegment meeting={props.meeting} />;

@@ -31,6 +31,7 @@ interface NoteComposerProps {
   readonly item: Schemas['AgendaItem'] | null;
   readonly people: readonly Schemas['Person'][];
   readonly isFull: boolean;
+  readonly autoFocus?: boolean;
   readonly inputRef: RefObject<TextInput | null>;
   /** Called when a note is begun and when it is added, to show where it goes. */
   readonly onWrite: () => void;
@@ -42,6 +43,7 @@ export const NoteComposer = memo(function NoteComposer({
   item,
   people,
   isFull,
+  autoFocus,
   inputRef,
   onWrite,
 }: NoteComposerProps) {
@@ -122,6 +124,7 @@ export const NoteComposer = memo(function NoteComposer({
       <Field error={error}>
         <MessageInput
           ref={inputRef}
+          autoFocus={autoFocus}
           label={t('kind.note')}
           accessibilityHint={t(`placeholder.${kind}`, { title })}
           placeholder={t(`placeholder.${kind}`, { title: shortTitle })}

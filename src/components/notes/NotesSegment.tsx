@@ -27,6 +27,7 @@ type Note = Schemas['Note'];
 interface NotesSegmentProps {
   readonly meeting: Schemas['Meeting'];
   readonly highlightedNoteId?: string;
+  readonly focusesComposer?: boolean;
 }
 
 /** Android's Back hides the keyboard but leaves the input focused, and then focus() does nothing. */
@@ -36,7 +37,7 @@ function showKeyboard(input: TextInput): void {
   else input.focus();
 }
 
-export function NotesSegment({ meeting, highlightedNoteId }: NotesSegmentProps) {
+export function NotesSegment({ meeting, highlightedNoteId, focusesComposer }: NotesSegmentProps) {
   const { canContribute } = meeting;
   const isFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
@@ -142,6 +143,7 @@ export function NotesSegment({ meeting, highlightedNoteId }: NotesSegmentProps) 
           item={currentItem}
           people={people}
           isFull={meeting.notes.length >= MAX_NOTES}
+          autoFocus={focusesComposer}
           inputRef={inputRef}
           onWrite={scrollToFooter}
         />
