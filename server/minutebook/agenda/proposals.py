@@ -3,9 +3,10 @@ from uuid import UUID
 from sqlalchemy import select
 
 from minutebook.accounts.models import User
+from minutebook.agenda.formalities import count_closing_items
 from minutebook.agenda.models import MAX_PROPOSALS_PER_PARTICIPANT, AgendaItem, AgendaProposal
 from minutebook.agenda.schemas import MAX_PRESENTER_LENGTH
-from minutebook.agenda.service import append_agenda_items
+from minutebook.agenda.service import insert_agenda_items, list_agenda_items
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
@@ -41,10 +42,12 @@ def get_visible_proposal(meeting: Meeting, proposal_id: UUID, user: User) -> Age
 
 
 def accept_proposal(meeting: Meeting, proposal: AgendaProposal) -> None:
-    """Replace proposal with an agenda item that its proposer presents."""
+    """Replace proposal with an item that its proposer presents, before the closing items."""
     proposer = describe_person(proposal.proposer, meeting)
     presenter = (proposer["name"] or proposer["email"])[:MAX_PRESENTER_LENGTH]
-    append_agenda_items(meeting, [AgendaItem(title=proposal.title, presenter=presenter)])
+    items = list_agenda_items(meeting)
+    index = len(items) - count_closing_items(items)
+    insert_agenda_items(meeting, [AgendaItem(title=proposal.title, presenter=presenter)], index)
     delete_proposal(proposal)
 
 

@@ -29,15 +29,24 @@ def get_agenda_item(meeting: Meeting, item_id: UUID) -> AgendaItem:
     return item
 
 
-def append_agenda_items(meeting: Meeting, new_items: Sequence[AgendaItem]) -> None:
-    items = [*list_agenda_items(meeting), *new_items]
+def store_agenda(meeting: Meeting, items: Sequence[AgendaItem]) -> None:
+    """Store items, which include all of meeting's existing ones, in the given order."""
     if len(items) > MAX_AGENDA_ITEMS:
         message = f"item_count={len(items)} exceeds {MAX_AGENDA_ITEMS}"
         raise ApiError(409, "agenda_item_limit", message)
     for position, item in enumerate(items):
         item.meeting_id = meeting.id
         item.position = position
-    db.session.add_all(new_items)
+    db.session.add_all(items)
+
+
+def append_agenda_items(meeting: Meeting, new_items: Sequence[AgendaItem]) -> None:
+    store_agenda(meeting, [*list_agenda_items(meeting), *new_items])
+
+
+def insert_agenda_items(meeting: Meeting, new_items: Sequence[AgendaItem], index: int) -> None:
+    items = list_agenda_items(meeting)
+    store_agenda(meeting, [*items[:index], *new_items, *items[index:]])
 
 
 def add_agenda_items(meeting: Meeting, item_values: Sequence[JsonObject]) -> None:
@@ -64,8 +73,7 @@ def move_agenda_item(meeting: Meeting, item: AgendaItem, after_item_id: UUID | N
         message = f"after_item_id={after_item_id} is not another item of the agenda"
         raise ApiError(409, "conflict", message)
     items.insert(preceding_ids.index(after_item_id), item)
-    for position, each in enumerate(items):
-        each.position = position
+    store_agenda(meeting, items)
 
 
 def delete_agenda_item(item: AgendaItem) -> None:

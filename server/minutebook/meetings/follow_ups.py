@@ -1,13 +1,15 @@
 """What a follow-up takes over from the previous meeting."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from itertools import takewhile
 from uuid import UUID
 
 from sqlalchemy import select
 
+from minutebook.agenda.formalities import count_opening_items
 from minutebook.agenda.models import MAX_AGENDA_ITEMS, AgendaItem, AgendaItemKind, CarriedTask
-from minutebook.agenda.service import append_agenda_items, list_agenda_items
+from minutebook.agenda.service import insert_agenda_items, list_agenda_items, store_agenda
 from minutebook.core.database import db
 from minutebook.core.translation import gettext, use_language
 from minutebook.meetings.carry_over import list_uncarried_task_ids
@@ -27,20 +29,24 @@ def build_follow_up_agenda(
         for item in previous_items
         if is_regular(item) and (repeats_agenda or item.is_deferred)
     ]
-    # A repeated agenda keeps its opening items, such as a welcome, before the generated ones.
-    has_generated_item = not all(is_regular(item) for item in previous_items)
-    opening_items = list(takewhile(is_regular, previous_items))
-    opening_count = len(opening_items) if repeats_agenda and has_generated_item else 0
+    own_opening_count = count_opening_items(list_agenda_items(meeting))
+    insert_agenda_items(meeting, copies, 0 if repeats_agenda else own_opening_count)
 
-    append_agenda_items(meeting, copies[:opening_count])
+    # The generated items keep their position in a repeated agenda, and else follow its opening.
+    if repeats_agenda and not all(map(is_regular, previous_items)):
+        index = len(list(takewhile(is_regular, previous_items)))
+    else:
+        index = count_opening_items(list_agenda_items(meeting))
+    carry_open_tasks(meeting, index)
     if approves_minutes:
-        add_approval_item(meeting, previous)
-    carry_open_tasks(meeting)
-    append_agenda_items(meeting, copies[opening_count:])
+        add_approval_item(meeting, previous, index)
 
 
-def carry_open_tasks(meeting: Meeting) -> None:
-    """List the previous meeting's open tasks under "Open tasks", adding that item if needed."""
+def carry_open_tasks(meeting: Meeting, index: int | None = None) -> None:
+    """List the previous meeting's open tasks under "Open tasks".
+
+    If that item is missing, it is inserted at index, by default after the opening items.
+    """
     task_ids = list_uncarried_task_ids(meeting)
     if not task_ids:
         return
@@ -50,7 +56,7 @@ def carry_open_tasks(meeting: Meeting) -> None:
         with use_language(meeting.organization.language):
             title = gettext("Open tasks")
         item = AgendaItem(kind=AgendaItemKind.OPEN_TASKS, title=title, minutes=OPEN_TASKS_MINUTES)
-        append_agenda_items(meeting, [item])
+        insert_agenda_items(meeting, [item], count_opening_items(items) if index is None else index)
     append_carried_tasks(item, task_ids)
 
 
@@ -69,17 +75,29 @@ def forward_deferred_items(meeting: Meeting) -> None:
     ]
     if not deferred_items:
         return
-    follow_ups = select(Meeting).where(
+    follow_ups = lock_pending_follow_ups(meeting)
+    items_by_meeting_id = defaultdict(list)
+    statement = select(AgendaItem).where(AgendaItem.meeting_id.in_(each.id for each in follow_ups))
+    for item in db.session.scalars(statement.order_by(AgendaItem.position)):
+        items_by_meeting_id[item.meeting_id].append(item)
+
+    for follow_up in follow_ups:
+        items = items_by_meeting_id[follow_up.id]
+        titles = {item.title for item in items}
+        copies = [copy_agenda_item(item) for item in deferred_items if item.title not in titles]
+        index = count_opening_items(items)
+        items[index:index] = copies[: MAX_AGENDA_ITEMS - len(items)]
+        store_agenda(follow_up, items)
+
+
+def lock_pending_follow_ups(meeting: Meeting) -> Sequence[Meeting]:
+    statement = select(Meeting).where(
         Meeting.previous_meeting_id == meeting.id,
         Meeting.organizer_id == meeting.organizer_id,
         Meeting.finished_at.is_(None),
         Meeting.cancelled_at.is_(None),
     )
-    for follow_up in db.session.scalars(follow_ups.with_for_update(key_share=True)).all():
-        items = list_agenda_items(follow_up)
-        titles = {item.title for item in items}
-        copies = [copy_agenda_item(item) for item in deferred_items if item.title not in titles]
-        append_agenda_items(follow_up, copies[: MAX_AGENDA_ITEMS - len(items)])
+    return db.session.scalars(statement.order_by(Meeting.id).with_for_update(key_share=True)).all()
 
 
 def is_regular(item: AgendaItem) -> bool:

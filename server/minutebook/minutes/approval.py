@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from minutebook.accounts.models import User
 from minutebook.agenda.models import AgendaItem, AgendaItemKind
-from minutebook.agenda.service import append_agenda_items
+from minutebook.agenda.service import insert_agenda_items
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
@@ -26,8 +26,8 @@ from minutebook.minutes.sentences import describe_approval
 APPROVAL_ITEM_MINUTES = 5
 
 
-def add_approval_item(meeting: Meeting, previous_meeting: Meeting) -> None:
-    """Append the agenda item. It shares nothing until share_previous_minutes is called."""
+def add_approval_item(meeting: Meeting, previous_meeting: Meeting, index: int = 0) -> None:
+    """Insert the agenda item. It shares nothing until share_previous_minutes is called."""
     if versions.find_approved_version(previous_meeting):
         return
     with use_language(meeting.organization.language):
@@ -35,7 +35,7 @@ def add_approval_item(meeting: Meeting, previous_meeting: Meeting) -> None:
     item = AgendaItem(
         kind=AgendaItemKind.APPROVE_MINUTES, title=title, minutes=APPROVAL_ITEM_MINUTES
     )
-    append_agenda_items(meeting, [item])
+    insert_agenda_items(meeting, [item], index)
 
 
 def get_approval_item(meeting: Meeting) -> AgendaItem:
