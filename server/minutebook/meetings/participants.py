@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from minutebook.accounts.models import User
 from minutebook.core.clock import get_current_time
@@ -12,7 +13,7 @@ from minutebook.meetings.models import Meeting, Participant
 from minutebook.notes.models import Note
 from minutebook.tasks.models import Task
 from minutebook.tasks.queries import is_meeting_task
-from minutebook.tasks.service import update_task
+from minutebook.tasks.service import update_tasks
 
 
 def get_participant(meeting: Meeting, participant_id: UUID) -> Participant:
@@ -73,6 +74,10 @@ def reassign_tasks(meeting: Meeting, old_email: str, new_email: str, organizer: 
     notes = select(Note).where(Note.meeting_id == meeting.id, Note.owner_email == old_email)
     for note in db.session.scalars(notes.with_for_update(key_share=True)).all():
         merge_fields(note, changes, edited_at)
-    tasks = select(Task).where(is_meeting_task(meeting.id), Task.owner_email == old_email)
-    for task in db.session.scalars(tasks.with_for_update(key_share=True, of=Task)).all():
-        update_task(task, changes, organizer.email, edited_at)
+    tasks = (
+        select(Task)
+        .where(is_meeting_task(meeting.id), Task.owner_email == old_email)
+        .options(joinedload(Task.creator))
+        .with_for_update(key_share=True, of=Task)
+    )
+    update_tasks(db.session.scalars(tasks).all(), changes, organizer.email, edited_at)

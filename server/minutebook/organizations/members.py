@@ -1,5 +1,6 @@
 """Membership changes. The caller has locked the organization."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -27,13 +28,25 @@ def list_other_members(member: Member) -> list[Member]:
     return [each for each in list_members(member.organization_id) if each is not member]
 
 
+def group_teammates(user: User) -> dict[Member, list[Member]]:
+    """Map each of user's memberships to the other members of its organization."""
+    organization_ids = db.session.scalars(select(Member.organization_id).filter_by(user_id=user.id))
+    members = list_members(*organization_ids)
+    teammates = defaultdict(list)
+    for member in members:
+        if member.user is not user:
+            teammates[member.organization_id].append(member)
+    return {each: teammates[each.organization_id] for each in members if each.user is user}
+
+
 def needs_successor(member: Member, other_members: Sequence[Member]) -> bool:
     return is_admin(member) and bool(other_members) and not any(map(is_admin, other_members))
 
 
-def appoint_successor(member: Member, successor_id: UUID | None) -> None:
-    """Make successor_id an admin if the other members would have none without member."""
-    other_members = list_other_members(member)
+def appoint_successor(
+    member: Member, other_members: Sequence[Member], successor_id: UUID | None
+) -> None:
+    """Make successor_id an admin if other_members would have none without member."""
     if not needs_successor(member, other_members):
         return
     successor = next((each for each in other_members if each.user_id == successor_id), None)
@@ -56,10 +69,11 @@ def change_role(member: Member, role: Role) -> None:
 
 
 def remove_member(member: Member, successor_id: UUID | None = None) -> None:
-    if not list_other_members(member):
+    other_members = list_other_members(member)
+    if not other_members:
         message = f"The only member cannot leave organization_id={member.organization_id}"
         raise ApiError(409, "conflict", message)
-    appoint_successor(member, successor_id)
+    appoint_successor(member, other_members, successor_id)
     revoke_sent_invitations(member)
     user, organization = member.user, member.organization
     # Without the lock, a concurrent removal could delete the membership that is selected below.

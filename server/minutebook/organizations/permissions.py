@@ -22,6 +22,14 @@ def lock_organization(organization_id: UUID) -> None:
     db.session.execute(statement.with_for_update(key_share=True))
 
 
+def lock_own_organizations(user: User) -> None:
+    """Like lock_organization for each of user's, in id order so that two calls cannot deadlock."""
+    statement = select(Organization.id).join(Member).where(Member.user_id == user.id)
+    db.session.execute(
+        statement.order_by(Organization.id).with_for_update(key_share=True, of=Organization)
+    )
+
+
 def lock_membership(organization_id: UUID, user: User) -> Member:
     """The row is read after the lock, so a removal or demotion that came first applies."""
     lock_organization(organization_id)

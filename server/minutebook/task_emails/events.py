@@ -1,9 +1,9 @@
 """Records what a task's owner and creator have to be told, in the transaction of the write."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, insert, select, tuple_
 
 from minutebook.accounts.models import User
 from minutebook.core.database import JsonObject, db
@@ -26,25 +26,42 @@ def list_task_recipients(task: Task) -> set[str]:
 
 
 def record_assignment(task: Task, actor_email: str) -> None:
-    insert_events(task, actor_email, {task.owner_email}, kind=TaskEventKind.ASSIGNMENT)
+    insert_events([build_event(task, task.owner_email, TaskEventKind.ASSIGNMENT)], actor_email)
 
 
-def record_changes(task: Task, previous_values: TrackedValues, actor_email: str) -> None:
+def record_changes(previous_values: Mapping[Task, TrackedValues], actor_email: str) -> None:
+    """Record how each task in previous_values differs from its value there."""
+    delete_former_owner_events(
+        [
+            task
+            for task, values in previous_values.items()
+            if task.owner_email != values[TaskEventKind.OWNER]
+        ]
+    )
+    rows = [row for task, values in previous_values.items() for row in list_changes(task, values)]
+    insert_events(rows, actor_email)
+
+
+def list_changes(task: Task, previous_values: TrackedValues) -> list[JsonObject]:
+    rows = []
     for kind, new_value in get_tracked_values(task).items():
         if new_value == previous_values[kind]:
             continue
         recipients = list_task_recipients(task)
         if kind == TaskEventKind.OWNER:
-            delete_former_owner_events(task, recipients)
-            record_assignment(task, actor_email)
+            rows.append(build_event(task, task.owner_email, TaskEventKind.ASSIGNMENT))
             recipients.remove(task.owner_email)
         values = {"previous_value": previous_values[kind], "new_value": new_value}
-        insert_events(task, actor_email, recipients, kind=kind, **values)
+        rows += [build_event(task, recipient, kind) | values for recipient in recipients]
+    return rows
 
 
 def record_comment(task: Task, comment: Comment, actor_email: str) -> None:
-    recipients = list_task_recipients(task)
-    insert_events(task, actor_email, recipients, kind=TaskEventKind.COMMENT, comment_id=comment.id)
+    rows = [
+        build_event(task, recipient, TaskEventKind.COMMENT) | {"comment_id": comment.id}
+        for recipient in list_task_recipients(task)
+    ]
+    insert_events(rows, actor_email)
 
 
 def mark_tasks_delivered(task_ids: Collection[UUID], recipient: str) -> None:
@@ -66,18 +83,28 @@ def mark_tasks_delivered(task_ids: Collection[UUID], recipient: str) -> None:
     )
 
 
-def delete_former_owner_events(task: Task, recipients: set[str]) -> None:
-    is_obsolete = TaskEvent.recipient.not_in(recipients) | (
-        TaskEvent.kind == TaskEventKind.ASSIGNMENT
+def delete_former_owner_events(tasks: Collection[Task]) -> None:
+    if not tasks:
+        return
+    recipient_keys = [(task.id, each) for task in tasks for each in list_task_recipients(task)]
+    is_former_recipient = tuple_(TaskEvent.task_id, TaskEvent.recipient).not_in(recipient_keys)
+    db.session.execute(
+        delete(TaskEvent).where(
+            TaskEvent.task_id.in_(task.id for task in tasks),
+            is_former_recipient | (TaskEvent.kind == TaskEventKind.ASSIGNMENT),
+        )
     )
-    db.session.execute(delete(TaskEvent).where(TaskEvent.task_id == task.id, is_obsolete))
 
 
-def insert_events(task: Task, actor_email: str, recipients: set[str], **values: object) -> None:
+def build_event(task: Task, recipient: str, kind: TaskEventKind) -> JsonObject:
+    """Rows that are inserted together need the same keys."""
+    defaults = dict.fromkeys(("previous_value", "new_value", "comment_id"))
+    return {"task_id": task.id, "recipient": recipient, "kind": kind, **defaults}
+
+
+def insert_events(rows: Sequence[JsonObject], actor_email: str) -> None:
+    """Nobody is told about their own action."""
     actor_id = select(User.id).where(User.email == actor_email).scalar_subquery()
-    rows: list[JsonObject] = [
-        {"task_id": task.id, "recipient": recipient, "actor_email": actor_email, **values}
-        for recipient in sorted(recipients - {actor_email})
-    ]
-    if rows:
-        db.session.execute(insert(TaskEvent).values([row | {"actor_id": actor_id} for row in rows]))
+    actor = {"actor_email": actor_email, "actor_id": actor_id}
+    if reported_rows := [row | actor for row in rows if row["recipient"] != actor_email]:
+        db.session.execute(insert(TaskEvent).values(reported_rows))

@@ -1,5 +1,6 @@
 """Task writes. Every change, from the app, a note or an email link, passes through here."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -42,11 +43,23 @@ def add_task(task: Task, creator: User) -> None:
 def update_task(task: Task, changes: JsonObject, actor_email: str, edited_at: datetime) -> None:
     """Merge changes into a task whose row the caller has locked."""
     resolved_changes = resolve_category_ids(changes, task.organization_id)
-    previous_values = events.get_tracked_values(task)
-    applied_changes = merge_fields(task, resolved_changes, clamp_to_database_time(edited_at))
-    events.record_changes(task, previous_values, actor_email)
-    if applied_changes.keys() & {"due_date", "owner_email"}:
-        db.session.execute(delete(OverdueReminder).where(OverdueReminder.task_id == task.id))
+    update_tasks([task], resolved_changes, actor_email, clamp_to_database_time(edited_at))
+
+
+def update_tasks(
+    tasks: Sequence[Task], changes: JsonObject, actor_email: str, edited_at: datetime
+) -> None:
+    """Like update_task, for changes whose category ids are resolved and a clamped edited_at."""
+    previous_values = {task: events.get_tracked_values(task) for task in tasks}
+    restarted_ids = []
+    for task in tasks:
+        if merge_fields(task, changes, edited_at).keys() & {"due_date", "owner_email"}:
+            restarted_ids.append(task.id)
+    events.record_changes(previous_values, actor_email)
+    if restarted_ids:
+        db.session.execute(
+            delete(OverdueReminder).where(OverdueReminder.task_id.in_(restarted_ids))
+        )
 
 
 def create_comment(task: Task, comment_id: UUID, body: JsonObject, user: User) -> None:

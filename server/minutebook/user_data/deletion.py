@@ -13,26 +13,23 @@ from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.minutes.models import Minutes, MinutesVersion
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.notes.models import Note
-from minutebook.organizations.members import appoint_successor
+from minutebook.organizations.members import appoint_successor, group_teammates
 from minutebook.organizations.models import Invitation, Member, Organization
-from minutebook.organizations.permissions import lock_membership
+from minutebook.organizations.permissions import lock_own_organizations
 from minutebook.tasks.models import Task
 from minutebook.user_data.anonymization import anonymize_user
 from minutebook.user_data.deletion_scope import (
     is_own_private_note,
     is_task_deleted,
-    list_own_memberships,
     select_deleted_meeting_ids,
 )
 
 
 def delete_account(user: User, successor_ids: Mapping[UUID, UUID]) -> None:
     """successor_ids maps an organization's id to that of the member who becomes its admin."""
-    for member in list_own_memberships(user):
-        organization_id = member.organization_id
-        appoint_successor(
-            lock_membership(organization_id, user), successor_ids.get(organization_id)
-        )
+    lock_own_organizations(user)
+    for member, other_members in group_teammates(user).items():
+        appoint_successor(member, other_members, successor_ids.get(member.organization_id))
     # These locks make a concurrent hand-over or new record precede the deletion, or fail.
     db.session.execute(select(Meeting.id).filter_by(organizer_id=user.id).with_for_update())
     db.session.refresh(user, with_for_update=True)

@@ -82,7 +82,7 @@ ROUTES = [
     Route((401, 404, 403, 200), "POST /meetings/{meeting}/hand-over",
           {"participantId": "{participant}"}),
     Route((401, 404, 403, 200), "PATCH /meetings/{meeting}/participants/{participant}",
-          {"name": "Kim"}),
+          {"name": "Kim", "email": "kim@example.com"}),
     Route((401, 404, 403, 204), "PATCH /meetings/{meeting}/attendance",
           NOW | {"entries": [{"participantId": "{participant}", "attendance": "absent"}]}),
     Route((401, 404, 403, 204), "PUT /meetings/{meeting}/guests/{new_guest}", {"name": "Kim"}),
@@ -92,6 +92,8 @@ ROUTES = [
     Route((401, 404, 403, 200), "POST /meetings/{meeting}/agenda-items",
           {"items": [{"id": "{new_item}", "title": "Budget"}]}),
     Route((401, 404, 403, 200), "PATCH /meetings/{meeting}/agenda-items/{item}", {"minutes": 5}),
+    Route((401, 404, 403, 200), "PATCH /meetings/{finished}/agenda-items/{finished_item}",
+          {"isDeferred": True}),
     Route((401, 404, 403, 200), "POST /meetings/{meeting}/agenda-items/{item}/move",
           {"afterItemId": "{tasks_item}"}),
     Route((401, 404, 403, 200), "DELETE /meetings/{meeting}/agenda-items/{item}"),
@@ -137,7 +139,8 @@ ROUTES = [
     Route((401, 404, 403, 200), "PUT /meetings/{meeting}/approval/sharing"),
     Route((401, 404, 403, 200), "DELETE /meetings/{meeting}/approval/sharing"),
     Route((401, 404, 403, 200), "GET /meetings/{finished}/deliveries?kind=minutes"),
-    Route((401, 404, 403, 200), "POST /meetings/{finished}/deliveries/{delivery}/retry", {}),
+    Route((401, 404, 403, 200), "POST /meetings/{finished}/deliveries/{delivery}/retry",
+          {"email": "kim@example.com"}),
     Route((401, 404, 403, 200), "POST /meetings/{finished}/deliveries/{delivery}/skip"),
 
     # Tasks and search

@@ -109,7 +109,7 @@ def create_finished_records(label, organizer, participant, project):
         project=project,
         calendar_event_ref=f"{label}-event",
     )
-    create_notes(label, meeting, participant)
+    item = create_notes(label, meeting, participant)["item"]
     task = factories.create_task(
         meeting,
         title=f"Book the {label} hall",
@@ -124,6 +124,7 @@ def create_finished_records(label, organizer, participant, project):
     delivery.status = EmailStatus.FAILED
     return {
         "finished": meeting,
+        "finished_item": item,
         "task": task,
         "comment": comment,
         "version": find_latest_version(meeting),
