@@ -115,7 +115,7 @@ test('a cancelled meeting can be deleted', async ({ page }) => {
   await selectMeetingAction(page, 'Cancel meeting');
   await expect(page.getByText('Cancel “Board meeting”?')).toBeVisible();
   await clickButton(page, 'Cancel meeting');
-  await expect(page.getByText('cancelled and read-only')).toBeVisible();
+  await expect(page.getByText('Cancelled and read-only')).toBeVisible();
   await selectMeetingAction(page, 'Delete meeting');
   await clickButton(page, 'Delete');
 

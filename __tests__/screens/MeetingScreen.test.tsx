@@ -78,6 +78,26 @@ it('opens the video link', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('https://meet.example.com/board');
 });
 
+it('offers no call in a cancelled meeting', async () => {
+  await renderMeeting({ videoLink: 'https://meet.example.com/board', status: 'cancelled' });
+
+  expect(screen.queryByText('Join call')).not.toBeOnTheScreen();
+});
+
+it('exports the agenda from the menu of the compact header', async () => {
+  const { server, selectAction } = await renderMeeting({}, { segment: 'notes' });
+  server.on('get', `${MEETING_ROUTE}/agenda/printout`, () => ({
+    title: 'Agenda',
+    html: '',
+    text: '1. Spring fair',
+  }));
+
+  await selectAction('Share or print the agenda');
+  await pressDialogButton('Copy as text');
+
+  expect(setStringAsync).toHaveBeenCalledWith('1. Spring fair');
+});
+
 it('cancels the meeting after a confirmation', async () => {
   const { user, server, meeting, selectAction } = await renderMeeting();
   server.on('post', `${MEETING_ROUTE}/cancel`, () => ({
@@ -89,7 +109,7 @@ it('cancels the meeting after a confirmation', async () => {
   await selectAction('Cancel meeting');
   await user.press(await findDialogButton('Cancel meeting'));
 
-  expect(await screen.findByText('This meeting is cancelled and read-only.')).toBeOnTheScreen();
+  expect(await screen.findByText('Cancelled and read-only')).toBeOnTheScreen();
 });
 
 it('restores a cancelled meeting', async () => {
@@ -131,9 +151,9 @@ it('adds the newer tasks of the previous meeting', async () => {
   const { server, meeting } = await renderMeeting({ newerTaskCount: 2 });
   server.on('post', `${MEETING_ROUTE}/carried-tasks`, () => ({ ...meeting, newerTaskCount: 0 }));
 
-  await pressButton('Add 2 newer tasks');
+  await pressButton('Add to agenda');
 
-  expect(screen.queryByText('Add 2 newer tasks')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Add to agenda')).not.toBeOnTheScreen();
 });
 
 it('shows the decisions of the previous meeting in one tap', async () => {

@@ -21,6 +21,7 @@ test('a board meeting’s agenda', async ({ page }) => {
   await page.getByRole('button', { name: 'Paste a list' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'agenda-end');
   await goOffline(page);
+  await page.getByRole('textbox', { name: 'Add an item' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'agenda-offline');
 });
 

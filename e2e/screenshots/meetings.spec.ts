@@ -8,9 +8,10 @@ import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createMeeting, selectMeetingAction } from '../support/meetings';
 import { addTaskNote } from '../support/notes';
-import { goOffline } from '../support/offline';
+import { goOffline, goOnline } from '../support/offline';
 
 const LIST_URL = '**/api/v1/meetings?*';
+const MEETING_URL = /\/api\/v1\/meetings\/[^/]+$/;
 const PARTICIPANTS = [
   { email: 'sam.lind@test.example', name: 'Sam Lind' },
   { email: 'priya.nair@test.example', name: 'Priya Nair' },
@@ -78,6 +79,34 @@ test('the meeting form', async ({ page }) => {
   await captureWithText(page, 'Follow up which meeting?', 'meeting-form-previous');
 });
 
+test('the meeting form while saving and offline', async ({ page }) => {
+  await signIn(page, await createAccount());
+  await clickButton(page, 'New meeting');
+  await page.getByLabel('Title').fill('February board meeting');
+  await goOffline(page);
+  await captureWithText(page, 'Needs a connection', 'meeting-form-offline');
+  await goOnline(page);
+  await page.route('**/api/v1/meetings', () => undefined);
+  await clickButton(page, 'Save meeting');
+  await captureScreen(page, 'meeting-form-saving');
+});
+
+test('a meeting while loading and failed', async ({ page }) => {
+  const account = await createAccount();
+  await createMeeting(account);
+  await page.route(MEETING_URL, () => undefined);
+  await signIn(page, account);
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await captureWithText(page, 'No past meetings', 'meetings-past-empty');
+  await page.getByRole('radio', { name: 'Upcoming' }).click();
+  await clickButton(page, /Board meeting/);
+  await captureScreen(page, 'meeting-loading');
+  await page.route(MEETING_URL, (route) => route.abort());
+  await page.reload();
+  await clickButton(page, /Board meeting/);
+  await captureWithText(page, 'This didn’t load', 'meeting-error');
+});
+
 test('a meeting and its follow-up', async ({ page }) => {
   const account = await createAccount();
   const previous = await createMeeting(account, {
@@ -119,7 +148,7 @@ test('a meeting and its follow-up', async ({ page }) => {
   await page.getByRole('tab', { name: /Notes/ }).click();
   await page.waitForResponse(/api\/v1\/meetings\//);
   await page.getByRole('tab', { name: /Agenda/ }).click();
-  await captureWithText(page, 'Add 1 newer task', 'meeting-follow-up');
+  await captureWithText(page, '1 more task is open', 'meeting-follow-up');
   await clickButton(page, 'Previous meeting');
   await captureWithText(page, 'Budget freeze', 'meeting-previous-decisions');
 });
@@ -140,8 +169,11 @@ test('a meeting with long text that is cancelled and deleted', async ({ page }) 
   await selectMeetingAction(page, 'Cancel meeting');
   await captureWithText(page, 'Keep meeting', 'meeting-cancel-dialog');
   await clickButton(page, 'Cancel meeting');
-  await captureWithText(page, 'cancelled and read-only', 'meeting-cancelled');
+  await captureWithText(page, 'Cancelled and read-only', 'meeting-cancelled');
+  await page.getByRole('tab', { name: /Files/ }).click();
+  await captureWithText(page, 'No files yet', 'files-read-only');
   await page.getByRole('tab', { name: /Notes/ }).click();
+  await captureWithText(page, 'No notes were taken', 'notes-read-only-empty');
   await account.api.DELETE('/meetings/{meetingId}', {
     params: { path: { meetingId: meeting.id } },
   });

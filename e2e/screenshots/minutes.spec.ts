@@ -13,7 +13,7 @@ import {
 } from '../support/accounts';
 import { captureScreen, captureWithText, SCREENSHOT_DIRECTORY } from '../support/capture-screen';
 import { clickButton } from '../support/controls';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
 import { createMeeting, getMeetingOptions, openMeeting } from '../support/meetings';
 import { buildCarriedMotion, deferItem, openMeetingNotes } from '../support/minutes';
@@ -36,7 +36,9 @@ async function createTrustMeeting() {
     title: 'January board meeting',
     location: 'Library, room 2',
     participants: [{ email: sam.email }, priya, olena],
-    agendaItems: ['Treasurer’s report', 'Spring fair', 'Car park'].map((title) => ({ title })),
+    agendaItems: ['Treasurer’s report', 'Spring fair', 'Car park', 'Publicity'].map((title) => ({
+      title,
+    })),
   });
   const dueDate = getRelativeDate(4);
   await addItemNotes(organizer, meeting, 'Treasurer’s report', [
@@ -51,6 +53,8 @@ async function createTrustMeeting() {
   await addItemNotes(organizer, meeting, 'Spring fair', [
     { kind: 'decision', text: 'The fair will be on 24 April.' },
     { kind: 'task', text: 'Book the hall', ownerEmail: sam.email, dueDate },
+  ]);
+  await addItemNotes(organizer, meeting, 'Publicity', [
     { kind: 'task', text: 'Design the poster', ownerEmail: olena.email },
   ]);
   await deferItem(organizer, meeting, 'Car park');
@@ -115,6 +119,8 @@ test('finishing and sending', async ({ page }) => {
   await captureWithText(page, 'Sent to 4 people', 'minutes-deliveries');
   await clickButton(page, 'Done');
   await captureWithText(page, 'Schedule follow-up', 'minutes-sent');
+  await clickButton(page, 'Back');
+  await captureWithText(page, 'Minutes sent', 'meeting-minutes-sent');
 
   const { html } = await waitForEmail(priya.email, /^Minutes/);
   await page.goto('about:blank');
@@ -143,6 +149,12 @@ test('delivery problems and updated minutes', async ({ page }) => {
   await captureWithText(page, 'Send updated minutes', 'minutes-changed');
   await clickButton(page, 'More actions');
   await captureWithText(page, 'Version 1', 'minutes-menu');
+  await clickButton(page, /Version 1/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureWithText(page, /^Sent /, 'minutes-version');
+  await clickButton(page, 'Back');
+  await goOffline(page);
+  await captureWithText(page, 'Needs a connection', 'minutes-organizer-offline');
 });
 
 test('a participant’s states', async ({ page }) => {

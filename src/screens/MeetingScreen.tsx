@@ -46,14 +46,14 @@ export function MeetingScreen({ route, navigation }: StackScreenProps<'Meeting'>
     <Screen avoidsKeyboard>
       <HeaderBar
         title={isCompact ? meeting.title : undefined}
-        titleLineCount={1}
+        titleAlign="start"
         actions={
           <>
             <FinishMeetingButton
               meeting={meeting}
               variant={segment === 'notes' ? 'soft' : 'text'}
             />
-            {segment === 'agenda' && <AgendaExportButton meeting={meeting} />}
+            {segment === 'agenda' && !isCompact && <AgendaExportButton meeting={meeting} />}
             <IconButton
               icon="more-horiz"
               label={t('common:moreActions')}

@@ -89,6 +89,11 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
     );
   }
 
+  function getEmptyMessage(): string {
+    if (meeting.status === 'cancelled') return t('empty.cancelled');
+    return t(canEdit ? 'empty.organizer' : 'empty.readOnly');
+  }
+
   function handleTakeNotes() {
     editor.finishEdit();
     onTakeNotes();
@@ -113,7 +118,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
               <EmptyState
                 icon="format-list-numbered"
                 title={t('empty.title')}
-                message={t(canEdit ? 'empty.organizer' : 'empty.readOnly')}
+                message={getEmptyMessage()}
                 action={isEditable ? templateAction : undefined}
               />
             )}

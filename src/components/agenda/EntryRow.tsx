@@ -84,7 +84,9 @@ export function EntryRow(props: EntryRowProps) {
               />
             )}
           </View>
-          {isBlank && !disabledReason && secondaryAction}
+          {isBlank && !disabledReason && (
+            <View style={styles.secondaryAction}>{secondaryAction}</View>
+          )}
         </View>
       </Field>
     </View>
@@ -103,6 +105,8 @@ const useStyles = createStyles(({ spacing, sizes, fontScale }) => ({
     minHeight: sizes.row,
   },
   input: { flex: 1 },
+  // When it wraps, its icon lines up with the entry's.
+  secondaryAction: { marginLeft: -6 },
   idlePlaceholder: { fontWeight: FONT_WEIGHTS.semibold },
   withMessage: { paddingBottom: spacing.md },
 }));

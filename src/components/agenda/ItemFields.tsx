@@ -72,7 +72,7 @@ export function ItemFields({
             selectTextOnFocus
             style={styles.minutesInput}
             trailing={
-              <AppText variant="label" color="textMuted" style={styles.unit}>
+              <AppText color="textMuted" style={styles.unit}>
                 {t('item.minutesUnit')}
               </AppText>
             }
@@ -87,7 +87,7 @@ const useStyles = createStyles(({ spacing, fontScale }) => ({
   fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
   fullWidth: { width: '100%' },
   growing: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * fontScale },
-  minutes: { width: 92 * fontScale },
+  minutes: { width: 96 * fontScale },
   minutesInput: { paddingRight: spacing.xs, textAlign: 'right' },
   unit: { paddingRight: spacing.md },
 }));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
@@ -32,11 +33,11 @@ export function ProposalSection({ meeting, onFocusChange }: ProposalSectionProps
 
   const visibleProposals = isExpanded ? proposals : proposals.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <>
+    <View style={isOrganizer && { marginTop: spacing.xs, marginBottom: spacing.md }}>
       {hasProposals && (
         <SectionLabel>{t(isOrganizer ? 'proposals.received' : 'proposals.own')}</SectionLabel>
       )}
-      <Card edgeColor="border" style={isOrganizer && { marginBottom: spacing.md }}>
+      <Card edgeColor="border">
         {visibleProposals.map((proposal, index) => (
           <ProposalRow
             key={proposal.id}
@@ -58,6 +59,6 @@ export function ProposalSection({ meeting, onFocusChange }: ProposalSectionProps
           <ProposalComposer meeting={meeting} onFocusChange={onFocusChange} />
         )}
       </Card>
-    </>
+    </View>
   );
 }

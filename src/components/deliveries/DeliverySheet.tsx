@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { getDeliveriesResource, retryDelivery, skipDelivery } from '@/api/deliveries';
 import type { Schemas } from '@/api/types';
@@ -18,6 +18,7 @@ import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useDeliveries } from '@/hooks/use-deliveries';
+import { createStyles } from '@/hooks/use-theme';
 import { sortDeliveries } from '@/utils/deliveries';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
 
@@ -31,6 +32,7 @@ interface DeliverySheetProps extends ModalProps {
 
 /** The progress and the result for each recipient of the meeting's latest emails of one kind. */
 export function DeliverySheet({ meetingId, kind, ...modalProps }: DeliverySheetProps) {
+  const styles = useStyles();
   const { t } = useTranslation(['minutes', 'common', 'accounts']);
   const client = useApiClient();
   const snapshots = useSnapshots();
@@ -83,7 +85,7 @@ export function DeliverySheet({ meetingId, kind, ...modalProps }: DeliverySheetP
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           summary && summary.status !== 'sent' && summary.status !== 'skipped' ? (
-            <AppText variant="label" color="textMuted">
+            <AppText variant="label" color="textMuted" style={styles.hint}>
               {t(`deliveries.hint.${isOnline ? summary.status : 'offline'}`)}
             </AppText>
           ) : null
@@ -114,4 +116,7 @@ export function DeliverySheet({ meetingId, kind, ...modalProps }: DeliverySheetP
   );
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 0 } });
+const useStyles = createStyles(({ spacing }) => ({
+  list: { flexGrow: 0 },
+  hint: { paddingBottom: spacing.sm },
+}));

@@ -7,9 +7,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import type { StackNavigation } from '@/navigation/types';
+
+import { MeetingSkeleton } from './MeetingSkeleton';
 
 interface MeetingFallbackProps {
   readonly error?: ApiError;
@@ -26,7 +27,7 @@ export function MeetingFallback({ error, onRetry }: MeetingFallbackProps) {
     <Screen>
       <HeaderBar />
       <ScrollView contentContainerStyle={contentStyle}>
-        {!error && <Skeleton rowCounts={[1, 4]} />}
+        {!error && <MeetingSkeleton />}
         {error && !isGone && <ErrorState error={error} onRetry={onRetry} />}
         {isGone && (
           <EmptyState

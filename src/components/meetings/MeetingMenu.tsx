@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { SHARE_ICON } from '@/components/minutes/ExportButton';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
@@ -14,7 +15,9 @@ interface MeetingMenuProps extends ModalProps {
   readonly meeting: Schemas['Meeting'];
   /** The menu then also offers what the large header does. */
   readonly isHeaderCompact: boolean;
-  readonly onOpenSheet: (name: 'details' | 'people' | 'previous' | 'template' | 'handOver') => void;
+  readonly onOpenSheet: (
+    name: 'details' | 'people' | 'previous' | 'export' | 'template' | 'handOver',
+  ) => void;
 }
 
 export function MeetingMenu({
@@ -34,6 +37,7 @@ export function MeetingMenu({
     ...useMeetingShortcuts(meeting, () => onOpenSheet('previous')),
     { label: t('fields.participants'), icon: 'group', onPress: () => onOpenSheet('people') },
     { label: t('details.title'), icon: 'notes', onPress: () => onOpenSheet('details') },
+    { label: t('menu.exportAgenda'), icon: SHARE_ICON, onPress: () => onOpenSheet('export') },
   ];
 
   return (

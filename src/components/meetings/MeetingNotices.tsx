@@ -53,8 +53,8 @@ export function MeetingNotices({ meeting, segment }: MeetingNoticesProps) {
         <Banner
           tone="accent"
           icon="playlist-add"
-          message={t('chain.newerTasks')}
-          action={{ label: t('chain.addNewerTasks', { count }), onPress: carryTasks.run }}
+          message={t('chain.newerTasks', { count })}
+          action={{ label: t('chain.addNewerTasks'), onPress: carryTasks.run }}
           style={styles.notice}
         />
       )}

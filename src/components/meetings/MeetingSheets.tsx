@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import { AgendaExportSheet } from '@/components/announcements/AgendaExportSheet';
 import { AttendanceSheet } from '@/components/minutes/AttendanceSheet';
 import { HandOverSheet } from '@/components/team/HandOverSheet';
 import { SaveAsTemplateDialog } from '@/components/templates/SaveAsTemplateDialog';
@@ -9,7 +10,7 @@ import { PeopleSheet } from './PeopleSheet';
 import { PreviousMeetingSheet } from './PreviousMeetingSheet';
 
 export type MeetingSheetName =
-  'menu' | 'details' | 'people' | 'attendance' | 'previous' | 'template' | 'handOver';
+  'menu' | 'details' | 'people' | 'attendance' | 'previous' | 'export' | 'template' | 'handOver';
 
 interface MeetingSheetsProps {
   readonly meeting: Schemas['Meeting'];
@@ -44,6 +45,7 @@ export function MeetingSheets({
         {...getModalProps('people')}
       />
       {meeting.canEdit && <AttendanceSheet meeting={meeting} {...getModalProps('attendance')} />}
+      <AgendaExportSheet meetingId={meeting.id} {...getModalProps('export')} />
       <SaveAsTemplateDialog meeting={meeting} {...getModalProps('template')} />
       {meeting.canEdit && <HandOverSheet meeting={meeting} {...getModalProps('handOver')} />}
       {meeting.previousMeeting && (

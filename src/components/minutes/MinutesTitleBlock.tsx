@@ -87,5 +87,5 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     backgroundColor: colors.background,
   },
   summaryHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  editButton: { margin: -spacing.md },
+  editButton: { marginVertical: -spacing.md, marginRight: -spacing.sm },
 }));

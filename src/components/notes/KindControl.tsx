@@ -49,7 +49,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   notice: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.accentSoft,
   },

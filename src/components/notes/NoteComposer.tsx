@@ -10,6 +10,7 @@ import { MAX_NOTE_LENGTH, MAX_NOTES } from '@/constants/limits';
 import { useNoteDraft } from '@/hooks/notes/use-note-draft';
 import { useTaskParser } from '@/hooks/notes/use-task-parser';
 import { useLengthError } from '@/hooks/use-length-error';
+import { useScaledWindow } from '@/hooks/use-scaled-window';
 import type { NewNote } from '@/sync/note-mutations';
 import { joinDetails } from '@/utils/formatters';
 import { removeLabel, resolveTask, type NoteDraft } from '@/utils/notes/note-draft';
@@ -24,6 +25,8 @@ import { TaskSuggestion } from './TaskSuggestion';
 
 // Keeps the placeholder on one line at the default text size.
 const MAX_PLACEHOLDER_TITLE_LENGTH = 20;
+// In a narrower scaled window the placeholder would wrap, so the caption names the item instead.
+const MIN_WIDTH_FOR_PLACEHOLDER = 360;
 
 interface NoteComposerProps {
   readonly meetingId: string;
@@ -48,6 +51,7 @@ export const NoteComposer = memo(function NoteComposer({
   onWrite,
 }: NoteComposerProps) {
   const { t } = useTranslation('notes');
+  const hasPlaceholder = useScaledWindow().width >= MIN_WIDTH_FOR_PLACEHOLDER;
   const { draft, changeDraft, submitDraft } = useNoteDraft(meetingId);
   const { text, kind, isPrivate, motion = null } = draft;
   const [cursorIndex, setCursorIndex] = useState(text.length);
@@ -127,8 +131,8 @@ export const NoteComposer = memo(function NoteComposer({
           autoFocus={autoFocus}
           label={t('kind.note')}
           accessibilityHint={t(`placeholder.${kind}`, { title })}
-          placeholder={t(`placeholder.${kind}`, { title: shortTitle })}
-          caption={text === '' ? undefined : caption}
+          placeholder={hasPlaceholder ? t(`placeholder.${kind}`, { title: shortTitle }) : undefined}
+          caption={text === '' && hasPlaceholder ? undefined : caption}
           sendLabel={t('addNote')}
           value={text}
           submitBehavior="submit"

@@ -38,6 +38,17 @@ export const SectionHeading = memo(function SectionHeading({
   const detail = item?.presenter ?? (item?.minutes ? formatDuration(item.minutes) : null);
   const style = [styles.heading, !isCollapsed && styles.ruled];
 
+  function renderStatus() {
+    if (item?.isDeferred) return <Badge tone="task" label={t('agenda:defer.badge')} />;
+    if (timer) return <TimerBadge timer={timer} plannedMinutes={item?.minutes} {...meetingTimes} />;
+    if (!detail) return null;
+    return (
+      <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>
+        {detail}
+      </AppText>
+    );
+  }
+
   const content = (
     <>
       <AppText
@@ -48,13 +59,7 @@ export const SectionHeading = memo(function SectionHeading({
       >
         {title}
       </AppText>
-      {item?.isDeferred && <Badge tone="task" label={t('agenda:defer.badge')} />}
-      {timer && <TimerBadge timer={timer} plannedMinutes={item?.minutes} {...meetingTimes} />}
-      {!timer && detail && (
-        <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>
-          {detail}
-        </AppText>
-      )}
+      {renderStatus()}
     </>
   );
 

@@ -72,7 +72,7 @@ export function Button({
           variant={isCompact ? 'label' : 'body'}
           weight="semibold"
           color={textColor}
-          align="center"
+          align={icon && !fill ? 'auto' : 'center'}
           style={styles.label}
         >
           {label}

@@ -17,14 +17,15 @@ const MAX_FONT_MULTIPLIER = 1.3;
 
 interface HeaderBarProps {
   readonly title?: string;
-  readonly titleLineCount?: 1 | 2;
+  /** 'start' gives a long title one line beside wide actions, where it cannot be centred. */
+  readonly titleAlign?: 'center' | 'start';
   readonly leading?: 'back' | 'close' | 'cancel';
   readonly actions?: ReactNode;
 }
 
 export function HeaderBar({
   title,
-  titleLineCount = 2,
+  titleAlign = 'center',
   leading = 'back',
   actions,
 }: HeaderBarProps) {
@@ -33,6 +34,7 @@ export function HeaderBar({
   const navigation = useNavigation();
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [actionsWidth, setActionsWidth] = useState(0);
+  const isCentered = titleAlign === 'center';
 
   return (
     <View style={styles.bar}>
@@ -53,13 +55,15 @@ export function HeaderBar({
       </View>
       <View style={styles.center}>
         {/* The spacers centre the title in the window, and collapse first when it is long. */}
-        <View style={[styles.spacer, { width: Math.max(0, actionsWidth - leadingWidth) }]} />
+        {isCentered && (
+          <View style={[styles.spacer, { width: Math.max(0, actionsWidth - leadingWidth) }]} />
+        )}
         {title ? (
           <AppText
             role="heading"
             weight="semibold"
-            align="center"
-            numberOfLines={titleLineCount}
+            align={isCentered ? 'center' : 'auto'}
+            numberOfLines={isCentered ? 2 : 1}
             maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
             style={styles.title}
           >

@@ -23,6 +23,7 @@ export function Sheet({ title, children, footer, isScrollable = true, ...modalPr
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const contentStyle = [styles.content, Boolean(footer) && styles.aboveFooter];
   return (
     <BaseModal label={title} placement="bottom" {...modalProps}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
@@ -44,9 +45,9 @@ export function Sheet({ title, children, footer, isScrollable = true, ...modalPr
           />
         </View>
         {isScrollable ? (
-          <ModalScrollView contentContainerStyle={styles.content}>{children}</ModalScrollView>
+          <ModalScrollView contentContainerStyle={contentStyle}>{children}</ModalScrollView>
         ) : (
-          <View style={[styles.content, styles.shrinking]}>{children}</View>
+          <View style={[contentStyle, styles.shrinking]}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
@@ -59,7 +60,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    marginTop: spacing.xl,
+    marginTop: spacing.xs,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
@@ -70,8 +71,9 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     padding: spacing.sm,
     paddingLeft: spacing.screen,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  aboveFooter: { paddingBottom: spacing.xs },
   shrinking: { flexShrink: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 
-import { createStyles } from '@/hooks/use-theme';
+import { createStyles, useTheme } from '@/hooks/use-theme';
 
 import { Card } from './Card';
 import { Row } from './Row';
@@ -9,11 +9,14 @@ import { Row } from './Row';
 interface SkeletonLineProps {
   readonly width: DimensionValue;
   readonly height?: number;
+  /** Use 'border' on the screen's background. */
+  readonly color?: 'divider' | 'border';
 }
 
-export function SkeletonLine({ width, height = 12 }: SkeletonLineProps) {
+export function SkeletonLine({ width, height = 12, color = 'divider' }: SkeletonLineProps) {
   const styles = useStyles();
-  return <View style={[styles.line, { width, height }]} />;
+  const { colors } = useTheme();
+  return <View style={[styles.line, { width, height, backgroundColor: colors[color] }]} />;
 }
 
 interface SkeletonProps {
@@ -51,7 +54,7 @@ export function Skeleton({ rowCounts = [2, 1, 1], hasHeaders = true }: SkeletonP
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii }) => ({
+const useStyles = createStyles(({ spacing, radii }) => ({
   cards: { gap: spacing.cardGap },
-  line: { marginVertical: spacing.xs, borderRadius: radii.badge, backgroundColor: colors.divider },
+  line: { marginVertical: spacing.xs, borderRadius: radii.badge },
 }));

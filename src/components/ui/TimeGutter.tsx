@@ -43,5 +43,6 @@ export function TimeGutter({ time, duration }: TimeGutterProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  gutter: { paddingVertical: spacing.sm },
+  // Level with the first line of a title that wraps.
+  gutter: { alignSelf: 'flex-start', paddingTop: spacing.md, paddingBottom: spacing.sm },
 }));

@@ -20,11 +20,12 @@ export function useMeetingShortcuts(meeting: Schemas['Meeting'], openPreviousMee
     onPress: () => navigation.push('Meeting', { meetingId: id }),
   }));
   return [
-    meeting.videoLink !== null && {
-      icon: 'videocam' as const,
-      label: t('details.join'),
-      onPress: joinCall,
-    },
+    meeting.videoLink !== null &&
+      meeting.status !== 'cancelled' && {
+        icon: 'videocam' as const,
+        label: t('details.join'),
+        onPress: joinCall,
+      },
     meeting.previousMeeting !== null && {
       icon: 'history' as const,
       label: t('chain.previous'),

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TemplatePicker } from '@/components/templates/TemplatePicker';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +10,7 @@ import { Field } from '@/components/ui/Field';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { MeetingFormState } from '@/hooks/meetings/use-meeting-form';
+import { createStyles } from '@/hooks/use-theme';
 import { joinDetails } from '@/utils/formatters';
 import { applyFollowUp, applyTemplate } from '@/utils/meeting-form/prefill';
 import type { AgendaSource } from '@/utils/meeting-form/values';
@@ -20,6 +22,7 @@ const SOURCE_KINDS = ['blank', 'template', 'followUp'] as const;
 const PREVIEWED_ITEM_COUNT = 4;
 
 export function AgendaSourceField({ form }: { readonly form: MeetingFormState }) {
+  const styles = useStyles();
   const { t } = useTranslation(['meetings', 'calendar', 'common']);
   const [pickerKind, setPickerKind] = useState<AgendaSource['kind'] | null>(null);
   const { values, context, setValues, setFields } = form;
@@ -27,20 +30,22 @@ export function AgendaSourceField({ form }: { readonly form: MeetingFormState })
   const closePicker = () => setPickerKind(null);
 
   return (
-    <Field label={t('source.label')}>
-      <ChipRow isWrapping label={t('source.label')}>
-        {SOURCE_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            label={t(`source.${kind}`)}
-            icon={kind === source.kind ? 'check' : undefined}
-            isSelected={kind === source.kind}
-            onPress={() =>
-              kind === 'blank' ? setFields({ source: { kind } }) : setPickerKind(kind)
-            }
-          />
-        ))}
-      </ChipRow>
+    <View style={styles.section}>
+      <Field label={t('source.label')}>
+        <ChipRow isWrapping label={t('source.label')}>
+          {SOURCE_KINDS.map((kind) => (
+            <Chip
+              key={kind}
+              label={t(`source.${kind}`)}
+              icon={kind === source.kind ? 'check' : undefined}
+              isSelected={kind === source.kind}
+              onPress={() =>
+                kind === 'blank' ? setFields({ source: { kind } }) : setPickerKind(kind)
+              }
+            />
+          ))}
+        </ChipRow>
+      </Field>
       {source.kind === 'template' && (
         <AppText variant="caption" color="textMuted">
           {joinDetails([
@@ -79,6 +84,10 @@ export function AgendaSourceField({ form }: { readonly form: MeetingFormState })
         selectedId={source.kind === 'followUp' ? source.previous.id : undefined}
         onSelect={(previous) => setValues((current) => applyFollowUp(current, previous, context))}
       />
-    </Field>
+    </View>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  section: { gap: spacing.md },
+}));

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Schemas } from '@/api/types';
 import { DayCardRow } from '@/components/meetings/DayCardRow';
@@ -10,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { TimeGutter } from '@/components/ui/TimeGutter';
-import { createStyles } from '@/hooks/use-theme';
+import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { CalendarOccurrence } from '@/services/types';
 import { findImportedMeeting } from '@/utils/meetings/calendar-imports';
 import { buildDayRows } from '@/utils/meetings/day-rows';
@@ -33,6 +34,8 @@ export function CalendarEventSheet({
 }: CalendarEventSheetProps) {
   const styles = useStyles();
   const { t } = useTranslation('calendar');
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
   const rows = useMemo(
     () =>
       buildDayRows(
@@ -53,8 +56,8 @@ export function CalendarEventSheet({
     >
       <FlatList
         data={rows}
-        style={styles.list}
-        contentContainerStyle={styles.content}
+        style={[styles.list, { marginBottom: -(insets.bottom + spacing.md) }]}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
         keyExtractor={({ item }) => item.id}
         renderItem={({ item: { item, ...dayProps } }) => (
           <DayCardRow {...dayProps}>
@@ -85,7 +88,7 @@ export function CalendarEventSheet({
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  // The cards need the screen's background to stand out from the sheet.
+  // The cards need the screen's background to stand out, so the list covers the sheet's padding.
   list: { flexGrow: 0, marginHorizontal: -spacing.screen, backgroundColor: colors.background },
   content: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 }));

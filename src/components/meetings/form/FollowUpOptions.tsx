@@ -36,18 +36,6 @@ export function FollowUpOptions({ form, source }: FollowUpOptionsProps) {
           deferredCount > 0 && t('followUp.deferred', { count: deferredCount }),
         ])}
       </AppText>
-      {previous.startsAt && !values.calendarImport && (
-        <ChipRow isWrapping label={t('followUp.dates')}>
-          {listFollowUpDates(previous.startsAt).map(({ interval, startsAt }) => (
-            <Chip
-              key={interval}
-              label={t(`followUp.${interval}`)}
-              isSelected={startsAt === values.startsAt}
-              onPress={() => setValues((current) => applyStart(current, startsAt, context.locale))}
-            />
-          ))}
-        </ChipRow>
-      )}
       <SettingsGroup>
         {items.length > 0 && (
           <SwitchRow
@@ -63,6 +51,18 @@ export function FollowUpOptions({ form, source }: FollowUpOptionsProps) {
           onChange={(approvesMinutes) => setFields({ source: { ...source, approvesMinutes } })}
         />
       </SettingsGroup>
+      {previous.startsAt && !values.calendarImport && (
+        <ChipRow isWrapping label={t('followUp.dates')}>
+          {listFollowUpDates(previous.startsAt).map(({ interval, startsAt }) => (
+            <Chip
+              key={interval}
+              label={t(`followUp.${interval}`)}
+              isSelected={startsAt === values.startsAt}
+              onPress={() => setValues((current) => applyStart(current, startsAt, context.locale))}
+            />
+          ))}
+        </ChipRow>
+      )}
     </>
   );
 }
