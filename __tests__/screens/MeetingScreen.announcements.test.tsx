@@ -92,7 +92,7 @@ describe('Send agenda', () => {
 
     await pressButton(/^Duration/);
 
-    expect(await screen.findByLabelText('Or enter the minutes')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Duration in minutes')).toBeOnTheScreen();
   });
 
   it('repeats the batch id after a lost response', async () => {
