@@ -12,7 +12,7 @@ from minutebook.deliveries.schemas import DeliveryKind
 from minutebook.deliveries.service import build_deduplication_key, can_correct_address
 from minutebook.mail.handlers import HANDLERS
 from minutebook.mail.models import Email, EmailStatus
-from minutebook.mail.outbox import require_recipient_allowance
+from minutebook.mail.outbox import RECIPIENT_LIMIT_WINDOW, require_recipient_allowance
 from minutebook.meetings.models import Meeting
 from minutebook.meetings.participants import update_participant
 from minutebook.meetings.permissions import require_not_cancelled
@@ -34,8 +34,14 @@ def lock_delivery(meeting_id: UUID, delivery_id: UUID) -> Email:
     return email
 
 
-def retry_delivery(email: Email) -> None:
-    """Make the email due now, unless it was sent or a worker is sending it."""
+def retry_delivery(email: Email, meeting: Meeting, address: str | None, organizer: User) -> None:
+    """Make the email due now, at address if given, unless it was sent or a worker is sending it."""
+    has_ended = email.status in (EmailStatus.FAILED, EmailStatus.SKIPPED)
+    is_counted = email.created_at > get_current_time() - RECIPIENT_LIMIT_WINDOW
+    if address:
+        correct_address(email, meeting, address, organizer)
+    elif has_ended and not is_counted:
+        charge_recipient_limit(email, organizer)
     if email.status == EmailStatus.SENT:
         return
     email.status = EmailStatus.PENDING
@@ -53,13 +59,13 @@ def correct_address(email: Email, meeting: Meeting, address: str, organizer: Use
     if participant is None or not can_correct_address(email, participant):
         raise ApiError(409, "conflict", f"The address of delivery_id={email.id} cannot be changed")
     update_participant(participant, {"email": address}, organizer)
-    count_failed_recipient(email, organizer)
+    charge_recipient_limit(email, organizer)
     email.recipient = address
     email.deduplication_key = build_deduplication_key(meeting, email.payload["batch_id"], address)
 
 
-def count_failed_recipient(email: Email, organizer: User) -> None:
-    """Keep a row for the failed address, so that each correction counts as one more recipient."""
+def charge_recipient_limit(email: Email, organizer: User) -> None:
+    """Add a row for the undelivered attempt, so that the next one counts as one more recipient."""
     require_recipient_allowance(organizer, 1)
     db.session.add(
         Email(

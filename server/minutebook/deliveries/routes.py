@@ -33,9 +33,7 @@ def retry_delivery(meeting_id: UUID, delivery_id: UUID, body: JsonObject) -> Jso
     email = recovery.lock_delivery(meeting_id, delivery_id)
     user = get_current_user()
     meeting = lock_organized_meeting(meeting_id, user)
-    if body["email"]:
-        recovery.correct_address(email, meeting, body["email"], user)
-    recovery.retry_delivery(email)
+    recovery.retry_delivery(email, meeting, body["email"], user)
     return describe_latest_batch(meeting, email.kind)
 
 

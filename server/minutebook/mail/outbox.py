@@ -15,6 +15,7 @@ from minutebook.core.locks import acquire_advisory_lock
 from minutebook.mail.models import Email, EmailKind, EmailStatus
 
 DAILY_RECIPIENT_LIMITS = {Plan.FREE: 50, Plan.TRIAL: 300, Plan.PRO: 3000}
+RECIPIENT_LIMIT_WINDOW = timedelta(days=1)
 
 # Someone is waiting for a code; nobody is waiting for a reminder.
 PRIORITIES = {EmailKind.VERIFICATION_CODE: 0, EmailKind.REMINDER: 2}
@@ -48,7 +49,7 @@ def queue_email(
 
 def count_remaining_recipients(user: User) -> int:
     """Return how many more emails user may cause, given those of the last 24 hours."""
-    window_start = get_current_time() - timedelta(days=1)
+    window_start = get_current_time() - RECIPIENT_LIMIT_WINDOW
     used_count = count_rows(Email, Email.caused_by_id == user.id, Email.created_at > window_start)
     return max(0, DAILY_RECIPIENT_LIMITS[user.plan] - used_count)
 

@@ -8,6 +8,7 @@ from minutebook.core.clock import get_current_time
 from minutebook.core.counting import count_rows
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
+from minutebook.core.locks import acquire_advisory_lock
 from minutebook.core.merge import clamp_to_database_time, merge_fields
 from minutebook.meetings.models import Meeting
 from minutebook.notes import note_tasks
@@ -84,6 +85,8 @@ def delete_note(note: Note, task_action: TaskAction, user: User) -> None:
 
 
 def require_note_capacity(meeting: Meeting, user: User) -> None:
+    # Locking the meeting's row instead would make every note wait for the organizer's writes.
+    acquire_advisory_lock(f"notes:{meeting.id}")
     # Other users' private notes are not counted, so that the limit reveals nothing about them.
     note_count = count_rows(Note, Note.meeting_id == meeting.id, is_note_visible(user.id))
     if note_count >= MAX_NOTES:

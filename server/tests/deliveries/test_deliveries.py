@@ -1,9 +1,11 @@
+from datetime import timedelta
+
 import pytest
 
 from minutebook.accounts.models import Plan
 from minutebook.mail.delivery import claim_next_email
 from minutebook.mail.mailer import PermanentDeliveryError, TemporaryDeliveryError
-from minutebook.mail.outbox import DAILY_RECIPIENT_LIMITS
+from minutebook.mail.outbox import DAILY_RECIPIENT_LIMITS, count_remaining_recipients
 from tests.support.factories import create_meeting, create_task
 from tests.support.minutes import create_finished_meeting, list_deliveries, send_minutes
 from tests.support.outbox import spend_allowance
@@ -186,3 +188,27 @@ def test_each_corrected_address_counts_against_the_recipient_limit(
     response = organizer_client.post(f"{path}/retry", json={"email": "june@example.com"})
 
     assert response.json["error"]["code"] == "recipient_limit"
+
+
+@pytest.mark.parametrize(("age", "expected_status"), [(timedelta(), 200), (timedelta(days=2), 429)])
+def test_retry_counts_against_the_recipient_limit_unless_the_email_still_does(
+    organizer_client, deliver_with_error, clock, age, expected_status
+):
+    path = deliver_with_error(PermanentDeliveryError())
+    clock.shift(age)
+    spend_allowance(organizer_client.user, DAILY_RECIPIENT_LIMITS[Plan.PRO])
+
+    assert organizer_client.post(f"{path}/retry", json={}).status_code == expected_status
+
+
+@pytest.mark.parametrize("body", [{}, {"email": "june@example.com"}])
+def test_repeated_retry_of_an_old_email_counts_once(
+    organizer_client, deliver_with_error, clock, body
+):
+    path = deliver_with_error(PermanentDeliveryError())
+    clock.shift(timedelta(days=2))
+
+    for _ in range(2):
+        organizer_client.post(f"{path}/retry", json=body)
+
+    assert count_remaining_recipients(organizer_client.user) == DAILY_RECIPIENT_LIMITS[Plan.PRO] - 1
