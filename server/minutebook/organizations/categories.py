@@ -10,7 +10,7 @@ from minutebook.core.counting import count_rows
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
-from minutebook.organizations.models import Category, Department, Member, Project
+from minutebook.organizations.models import MAX_CATEGORIES, Category, Department, Member, Project
 from minutebook.organizations.permissions import is_admin
 from minutebook.organizations.schemas import CategoryKind
 from minutebook.tasks.models import Task
@@ -43,7 +43,11 @@ def get_category(member: Member, category_id: UUID) -> Category:
 
 
 def create_category(member: Member, kind: CategoryKind, name: str) -> Category:
-    category = MODELS_BY_KIND[kind](organization_id=member.organization_id)
+    model = MODELS_BY_KIND[kind]
+    if count_rows(model, model.organization_id == member.organization_id) >= MAX_CATEGORIES:
+        message = f"organization_id={member.organization_id} has {MAX_CATEGORIES} of kind={kind}"
+        raise ApiError(409, "category_limit", message)
+    category = model(organization_id=member.organization_id)
     rename_category(category, name)
     db.session.add(category)
     return category

@@ -5,12 +5,16 @@ from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from minutebook.accounts.models import User
+from minutebook.core.counting import count_rows
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.mail.models import EmailKind
 from minutebook.mail.outbox import queue_email, require_recipient_allowance
-from minutebook.organizations.models import Invitation, Member, Role
+from minutebook.organizations.models import MAX_MEMBERS, MAX_MEMBERSHIPS, Invitation, Member, Role
 from minutebook.organizations.permissions import lock_organization
+
+# Refusing further invitations would let strangers block an address, so only the list is bounded.
+MAX_LISTED_INVITATIONS = 100
 
 
 def list_sent_invitations(organization_id: UUID) -> Sequence[Invitation]:
@@ -19,8 +23,8 @@ def list_sent_invitations(organization_id: UUID) -> Sequence[Invitation]:
 
 
 def list_received_invitations(user: User) -> Sequence[Invitation]:
-    statement = select(Invitation).filter_by(email=user.email)
-    return db.session.scalars(statement.order_by(Invitation.created_at)).all()
+    statement = select(Invitation).filter_by(email=user.email).order_by(Invitation.created_at)
+    return db.session.scalars(statement.limit(MAX_LISTED_INVITATIONS)).all()
 
 
 def create_invitation(admin: Member, email: str) -> None:
@@ -40,9 +44,27 @@ def create_invitation(admin: Member, email: str) -> None:
         .returning(Invitation.id)
     )
     if invitation_id:
+        require_member_limit(admin.organization_id)
         require_recipient_allowance(admin.user, 1)
         payload = {"invitation_id": str(invitation_id)}
         queue_email(EmailKind.INVITATION, email, payload, caused_by=admin.user)
+
+
+def require_member_limit(organization_id: UUID) -> None:
+    member_count = sum(
+        count_rows(model, model.organization_id == organization_id)
+        for model in (Member, Invitation)
+    )
+    if member_count > MAX_MEMBERS:
+        raise ApiError(409, "member_limit", f"member_count={member_count} exceeds {MAX_MEMBERS}")
+
+
+def require_membership_capacity(user: User) -> None:
+    # The lock serializes the user's acceptances, so concurrent requests cannot exceed the limit.
+    db.session.refresh(user, with_for_update={"key_share": True})
+    if count_rows(Member, Member.user_id == user.id) >= MAX_MEMBERSHIPS:
+        message = f"user_id={user.id} has {MAX_MEMBERSHIPS} memberships"
+        raise ApiError(409, "organization_limit", message)
 
 
 def delete_invitation(invitation_id: UUID, is_visible: ColumnElement[bool]) -> UUID:
@@ -70,6 +92,7 @@ def accept_invitation(invitation_id: UUID, user: User) -> None:
     if invitation := db.session.get(Invitation, invitation_id):
         lock_organization(invitation.organization_id)
     organization_id = delete_invitation(invitation_id, Invitation.email == user.email)
+    require_membership_capacity(user)
     member = Member(organization_id=organization_id, user=user, role=Role.MEMBER)
     db.session.add(member)
     db.session.flush()

@@ -8,6 +8,13 @@ from minutebook.accounts.models import User
 from minutebook.core.database import Base, CreationTime, UuidPrimaryKey
 from minutebook.core.translation import Language
 
+# Per organization, including the unanswered invitations.
+MAX_MEMBERS = 500
+# Per organization, for projects and for departments.
+MAX_CATEGORIES = 500
+# Per user.
+MAX_MEMBERSHIPS = 100
+
 
 class Role(StrEnum):
     ADMIN = "admin"

@@ -111,12 +111,12 @@ def revoke_invitation(organization_id: UUID, invitation_id: UUID) -> JsonObject:
 @blueprint.get("/invitations")
 @api_operation(response=ReceivedInvitationListSchema)
 def list_invitations() -> JsonObject:
-    """List the invitations to the user's address, oldest first."""
+    """List the 100 oldest invitations to the user's address."""
     return {"items": invitations.list_received_invitations(get_current_user())}
 
 
 @blueprint.post("/invitations/<uuid:invitation_id>/accept")
-@api_operation(response=UserSchema, errors=[404])
+@api_operation(response=UserSchema, errors=[404, 409])
 def accept_invitation(invitation_id: UUID) -> User:
     """Join the organization and make it the user's current one."""
     user = get_current_user()
