@@ -5,7 +5,17 @@ from dataclasses import dataclass
 from typing import Any
 
 from itsdangerous import BadData, URLSafeSerializer
-from sqlalchemy import Integer, Select, SQLColumnExpression, Text, bindparam, cast, func, tuple_
+from sqlalchemy import (
+    Integer,
+    Select,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    cast,
+    func,
+    select,
+    tuple_,
+)
 
 from minutebook.core.config import get_settings
 from minutebook.core.database import JsonObject, db
@@ -28,9 +38,10 @@ def limit_to_page(statement: Rows, sort_keys: SortKeys, paging: Paging) -> Rows:
     """Restrict statement to the page's rows and one more, which shows that a next page exists."""
     if paging.has_cursor:
         position = tuple_(*sort_keys)
+        # A subquery parses its value once. A bare cast would parse it again for every row.
         boundary = tuple_(
             *(
-                cast(bindparam(f"cursor_{index}", type_=Text), key.type)
+                select(cast(bindparam(f"cursor_{index}", type_=Text), key.type)).scalar_subquery()
                 for index, key in enumerate(position.clauses)
             )
         )
