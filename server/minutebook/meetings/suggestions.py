@@ -17,30 +17,36 @@ MAX_CONTACTS = 1000
 def list_contacts(user: User) -> Sequence[RowMapping]:
     """The other participants of user's recent meetings, latest first, with their latest names."""
     meetings = (
-        select(Meeting.id, Meeting.created_at)
-        .where(Meeting.id.in_(select_visible_meeting_ids(user)))
-        .order_by(Meeting.created_at.desc())
+        select_visible_meeting_ids(user)
+        .add_columns(Participant.sequence_number)
+        .order_by(Participant.sequence_number.desc())
         .limit(RECENT_MEETING_COUNT)
         .subquery()
     )
-    names = func.array_agg(aggregate_order_by(Participant.name, meetings.c.created_at.desc()))
+    names = func.array_agg(aggregate_order_by(Participant.name, meetings.c.sequence_number.desc()))
     latest_name = names.filter(Participant.name.is_not(None))[1]
     statement = (
         select(Participant.email, func.coalesce(User.name, latest_name).label("name"))
-        .join(meetings, meetings.c.id == Participant.meeting_id)
+        .join(meetings, meetings.c.meeting_id == Participant.meeting_id)
         .outerjoin(User, User.email == Participant.email)
         .where(Participant.email != user.email)
         .group_by(Participant.email, User.name)
-        .order_by(func.max(meetings.c.created_at).desc(), Participant.email)
+        .order_by(func.max(meetings.c.sequence_number).desc(), Participant.email)
         .limit(MAX_CONTACTS)
     )
     return db.session.execute(statement).mappings().all()
 
 
-def list_imported_meetings(user: User) -> Sequence[Meeting]:
+def list_imported_meetings(user: User) -> Sequence[RowMapping]:
     """The meetings that user imported from a calendar and has not cancelled, latest first."""
     statement = (
-        select(Meeting)
+        select(
+            Meeting.id,
+            Meeting.title,
+            Meeting.starts_at,
+            Meeting.calendar_event_ref,
+            Meeting.calendar_series_ref,
+        )
         .where(
             Meeting.organizer_id == user.id,
             Meeting.calendar_event_ref.is_not(None),
@@ -49,4 +55,4 @@ def list_imported_meetings(user: User) -> Sequence[Meeting]:
         .order_by(Meeting.starts_at.desc().nulls_last())
         .limit(RECENT_MEETING_COUNT)
     )
-    return db.session.scalars(statement).all()
+    return db.session.execute(statement).mappings().all()
