@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, exists, func, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, exists, func, or_, select, union_all
 from sqlalchemy.orm import joinedload
 
 from minutebook.accounts.models import User
@@ -23,7 +23,7 @@ from minutebook.organizations.members import list_members, needs_successor
 from minutebook.organizations.models import Member
 from minutebook.organizations.queries import describe_member
 from minutebook.tasks.models import Task
-from minutebook.tasks.permissions import is_task_visible
+from minutebook.tasks.permissions import restrict_to_visible_tasks
 
 
 def has_other_account_holder(user: Viewer) -> ColumnElement[bool]:
@@ -52,12 +52,14 @@ def is_task_deleted(user: Viewer, meeting_ids: Select[UUID]) -> ColumnElement[bo
     )
     is_kept = or_(
         exists().where(User.email == Task.owner_email, User.id != user.id),
-        Task.creator_id.is_not(None) & (Task.creator_id != user.id),
         Task.meeting_id.is_not(None) & Task.meeting_id.not_in(meeting_ids),
         exists().where(CarriedTask.task_id == Task.id, CarriedTask.meeting_id.not_in(meeting_ids)),
         Task.is_standalone & has_teammate,
     )
-    return is_task_visible(user, ~is_kept)
+    # Another account sees every task that it created.
+    created_ids = select(Task.id).where(Task.creator_id == user.id, ~is_kept)
+    without_creator = select(Task.id).where(Task.creator_id.is_(None), ~is_kept)
+    return Task.id.in_(union_all(created_ids, restrict_to_visible_tasks(without_creator, user)))
 
 
 def is_own_private_note(user: Viewer) -> ColumnElement[bool]:
