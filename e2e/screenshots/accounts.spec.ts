@@ -1,8 +1,8 @@
 import { createAccount, createEmailAddress, signIn } from '../support/accounts';
-import { captureScreen } from '../support/capture-screen';
+import { captureEmail, captureScreen, captureWithText } from '../support/capture-screen';
 import { clickButton, fillFields } from '../support/controls';
 import { test } from '../support/fixtures';
-import { waitForEmail } from '../support/inbox';
+import { goOffline } from '../support/offline';
 
 test('sign in', async ({ page }) => {
   await page.goto('/');
@@ -13,6 +13,19 @@ test('sign in', async ({ page }) => {
   await clickButton(page, 'Sign in');
   await page.getByText('That email and password don’t match.').waitFor();
   await captureScreen(page, 'accounts-sign-in-error');
+});
+
+test('sign in while offline and while the request is pending', async ({ page }) => {
+  await page.goto('/');
+  await fillFields(page, { Email: 'ada@riverside.example', Password: 'long password' });
+  await goOffline(page);
+  await clickButton(page, 'Sign in');
+  await captureWithText(page, /Check your connection/, 'accounts-sign-in-offline');
+
+  await page.route('**/auth/sign-in', () => undefined);
+  await clickButton(page, 'Sign in');
+  await page.getByText(/Check your connection/).waitFor({ state: 'hidden' });
+  await captureScreen(page, 'accounts-sign-in-pending');
 });
 
 test('sign in after the session has ended', async ({ page }) => {
@@ -40,9 +53,7 @@ test('sign up', async ({ page }) => {
   await fillFields(page, { '6-digit code': '4821' });
   await captureScreen(page, 'accounts-sign-up-code');
 
-  await page.goto('about:blank');
-  await page.setContent((await waitForEmail(email)).html);
-  await captureScreen(page, 'accounts-email-code');
+  await captureEmail(page, email, /code/, 'accounts-email-code');
 });
 
 test('reset password', async ({ page }) => {
@@ -58,9 +69,7 @@ test('reset password', async ({ page }) => {
   await page.getByText(/That code is wrong/).waitFor();
   await captureScreen(page, 'accounts-reset-wrong-code');
 
-  await page.goto('about:blank');
-  await page.setContent((await waitForEmail(email)).html);
-  await captureScreen(page, 'accounts-email-no-account');
+  await captureEmail(page, email, /no Minutebook account/, 'accounts-email-no-account');
 });
 
 for (const name of ['terms', 'privacy']) {

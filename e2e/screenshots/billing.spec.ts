@@ -56,6 +56,12 @@ test('purchases unavailable', async ({ page }) => {
   await captureScreen(page, 'upgrade-purchases-unavailable');
 });
 
+test('first load', async ({ page }) => {
+  await page.route(PLAN_URL, () => undefined);
+  await openUpgrade(page, await createAccount({ plan: 'free' }));
+  await captureScreen(page, 'upgrade-loading');
+});
+
 test('load failure', async ({ page }) => {
   const headers = { 'X-Server-Time': String(Date.now()) };
   await page.route(PLAN_URL, (route) => route.fulfill({ status: 500, headers, json: {} }));

@@ -48,6 +48,10 @@ test('long name, offline, and sign-out with an unsent write', async ({ page }) =
   await openSettings(page);
   await captureScreen(page, 'settings-offline');
 
+  await clickButton(page, /Maria-Magdalena/);
+  await captureScreen(page, 'settings-profile-offline');
+
+  await clickButton(page, 'Back');
   await clickButton(page, 'Sign out');
   await page.getByText('1 change hasn’t been sent').waitFor();
   await captureScreen(page, 'settings-sign-out');

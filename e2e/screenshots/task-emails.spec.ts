@@ -5,22 +5,13 @@ import type { Page } from '@playwright/test';
 import { runPythonModule } from '@dev/scripts/server';
 
 import { createAccount, createEmailAddress } from '../support/accounts';
-import { captureScreen } from '../support/capture-screen';
+import { captureEmail, captureScreen } from '../support/capture-screen';
 import { assignTaskByEmail } from '../support/emailed-tasks';
 import { expect, test } from '../support/fixtures';
-import { waitForEmail } from '../support/inbox';
 import { createTask, getRelativeDate } from '../support/tasks';
 import { getTestEnvironment, runFlaskCommand } from '../support/test-environment';
 
 const DESCRIPTION = 'Ask for the big room, from 10:00 to 16:00.\nPrices: https://example.com/hall';
-
-async function captureEmail(page: Page, address: string, subject: RegExp, name: string) {
-  const { html } = await waitForEmail(address, subject);
-  // The action page's Content-Security-Policy would block the email's inline styles.
-  await page.goto('about:blank');
-  await page.setContent(html);
-  await captureScreen(page, `email-${name}`);
-}
 
 async function submitForm(page: Page, buttonName: string, name: string) {
   const pageLoad = page.waitForEvent('load');
@@ -39,7 +30,7 @@ test('a task from assignment to done', async ({ page }) => {
     dueDate: getRelativeDate(4),
     description: DESCRIPTION,
   });
-  await captureEmail(page, ownerEmail, /^New task/, 'task-assignment');
+  await captureEmail(page, ownerEmail, /^New task/, 'email-task-assignment');
   await capturePage(page, link, 'open');
   await creator.api.PUT('/tasks/{taskId}/comments/{commentId}', {
     params: { path: { ...taskOptions.params.path, commentId: randomUUID() } },
@@ -51,8 +42,8 @@ test('a task from assignment to done', async ({ page }) => {
   await page.getByLabel('Comment').fill('Yes, I am calling them today.');
   await submitForm(page, 'Send comment', 'comment-saved');
   await submitForm(page, 'Mark as done', 'done');
-  await captureEmail(page, ownerEmail, /^Task update/, 'task-comment');
-  await captureEmail(page, creator.email, /^Task update/, 'task-change');
+  await captureEmail(page, ownerEmail, /^Task update/, 'email-task-comment');
+  await captureEmail(page, creator.email, /^Task update/, 'email-task-change');
 });
 
 test('a reminder of several tasks', async ({ page }) => {
@@ -66,9 +57,9 @@ test('a reminder of several tasks', async ({ page }) => {
     }),
     createTask(creator, { ownerEmail, dueDate: getRelativeDate(1), description: DESCRIPTION }),
   ]);
-  await captureEmail(page, ownerEmail, /2 new tasks/, 'task-assignments');
+  await captureEmail(page, ownerEmail, /2 new tasks/, 'email-task-assignments');
   await runFlaskCommand('send-reminders');
-  await captureEmail(page, ownerEmail, /^Reminder/, 'task-reminder');
+  await captureEmail(page, ownerEmail, /^Reminder/, 'email-task-reminder');
 });
 
 test('email settings and links that no longer work', async ({ page }) => {
@@ -86,11 +77,20 @@ test('email settings and links that no longer work', async ({ page }) => {
   await runPythonModule(['dev.expire_links', ownerEmail], getTestEnvironment().serverEnvironment);
   await page.getByLabel('Comment').fill('The hall is booked.');
   await submitForm(page, 'Send comment', 'expired');
-  await captureEmail(page, ownerEmail, /^Your new link/, 'task-new-link');
+  await captureEmail(page, ownerEmail, /^Your new link/, 'email-task-new-link');
   await updateTask({ ownerEmail: creator.email });
   await capturePage(page, link, 'reassigned');
   await creator.api.DELETE('/tasks/{taskId}', taskOptions);
   await capturePage(page, link, 'deleted');
+});
+
+test('a request that the server cannot process', async ({ page }) => {
+  const { link } = await assignTaskByEmail();
+  await page.goto(link);
+  // An unknown action gets the same page as a database outage.
+  await page.locator('#comment [name=action]').evaluate((input) => input.remove());
+  await page.getByLabel('Comment').fill('The hall is booked.');
+  await submitForm(page, 'Send comment', 'unavailable');
 });
 
 test('an overdue task with a long title at 320 px', async ({ page }) => {
@@ -99,7 +99,7 @@ test('an overdue task with a long title at 320 px', async ({ page }) => {
     dueDate: getRelativeDate(-3),
   });
   await page.setViewportSize({ width: 320, height: 844 });
-  await captureEmail(page, ownerEmail, /^New task/, 'task-narrow');
+  await captureEmail(page, ownerEmail, /^New task/, 'email-task-narrow');
   await capturePage(page, link, 'narrow');
   await expect(page.locator('html')).toHaveJSProperty('scrollWidth', 320);
 });

@@ -64,6 +64,7 @@ test('the empty states and the new task form', async ({ page }) => {
   await page.getByRole('button', { name: 'Save task' }).click();
   await captureScreen(page, 'new-task-invalid');
   await page.getByLabel('Title').fill('Book the hall');
+  await captureScreen(page, 'new-task');
   await page.getByRole('button', { name: 'Save task' }).click();
   await page.getByRole('checkbox', { name: 'Book the hall' }).click();
   await captureScreen(page, 'tasks-just-done');

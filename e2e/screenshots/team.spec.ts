@@ -7,10 +7,9 @@ import {
   signIn,
   type Account,
 } from '../support/accounts';
-import { captureScreen } from '../support/capture-screen';
+import { captureEmail, captureScreen } from '../support/capture-screen';
 import { clickButton, fillFields, openSettings } from '../support/controls';
 import { test } from '../support/fixtures';
-import { waitForEmail } from '../support/inbox';
 import { goOffline } from '../support/offline';
 import {
   addTeammate,
@@ -68,10 +67,7 @@ test('invitation', async ({ page }) => {
   await signIn(page, invitee);
   await page.getByRole('button', { name: 'Accept' }).waitFor();
   await captureScreen(page, 'team-invitation');
-  const { html } = await waitForEmail(invitee.email, /invited you/);
-  await page.goto('about:blank');
-  await page.setContent(html);
-  await captureScreen(page, 'email-invitation');
+  await captureEmail(page, invitee.email, /invited you/, 'email-invitation');
 });
 
 test('projects', async ({ page }) => {
@@ -86,6 +82,13 @@ test('projects', async ({ page }) => {
   await captureScreen(page, 'categories-delete');
 });
 
+test('projects of a member, offline', async ({ page }) => {
+  await openSetting(page, await getSeededAccount('sam'), /^Projects/);
+  await page.getByText(/Only admins can rename/).waitFor();
+  await goOffline(page);
+  await captureScreen(page, 'categories-member-offline');
+});
+
 test('no departments, and time zones', async ({ page }) => {
   await openSetting(page, await createAccount(), /^Departments/);
   await captureScreen(page, 'categories-empty');
@@ -93,6 +96,8 @@ test('no departments, and time zones', async ({ page }) => {
   await clickButton(page, /^Time zone/);
   await page.getByRole('radio', { name: /London/ }).waitFor();
   await captureScreen(page, 'time-zone');
+  await page.getByRole('searchbox').fill('Atlantis');
+  await captureScreen(page, 'time-zone-no-results');
 });
 
 test('category picker', async ({ page }) => {
@@ -117,6 +122,8 @@ test('hand-over', async ({ page }) => {
   await page.getByRole('radio', { name: /Maria/ }).click();
   await page.getByText(/will run/).waitFor();
   await captureScreen(page, 'hand-over-confirm');
+  await clickButton(page, 'Hand over');
+  await captureEmail(page, member.email, /now the organizer/, 'email-hand-over');
 });
 
 test('account deletion', async ({ page }) => {
@@ -131,13 +138,20 @@ test('account deletion', async ({ page }) => {
   await captureScreen(page, 'delete-account-confirm');
 });
 
-test('team while loading and after a failure', async ({ page }) => {
-  const heldRoutes: Route[] = [];
-  await page.route('**/api/v1/organizations/*', (route) => void heldRoutes.push(route));
-  await openSetting(page, await createAccount(), /^Team/);
-  await captureScreen(page, 'team-loading');
-  await page.route('**/api/v1/organizations/*', (route) => route.abort());
-  await Promise.allSettled(heldRoutes.map((route) => route.abort()));
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen(page, 'team-error');
-});
+for (const [name, label, url] of [
+  ['team', /^Team/, '**/api/v1/organizations/*'],
+  ['categories', /^Projects/, '**/categories'],
+  ['time-zone', /^Time zone/, '**/time-zones?*'],
+  ['delete-account', /Delete account/, '**/me/deletion'],
+] as const) {
+  test(`${name} while loading and after a failure`, async ({ page }) => {
+    const heldRoutes: Route[] = [];
+    await page.route(url, (route) => void heldRoutes.push(route));
+    await openSetting(page, await createAccount(), label);
+    await captureScreen(page, `${name}-loading`);
+    await page.route(url, (route) => route.abort());
+    await Promise.allSettled(heldRoutes.map((route) => route.abort()));
+    await page.getByRole('button', { name: 'Retry' }).waitFor();
+    await captureScreen(page, `${name}-error`);
+  });
+}

@@ -3,6 +3,7 @@ import { openTemplates } from '../support/agenda';
 import { captureScreen } from '../support/capture-screen';
 import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { goOffline, goOnline } from '../support/offline';
 
 const LIST_URL = '**/api/v1/templates';
 
@@ -29,6 +30,12 @@ test('the Templates tab and its form', async ({ page }) => {
   await expect(page.getByText('Monday stand-up (copy)')).toBeVisible();
   await expect(page.getByText('Template saved')).toBeHidden({ timeout: 15_000 });
   await captureScreen(page, 'templates');
+  await goOffline(page);
+  await clickButton(page, /^Monday stand-up \(copy/);
+  await captureScreen(page, 'template-sheet-offline');
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'templates-offline');
+  await goOnline(page);
   await page.getByRole('tab', { name: /Meetings/ }).click();
   await clickButton(page, 'New meeting');
   await page.getByRole('radio', { name: 'Template' }).click();

@@ -6,6 +6,7 @@ import { ROOT_DIRECTORY } from '@dev/scripts/paths';
 
 import { expectAccessible } from './accessibility';
 import { expect } from './fixtures';
+import { waitForEmail } from './inbox';
 import { updatePreferences } from './preview-stores';
 
 export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -67,5 +68,14 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 /** `captureScreen`, once `text` is visible. */
 export async function captureWithText(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** Replaces the page with the newest email to `address` that matches `subject`, and captures it. */
+export async function captureEmail(page: Page, address: string, subject: RegExp, name: string) {
+  const { html } = await waitForEmail(address, subject);
+  // A server page's Content-Security-Policy would block the email's inline styles.
+  await page.goto('about:blank');
+  await page.setContent(html);
   await captureScreen(page, name);
 }
