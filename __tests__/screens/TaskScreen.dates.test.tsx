@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findDialogButton, finishAnimations, getButton } from '@tests/support/controls';
+import { findOption, finishAnimations, getButton } from '@tests/support/controls';
 import { buildTask } from '@tests/support/factories';
 import { confirmDatePicker } from '@tests/support/FakeDatePicker';
 import { renderApp } from '@tests/support/render-app';
@@ -15,7 +15,7 @@ function renderTask() {
 async function openDatePicker() {
   const app = await renderTask();
   await app.user.press(getButton(/^Due/));
-  await app.user.press(await findDialogButton('Choose a date'));
+  await app.user.press(await findOption(/Choose a date/));
   return { ...app, picker: await screen.findByTestId('date-picker') };
 }
 

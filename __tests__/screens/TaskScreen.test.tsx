@@ -76,9 +76,21 @@ describe('fields', () => {
     const { user, getSavedTask } = await renderTask({ dueDate: getDateInDays(20) });
     await user.press(getButton(/^Due/));
 
-    await user.press(await findDialogButton(new RegExp(label)));
+    await user.press(await findOption(new RegExp(label)));
 
     expect(await getSavedTask()).toMatchObject({ dueDate });
+  });
+
+  it.each([
+    ['Tomorrow', getDateInDays(1)],
+    ['Choose a date', getDateInDays(20)],
+    ['No due date', null],
+  ])('marks "%s" as the selected due date', async (label, dueDate) => {
+    const { user } = await renderTask({ dueDate });
+
+    await user.press(getButton(/^Due/));
+
+    expect(await findOption(new RegExp(label))).toBeChecked();
   });
 
   it.each([

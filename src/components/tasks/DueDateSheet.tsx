@@ -1,47 +1,57 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { Icon } from '@/components/ui/Icon';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useDueDatePresets } from '@/hooks/tasks/use-due-date-presets';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-now';
 
 import { DueDatePicker, type DueDatePickerProps } from './DueDatePicker';
 
+const CUSTOM_OPTION = 'custom';
+
 /** Offers the preset dates, the system's date picker and removal of the date. */
 export function DueDateSheet({ value, onChange, ...sheetProps }: DueDatePickerProps) {
   const { t } = useTranslation(['tasks', 'common']);
   const { formatShortDate } = useFormatters();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  // The picker is a system dialog on Android, so it opens only after the sheet has closed.
+  const [pickerState, setPickerState] = useState<'hidden' | 'requested' | 'visible'>('hidden');
   const presets = [{ date: useToday(), label: t('common:today') }, ...useDueDatePresets()];
-  const presetActions = presets.map(({ date, label }): SheetAction => ({
-    label,
-    icon: date === value ? 'event-available' : 'today',
-    description: formatShortDate(date),
-    onPress: () => onChange(date),
-  }));
+  const isCustomDate = value !== null && presets.every(({ date }) => date !== value);
+
+  function handleSelect(option: string | null) {
+    if (option === CUSTOM_OPTION) setPickerState('requested');
+    else onChange(option);
+  }
+
   return (
     <>
-      <ActionSheet
+      <OptionSheet
         {...sheetProps}
         title={t('due.label')}
-        actions={[
-          ...presetActions,
+        value={isCustomDate ? CUSTOM_OPTION : value}
+        options={[
+          ...presets.map(({ date, label }) => ({
+            value: date,
+            label,
+            description: formatShortDate(date),
+            leading: <Icon name="today" />,
+          })),
           {
+            value: CUSTOM_OPTION,
             label: t('due.chooseDate'),
-            icon: 'edit-calendar',
-            onPress: () => setIsPickerVisible(true),
+            description: isCustomDate ? formatShortDate(value) : undefined,
+            leading: <Icon name="edit-calendar" />,
           },
-          value !== null && {
-            label: t('due.none'),
-            icon: 'event-busy',
-            onPress: () => onChange(null),
-          },
+          { value: null, label: t('due.none'), leading: <Icon name="event-busy" /> },
         ]}
+        onSelect={handleSelect}
+        onClosed={() => setPickerState((state) => (state === 'requested' ? 'visible' : state))}
       />
       <DueDatePicker
-        isVisible={isPickerVisible}
-        onClose={() => setIsPickerVisible(false)}
+        isVisible={pickerState === 'visible'}
+        onClose={() => setPickerState('hidden')}
         value={value}
         onChange={onChange}
       />
