@@ -2,7 +2,11 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Logo } from '@/components/ui/Logo';
+import { useScaledWindow } from '@/hooks/use-scaled-window';
 import { createStyles } from '@/hooks/use-theme';
+
+// In a shorter scaled window the logo would push the screen's main button out of view.
+const MIN_HEIGHT_FOR_LOGO = 560;
 
 interface BrandHeadingProps {
   readonly title: string;
@@ -12,14 +16,16 @@ interface BrandHeadingProps {
 
 export function BrandHeading({ title, message, hasLogo }: BrandHeadingProps) {
   const styles = useStyles();
+  const { height } = useScaledWindow();
+  const isLogoVisible = hasLogo && height >= MIN_HEIGHT_FOR_LOGO;
   return (
     <View style={styles.heading}>
-      {hasLogo && (
+      {isLogoVisible && (
         <View style={styles.logo}>
           <Logo />
         </View>
       )}
-      <AppText role="heading" variant={hasLogo ? 'screenTitle' : 'cardTitle'}>
+      <AppText role="heading" variant={isLogoVisible ? 'screenTitle' : 'cardTitle'}>
         {title}
       </AppText>
       <AppText color="textMuted">{message}</AppText>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
+import { useScaledWindow } from '@/hooks/use-scaled-window';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -8,6 +9,8 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+// In a narrower scaled window four options form two rows of two, rather than three and one.
+const MIN_WIDTH_FOR_FOUR_OPTIONS = 300;
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
@@ -35,6 +38,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width } = useScaledWindow();
+  const hasTwoColumns = options.length === 4 && width < MIN_WIDTH_FOR_FOUR_OPTIONS;
   return (
     <View
       role="radiogroup"
@@ -53,7 +58,12 @@ export function SegmentedControl<Value extends string>({
             disabled={isDisabled}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              hasTwoColumns && styles.halfSegment,
+              isSelected && styles.selectedSegment,
+              isDisabled && !isSelected && styles.disabledSegment,
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={17} color={color} />}
             <AppText variant="label" weight={isSelected ? 'bold' : 'medium'} color={color}>
@@ -83,5 +93,7 @@ const useStyles = createStyles(({ colors, radii, sizes, shadows }) => ({
     paddingHorizontal: 6,
     borderRadius: radii.card,
   },
+  halfSegment: { minWidth: '50%' },
+  disabledSegment: { opacity: 0.5 },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
 }));

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +29,9 @@ interface ToastPresenterProps {
 
 function ToastCard({ toast: { message, kind = 'success', action }, onHide }: ToastPresenterProps) {
   const styles = useStyles();
+  const { spacing, sizes } = useTheme();
+  const maxWidth =
+    Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.screen;
 
   function handleActionPress() {
     onHide();
@@ -36,7 +39,7 @@ function ToastCard({ toast: { message, kind = 'success', action }, onHide }: Toa
   }
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { maxWidth }]}>
       <Icon {...KIND_ICONS[kind]} />
       <AppText
         role={kind === 'error' ? 'alert' : 'status'}
@@ -86,9 +89,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes, shadows }) => (
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    maxWidth: sizes.maxContentWidth,
     minHeight: sizes.row,
-    marginHorizontal: spacing.screen,
     paddingHorizontal: spacing.cardPadding,
     borderWidth: 1,
     borderColor: colors.border,
