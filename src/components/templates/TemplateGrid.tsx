@@ -16,6 +16,8 @@ import { TemplateNote } from './TemplateNote';
 type Template = Schemas['Template'];
 
 const MIN_COLUMN_WIDTH = 160;
+// Starts the ready-made notes on another colour than the user's first row.
+const READY_MADE_COLOR_OFFSET = 2;
 
 interface TemplateGridProps {
   readonly ownTemplates: readonly Template[];
@@ -48,7 +50,12 @@ export function TemplateGrid({
   const readyMadeTemplates = useReadyMadeTemplates();
   const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
-  const allTemplates = [...ownTemplates, ...readyMadeTemplates];
+
+  function getNoteColor(template: Template): string {
+    const ownIndex = ownTemplates.indexOf(template);
+    if (ownIndex >= 0) return getTemplateColor(ownIndex);
+    return getTemplateColor(readyMadeTemplates.indexOf(template) + READY_MADE_COLOR_OFFSET);
+  }
 
   return (
     <SectionList
@@ -73,7 +80,7 @@ export function TemplateGrid({
               {template && (
                 <TemplateNote
                   template={template}
-                  color={getTemplateColor(allTemplates.indexOf(template))}
+                  color={getNoteColor(template)}
                   onPress={() => onSelect(template)}
                 />
               )}

@@ -27,7 +27,7 @@ export function TemplateNote({ template: { name, items }, color, onPress }: Temp
         </AppText>
         <View style={styles.items}>
           {items.slice(0, PREVIEWED_ITEM_COUNT).map(({ title }, index) => (
-            <AppText key={index} variant="caption" color="onTemplate" numberOfLines={2}>
+            <AppText key={index} variant="caption" color="onTemplate" numberOfLines={1}>
               {index + 1}. {title}
             </AppText>
           ))}

@@ -14,7 +14,13 @@ export function TemplateSkeleton() {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.cardGap },
-  note: { flex: 1, height: 160, borderRadius: spacing.xs, backgroundColor: colors.divider },
+const useStyles = createStyles(({ colors, spacing, fontScale }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.cardGap },
+  note: {
+    flexGrow: 1,
+    flexBasis: 136 * fontScale,
+    height: 160,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.divider,
+  },
 }));
