@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createAccount } from '@/api/accounts';
 import { BrandHeading } from '@/components/accounts/BrandHeading';
@@ -81,7 +81,7 @@ export function SignUpScreen({ route }: StackScreenProps<'SignUp'>) {
       />
       <EmailField field={flow.emailField} onSubmitEditing={passwordField.focusInput} />
       <NewPasswordField label={t('password')} field={passwordField} onSubmit={submitDetails} />
-      <View>
+      <View style={styles.consent}>
         <AppText variant="caption" color="textMuted" align="center">
           {t('signUp.consent')}
         </AppText>
@@ -90,3 +90,7 @@ export function SignUpScreen({ route }: StackScreenProps<'SignUp'>) {
     </SubmitScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  consent: { marginTop: 'auto' },
+});

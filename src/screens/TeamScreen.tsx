@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { InviteButton } from '@/components/team/InviteButton';
@@ -32,9 +32,9 @@ export function TeamScreen() {
     return (
       <Screen>
         {header}
-        <View style={contentStyle}>
+        <ScrollView contentContainerStyle={contentStyle}>
           {error ? <ErrorState error={error} onRetry={refresh} /> : <Skeleton rowCounts={[2, 3]} />}
-        </View>
+        </ScrollView>
       </Screen>
     );
   }

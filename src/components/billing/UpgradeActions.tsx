@@ -47,10 +47,12 @@ export function UpgradeActions({ billing, onContinue }: UpgradeActionsProps) {
   return (
     <>
       {plan !== 'pro' && !isOnline && offlineBanner}
-      {errorMessage ? <Banner tone="danger" icon="error-outline" message={errorMessage} /> : null}
-      {plan !== 'pro' && !isPurchaseAvailable && <PurchaseUnavailableNotice email={supportEmail} />}
+      {isOnline && errorMessage ? (
+        <Banner tone="danger" icon="error-outline" message={errorMessage} />
+      ) : null}
       {canContinue && <Button label={t('common:continue')} onPress={onContinue} />}
       {isTrialAvailable && <Button {...getButtonProps('startTrial')} />}
+      {plan !== 'pro' && !isPurchaseAvailable && <PurchaseUnavailableNotice email={supportEmail} />}
       {canBuy && (
         <Button
           variant={isTrialAvailable || canContinue ? 'soft' : 'primary'}

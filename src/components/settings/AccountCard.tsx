@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { PlanBadge } from '@/components/billing/PlanBadge';
 import { AppText } from '@/components/ui/AppText';
@@ -11,7 +12,6 @@ import { SettingRow } from '@/components/ui/SettingRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createStyles } from '@/hooks/use-theme';
-import { View } from 'react-native';
 
 export function AccountCard() {
   const styles = useStyles();
@@ -30,7 +30,7 @@ export function AccountCard() {
           <AppText variant="heading" weight="bold" numberOfLines={2}>
             {user.name ?? t('profile.addName')}
           </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </AppText>
         </View>

@@ -25,7 +25,7 @@ export function DeletionEffects({ preview }: { readonly preview: Schemas['Deleti
   return (
     <>
       <Card edgeColor="danger" style={styles.card}>
-        <CardHeader title={t('deletion.goesTitle')} />
+        <CardHeader title={t('deletion.goesTitle')} ruleColor="danger" />
         <AppText>{describeDeletion(preview)}</AppText>
         <AppText variant="label" color="textMuted">
           {t('deletion.noReturn')}

@@ -32,7 +32,7 @@ export function HandOverSheet({ meeting, ...modalProps }: HandOverSheetProps) {
     const name = getDisplayName(successor);
     const isConfirmed = await confirm({
       title: t('handOver.confirmTitle', { name }),
-      message: t('handOver.confirmMessage', { name, title: meeting.title }),
+      message: t('handOver.confirmMessage', { title: meeting.title }),
       confirmLabel: t('handOver.confirm'),
     });
     // Queued attendance and edits of other people's notes need the organizer's permission.

@@ -59,7 +59,7 @@ function InvitationCard({ invitation }: { readonly invitation: Schemas['Received
         title={t(organizationName ? 'invitation.named' : 'invitation.unnamed', names)}
         subtitle={inviter.name ? inviter.email : undefined}
       />
-      <AppText variant="label" color="textMuted">
+      <AppText variant="label" color="textMuted" style={styles.message}>
         {offlineReason ?? t('invitation.message')}
       </AppText>
       <ButtonRow>
@@ -83,5 +83,6 @@ function InvitationCard({ invitation }: { readonly invitation: Schemas['Received
 
 const useStyles = createStyles(({ spacing }) => ({
   cards: { gap: spacing.cardGap },
-  card: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  card: { paddingTop: spacing.xs, paddingBottom: spacing.cardPadding },
+  message: { marginBottom: spacing.md },
 }));

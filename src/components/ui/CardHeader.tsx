@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '@/hooks/use-theme';
+import type { ColorName } from '@/constants/theme';
+import { createStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
 
@@ -10,12 +11,14 @@ interface CardHeaderProps {
   readonly subtitle?: string;
   /** A DayNumber makes this the diary's date header. */
   readonly trailing?: ReactNode;
+  readonly ruleColor?: ColorName;
 }
 
-export function CardHeader({ title, subtitle, trailing }: CardHeaderProps) {
+export function CardHeader({ title, subtitle, trailing, ruleColor = 'accent' }: CardHeaderProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { borderBottomColor: colors[ruleColor] }]}>
       <View style={styles.titles}>
         <AppText role="heading" variant="heading" weight="bold">
           {title}
@@ -31,7 +34,7 @@ export function CardHeader({ title, subtitle, trailing }: CardHeaderProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -39,7 +42,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingTop: 10,
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,
-    borderBottomColor: colors.accent,
   },
   titles: { flex: 1 },
 }));
