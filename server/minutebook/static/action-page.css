@@ -120,6 +120,11 @@ textarea {
   font: inherit;
 }
 
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -1px;
+}
+
 textarea {
   resize: vertical;
 }

@@ -1,4 +1,4 @@
-{# The layout of every email. Styles are inline for mail clients that drop <style>; the classes only add dark mode. #}
+{# The layout of every email. Styles are inline for mail clients that drop <style>; the classes add dark mode and optional spacing. #}
 <!doctype html>
 <html lang="{{ get_language() }}">
 <head>
@@ -7,6 +7,7 @@
   <meta name="color-scheme" content="light dark">
   <title>{{ subject }}</title>
   <style>
+    .card > p:last-child { margin-bottom: 0 !important; }
     @media (prefers-color-scheme: dark) {
       .page { background: #1a1a1a !important; }
       .card { background: #2c2c2c !important; border-left-color: #4db8d9 !important; }
@@ -15,6 +16,7 @@
       .muted { color: #a6adb3 !important; }
       .accent { color: #6cc8e4 !important; }
       .decision { color: #c3b2f8 !important; }
+      .task { color: #f5b560 !important; }
       .danger { color: #ff9a91 !important; }
       .ruled { border-color: #404040 !important; }
       .button { background: #4db8d9 !important; color: #04202a !important; }

@@ -65,8 +65,9 @@
 {% if paragraph.kind == "remark" %}
 <p class="muted" style="margin:0 0 8px;color:#5c656b"><em>{{ paragraph.text }}</em></p>
 {% else %}
+{% set tone, color = ("task", "#9a4a06") if paragraph.kind == "task" else ("decision", "#6244b5") %}
 <p style="margin:0 0 8px">
-  {%- if paragraph.label %}<strong class="decision" style="color:#6244b5">{{ paragraph.label }}</strong> {% endif %}{{ multiline(paragraph.text) }}
+  {%- if paragraph.label %}<strong class="{{ tone }}" style="color:{{ color }}">{{ paragraph.label }}</strong> {% endif %}{{ multiline(paragraph.text) }}
   {%- if paragraph.detail %}<br><em class="muted" style="color:#5c656b;font-size:14px">{{ paragraph.detail }}</em>{% endif -%}
 </p>
 {% endif %}

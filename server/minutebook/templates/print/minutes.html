@@ -5,6 +5,7 @@
     .summary { margin-top: 12pt; padding: 8pt 10pt 2pt; border: 0.5pt solid #d9d7d0; border-radius: 4pt; }
     .decision { padding-left: 8pt; border-left: 2pt solid #6244b5; break-inside: avoid; }
     .decision strong { color: #6244b5; }
+    .task strong { color: #9a4a06; }
     .remark { font-style: italic; }
     .empty { break-after: auto; }
     .approval { margin-top: 24pt; break-before: avoid; break-inside: avoid; }
