@@ -2,6 +2,7 @@ import { getSeededAccount, signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { holdRequests } from '../support/held-requests';
 import { goOffline } from '../support/offline';
 
 const SEARCH_URL = '**/search?*';
@@ -12,9 +13,10 @@ test('Search', async ({ page }) => {
   const field = page.getByRole('searchbox');
   await captureScreen(page, 'search-start');
 
-  await page.route(SEARCH_URL, () => undefined, { times: 1 });
+  const releaseRequests = await holdRequests(page, SEARCH_URL);
   await field.fill('hall');
   await captureScreen(page, 'search-loading');
+  await releaseRequests();
 
   await field.fill('roof');
   await field.press('Enter');

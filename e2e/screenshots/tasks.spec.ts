@@ -6,6 +6,7 @@ import { createAccount, getSeededAccount, readBody } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { holdRequests } from '../support/held-requests';
 import { goOffline } from '../support/offline';
 import {
   createTask,
@@ -74,10 +75,11 @@ test('the empty states and the new task form', async ({ page }) => {
 });
 
 test('the loading and error states of the list', async ({ page }) => {
-  await page.route(TASK_LIST_URL, () => undefined);
+  const releaseRequests = await holdRequests(page, TASK_LIST_URL);
   await openTasksTab(page, await getSeededAccount('ada'));
   await page.getByRole('checkbox', { name: 'Done' }).waitFor();
   await captureScreen(page, 'tasks-loading');
+  await releaseRequests();
   await page.route(TASK_LIST_URL, (route) =>
     route.fulfill({
       status: 500,

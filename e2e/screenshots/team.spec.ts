@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import {
   createAccount,
@@ -10,6 +10,7 @@ import {
 import { captureEmail, captureScreen } from '../support/capture-screen';
 import { clickButton, fillFields, openSettings } from '../support/controls';
 import { test } from '../support/fixtures';
+import { holdRequests } from '../support/held-requests';
 import { goOffline } from '../support/offline';
 import {
   addTeammate,
@@ -145,12 +146,11 @@ for (const [name, label, url] of [
   ['delete-account', /Delete account/, '**/me/deletion'],
 ] as const) {
   test(`${name} while loading and after a failure`, async ({ page }) => {
-    const heldRoutes: Route[] = [];
-    await page.route(url, (route) => void heldRoutes.push(route));
+    await page.route(url, (route) => route.abort());
+    const releaseRequests = await holdRequests(page, url);
     await openSetting(page, await createAccount(), label);
     await captureScreen(page, `${name}-loading`);
-    await page.route(url, (route) => route.abort());
-    await Promise.allSettled(heldRoutes.map((route) => route.abort()));
+    await releaseRequests();
     await page.getByRole('button', { name: 'Retry' }).waitFor();
     await captureScreen(page, `${name}-error`);
   });
