@@ -5,6 +5,7 @@ import { createFakePurchaseClient, PURCHASE_OUTCOMES } from './billing/fake-purc
 import { parseOption } from './parse-option';
 import { BrowserDatePicker } from './stand-ins/BrowserDatePicker';
 import { CALENDAR_STATES, createCalendar } from './stand-ins/calendar';
+import { emulateCoveredNoteList } from './stand-ins/covered-note-list';
 import { documents, downloadTextFile } from './stand-ins/files';
 import { createMailComposer, MAIL_COMPOSERS } from './stand-ins/mail-composer';
 import { emulateMultilineInput } from './stand-ins/multiline-input';
@@ -13,6 +14,7 @@ import { emulatePhoneSwitch } from './stand-ins/switch-style';
 import { pdf } from './stand-ins/pdf';
 
 export function createPreviewServices(): Services {
+  emulateCoveredNoteList();
   emulateMultilineInput();
   emulateNextKey();
   emulatePhoneSwitch();

@@ -25,20 +25,27 @@ export function useAsyncAction<Args extends unknown[]>(
   // isRunning changes only on the next render, after a fast second press has been handled.
   const isRunningRef = useRef(false);
 
-  async function run(...args: Args): Promise<boolean> {
-    if (isRunningRef.current) return false;
-    isRunningRef.current = true;
-    setIsRunning(true);
+  const handleError = onError ?? showError;
+
+  async function attemptAction(args: Args): Promise<boolean> {
     try {
       await action(...args);
       return true;
     } catch (error) {
-      (onError ?? showError)(error);
+      handleError(error);
       return false;
-    } finally {
+    }
+  }
+
+  async function run(...args: Args): Promise<boolean> {
+    if (isRunningRef.current) return false;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    // React Compiler skips a hook that has a `finally` clause, and `run` would change in each render.
+    return attemptAction(args).finally(() => {
       isRunningRef.current = false;
       setIsRunning(false);
-    }
+    });
   }
 
   return { run, isPending };

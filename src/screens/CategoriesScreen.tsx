@@ -14,6 +14,7 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useCategories } from '@/hooks/team/use-categories';
 import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
@@ -64,6 +65,7 @@ export function CategoriesScreen({ route }: StackScreenProps<'Categories'>) {
         removeClippedSubviews={false}
         contentContainerStyle={contentStyle}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === categoryCount - 1}>
             <EditableCategoryRow category={item} kind={kind} list={list} hasDivider={index > 0} />

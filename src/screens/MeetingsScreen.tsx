@@ -57,6 +57,7 @@ export function MeetingsScreen() {
         key={scope}
         data={rows}
         keyExtractor={({ item }) => item.id}
+        initialNumToRender={6}
         windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item: row }) => <MeetingRow {...row} />}
         contentContainerStyle={contentStyle}

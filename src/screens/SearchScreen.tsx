@@ -2,6 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Schemas } from '@/api/types';
 import { RecentSearches } from '@/components/search/RecentSearches';
@@ -37,12 +38,12 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
     if (canSearch) setRecentSearches(addRecentSearch(recentSearches, query));
   }
 
-  function openResult(result: Schemas['SearchResult']) {
+  const openResult = useLatestCallback((result: Schemas['SearchResult']) => {
     rememberQuery();
     Keyboard.dismiss();
     const { name, params } = getResultRoute(result);
     navigation.dispatch(CommonActions.navigate(name, params));
-  }
+  });
 
   function renderPlaceholder() {
     if (!isNetworkConnected) {

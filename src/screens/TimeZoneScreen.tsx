@@ -13,6 +13,7 @@ import { OptionRow } from '@/components/ui/OptionSheet';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useResource } from '@/hooks/sync/use-resource';
 import { useOrganization, useOrganizationActions } from '@/hooks/team/use-organization';
@@ -68,6 +69,7 @@ export function TimeZoneScreen({ navigation }: StackScreenProps<'TimeZone'>) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={contentStyle}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === timeZones.length - 1}>
             {index > 0 && <Divider />}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useQueuedWrites } from '@/hooks/sync/use-write-status';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles } from '@/hooks/use-theme';
@@ -26,6 +27,8 @@ export function UnsavedWritesScreen() {
       <HeaderBar title={t('unsaved.title')} />
       <FlatList
         data={unsavedWrites}
+        initialNumToRender={4}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <UnsavedWriteCard write={item} />}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={unsavedWrites.length > 0 ? introduction : null}

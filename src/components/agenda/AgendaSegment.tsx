@@ -82,7 +82,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
           item={item}
           index={index}
           startTime={formatStartTime(index)}
-          editor={isEditable ? editor : undefined}
+          commands={isEditable ? editor.rowCommands : undefined}
         />
         {item.kind !== 'regular' && <ItemDetails meeting={meeting} item={item} />}
       </>

@@ -87,6 +87,7 @@ export function ItemList({
           </CardSegment>
         )}
         onReorder={handleReorder}
+        initialNumToRender={8}
         windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"

@@ -12,11 +12,11 @@ interface ItemRowProps {
   readonly item: Schemas['AgendaItem'];
   readonly index: number;
   readonly startTime?: string;
-  /** Without it the row is read-only. */
-  readonly editor?: ItemEditor;
+  /** Without them the row is read-only. */
+  readonly commands?: ItemEditor['rowCommands'];
 }
 
-export function ItemRow({ item, index, startTime, editor }: ItemRowProps) {
+export function ItemRow({ item, index, startTime, commands }: ItemRowProps) {
   const { t } = useTranslation(['agenda', 'common']);
   const { id, title, presenter, minutes, isDeferred } = item;
   const duration = minutes > 0 ? t('common:duration.minutes', { minutes }) : undefined;
@@ -27,13 +27,13 @@ export function ItemRow({ item, index, startTime, editor }: ItemRowProps) {
       gutter={<TimeGutter time={startTime} duration={duration} />}
       accessory={isDeferred && <Badge tone="task" label={t('defer.badge')} />}
       accessibilityHint={t('item.editHint')}
-      onPress={editor && (() => editor.startEdit(item))}
+      onPress={commands && (() => commands.startEdit(item))}
       trailingControl={
-        editor && (
+        commands && (
           <DragHandle
             title={title}
-            onPress={() => editor.startEdit(item)}
-            onMove={(indexOffset) => editor.moveItem(id, index + indexOffset)}
+            onPress={() => commands.startEdit(item)}
+            onMove={(indexOffset) => commands.moveItem(id, index + indexOffset)}
           />
         )
       }

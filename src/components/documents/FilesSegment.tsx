@@ -11,6 +11,7 @@ import { CardSegment } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { MAX_DOCUMENT_BYTES, MAX_DOCUMENTS } from '@/constants/limits';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useSnapshots } from '@/hooks/sync/use-resource';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -63,6 +64,8 @@ export function FilesSegment({ meeting }: { readonly meeting: Schemas['Meeting']
         keyExtractor={(row) => ('file' in row ? row.documentId : row.id)}
         contentContainerStyle={[contentStyle, styles.content]}
         refreshControl={<PullToRefresh onRefresh={() => refetch(getMeetingResource(meeting.id))} />}
+        initialNumToRender={8}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
             {'file' in item ? (

@@ -68,7 +68,8 @@ function ParticipantForm({
   onClose,
 }: ParticipantFormProps) {
   const { t } = useTranslation(['meetings', 'common']);
-  const { name = participant.name ?? '', email: emailText = participant.email } = editedFields;
+  const name = editedFields.name ?? participant.name ?? '';
+  const emailText = editedFields.email ?? participant.email;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const email = normalizeEmailAddress(emailText);
   const isEmailChanged = email !== participant.email;

@@ -69,7 +69,7 @@ export function PeopleSheet({ meeting, onTakeAttendance, ...modalProps }: People
       <FlatList
         data={meeting.participants}
         style={styles.list}
-        initialNumToRender={14}
+        initialNumToRender={10}
         windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => (
           <PersonRow

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Schemas } from '@/api/types';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -17,7 +16,7 @@ const OPTIONS = [
 ] as const;
 
 interface AttendanceRowProps extends AttendanceEntry {
-  readonly onChange: (attendance: Schemas['Attendance']) => void;
+  readonly onChange: (entry: AttendanceEntry) => void;
 }
 
 export function AttendanceRow({ participant, attendance, onChange }: AttendanceRowProps) {
@@ -42,7 +41,7 @@ export function AttendanceRow({ participant, attendance, onChange }: AttendanceR
           label: t(`common:attendance.${option.value}`),
         }))}
         value={attendance}
-        onChange={onChange}
+        onChange={(value) => onChange({ participant, attendance: value })}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
@@ -12,7 +13,12 @@ import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useAttendanceActions } from '@/hooks/sync/use-write-actions';
 import { createStyles } from '@/hooks/use-theme';
 import { useErrorToast } from '@/hooks/use-toast';
-import { countPresent, listAttendance, markAttendance } from '@/utils/minutes/attendance';
+import {
+  countPresent,
+  listAttendance,
+  markAttendance,
+  type AttendanceEntry,
+} from '@/utils/minutes/attendance';
 
 import { AddGuestButton } from './AddGuestButton';
 import { AttendanceRow } from './AttendanceRow';
@@ -35,6 +41,9 @@ export function AttendanceSheet({ meeting, title, footer, ...modalProps }: Atten
   const entries = listAttendance(meeting.participants);
   const presentCount = countPresent(entries);
   const { quorum } = meeting;
+  const markEntry = useLatestCallback((entry: AttendanceEntry) =>
+    setAttendance(markAttendance(entries, entry)).catch(showError),
+  );
 
   return (
     <Sheet
@@ -59,15 +68,9 @@ export function AttendanceSheet({ meeting, title, footer, ...modalProps }: Atten
         style={styles.list}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ participant }) => participant.id}
+        initialNumToRender={7}
         windowSize={LIST_WINDOW_SIZE}
-        renderItem={({ item }) => (
-          <AttendanceRow
-            {...item}
-            onChange={(attendance) =>
-              setAttendance(markAttendance(entries, { ...item, attendance })).catch(showError)
-            }
-          />
-        )}
+        renderItem={({ item }) => <AttendanceRow {...item} onChange={markEntry} />}
         ListFooterComponent={
           <>
             <GuestList meeting={meeting} />

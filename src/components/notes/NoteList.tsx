@@ -37,6 +37,9 @@ interface NoteListProps {
   readonly onOpenNote: (note: Schemas['Note']) => void;
 }
 
+// By default FlashList fills its first viewport two rows at a time, with a layout pass for each pair.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
+
 const getRowKey = (row: NoteListRow) => row.key;
 const getRowType = (row: NoteListRow) => (row.type === 'note' ? `note:${row.note.kind}` : row.type);
 
@@ -116,6 +119,7 @@ export function NoteList({ meeting, rows, scroller, editedNote, ...props }: Note
 
   return (
     <View
+      testID="note-list"
       style={styles.viewport}
       onLayout={(event) => handleViewportLayout(event, props.activeRowKey)}
     >
@@ -125,6 +129,7 @@ export function NoteList({ meeting, rows, scroller, editedNote, ...props }: Note
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={renderRow}
+        overrideProps={OVERRIDE_PROPS}
         onScrollBeginDrag={cancelScroll}
         onCommitLayoutEffect={handleListCommit}
         contentContainerStyle={{ ...contentStyle, paddingTop: spacing.md }}

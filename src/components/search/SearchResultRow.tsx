@@ -23,7 +23,7 @@ const KIND_ICONS = {
 interface SearchResultRowProps {
   readonly result: Schemas['SearchResult'];
   readonly hasDivider: boolean;
-  readonly onPress: () => void;
+  readonly onPress: (result: Schemas['SearchResult']) => void;
 }
 
 export function SearchResultRow({ result, hasDivider, onPress }: SearchResultRowProps) {
@@ -46,7 +46,7 @@ export function SearchResultRow({ result, hasDivider, onPress }: SearchResultRow
         </View>
       }
       hasDivider={hasDivider}
-      onPress={onPress}
+      onPress={() => onPress(result)}
     >
       <AppText>
         {splitSnippet(snippet).map(({ start, text, isMatch }) => (

@@ -76,11 +76,7 @@ export function SearchResults({ query, kind, onClearKind, onOpenResult }: Search
         return (
           <CardSegment isFirst={isFirst} isLast={!isSameGroup(item, results?.[index + 1])}>
             {isFirst && <GroupHeader meeting={item.meeting} />}
-            <SearchResultRow
-              result={item}
-              hasDivider={!isFirst}
-              onPress={() => onOpenResult(item)}
-            />
+            <SearchResultRow result={item} hasDivider={!isFirst} onPress={onOpenResult} />
           </CardSegment>
         );
       }}

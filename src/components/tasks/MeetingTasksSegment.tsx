@@ -29,6 +29,7 @@ export function MeetingTasksSegment({ meeting }: { readonly meeting: Schemas['Me
         ref={listRef}
         data={rows}
         keyExtractor={({ task }) => task.id}
+        initialNumToRender={8}
         windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <GroupedTaskRow {...item} isInMeeting />}
         contentContainerStyle={[contentStyle, { paddingTop: spacing.md }]}

@@ -11,6 +11,7 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useScrollToNewRow } from '@/hooks/tasks/use-scroll-to-new-row';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
@@ -69,6 +70,8 @@ export function TaskDetail({ task, onRefresh }: TaskDetailProps) {
         ref={listRef}
         data={task.comments}
         keyExtractor={({ id }) => id}
+        initialNumToRender={3}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item, index }) => (
           <CommentRow comment={item} isFirst={index === 0} isLast={index === lastIndex} />
         )}

@@ -95,7 +95,7 @@ export function TemplateForm({ template, isNew }: TemplateFormProps) {
               onDelete={() => editor.deleteItem(item.id)}
             />
           ) : (
-            <ItemRow item={item} index={index} editor={editor} />
+            <ItemRow item={item} index={index} commands={editor.rowCommands} />
           )
         }
         renderFooter={(callbacks) => (

@@ -21,6 +21,8 @@ export function TemplatePicker({ selectedId, onSelect, ...modalProps }: Template
   const summarizeItems = useItemSummary();
   const ownTemplates = data?.items ?? [];
   const templates = [...ownTemplates, ...useReadyMadeTemplates()];
+  // A form mounts this sheet closed, and would wait for up to 100 translated summaries.
+  const listedTemplates = modalProps.isVisible ? templates : [];
 
   function handleSelect(templateId: string) {
     const template = templates.find(({ id }) => id === templateId);
@@ -32,7 +34,7 @@ export function TemplatePicker({ selectedId, onSelect, ...modalProps }: Template
       {...modalProps}
       title={t('choose')}
       header={error && !data && <TemplateLoadError onRetry={refresh} />}
-      options={templates.map(({ id, name, items }, index) => ({
+      options={listedTemplates.map(({ id, name, items }, index) => ({
         value: id,
         label: name,
         description: joinDetails([index < ownTemplates.length && t('own'), summarizeItems(items)]),

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { MAX_TEMPLATE_NAME_LENGTH } from '@/constants/limits';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useCreateMeeting } from '@/hooks/meetings/use-create-meeting';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
@@ -129,6 +130,7 @@ export function TemplateSheet({ template, isOwn, isVisible, onClose }: TemplateS
             }
           />
         }
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item: { title, minutes }, index }) => (
           <Row
             hasDivider

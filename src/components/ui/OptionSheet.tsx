@@ -82,9 +82,9 @@ export function OptionSheet<Value extends string | number | null>({
       <FlatList
         data={options}
         style={styles.list}
-        initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => String(option.value)}
+        initialNumToRender={12}
         windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => (
           <OptionRow

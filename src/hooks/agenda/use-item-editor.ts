@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Schemas } from '@/api/types';
 import { buildMoveChange, type AgendaChange } from '@/utils/agenda/agenda-changes';
@@ -62,13 +63,19 @@ export function useItemEditor({ items, submitChange, edit, setEdit }: ItemEditor
     submitChange({ type: 'delete', itemId });
   }
 
+  // These keep their identity, so that opening, typing in or closing an edit renders no other row.
+  const rowCommands = {
+    startEdit: useLatestCallback(startEdit),
+    moveItem: useLatestCallback(moveItem),
+  };
+
   return {
     items,
+    rowCommands,
     edit: openEdit,
     addItems,
     moveItem,
     deleteItem,
-    startEdit,
     changeEdit,
     finishEdit,
   };

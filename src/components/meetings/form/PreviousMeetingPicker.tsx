@@ -10,6 +10,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { OptionRow } from '@/components/ui/OptionSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useMeetingList } from '@/hooks/meetings/use-meeting';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -49,8 +50,9 @@ export function PreviousMeetingPicker({
       <FlatList
         data={data?.items}
         style={[styles.list, select.isPending && styles.pending]}
-        initialNumToRender={14}
         onEndReached={loadMore}
+        initialNumToRender={12}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => (
           <OptionRow
             label={item.title}
