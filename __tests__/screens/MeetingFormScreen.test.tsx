@@ -40,6 +40,21 @@ describe('a new meeting', () => {
     expect(screen.getByRole('heading', { name: 'Meetings' })).toBeOnTheScreen();
   });
 
+  it('is listed when the server creates it after the form was closed', async () => {
+    const { user, server, save } = await renderTitledForm();
+    const releaseResponse = server.delayNextResponse('post', '/meetings');
+    await save();
+    const createdMeetings = server.records.meetings.splice(0);
+    await user.press(getButton('Cancel'));
+    await user.press(await findDialogButton('Discard'));
+    await screen.findByText('No meetings yet');
+
+    server.records.meetings = createdMeetings;
+    await runAndSettle(releaseResponse);
+
+    expect(getButton(/AGM/)).toBeOnTheScreen();
+  });
+
   it('is listed after an offline restart that follows the save', async () => {
     const { save, goOffline, restartApp } = await renderTitledForm();
     await save();

@@ -72,10 +72,10 @@ export function useMeetingForm(
       ? await updateMeeting(client, meeting.id, buildUpdateBody(submittedValues, initialValues))
       : await createMeeting(client, buildCreateBody(submittedValues, newMeetingId));
     storeMeeting(savedMeeting);
-    // If the user has left during the request, navigating would remove another screen.
-    if (!navigation.isFocused()) return;
     // After an offline restart, the cached lists are the only way to the meeting.
     for (const scope of LIST_SCOPES) void refetch(getMeetingListResource(scope, getToday()));
+    // If the user has left during the request, navigating would remove another screen.
+    if (!navigation.isFocused()) return;
     allowLeaving();
     if (meeting) navigation.goBack();
     else navigation.replace('Meeting', { meetingId: savedMeeting.id });
