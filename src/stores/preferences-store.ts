@@ -22,7 +22,8 @@ export function createPreferencesStore() {
         appearance: 'system',
         textSize: 'default',
         language: 'system',
-        updatePreferences: (changes) => void set(changes),
+        // `set` returns the storage write. After a failure the change stays in memory only.
+        updatePreferences: (changes) => void Promise.resolve(set(changes)).catch(() => undefined),
       }),
       { name: 'preferences', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
     ),
