@@ -7,7 +7,7 @@ export interface PersonIdentity {
 const WORD_SEPARATOR = /[\s,]+/;
 const SURNAME_COMMA_GIVEN_NAME = /^((?:\p{Ll}{2,5} ){0,2}[^\s,]+), ?([^,()]+)$/u;
 const NAME_SUFFIX = /^(?:Jr|Sr|II|III|PhD|MD|Esq|Inc|Ltd|LLC)\.?$/i;
-const LEADING_HONORIFIC = /^(?:Mrs?|Ms|Miss|Mx|Dra?|Prof|Revd?|Cllr|Sra?|Mme|Sig|Dott)\.? +/;
+const LEADING_HONORIFIC = /^(?:Mrs?|Ms|Miss|Mx|Dra?|Prof|Revd?|Fr|Cllr|Sra?|Mme|Sig|Dott)\.? +/i;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 export function getDisplayName(person: PersonIdentity): string {
@@ -20,11 +20,13 @@ export function putGivenNameFirst(name: string): string {
   return givenName && !NAME_SUFFIX.test(givenName) ? `${givenName} ${surname}` : name;
 }
 
+export function removeHonorific(name: string): string {
+  return name.replace(LEADING_HONORIFIC, '');
+}
+
 /** Returns the given name, or the local part of the address when there is no name. */
 export function getFirstName(person: PersonIdentity): string {
-  const name = putGivenNameFirst(person.name ?? '')
-    .trim()
-    .replace(LEADING_HONORIFIC, '');
+  const name = removeHonorific(putGivenNameFirst(person.name ?? '').trim());
   return name.split(WORD_SEPARATOR)[0] || person.email.split('@')[0] || person.email;
 }
 

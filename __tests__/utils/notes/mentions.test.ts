@@ -63,6 +63,19 @@ describe('insertMention', () => {
     expect(result).toEqual({ text: `${label}call`, cursorIndex: label.length });
   });
 
+  it.each([
+    ['Ada Okafor, Treasurer', '@Ada '],
+    ['Cllr Jane Wu', '@Jane '],
+    ['Fr. Tom Byrne', '@Tom '],
+    ['Lind, Bo', '@Bo '],
+  ])('inserts the given name of %j', (name, expectedText) => {
+    const person = { name, email: 'member@test.example' };
+
+    const { text } = insertMention('@', { query: '', start: 0, end: 1 }, person, [person]);
+
+    expect(text).toBe(expectedText);
+  });
+
   it('inserts a label that the parser resolves to the chosen participant', () => {
     const names = fc.constantFrom(
       null,

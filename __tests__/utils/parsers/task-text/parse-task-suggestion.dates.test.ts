@@ -102,6 +102,18 @@ describe.each(['en-GB', 'en-US', 'es-ES', 'fr-FR', 'it-IT'])('with locale %s', (
   });
 });
 
+it.each([
+  ['Ada Okafor, Treasurer', 'Ada'],
+  ['Cllr Jane Wu', 'Jane'],
+  ['García López, Ana', 'Ana'],
+])('finds the participant %j by the given name %s', (name, givenName) => {
+  const participants = [{ name, email: 'member@example.com' }];
+
+  const task = parseNote(`${givenName} to book the hall`, { participants });
+
+  expect(task.ownerEmail).toBe('member@example.com');
+});
+
 it('does not read a Spanish present tense as a French future tense', () => {
   expect(parseNote('Sam espera la respuesta', { locale: 'es-ES' })).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
-import type { PersonIdentity } from '@/utils/person';
+import { getFirstName, putGivenNameFirst, removeHonorific, type PersonIdentity } from '@/utils/person';
 
 import { foldAligned } from './fold-aligned';
 
@@ -13,8 +13,8 @@ export interface NameMatch {
 }
 
 const MAX_NAME_LENGTH = 80;
-const LAST_COMMA_FIRST = /^([^,]+), *([^,]+)$/;
-const HONORIFIC = /^(?:mrs?|ms|miss|dr|dra|prof|rev|fr|sra?|mme|sig|dott)\.? /i;
+// The given name in "García López, Ana", or the role in "Ada Okafor, Treasurer".
+const WORD_AFTER_COMMA = /(?<=, ?)[^\s,]+/;
 const LOCAL_PART_SEPARATOR = /[._+-]/;
 // The last character of a word. "Sam's" and "Sam-Lee" are one word; "Sam'll" is two.
 const WORD_END = /[\p{L}\p{M}\p{N}](?![\p{L}\p{M}\p{N}@]|[-._]\p{L}|'(?!ll |s going )\p{L})/gu;
@@ -23,10 +23,8 @@ const MENTION_SIGN = /(?<![^\s(,])@/g;
 
 /** Returns the first name and the full name of `person` as written, or nothing without a name. */
 export function listDisplayNames(person: PersonIdentity): string[] {
-  const name = person.name?.normalize('NFC').trim().replace(LAST_COMMA_FIRST, '$2 $1');
-  if (!name) return [];
-  const [firstName = name] = name.replace(HONORIFIC, '').split(' ');
-  return [firstName, name];
+  const name = person.name?.normalize('NFC').trim();
+  return name ? [getFirstName({ ...person, name }), putGivenNameFirst(name)] : [];
 }
 
 function listAliases(person: PersonIdentity): string[] {
@@ -34,7 +32,8 @@ function listAliases(person: PersonIdentity): string[] {
   const [localPartStart = ''] = localPart.split(LOCAL_PART_SEPARATOR);
   if (!person.name) return [localPart, localPartStart];
   const names = listDisplayNames(person);
-  return [...names, ...names.map((name) => name.replace(HONORIFIC, '')), localPart];
+  const wordsAfterComma = WORD_AFTER_COMMA.exec(person.name) ?? [];
+  return [...names, ...names.map(removeHonorific), ...wordsAfterComma, localPart];
 }
 
 export function buildNameIndex(participants: readonly PersonIdentity[]): NameIndex {
