@@ -9,7 +9,7 @@ import { MAX_PARTICIPANTS } from '@/constants/limits';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
 import { useApiClient } from '@/hooks/use-api-client';
-import { validateInteger } from '@/utils/meeting-form/validate';
+import { parseQuorum } from '@/utils/meeting-form/validate';
 
 export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting'] }) {
   const { t } = useTranslation('minutes');
@@ -20,13 +20,12 @@ export function QuorumButton({ meeting }: { readonly meeting: Schemas['Meeting']
   const label = t(meeting.quorum ? 'quorum.change' : 'quorum.set');
 
   function validateQuorum(text: string): string | null {
-    const isValid = text === '' || validateInteger(text, 1, MAX_PARTICIPANTS) === null;
+    const isValid = text === '' || parseQuorum(text) !== null;
     return isValid ? null : t('quorum.invalid', { limit: MAX_PARTICIPANTS });
   }
 
   async function saveQuorum(text: string) {
-    const quorum = text === '' ? null : Number(text);
-    storeMeeting(await updateMeeting(client, meeting.id, { quorum }));
+    storeMeeting(await updateMeeting(client, meeting.id, { quorum: parseQuorum(text) }));
   }
 
   return (

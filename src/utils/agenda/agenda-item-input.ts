@@ -1,6 +1,7 @@
 import { MAX_ITEM_MINUTES, MAX_ITEM_TITLE_LENGTH, MAX_PRESENTER_LENGTH } from '@/constants/limits';
 import { parseAgenda, type ParsedAgendaItem } from '@/utils/parsers/agenda/parse-agenda';
 import { countCharacters } from '@/utils/text';
+import { parseWholeNumber } from '@/utils/whole-number';
 
 import type { AgendaChange, ItemValues } from './agenda-changes';
 
@@ -21,7 +22,10 @@ export type ItemInputError =
   | { readonly field: 'title'; readonly reason: 'missing' }
   | { readonly field: keyof ItemInput; readonly reason: 'overLimit'; readonly limit: number };
 
-const DIGITS_OR_EMPTY = /^\d*$/;
+/** Blank text is 0 minutes; invalid text is null. */
+function parseMinutes(text: string): number | null {
+  return parseWholeNumber(text.trim() || '0', 0, MAX_ITEM_MINUTES);
+}
 
 export function toItemInput({ title, presenter, minutes }: ParsedAgendaItem): ItemInput {
   return { title, presenter: presenter ?? '', minutes: minutes ? String(minutes) : '' };
@@ -32,12 +36,12 @@ export function toItemValues(input: ItemInput): ItemValues {
   return {
     title: input.title.trim(),
     presenter: input.presenter.trim() || null,
-    minutes: Number(input.minutes.normalize('NFKC')),
+    minutes: parseMinutes(input.minutes) ?? 0,
   };
 }
 
 export function validateItemInput(input: ItemInput): ItemInputError | null {
-  const { title, presenter, minutes } = toItemValues(input);
+  const { title, presenter } = toItemValues(input);
   if (!title) return { field: 'title', reason: 'missing' };
   if (countCharacters(title) > MAX_ITEM_TITLE_LENGTH) {
     return { field: 'title', reason: 'overLimit', limit: MAX_ITEM_TITLE_LENGTH };
@@ -45,7 +49,7 @@ export function validateItemInput(input: ItemInput): ItemInputError | null {
   if (countCharacters(presenter ?? '') > MAX_PRESENTER_LENGTH) {
     return { field: 'presenter', reason: 'overLimit', limit: MAX_PRESENTER_LENGTH };
   }
-  if (!DIGITS_OR_EMPTY.test(input.minutes.normalize('NFKC').trim()) || minutes > MAX_ITEM_MINUTES) {
+  if (parseMinutes(input.minutes) === null) {
     return { field: 'minutes', reason: 'overLimit', limit: MAX_ITEM_MINUTES };
   }
   return null;

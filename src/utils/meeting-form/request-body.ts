@@ -2,7 +2,7 @@ import type { Schemas } from '@/api/types';
 import { MAX_AGENDA_ITEMS, MAX_ITEM_TITLE_LENGTH, MAX_PRESENTER_LENGTH } from '@/constants/limits';
 import { truncateText } from '@/utils/truncate-text';
 
-import { extractWebLink } from './validate';
+import { extractWebLink, parseQuorum } from './validate';
 import type { MeetingFormValues } from './values';
 
 function buildFields(values: MeetingFormValues) {
@@ -13,7 +13,7 @@ function buildFields(values: MeetingFormValues) {
     location: values.location.trim() || null,
     videoLink: extractWebLink(values.videoLink),
     description: values.description.trim() || null,
-    quorum: values.quorum.trim() ? Number(values.quorum) : null,
+    quorum: parseQuorum(values.quorum),
     projectId: values.project?.id ?? null,
     departmentId: values.department?.id ?? null,
     participants: values.participants.map(({ id, email, name }) => ({ id, email, name })),

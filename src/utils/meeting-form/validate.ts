@@ -7,10 +7,9 @@ import {
 } from '@/constants/limits';
 import { findWebLinks } from '@/utils/split-links';
 import { countCharacters } from '@/utils/text';
+import { parseWholeNumber } from '@/utils/whole-number';
 
 import type { MeetingFormValues } from './values';
-
-const DIGITS = /^\d+$/;
 
 export type FieldError =
   | { readonly code: 'required' | 'link' }
@@ -28,14 +27,14 @@ export function validateMeetingForm(values: MeetingFormValues, guestCount: numbe
     location: validateLength(values.location, MAX_LOCATION_LENGTH),
     videoLink: videoLink.trim() ? validateLink(videoLink) : null,
     description: validateLength(values.description, MAX_MEETING_DESCRIPTION_LENGTH),
-    quorum: quorum.trim() ? validateInteger(quorum, 1, MAX_PARTICIPANTS) : null,
+    quorum: quorum.trim() ? validateQuorum(quorum) : null,
     participants: validateParticipants(values, guestCount),
   };
 }
 
-export function validateInteger(text: string, minimum: number, maximum: number): FieldError | null {
-  const isValid = DIGITS.test(text.trim()) && Number(text) >= minimum && Number(text) <= maximum;
-  return isValid ? null : { code: 'range', minimum, maximum };
+/** Returns null for blank or invalid text. */
+export function parseQuorum(text: string): number | null {
+  return parseWholeNumber(text, 1, MAX_PARTICIPANTS);
 }
 
 /** Returns the first web link in `text`, which can be a pasted invitation or lack its scheme. */
@@ -45,6 +44,10 @@ export function extractWebLink(text: string): string | null {
 
 function validateLength(text: string, limit: number): FieldError | null {
   return countCharacters(text.trim()) > limit ? { code: 'tooLong', limit } : null;
+}
+
+function validateQuorum(text: string): FieldError | null {
+  return parseQuorum(text) ? null : { code: 'range', minimum: 1, maximum: MAX_PARTICIPANTS };
 }
 
 function validateLink(text: string): FieldError | null {

@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/types';
 import { MAX_MOTION_NAME_LENGTH, MAX_VOTES } from '@/constants/limits';
 import { countCharacters } from '@/utils/text';
+import { parseWholeNumber } from '@/utils/whole-number';
 
 type Motion = Schemas['Motion'];
 
@@ -11,7 +12,9 @@ type TextFieldName = 'mover' | 'seconder' | (typeof VOTE_FIELDS)[number];
 export type MotionForm = Readonly<Record<TextFieldName, string> & Pick<Motion, 'outcome'>>;
 export type MotionErrors = Partial<Record<TextFieldName, 'required' | 'tooLong' | 'invalidCount'>>;
 
-const OPTIONAL_DIGITS = /^\d*$/;
+function parseVoteCount(text: string): number | null {
+  return parseWholeNumber(text, 0, MAX_VOTES);
+}
 
 export function createMotionForm(motion: Motion | null): MotionForm {
   return {
@@ -31,21 +34,19 @@ export function validateMotionForm(form: MotionForm): MotionErrors {
     if (countCharacters(form[name].trim()) > MAX_MOTION_NAME_LENGTH) errors[name] = 'tooLong';
   }
   for (const name of VOTE_FIELDS) {
-    const text = form[name].trim();
-    if (!OPTIONAL_DIGITS.test(text) || Number(text) > MAX_VOTES) errors[name] = 'invalidCount';
+    if (form[name].trim() && parseVoteCount(form[name]) === null) errors[name] = 'invalidCount';
   }
   return errors;
 }
 
 /** `form` must have no errors. */
 export function buildMotion(form: MotionForm): Motion {
-  const parseCount = (text: string) => (text.trim() === '' ? null : Number(text));
   return {
     mover: form.mover.trim(),
     seconder: form.seconder.trim() || null,
-    votesFor: parseCount(form.votesFor),
-    votesAgainst: parseCount(form.votesAgainst),
-    abstentions: parseCount(form.abstentions),
+    votesFor: parseVoteCount(form.votesFor),
+    votesAgainst: parseVoteCount(form.votesAgainst),
+    abstentions: parseVoteCount(form.abstentions),
     outcome: form.outcome,
   };
 }

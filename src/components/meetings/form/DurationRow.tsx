@@ -10,9 +10,14 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_MEETING_MINUTES, MIN_MEETING_MINUTES } from '@/constants/limits';
 import { useFieldErrorMessage } from '@/hooks/meetings/use-field-error-message';
 import { useFormatters } from '@/hooks/use-formatters';
-import { validateInteger } from '@/utils/meeting-form/validate';
+import { parseWholeNumber } from '@/utils/whole-number';
 
 const PRESET_MINUTES = [15, 30, 45, 60, 90, 120, 180];
+const RANGE_ERROR = {
+  code: 'range',
+  minimum: MIN_MEETING_MINUTES,
+  maximum: MAX_MEETING_MINUTES,
+} as const;
 
 interface DurationRowProps {
   readonly minutes: number;
@@ -26,7 +31,7 @@ export function DurationRow({ minutes, onChange }: DurationRowProps) {
   const [isVisible, setIsVisible] = useState(false);
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const error = validateInteger(text, MIN_MEETING_MINUTES, MAX_MEETING_MINUTES);
+  const typedMinutes = parseWholeNumber(text, MIN_MEETING_MINUTES, MAX_MEETING_MINUTES);
 
   function openSheet() {
     setText(String(minutes));
@@ -41,7 +46,7 @@ export function DurationRow({ minutes, onChange }: DurationRowProps) {
 
   function submitText() {
     setIsSubmitted(true);
-    if (!error) selectMinutes(Number(text));
+    if (typedMinutes !== null) selectMinutes(typedMinutes);
   }
 
   return (
@@ -63,7 +68,7 @@ export function DurationRow({ minutes, onChange }: DurationRowProps) {
             <Chip
               key={preset}
               label={formatDuration(preset)}
-              isSelected={preset === Number(text)}
+              isSelected={preset === typedMinutes}
               onPress={() => selectMinutes(preset)}
             />
           ))}
@@ -72,7 +77,7 @@ export function DurationRow({ minutes, onChange }: DurationRowProps) {
           label={t('form.minutes')}
           value={text}
           onChangeText={setText}
-          error={isSubmitted ? getMessage(error) : null}
+          error={isSubmitted && typedMinutes === null ? getMessage(RANGE_ERROR) : null}
           inputMode="numeric"
           selectTextOnFocus
           onSubmitEditing={submitText}
