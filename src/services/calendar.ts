@@ -4,10 +4,12 @@ import { startOfDay } from 'date-fns/startOfDay';
 import * as Calendar from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
 
+import { getLocalStart } from '@/utils/parsers/calendar-event/event-schedule';
 import { truncateText } from '@/utils/truncate-text';
 
 import type { CalendarAttendee, CalendarOccurrence, CalendarService } from './types';
 
+const PLATFORM = Platform.OS === 'android' ? 'android' : 'ios';
 const UPCOMING_DAY_COUNT = 30;
 const MAX_ID_TITLE_LENGTH = 100;
 
@@ -47,18 +49,10 @@ async function fetchUpcomingEvents(calendarIds: string[]): Promise<Calendar.Even
   );
   return events
     .filter((event) => event.status !== Calendar.EventStatus.CANCELED)
-    .map((event) => ({ event, start: getLocalStart(event) }))
+    .map((event) => ({ event, start: getLocalStart(event, PLATFORM) }))
     .filter(({ start }) => start >= rangeStart && start < rangeEnd)
     .sort((first, second) => first.start.getTime() - second.start.getTime())
     .map(({ event }) => event);
-}
-
-/** Android stores an all-day event at UTC midnight of its date; iOS uses local midnight. */
-function getLocalStart(event: Calendar.Event): Date {
-  const start = new Date(event.startDate);
-  return event.allDay && Platform.OS === 'android'
-    ? new Date(start.getUTCFullYear(), start.getUTCMonth(), start.getUTCDate())
-    : start;
 }
 
 async function fetchAttendees(
@@ -68,7 +62,7 @@ async function fetchAttendees(
   const attendees = await Calendar.getAttendeesForEventAsync(event.id, {
     instanceStartDate: event.startDate,
   });
-  if (Platform.OS === 'android') {
+  if (PLATFORM === 'android') {
     // Android has no isCurrentUser field. A synced calendar's account name is the user's address.
     return attendees.map((attendee) => ({
       ...attendee,
@@ -88,7 +82,7 @@ function toOccurrence(event: Calendar.Event, attendees: CalendarAttendee[]): Cal
     // All occurrences of a recurring event have the same event.id.
     id: `${qualifyId(event.id, event)}@${startDate}`,
     seriesId: seriesId && qualifyId(seriesId, event),
-    platform: Platform.OS === 'android' ? 'android' : 'ios',
+    platform: PLATFORM,
     event: {
       // The native modules omit or null these text fields, although the types declare strings.
       title: event.title ?? '',
@@ -108,7 +102,7 @@ function toOccurrence(event: Calendar.Event, attendees: CalendarAttendee[]): Cal
  * that another phone uses for an unrelated event, so the title has to match as well.
  */
 function qualifyId(id: string, { title }: Calendar.Event): string {
-  return Platform.OS === 'android' ? `${id}:${truncateText(title ?? '', MAX_ID_TITLE_LENGTH)}` : id;
+  return PLATFORM === 'android' ? `${id}:${truncateText(title ?? '', MAX_ID_TITLE_LENGTH)}` : id;
 }
 
 /** An individually edited occurrence has `originalId` on Android and `isDetached` on iOS. */

@@ -1,3 +1,5 @@
+import type { Schemas } from '@/api/types';
+
 /** The fields that identify anyone on screen, with or without an account. */
 export interface PersonIdentity {
   readonly email: string;
@@ -32,4 +34,11 @@ export function getFirstName(person: PersonIdentity): string {
 
 export function getInitial(person: PersonIdentity): string {
   return LETTER_OR_DIGIT.exec(getDisplayName(person).normalize())?.[0].toUpperCase() ?? '?';
+}
+
+/** Returns one person per address, in order of first appearance, with the first known name. */
+export function mergePeopleByEmail(people: readonly Schemas['Person'][]): Schemas['Person'][] {
+  const namesByEmail = new Map<string, string | null>();
+  for (const { email, name } of people) namesByEmail.set(email, namesByEmail.get(email) ?? name);
+  return Array.from(namesByEmail, ([email, name]) => ({ email, name }));
 }

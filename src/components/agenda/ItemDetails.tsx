@@ -1,10 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { ApprovalRow } from '@/components/minutes/ApprovalRow';
 import { CarriedTaskList } from '@/components/tasks/CarriedTaskList';
 import { TimeGutter } from '@/components/ui/TimeGutter';
-import { createStyles, useTheme } from '@/hooks/use-theme';
+import { useScaledWindow } from '@/hooks/use-scaled-window';
+import { createStyles } from '@/hooks/use-theme';
 
 const MIN_INDENTED_WINDOW_WIDTH = 360;
 
@@ -16,8 +17,7 @@ interface ItemDetailsProps {
 /** The content of a generated item, aligned with its title when the window has room. */
 export function ItemDetails({ meeting, item }: ItemDetailsProps) {
   const styles = useStyles();
-  const { fontScale } = useTheme();
-  const isIndented = useWindowDimensions().width >= MIN_INDENTED_WINDOW_WIDTH * fontScale;
+  const isIndented = useScaledWindow().width >= MIN_INDENTED_WINDOW_WIDTH;
   return (
     <View style={[styles.details, isIndented && styles.indented]}>
       {isIndented && <TimeGutter />}

@@ -1,11 +1,12 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { AppText } from '@/components/ui/AppText';
-import { createStyles, useTheme } from '@/hooks/use-theme';
+import { useScaledWindow } from '@/hooks/use-scaled-window';
+import { createStyles } from '@/hooks/use-theme';
 import { joinDetails } from '@/utils/formatters';
 
-/** The window width, at the default text size, below which the columns are stacked. */
+/** The scaled window width below which the columns are stacked. */
 const MIN_TABLE_WIDTH = 320;
 
 interface MinutesTaskRowProps {
@@ -15,8 +16,7 @@ interface MinutesTaskRowProps {
 
 export function MinutesTaskRow({ cells, isHeader }: MinutesTaskRowProps) {
   const styles = useStyles();
-  const { fontScale } = useTheme();
-  const isStacked = useWindowDimensions().width < MIN_TABLE_WIDTH * fontScale;
+  const isStacked = useScaledWindow().width < MIN_TABLE_WIDTH;
   if (isHeader && isStacked) return null;
 
   const textProps = isHeader

@@ -2,16 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
+import { useStoredValueReader } from '@/hooks/sync/use-stored-value';
+import { useChoice } from '@/hooks/use-confirm';
 import type { MeetingSegment, StackScreenProps } from '@/navigation/types';
 import type { NoteFields } from '@/sync/note-mutations';
 import { selectChangedFields } from '@/sync/write-context';
 import { getDraftNames, type NoteDraft, type TaskDraft } from '@/utils/notes/note-draft';
-import { truncateText } from '@/utils/truncate-text';
-
-import { useChoice } from '../use-confirm';
-import { useStoredValueReader } from '../sync/use-stored-value';
-
-const MAX_QUOTE_LENGTH = 80;
+import { getExcerpt } from '@/utils/truncate-text';
 
 interface UnsavedInput {
   readonly kind: 'draft' | 'edit';
@@ -51,9 +48,7 @@ export function useConfirmDraftsOmitted(meetingId: string): () => Promise<boolea
     if (!input) return true;
     const choice = await choose({
       title: t(`finish.${input.kind}.title`),
-      message: t(`finish.${input.kind}.message`, {
-        text: truncateText(input.text.trim(), MAX_QUOTE_LENGTH),
-      }),
+      message: t(`finish.${input.kind}.message`, { text: getExcerpt(input.text.trim()) }),
       choices: [
         { value: 'show', label: t('finish.keepWriting') },
         { value: 'omit', label: t('finish.omit') },

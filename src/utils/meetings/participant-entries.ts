@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { MAX_PERSON_NAME_LENGTH } from '@/constants/limits';
-import { foldText } from '@/utils/fold-text';
+import { createTextMatcher } from '@/utils/fold-text';
 import { parseParticipants } from '@/utils/parsers/participant-list/parse-participants';
 import { putGivenNameFirst } from '@/utils/person';
 import { truncateText } from '@/utils/truncate-text';
@@ -71,12 +71,10 @@ export function suggestContacts(
   query: string,
 ): Schemas['Person'][] {
   const usedEmails = new Set(entries.map(({ email }) => email));
-  const foldedQuery = foldText(query.trim());
+  const isMatch = createTextMatcher(query);
   return contacts
     .filter(({ email }) => !usedEmails.has(email))
-    .filter(
-      ({ email, name }) => !foldedQuery || foldText(`${name ?? ''} ${email}`).includes(foldedQuery),
-    )
+    .filter(({ email, name }) => query === '' || isMatch(`${name ?? ''} ${email}`))
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/types';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
 import { createTextMatcher } from '@/utils/fold-text';
-import { getDisplayName, getFirstName } from '@/utils/person';
+import { getDisplayName, getFirstName, mergePeopleByEmail } from '@/utils/person';
 
 type Person = Schemas['Person'];
 
@@ -13,15 +13,13 @@ export interface OwnerCandidate {
   readonly name: string | null;
 }
 
-/** Returns one person per address, in order of first appearance, with the first known name. */
+/** Returns one person per normalized address, without the guests. */
 export function listDistinctOwners(candidates: readonly OwnerCandidate[]): Person[] {
-  const ownersByEmail = new Map<string, Person>();
-  for (const candidate of candidates) {
-    if (!candidate.email) continue;
-    const email = normalizeEmailAddress(candidate.email);
-    ownersByEmail.set(email, { email, name: ownersByEmail.get(email)?.name ?? candidate.name });
-  }
-  return [...ownersByEmail.values()];
+  return mergePeopleByEmail(
+    candidates.flatMap(({ email, name }) =>
+      email ? { email: normalizeEmailAddress(email), name } : [],
+    ),
+  );
 }
 
 /** Returns the owners whose name or address contains `query`, or the owner of that exact address. */

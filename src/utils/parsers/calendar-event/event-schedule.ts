@@ -1,9 +1,9 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { MAX_MEETING_MINUTES, MIN_MEETING_MINUTES } from '@/constants/limits';
 import type { CalendarOccurrence } from '@/services/types';
-import { toCalendarDate, toLocalDate } from '@/utils/calendar-date';
 import { DEFAULT_MEETING_MINUTES } from '@/utils/meetings/meeting-times';
 
 const ALL_DAY_START_HOUR = 9;
@@ -14,16 +14,25 @@ export interface EventSchedule {
   readonly durationMin: number;
 }
 
+/** Android stores an all-day event at midnight UTC of its date, and iOS at local midnight. */
+export function getLocalStart(
+  { startDate, allDay }: { readonly startDate: string | Date; readonly allDay: boolean },
+  platform: CalendarOccurrence['platform'],
+): Date {
+  const start = new Date(startDate);
+  return allDay && platform === 'android'
+    ? new Date(start.getUTCFullYear(), start.getUTCMonth(), start.getUTCDate())
+    : start;
+}
+
 /** Returns a start and a valid duration. An all-day event becomes one hour from 09:00 local time. */
 export function getEventSchedule(
   event: CalendarOccurrence['event'],
   platform: CalendarOccurrence['platform'],
 ): EventSchedule {
-  const start = new Date(event.startDate);
+  const start = getLocalStart(event, platform);
   if (event.allDay) {
-    // Android stores an all-day event at midnight UTC, and iOS at local midnight.
-    const date = platform === 'android' ? start.toISOString().slice(0, 10) : toCalendarDate(start);
-    const startsAt = setHours(toLocalDate(date), ALL_DAY_START_HOUR).toISOString();
+    const startsAt = setHours(startOfDay(start), ALL_DAY_START_HOUR).toISOString();
     return { startsAt, durationMin: DEFAULT_MEETING_MINUTES };
   }
   const minutes = differenceInMinutes(event.endDate, start, { roundingMethod: 'round' });

@@ -1,3 +1,4 @@
+import type { Schemas } from '@/api/types';
 import { MAX_MEETING_TITLE_LENGTH } from '@/constants/limits';
 import type { CalendarOccurrence } from '@/services/types';
 import type { ParsedAgendaItem } from '@/utils/parsers/agenda/parse-agenda';
@@ -10,7 +11,7 @@ import { getEventSchedule, type EventSchedule } from './event-schedule';
 import { convertNotesToText } from './html-to-text';
 import { findVideoLink, unwrapLinks } from './links';
 import { getPhysicalLocation } from './location';
-import { getParticipants, type EventParticipant } from './participants';
+import { getParticipants } from './participants';
 
 interface CalendarEventInput extends Pick<CalendarOccurrence, 'platform' | 'event' | 'attendees'> {
   /** The signed-in user's address, which can differ from the calendar account's. */
@@ -23,7 +24,7 @@ export interface ParsedCalendarEvent extends EventSchedule {
   readonly location: string | null;
   readonly videoLink: string | null;
   readonly description: string | null;
-  readonly participants: EventParticipant[];
+  readonly participants: Schemas['Person'][];
   readonly agendaItems: ParsedAgendaItem[];
 }
 

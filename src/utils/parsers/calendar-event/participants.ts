@@ -1,6 +1,8 @@
+import type { Schemas } from '@/api/types';
 import type { CalendarOccurrence } from '@/services/types';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
 import { cleanLine } from '@/utils/parsers/agenda/split-lines';
+import { mergePeopleByEmail } from '@/utils/person';
 
 const MAILTO_ADDRESS = /^mailto:([^?]+)/i;
 // Google's rooms, shared calendars and placeholder organizer, and iCloud's organizer aliases.
@@ -9,30 +11,20 @@ const ENCLOSING_QUOTES = /^(['"])(.*)\1$/;
 
 type Attendee = CalendarOccurrence['attendees'][number];
 
-export interface EventParticipant {
-  readonly email: string;
-  readonly name: string | null;
-}
-
 /** Returns each person who has a valid address once, without the current user. */
 export function getParticipants(
   attendees: readonly Attendee[],
   currentUserEmail = '',
-): EventParticipant[] {
+): Schemas['Person'][] {
   const excludedEmails = new Set(attendees.filter(isExcluded).map(getEmail));
   excludedEmails.add(normalizeEmailAddress(currentUserEmail));
-  const namesByEmail = new Map<string, string | null>();
-  for (const attendee of attendees) {
-    const email = getEmail(attendee);
-    if (
-      isValidEmailAddress(email) &&
-      !excludedEmails.has(email) &&
-      !NON_PERSON_DOMAIN.test(email)
-    ) {
-      namesByEmail.set(email, namesByEmail.get(email) ?? getName(attendee));
-    }
-  }
-  return Array.from(namesByEmail, ([email, name]) => ({ email, name }));
+  const people = attendees
+    .map((attendee) => ({ email: getEmail(attendee), name: getName(attendee) }))
+    .filter(
+      ({ email }) =>
+        isValidEmailAddress(email) && !excludedEmails.has(email) && !NON_PERSON_DOMAIN.test(email),
+    );
+  return mergePeopleByEmail(people);
 }
 
 function isExcluded({ type, isCurrentUser }: Attendee): boolean {

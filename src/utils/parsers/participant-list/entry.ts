@@ -1,12 +1,8 @@
+import type { Schemas } from '@/api/types';
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
 
-export interface ParsedParticipant {
-  readonly email: string;
-  readonly name: string | null;
-}
-
 /** A participant, or the text of an entry that has no valid address. */
-export type Entry = ParsedParticipant | string;
+export type Entry = Schemas['Person'] | string;
 
 const OPENING_PUNCTUATION = /^[\s<(["'‘]{1,5}/;
 const CLOSING_PUNCTUATION = /[\s>)\]"'’.!?。]{1,5}$/;

@@ -1,11 +1,14 @@
+import type { Schemas } from '@/api/types';
+import { mergePeopleByEmail } from '@/utils/person';
+
 import { splitCleanLines } from './clean-text';
-import type { Entry, ParsedParticipant } from './entry';
+import type { Entry } from './entry';
 import { parseRecipients } from './parse-recipients';
 import { parseHeader, parseHeaderlessRow, parseRow, type TableHeader } from './parse-table';
 
 export interface ParsedParticipants {
   /** In order of first appearance, one per normalized address. */
-  readonly participants: ParsedParticipant[];
+  readonly participants: Schemas['Person'][];
   /** The text of each entry that has no valid address. */
   readonly invalidEntries: string[];
 }
@@ -14,7 +17,7 @@ export interface ParsedParticipants {
 export function parseParticipants(text: string): ParsedParticipants {
   const entries = parseLines(splitCleanLines(text));
   return {
-    participants: mergeDuplicates(entries.filter((entry) => typeof entry !== 'string')),
+    participants: mergePeopleByEmail(entries.filter((entry) => typeof entry !== 'string')),
     invalidEntries: [...new Set(entries.filter((entry) => typeof entry === 'string'))],
   };
 }
@@ -29,12 +32,4 @@ function parseLines(lines: readonly string[]): Entry[] {
     }
     return (header && parseRow(line, header)) ?? parseHeaderlessRow(line) ?? parseRecipients(line);
   });
-}
-
-function mergeDuplicates(participants: readonly ParsedParticipant[]): ParsedParticipant[] {
-  const namesByEmail = new Map<string, string | null>();
-  for (const { email, name } of participants) {
-    namesByEmail.set(email, namesByEmail.get(email) ?? name);
-  }
-  return [...namesByEmail].map(([email, name]) => ({ email, name }));
 }
