@@ -52,6 +52,13 @@ export function deleteMeeting(client: ApiClient, meetingId: string) {
   return client.request('delete', '/meetings/{meetingId}', { path: { meetingId } });
 }
 
+export function handOverMeeting(client: ApiClient, meetingId: string, participantId: string) {
+  return client.request('post', '/meetings/{meetingId}/hand-over', {
+    path: { meetingId },
+    body: { participantId },
+  });
+}
+
 export function carryNewerTasks(client: ApiClient, meetingId: string) {
   return client.request('post', '/meetings/{meetingId}/carried-tasks', { path: { meetingId } });
 }

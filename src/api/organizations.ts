@@ -19,13 +19,6 @@ export function getTimeZonesResource(language: Schemas['Language']) {
   return createResource('/time-zones', { query: { language } });
 }
 
-export function handOverMeeting(client: ApiClient, meetingId: string, participantId: string) {
-  return client.request('post', '/meetings/{meetingId}/hand-over', {
-    path: { meetingId },
-    body: { participantId },
-  });
-}
-
 export function selectOrganization(client: ApiClient, organizationId: string) {
   return client.request('post', '/organizations/{organizationId}/select', {
     path: { organizationId },

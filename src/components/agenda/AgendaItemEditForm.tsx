@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
+import { useDeferAction } from '@/hooks/agenda/use-defer-action';
 import type { ItemEditor } from '@/hooks/agenda/use-item-editor';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useDeferAction } from '@/hooks/use-defer-action';
 import { buildDeferToggle, type AgendaChange } from '@/utils/agenda/agenda-changes';
 import type { ItemEdit } from '@/utils/agenda/agenda-item-input';
 

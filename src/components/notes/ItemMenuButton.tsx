@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useDeferAction } from '@/hooks/use-defer-action';
+import { useDeferAction } from '@/hooks/agenda/use-defer-action';
 
 interface ItemMenuButtonProps {
   readonly meeting: Schemas['Meeting'];

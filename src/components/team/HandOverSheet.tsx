@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { handOverMeeting } from '@/api/organizations';
+import { handOverMeeting } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
 import type { ModalProps } from '@/components/ui/BaseModal';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';

@@ -1,7 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TONES, type Tone } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useScreenReaderMessage } from '@/hooks/use-screen-reader-message';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -21,7 +21,7 @@ export function Banner({ message, icon, tone = 'neutral', action, style }: Banne
   const styles = useStyles();
   const { colors } = useTheme();
   const color = tone === 'neutral' ? 'text' : TONES[tone].text;
-  useAnnouncement(message);
+  useScreenReaderMessage(message);
   return (
     <View style={[styles.banner, { backgroundColor: colors[TONES[tone].fill] }, style]}>
       <View style={styles.status}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useScreenReaderMessage } from '@/hooks/use-screen-reader-message';
 
 import { EmptyState } from './EmptyState';
 
@@ -14,7 +14,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const message = getErrorMessage(error);
-  useAnnouncement(message);
+  useScreenReaderMessage(message);
   return (
     <EmptyState
       icon="error-outline"

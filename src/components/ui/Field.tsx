@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useScreenReaderMessage } from '@/hooks/use-screen-reader-message';
 import { createStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -17,7 +17,7 @@ interface FieldProps {
 /** The label, hint and error around any form control. */
 export function Field({ label, hint, error, children }: FieldProps) {
   const styles = useStyles();
-  useAnnouncement(error);
+  useScreenReaderMessage(error);
   const message = error || hint;
   return (
     <View style={styles.field}>

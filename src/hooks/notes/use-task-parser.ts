@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
-import type { ParsedTask } from '@/utils/notes/note-draft';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-now';
+import type { ParsedTask } from '@/utils/notes/note-draft';
 import {
   parseTaskFields,
   parseTaskSuggestion,

@@ -1,11 +1,10 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { ApiError } from '@/api/api-error';
 import { useSync } from '@/hooks/use-session';
 import type { Mutation } from '@/sync/mutations';
 import { getBlockedEntryIds, getWriteStatus, type WriteStatus } from '@/sync/queue-state';
-import { waitForMeetingWrites } from '@/sync/wait-for-meeting-writes';
 
 export interface UnsavedWrite {
   readonly id: string;
@@ -30,13 +29,4 @@ export function useQueuedWrites() {
       .map(({ id, mutation }) => ({ id, mutation, error: state.rejections[id] }));
     return { pendingWrites, unsavedWrites };
   }, [state]);
-}
-
-/**
- * Returns the function to await before finishing a meeting or sending its content. It sends the
- * queued writes and resolves to the number that concern the meeting and are still not on the server.
- */
-export function useWaitForMeetingWrites(): (meetingId: string) => Promise<{ unsentCount: number }> {
-  const sync = useSync();
-  return useCallback((meetingId) => waitForMeetingWrites(sync, meetingId), [sync]);
 }

@@ -3,7 +3,7 @@ import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Announces each new non-empty message to screen readers, unless its screen is not focused. */
-export function useAnnouncement(message: string | null | undefined): void {
+export function useScreenReaderMessage(message: string | null | undefined): void {
   // Undefined outside a screen, where useIsFocused would throw.
   const navigation = useContext(NavigationContext);
   useEffect(() => {

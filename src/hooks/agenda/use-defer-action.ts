@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { sendAgendaChange } from '@/api/agenda';
 import type { Schemas } from '@/api/types';
+import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
+import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
+import { useApiClient } from '@/hooks/use-api-client';
+import { useAsyncAction } from '@/hooks/use-async-action';
 import { buildDeferToggle } from '@/utils/agenda/agenda-changes';
-
-import { useStoreMeeting } from './meetings/use-store-meeting';
-import { useOfflineReason } from './sync/use-offline-reason';
-import { useApiClient } from './use-api-client';
-import { useAsyncAction } from './use-async-action';
 
 /** Returns getDeferAction: the ActionSheet entry that toggles an item's deferral (or false). */
 export function useDeferAction(meeting: Schemas['Meeting']) {
