@@ -99,7 +99,7 @@ test('a participant who is added and then removed loses the meeting', async ({
   await secondPage.getByRole('tab', { name: 'Notes' }).click();
 
   await selectMeetingAction(page, 'Edit meeting');
-  await clickButton(page, 'Edit Sam Lind');
+  await clickButton(page, `Edit ${participant.email}`);
   await clickButton(page, 'Remove');
   await clickButton(page, 'Save meeting');
 

@@ -28,7 +28,9 @@ async function createSharedMeeting() {
     createAccount(),
     createAccount({ name: 'Sam Reyes', email: createEmailAddress('sam'), plan: 'free' }),
   ]);
-  const meeting = await createRunningMeeting(ada, { participants: [{ email: sam.email }] });
+  const meeting = await createRunningMeeting(ada, {
+    participants: [{ email: sam.email, name: 'Sam Reyes' }],
+  });
   return { ada, sam, meeting };
 }
 

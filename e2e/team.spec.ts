@@ -81,6 +81,7 @@ test('deleting an account keeps a finished meeting and gives no second trial', a
 test('the organizer hands a meeting over', async ({ page }) => {
   const ada = await createAccount();
   const sam = await createAccount({ name: 'Sam Lind', plan: 'free' });
+  await addTeammate(ada, sam);
   const meeting = await createMeetingWithTask(ada, { ...BOARD_MEETING, emails: [sam.email] });
 
   await signIn(page, ada);

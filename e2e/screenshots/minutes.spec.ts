@@ -35,7 +35,7 @@ async function createTrustMeeting() {
   const meeting = await createMeeting(organizer, {
     title: 'January board meeting',
     location: 'Library, room 2',
-    participants: [{ email: sam.email }, priya, olena],
+    participants: [{ email: sam.email, name: 'Sam Lind' }, priya, olena],
     agendaItems: ['Treasurer’s report', 'Spring fair', 'Car park', 'Publicity'].map((title) => ({
       title,
     })),

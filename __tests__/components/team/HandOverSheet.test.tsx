@@ -40,5 +40,5 @@ it('sends nothing when the confirmation is cancelled', async () => {
 it('says what to do when no other participant has an account', async () => {
   await renderSheet({ hasAccount: false });
 
-  expect(screen.getByText(/No other participant has an account yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/Nobody can take over yet/)).toBeOnTheScreen();
 });

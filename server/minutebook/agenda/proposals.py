@@ -12,6 +12,7 @@ from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
 from minutebook.meetings.people import describe_person
 from minutebook.meetings.permissions import is_organizer
+from minutebook.organizations.known_accounts import record_known_account
 
 
 def add_proposal(meeting: Meeting, proposer: User, proposal_id: UUID, title: str) -> None:
@@ -27,6 +28,7 @@ def add_proposal(meeting: Meeting, proposer: User, proposal_id: UUID, title: str
     if len(pending_ids) >= MAX_PROPOSALS_PER_PARTICIPANT:
         message = f"proposal_count={len(pending_ids)} has reached {MAX_PROPOSALS_PER_PARTICIPANT}"
         raise ApiError(409, "proposal_limit", message)
+    record_known_account(proposer, meeting.organization_id)
     db.session.add(
         AgendaProposal(id=proposal_id, meeting_id=meeting.id, proposer=proposer, title=title)
     )

@@ -15,6 +15,7 @@ from minutebook.documents.objects import attach_object, upload_object
 from minutebook.documents.storage import get_storage
 from minutebook.meetings.models import Meeting
 from minutebook.meetings.permissions import get_visible_meeting, require_not_cancelled
+from minutebook.organizations.known_accounts import record_known_account
 
 DEFAULT_MEDIA_TYPE = "application/octet-stream"
 MEDIA_TYPE = re.compile(r"[\w.+-]{1,127}/[\w.+-]{1,127}", re.ASCII)
@@ -53,6 +54,7 @@ def add_document(
         db.session.add(document)
         db.session.flush()
         attach_object(document)
+        record_known_account(uploader, meeting.organization_id)
 
 
 def require_document_capacity(meeting: Meeting) -> None:

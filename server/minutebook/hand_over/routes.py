@@ -18,7 +18,7 @@ blueprint = Blueprint("hand_over", __name__, url_prefix=API_PREFIX)
 @blueprint.post("/meetings/<uuid:meeting_id>/hand-over")
 @api_operation(body=HandOverSchema, response=MeetingSchema, errors=[403, 404, 409])
 def hand_over_meeting(meeting_id: UUID, body: JsonObject) -> JsonObject:
-    """Make a participant with an account the organizer. The user stays a participant."""
+    """Make a participant with a known account the organizer. The user stays a participant."""
     user = get_current_user()
     meeting = lock_editable_meeting(meeting_id, user)
     service.hand_over_meeting(meeting, get_participant(meeting, body["participant_id"]), user)

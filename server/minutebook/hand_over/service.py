@@ -9,7 +9,7 @@ def hand_over_meeting(meeting: Meeting, participant: Participant, organizer: Use
     """The meeting keeps its organization, so its minutes keep their name, zone and language."""
     successor = participant.account
     if successor is None or successor is organizer:
-        message = f"participant_id={participant.id} has no account or is the organizer"
+        message = f"participant_id={participant.id} has no known account or is the organizer"
         raise ApiError(409, "conflict", message)
     meeting.organizer = successor
     # These identify an event in the previous organizer's device calendar.

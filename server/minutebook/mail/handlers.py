@@ -16,7 +16,7 @@ from minutebook.mail.models import Email, EmailKind
 from minutebook.minutes.emails import complete_minutes_email, render_minutes_email
 from minutebook.organizations.emails import render_invitation_email
 from minutebook.reminders.emails import record_overdue_reminders, render_reminder
-from minutebook.task_emails.emails import delete_reported_events, render_task_update
+from minutebook.task_emails.emails import complete_task_update, render_task_update
 
 
 @dataclass(frozen=True)
@@ -35,7 +35,7 @@ HANDLERS: dict[EmailKind, EmailHandler] = {
     EmailKind.MEETING_CHANGE: EmailHandler(render_change_email),
     EmailKind.HAND_OVER: EmailHandler(render_hand_over_email),
     EmailKind.MINUTES: EmailHandler(render_minutes_email, complete_minutes_email),
-    EmailKind.TASK_UPDATE: EmailHandler(render_task_update, delete_reported_events),
+    EmailKind.TASK_UPDATE: EmailHandler(render_task_update, complete_task_update),
     EmailKind.REMINDER: EmailHandler(render_reminder, record_overdue_reminders),
     EmailKind.REPLACEMENT_LINK: EmailHandler(render_replacement_link),
 }

@@ -33,6 +33,7 @@ from minutebook.meetings.permissions import MEETING_ID, select_visible_meeting_i
 from minutebook.minutes.models import MinutesVersion
 from minutebook.notes.models import Note
 from minutebook.notes.permissions import is_note_visible
+from minutebook.organizations.known_accounts import is_known_account
 from minutebook.organizations.models import Department, Project
 from minutebook.tasks.models import Comment, Task
 from minutebook.tasks.queries import is_meeting_task
@@ -60,6 +61,10 @@ def build_etag_statement(meeting_id: BindParameter[UUID], user_id: BindParameter
         select(tasks.c.owner_email),
         select(note_people.c.owner_email),
     )
+    # An account counts once for each of these that knows it, and an unknown one changes nothing.
+    organization_ids = union(
+        select(meeting.c.organization_id), select(tasks.c.organization_id)
+    ).subquery()
     user_ids = union(
         select(note_people.c.author_id),
         select(tasks.c.creator_id),
@@ -82,7 +87,9 @@ def build_etag_statement(meeting_id: BindParameter[UUID], user_id: BindParameter
         select_row_versions(Task, Task.id.in_(previous_task_ids)),
         select_row_versions(Meeting, Meeting.id.in_(linked_meeting_ids)),
         select_row_versions(Participant, Participant.meeting_id.in_(linked_meeting_ids)),
-        select_row_versions(User, User.email.in_(emails)),
+        select_row_versions(User, User.email.in_(emails)).join_from(
+            User, organization_ids, is_known_account(User.id, organization_ids.c.organization_id)
+        ),
         select_row_versions(User, User.id.in_(user_ids)),
         select_row_versions(Project, Project.id.in_(project_ids)),
         select_row_versions(Department, Department.id.in_(department_ids)),

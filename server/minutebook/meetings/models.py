@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -8,10 +9,13 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
+    ScalarSelect,
+    SQLColumnExpression,
     UniqueConstraint,
+    select,
     text,
 )
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, foreign, mapped_column, relationship
 
 from minutebook.accounts.models import User
 from minutebook.core.clock import get_current_time
@@ -24,6 +28,7 @@ from minutebook.core.database import (
     declare_search_text,
 )
 from minutebook.core.merge import FieldTimestamps
+from minutebook.organizations.known_accounts import is_known_account
 from minutebook.organizations.models import Department, Organization, Project
 
 MAX_PARTICIPANTS = 200
@@ -135,6 +140,12 @@ class Meeting(Base):
         return MeetingStatus.DRAFT
 
 
+def select_organization_id(meeting_id: SQLColumnExpression[Any]) -> ScalarSelect[UUID]:
+    meeting = Meeting.__table__.alias()
+    statement = select(meeting.c.organization_id).where(meeting.c.id == meeting_id)
+    return statement.correlate_except(meeting).scalar_subquery()
+
+
 class Participant(FieldTimestamps, Base):
     """A person in a meeting. A guest has a name and no email."""
 
@@ -155,8 +166,14 @@ class Participant(FieldTimestamps, Base):
     is_anonymized: Mapped[bool] = mapped_column(default=False)
 
     meeting: Mapped[Meeting] = relationship(back_populates="participants")
+    # None also for an account that the meeting's organization does not know.
     account: Mapped[User | None] = relationship(
-        primaryjoin="foreign(Participant.email) == User.email", viewonly=True, lazy="joined"
+        primaryjoin=lambda: (
+            (foreign(Participant.email) == User.email)
+            & is_known_account(User.id, select_organization_id(Participant.meeting_id))
+        ),
+        viewonly=True,
+        lazy="joined",
     )
 
     @property

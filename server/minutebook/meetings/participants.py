@@ -54,6 +54,7 @@ def update_participant(participant: Participant, changes: JsonObject, organizer:
     if new_email and new_email != old_email:
         require_correctable_email(participant, new_email, organizer)
         participant.email = new_email
+        db.session.expire(participant, ["account"])
         if old_email:
             reassign_tasks(participant.meeting, old_email, new_email, organizer)
     participant.name = name

@@ -2,13 +2,14 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import RowMapping, func, select
+from sqlalchemy import RowMapping, any_, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from minutebook.accounts.models import User
 from minutebook.core.database import db
 from minutebook.meetings.models import Meeting, Participant
 from minutebook.meetings.permissions import select_visible_meeting_ids
+from minutebook.organizations.known_accounts import is_known_account
 
 RECENT_MEETING_COUNT = 300
 MAX_CONTACTS = 1000
@@ -25,13 +26,27 @@ def list_contacts(user: User) -> Sequence[RowMapping]:
     )
     names = func.array_agg(aggregate_order_by(Participant.name, meetings.c.sequence_number.desc()))
     latest_name = names.filter(Participant.name.is_not(None))[1]
-    statement = (
-        select(Participant.email, func.coalesce(User.name, latest_name).label("name"))
-        .join(meetings, meetings.c.meeting_id == Participant.meeting_id)
-        .outerjoin(User, User.email == Participant.email)
+    contacts = (
+        select(
+            Participant.email,
+            latest_name.label("name"),
+            func.array_agg(Meeting.organization_id).label("organization_ids"),
+            func.max(meetings.c.sequence_number).label("sequence_number"),
+        )
+        .join_from(meetings, Meeting, Meeting.id == meetings.c.meeting_id)
+        .join(Participant, Participant.meeting_id == meetings.c.meeting_id)
         .where(Participant.email != user.email)
-        .group_by(Participant.email, User.name)
-        .order_by(func.max(meetings.c.sequence_number).desc(), Participant.email)
+        .group_by(Participant.email)
+        .subquery()
+    )
+    account_name = select(User.name).where(
+        User.email == contacts.c.email,
+        is_known_account(User.id, any_(contacts.c.organization_ids)),
+    )
+    name = func.coalesce(account_name.scalar_subquery(), contacts.c.name)
+    statement = (
+        select(contacts.c.email, name.label("name"))
+        .order_by(contacts.c.sequence_number.desc(), contacts.c.email)
         .limit(MAX_CONTACTS)
     )
     return db.session.execute(statement).mappings().all()

@@ -15,6 +15,7 @@ from minutebook.notes import note_tasks
 from minutebook.notes.models import MAX_NOTES, Note, NoteKind
 from minutebook.notes.permissions import can_edit_note, is_note_visible
 from minutebook.notes.schemas import TaskAction
+from minutebook.organizations.known_accounts import record_known_account
 
 EDITABLE_FIELDS = ("agenda_item_id", "kind", "text", "owner_email", "due_date", "motion")
 
@@ -40,6 +41,8 @@ def create_note(meeting: Meeting, note_id: UUID, body: JsonObject, user: User) -
         if existing_note.author_id == user.id and existing_note.meeting_id == meeting.id:
             return
         raise ApiError(409, "conflict", f"note_id={note_id} is in use")
+    if not body["is_private"]:
+        record_known_account(user, meeting.organization_id)
     require_note_capacity(meeting, user)
 
     written_at = clamp_to_database_time(body["updated_at"])

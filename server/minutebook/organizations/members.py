@@ -5,11 +5,12 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, joinedload
 
 from minutebook.accounts.models import User
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
+from minutebook.organizations.known_accounts import record_known_account
 from minutebook.organizations.models import Invitation, Member, Organization, Role
 from minutebook.organizations.permissions import is_admin
 
@@ -18,9 +19,11 @@ def list_members(*organization_ids: UUID) -> Sequence[Member]:
     return db.session.scalars(
         select(Member)
         .join(Member.user)
-        .options(contains_eager(Member.user))
+        .options(contains_eager(Member.user), joinedload(Member.organization))
         .where(Member.organization_id.in_(organization_ids))
-        .order_by(func.fold_text(func.coalesce(User.name, User.email)), User.email)
+        .order_by(
+            func.fold_text(func.coalesce(User.name, User.email)), User.email, Member.organization_id
+        )
     ).all()
 
 
@@ -78,6 +81,7 @@ def remove_member(member: Member, successor_id: UUID | None = None) -> None:
     user, organization = member.user, member.organization
     # Without the lock, a concurrent removal could delete the membership that is selected below.
     db.session.refresh(user, with_for_update={"key_share": True})
+    record_known_account(user, organization.id)
     db.session.delete(member)
     if user.organization_id == organization.id:
         user.organization = find_oldest_organization(user) or create_organization(

@@ -47,6 +47,19 @@ class Member(Base):
     user: Mapped[User] = relationship()
 
 
+class KnownAccount(Base):
+    """An account that has been a member of the organization, or has written in its records."""
+
+    __tablename__ = "known_accounts"
+
+    organization_id: Mapped[UUID] = mapped_column(
+        ForeignKey("organizations.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+
+
 class Category(Base):
     """A project or a department: a name by which meetings and tasks are grouped."""
 

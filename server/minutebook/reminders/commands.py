@@ -1,7 +1,5 @@
 """The operator's commands."""
 
-from datetime import time
-
 import click
 from flask.cli import with_appcontext
 
@@ -12,7 +10,7 @@ from minutebook.reminders.service import queue_reminders
 @click.command("send-reminders")
 @with_appcontext
 def send_reminders() -> None:
-    """Queue today's reminders now, whatever the hour. The worker delivers them."""
-    email_count = queue_reminders(earliest_time=time.min)
+    """Queue today's reminders now, whatever the hour and also for tasks assigned today."""
+    email_count = queue_reminders(is_forced=True)
     db.session.commit()
     click.echo(f"Reminder emails queued: {email_count}")

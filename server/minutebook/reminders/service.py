@@ -1,9 +1,9 @@
 """Queues one reminder email per organization, owner and local date."""
 
-from datetime import date, time
+from datetime import datetime, time
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Date, Text, column, exists, func, literal, select, values
+from sqlalchemy import Date, DateTime, Text, column, exists, false, func, literal, select, values
 from sqlalchemy.dialects.postgresql import insert
 
 from minutebook.core.clock import get_current_time
@@ -17,22 +17,32 @@ from minutebook.tasks.models import Task
 REMINDER_TIME = time(8)
 
 
-def queue_reminders(earliest_time: time = REMINDER_TIME) -> int:
-    """Queue today's reminders wherever earliest_time has passed, and return how many are new.
+def queue_reminders(*, is_forced: bool = False) -> int:
+    """Queue today's reminders wherever REMINDER_TIME has passed, and return how many are new.
 
-    The unique deduplication_key makes a repeated or parallel run add nothing.
+    An assignment email since that time counts as the task's reminder. is_forced ignores both the
+    time and such emails. The unique deduplication_key makes a repeated or parallel run add nothing.
     """
-    local_dates = list_local_dates(earliest_time)
-    if not local_dates:
+    now = get_current_time()
+    zone_rows = [
+        (time_zone, reminder_at.date(), reminder_at)
+        for time_zone, reminder_at in list_reminder_times(now)
+        if is_forced or reminder_at <= now
+    ]
+    if not zone_rows:
         return 0
-    zones = values(column("time_zone", Text), column("local_date", Date), name="zones").data(
-        local_dates
-    )
+    zones = values(
+        column("time_zone", Text),
+        column("local_date", Date),
+        column("reminder_at", DateTime(timezone=True)),
+        name="zones",
+    ).data(zone_rows)
+    is_replaced = false() if is_forced else Task.assignment_sent_at >= zones.c.reminder_at
     due = (
         select(Task.organization_id, Task.owner_email, zones.c.local_date)
         .join(Organization)
         .join(zones, zones.c.time_zone == Organization.time_zone)
-        .where(is_reminder_due(zones.c.local_date))
+        .where(is_reminder_due(zones.c.local_date), is_replaced.is_not(True))
         .distinct()
         .subquery()
     )
@@ -59,13 +69,10 @@ def queue_reminders(earliest_time: time = REMINDER_TIME) -> int:
     ).scalar_one()
 
 
-def list_local_dates(earliest_time: time) -> list[tuple[str, date]]:
-    """Return each time zone in use where earliest_time has passed, with its date."""
-    now = get_current_time()
-    time_zones = db.session.scalars(select(Organization.time_zone).distinct())
-    local_times = {time_zone: now.astimezone(ZoneInfo(time_zone)) for time_zone in time_zones}
+def list_reminder_times(now: datetime) -> list[tuple[str, datetime]]:
+    """Return each time zone in use, with REMINDER_TIME on its current date."""
+    zones = map(ZoneInfo, db.session.scalars(select(Organization.time_zone).distinct()))
     return [
-        (time_zone, local_time.date())
-        for time_zone, local_time in local_times.items()
-        if local_time.time() >= earliest_time
+        (zone.key, datetime.combine(now.astimezone(zone).date(), REMINDER_TIME, zone))
+        for zone in zones
     ]

@@ -26,11 +26,12 @@ from minutebook.core.pagination import (
     select_page,
 )
 from minutebook.core.planner import use_index_plans
-from minutebook.meetings.models import Meeting
+from minutebook.meetings.models import Meeting, select_organization_id
 from minutebook.search.matching import bind_words, find_candidates
 from minutebook.search.schemas import SearchResultKind
 from minutebook.search.snippets import build_snippet
 from minutebook.search.sources import select_meeting_matches, select_other_task_matches
+from minutebook.tasks.models import Task
 
 
 def search_records(user: User, query: JsonObject) -> JsonObject:
@@ -76,12 +77,21 @@ def select_matches(is_narrowed: bool, kind: SearchResultKind | None, paging: Pag
         for source in (select_meeting_matches(is_narrowed), select_other_task_matches(is_narrowed))
     ]
     matches = union_all(*sources).subquery().c
+    organization_id = func.coalesce(
+        select_organization_id(matches.meeting_id),
+        select(Task.organization_id)
+        .where(Task.id == matches.id)
+        .correlate_except(Task)
+        .scalar_subquery(),
+    )
     statement = select(
         *matches,
         select(AgendaItem.title)
         .where(AgendaItem.id == matches.agenda_item_id)
         .label("agenda_item_title"),
-        select_person_by_email(matches.owner_email, matches.meeting_id).label("owner"),
+        select_person_by_email(matches.owner_email, matches.meeting_id, organization_id).label(
+            "owner"
+        ),
     )
     return select_page(statement, list_sort_keys(matches), paging)
 

@@ -5,11 +5,11 @@ from dataclasses import dataclass
 from datetime import date
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import contains_eager, joinedload
 
 from minutebook.accounts.models import User
-from minutebook.accounts.people import select_person_name
+from minutebook.accounts.people import select_participant_name, select_person_name
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
 from minutebook.core.date_formats import format_long_date
@@ -62,8 +62,8 @@ def list_task_cards(*conditions: ColumnElement[bool]) -> Sequence[TaskCard]:
     rows = db.session.execute(
         select(
             Task,
-            select_person_name(Task.owner_email, Task.meeting_id),
-            select_person_name(User.email, Task.meeting_id),
+            select_person_name(Task.owner_email, Task.meeting_id, Task.organization_id),
+            func.coalesce(User.name, select_participant_name(User.email, Task.meeting_id)),
         )
         .outerjoin(Task.creator)
         .options(

@@ -11,10 +11,10 @@ from minutebook.accounts.people import select_person_name
 from minutebook.core.database import db
 from minutebook.core.translation import gettext, ngettext, use_language
 from minutebook.mail.messages import EmailContent
-from minutebook.mail.models import Email
+from minutebook.mail.models import Email, EmailStatus
 from minutebook.task_emails.activity import NamedEvent, build_section, find_assignment
 from minutebook.task_emails.cards import list_task_cards
-from minutebook.task_emails.events import list_task_recipients
+from minutebook.task_emails.events import list_task_recipients, mark_assignments_sent
 from minutebook.task_emails.models import TaskEvent, TaskEventKind
 from minutebook.task_emails.opt_outs import accepts_task_email
 from minutebook.task_emails.rendering import TaskSection, render_task_email
@@ -42,13 +42,18 @@ def render_task_update(email: Email) -> EmailContent | None:
         return render_task_email(email.recipient, subject, heading, sections, reply_to)
 
 
-def delete_reported_events(email: Email) -> None:
+def complete_task_update(email: Email) -> None:
+    if email.status == EmailStatus.SENT:
+        mark_assignments_sent(TaskEvent.email_id == email.id)
     db.session.execute(delete(TaskEvent).where(TaskEvent.email_id == email.id))
 
 
 def load_events(email: Email) -> dict[UUID, list[NamedEvent]]:
     rows = db.session.execute(
-        select(TaskEvent, select_person_name(TaskEvent.actor_email, Task.meeting_id))
+        select(
+            TaskEvent,
+            select_person_name(TaskEvent.actor_email, Task.meeting_id, Task.organization_id),
+        )
         .join(Task, Task.id == TaskEvent.task_id)
         .where(TaskEvent.email_id == email.id)
         .order_by(TaskEvent.id)

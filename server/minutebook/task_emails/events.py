@@ -3,9 +3,10 @@
 from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select, tuple_
+from sqlalchemy import ColumnElement, delete, insert, select, tuple_, update
 
 from minutebook.accounts.models import User
+from minutebook.core.clock import get_current_time
 from minutebook.core.database import JsonObject, db
 from minutebook.task_emails.models import TaskEvent, TaskEventKind
 from minutebook.tasks.models import Comment, Task
@@ -69,18 +70,25 @@ def mark_tasks_delivered(task_ids: Collection[UUID], recipient: str) -> None:
 
     The changes made since an assignment go with it, because that email showed their result.
     """
-    assigned_task_ids = select(TaskEvent.task_id).where(
-        TaskEvent.task_id.in_(task_ids),
-        TaskEvent.recipient == recipient,
-        TaskEvent.kind == TaskEventKind.ASSIGNMENT,
+    assigned_task_ids = mark_assignments_sent(
+        TaskEvent.task_id.in_(task_ids) & (TaskEvent.recipient == recipient)
     )
     db.session.execute(
         delete(TaskEvent).where(
-            TaskEvent.task_id.in_(assigned_task_ids.correlate(None)),
+            TaskEvent.task_id.in_(assigned_task_ids),
             TaskEvent.recipient == recipient,
             TaskEvent.kind != TaskEventKind.COMMENT,
         )
     )
+
+
+def mark_assignments_sent(is_sent: ColumnElement[bool]) -> Sequence[UUID]:
+    """Return the ids of the tasks whose assignment event meets is_sent, and record the time."""
+    task_ids = select(TaskEvent.task_id).where(is_sent, TaskEvent.kind == TaskEventKind.ASSIGNMENT)
+    statement = update(Task).where(Task.id.in_(task_ids))
+    return db.session.scalars(
+        statement.values(assignment_sent_at=get_current_time()).returning(Task.id)
+    ).all()
 
 
 def delete_former_owner_events(tasks: Collection[Task]) -> None:

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, any_, func, select
 
 from minutebook.accounts.models import User
 from minutebook.accounts.people import select_person_by_email
@@ -16,7 +16,13 @@ from minutebook.tasks.permissions import select_all_visible_tasks
 
 # One CTE, so that the three lists share one read of the visible tasks.
 tasks = select_all_visible_tasks(
-    VIEWER, Task.owner_email, Task.meeting_id, Task.created_at, Task.project_id, Task.department_id
+    VIEWER,
+    Task.owner_email,
+    Task.organization_id,
+    Task.meeting_id,
+    Task.created_at,
+    Task.project_id,
+    Task.department_id,
 )
 
 
@@ -31,10 +37,13 @@ def select_owners() -> ScalarSelect[Any]:
     meeting_id = func.array_agg(tasks.c.meeting_id).filter(has_meeting)[newest_index]
     owners = (
         select(tasks.c.owner_email, meeting_id.label("meeting_id"))
+        .add_columns(func.array_agg(tasks.c.organization_id).label("organization_ids"))
         .group_by(tasks.c.owner_email)
         .subquery()
     )
-    person = select_person_by_email(owners.c.owner_email, owners.c.meeting_id)
+    person = select_person_by_email(
+        owners.c.owner_email, owners.c.meeting_id, any_(owners.c.organization_ids)
+    )
     return select(person).order_by(owners.c.owner_email).scalar_subquery()
 
 

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -78,6 +78,8 @@ class Task(FieldTimestamps, Base):
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.OPEN)
     reminders_enabled: Mapped[bool] = mapped_column(default=True)
     remind_days_before: Mapped[int]
+    # When SMTP last accepted an email that told the owner of the assignment.
+    assignment_sent_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     search_text: Mapped[str] = declare_search_text("title || ' ' || COALESCE(description, '')")
 

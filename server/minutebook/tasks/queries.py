@@ -36,7 +36,7 @@ TASK_ROWS = select(
     Task.is_standalone,
     Task.created_at,
     Task.updated_at,
-    select_person_by_email(Task.owner_email, Task.meeting_id).label("owner"),
+    select_person_by_email(Task.owner_email, Task.meeting_id, Task.organization_id).label("owner"),
     select_person_by_user_id(Task.creator_id, Task.meeting_id).label("creator"),
     select_category(Project, Task.project_id).label("project"),
     select_category(Department, Task.department_id).label("department"),
@@ -49,7 +49,9 @@ COMMENT_ROWS = (
         Comment.body,
         Comment.via,
         Comment.created_at,
-        select_person_by_email(Comment.author_email, Task.meeting_id).label("author"),
+        select_person_by_email(Comment.author_email, Task.meeting_id, Task.organization_id).label(
+            "author"
+        ),
     )
     .join(Task, Task.id == Comment.task_id)
     .order_by(Comment.created_at, Comment.id)

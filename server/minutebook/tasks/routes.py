@@ -5,6 +5,7 @@ from flask import Blueprint, Response
 from minutebook.accounts.sessions import get_current_user
 from minutebook.core.database import JsonObject, db
 from minutebook.core.operation import API_PREFIX, api_operation
+from minutebook.organizations.known_accounts import record_known_account
 from minutebook.tasks import csv_export, filter_options, listing, queries, service
 from minutebook.tasks.permissions import (
     lock_visible_task,
@@ -68,6 +69,7 @@ def update_task(task_id: UUID, body: JsonObject) -> None:
     user = get_current_user()
     task = lock_visible_task(task_id, user)
     require_task_editor(task, user)
+    record_known_account(user, task.organization_id)
     edited_at = body.pop("updated_at")
     service.update_task(task, body, user.email, edited_at)
 

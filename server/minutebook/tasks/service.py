@@ -11,6 +11,7 @@ from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.core.merge import clamp_to_database_time, merge_fields
 from minutebook.organizations.category_references import resolve_category_ids
+from minutebook.organizations.known_accounts import record_known_account
 from minutebook.organizations.models import Member
 from minutebook.reminders.models import OverdueReminder
 from minutebook.task_emails import events
@@ -77,4 +78,5 @@ def create_comment(task: Task, comment_id: UUID, body: JsonObject, user: User) -
         created_at=clamp_to_database_time(body["updated_at"]),
     )
     db.session.add(comment)
+    record_known_account(user, task.organization_id)
     events.record_comment(task, comment, user.email)

@@ -24,7 +24,7 @@ from sqlalchemy import (
 
 from minutebook.accounts.anonymous import ANONYMOUS_EMAILS, ANONYMOUS_NAMES_BY_EMAIL
 from minutebook.accounts.models import User
-from minutebook.accounts.people import select_person_name
+from minutebook.accounts.people import select_participant_name
 from minutebook.agenda.models import AgendaItem, CarriedTask
 from minutebook.core.database import db
 from minutebook.mail.models import Email, EmailKind
@@ -72,8 +72,8 @@ def replace_json_text(column: Expression, key: str, text: Expression) -> ColumnE
 
 def is_user_name(text: Expression, meeting_id: Expression, user: User) -> ColumnElement[bool]:
     """The condition on text that is the address of user, or their name in one of their meetings."""
-    is_name = text == select_person_name(literal(user.email), meeting_id)
-    return meeting_id.in_(select_visible_meeting_ids(user)) & (is_name | (text == user.email))
+    names = [user.email, user.name, select_participant_name(literal(user.email), meeting_id)]
+    return meeting_id.in_(select_visible_meeting_ids(user)) & text.in_(names)
 
 
 def anonymize_presenters(user: User) -> None:
@@ -86,10 +86,15 @@ def anonymize_presenters(user: User) -> None:
 
 def anonymize_carried_tasks(user: User) -> None:
     recorded_owner = CarriedTask.state_at_finish["owner"].as_string()
+    # A participant's name was recorded if the account was not known yet.
+    participant_names = [
+        select_participant_name(Task.owner_email, meeting_id)
+        for meeting_id in (CarriedTask.meeting_id, Task.meeting_id)
+    ]
     is_current_owner = exists().where(
         Task.id == CarriedTask.task_id,
         Task.owner_email == user.email,
-        recorded_owner == CARRIED_OWNER_NAME,
+        recorded_owner.in_([CARRIED_OWNER_NAME, *participant_names]),
     )
     name = select_anonymous_name(CarriedTask.meeting_id)
     state = replace_json_text(CarriedTask.state_at_finish, "owner", name)

@@ -1,11 +1,19 @@
 """Which records an account's deletion removes. The preview and the deletion share these rules."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, exists, func, or_, select, union_all
-from sqlalchemy.orm import joinedload
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    exists,
+    func,
+    or_,
+    select,
+    union_all,
+)
 
 from minutebook.accounts.models import User
 from minutebook.accounts.viewer import VIEWER, Viewer, bind_viewer
@@ -19,39 +27,54 @@ from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.minutes.models import MinutesVersion
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.notes.models import Note
-from minutebook.organizations.members import list_members, needs_successor
+from minutebook.organizations.known_accounts import is_known_account
+from minutebook.organizations.members import group_teammates, needs_successor
 from minutebook.organizations.models import Member
 from minutebook.organizations.queries import describe_member
 from minutebook.tasks.models import Task
 from minutebook.tasks.permissions import restrict_to_visible_tasks
 
 
-def has_other_account_holder(user: Viewer) -> ColumnElement[bool]:
+def is_other_account(
+    user: Viewer, organization_id: SQLColumnExpression[UUID], is_preview: bool
+) -> ColumnElement[bool]:
+    """A preview ignores unknown accounts, which its counts would reveal. A deletion does not."""
+    is_other = User.id != user.id
+    return is_other & is_known_account(User.id, organization_id) if is_preview else is_other
+
+
+def has_other_account_holder(user: Viewer, *, is_preview: bool) -> ColumnElement[bool]:
     return exists().where(
-        Participant.meeting_id == Meeting.id, Participant.email == User.email, User.id != user.id
+        Participant.meeting_id == Meeting.id,
+        Participant.email == User.email,
+        is_other_account(user, Meeting.organization_id, is_preview),
     )
 
 
-def select_deleted_meeting_ids(user: Viewer) -> Select[UUID]:
+def select_deleted_meeting_ids(user: Viewer, *, is_preview: bool = False) -> Select[UUID]:
     """The meetings of user, or of no organizer, except those finished with an account holder."""
     return (
         select(Meeting.id)
         .where(
             Meeting.id.in_(select_visible_meeting_ids(user)),
             (Meeting.organizer_id == user.id) | Meeting.organizer_id.is_(None),
-            Meeting.finished_at.is_(None) | ~has_other_account_holder(user),
+            Meeting.finished_at.is_(None) | ~has_other_account_holder(user, is_preview=is_preview),
         )
         .correlate(None)
     )
 
 
-def is_task_deleted(user: Viewer, meeting_ids: Select[UUID]) -> ColumnElement[bool]:
+def is_task_deleted(
+    user: Viewer, meeting_ids: Select[UUID], *, is_preview: bool = False
+) -> ColumnElement[bool]:
     """The condition on a task that no other account sees once meeting_ids are deleted."""
     has_teammate = exists().where(
         Member.organization_id == Task.organization_id, Member.user_id != user.id
     )
     is_kept = or_(
-        exists().where(User.email == Task.owner_email, User.id != user.id),
+        exists().where(
+            User.email == Task.owner_email, is_other_account(user, Task.organization_id, is_preview)
+        ),
         Task.meeting_id.is_not(None) & Task.meeting_id.not_in(meeting_ids),
         exists().where(CarriedTask.task_id == Task.id, CarriedTask.meeting_id.not_in(meeting_ids)),
         Task.is_standalone & has_teammate,
@@ -66,18 +89,13 @@ def is_own_private_note(user: Viewer) -> ColumnElement[bool]:
     return Note.is_private & (Note.author_id == user.id)
 
 
-def list_own_memberships(user: User) -> Sequence[Member]:
-    statement = select(Member).filter_by(user_id=user.id).order_by(Member.organization_id)
-    return db.session.scalars(statement.options(joinedload(Member.organization))).all()
-
-
 def select_row_count(model: type[Base], *conditions: ColumnElement[bool]) -> ScalarSelect[int]:
     return select(func.count()).select_from(model).where(*conditions).scalar_subquery()
 
 
 def select_deletion_counts(user: Viewer) -> Select[*tuple[Any, ...]]:
     # One CTE, so that the counts share one search for the deleted meetings.
-    meeting_ids = select(select_deleted_meeting_ids(user).cte().c.id)
+    meeting_ids = select(select_deleted_meeting_ids(user, is_preview=True).cte().c.id)
     is_deleted = Meeting.id.in_(meeting_ids)
     is_kept = Participant.meeting_id.not_in(meeting_ids)
     kept_meeting_ids = select_visible_meeting_ids(user).where(is_kept)
@@ -85,9 +103,12 @@ def select_deletion_counts(user: Viewer) -> Select[*tuple[Any, ...]]:
     counts = {
         "meeting_count": select_row_count(Meeting, is_deleted),
         "transferable_meeting_count": select_row_count(
-            Meeting, is_deleted, Meeting.cancelled_at.is_(None), has_other_account_holder(user)
+            Meeting,
+            is_deleted,
+            Meeting.cancelled_at.is_(None),
+            has_other_account_holder(user, is_preview=True),
         ),
-        "task_count": select_row_count(Task, is_task_deleted(user, meeting_ids)),
+        "task_count": select_row_count(Task, is_task_deleted(user, meeting_ids, is_preview=True)),
         "document_count": select_row_count(Document, Document.meeting_id.in_(meeting_ids)),
         "private_note_count": select_row_count(Note, is_own_private_note(user)),
         "template_count": select_row_count(Template, Template.owner_id == user.id),
@@ -110,17 +131,12 @@ def describe_deletion(user: User) -> JsonObject:
 
 
 def list_successions(user: User) -> list[JsonObject]:
-    memberships = list_own_memberships(user)
-    members = list_members(*(each.organization_id for each in memberships))
-    successions = []
-    for member in memberships:
-        organization = member.organization
-        other_members = [
-            each for each in members if each.organization is organization and each is not member
-        ]
-        if needs_successor(member, other_members):
-            candidates = [describe_member(each) for each in other_members]
-            successions.append(
-                {"id": organization.id, "name": organization.name, "candidates": candidates}
-            )
-    return successions
+    return [
+        {
+            "id": member.organization_id,
+            "name": member.organization.name,
+            "candidates": [describe_member(each) for each in other_members],
+        }
+        for member, other_members in group_teammates(user).items()
+        if needs_successor(member, other_members)
+    ]

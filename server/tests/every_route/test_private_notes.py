@@ -1,5 +1,3 @@
-from datetime import time
-
 import pytest
 from sqlalchemy import select
 
@@ -26,7 +24,7 @@ def list_routes_with_text(scenario, routes, role, text):
 
 def deliver_emails_of_every_route(scenario, mailer):
     """Return the kinds of the emails that the routes and the reminder job send."""
-    queue_reminders(earliest_time=time.min)
+    queue_reminders(is_forced=True)
     mailer.deliver()
     kinds = set()
     for route in ROUTES:

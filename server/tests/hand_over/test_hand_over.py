@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from minutebook.core.clock import get_current_time
+from minutebook.organizations.known_accounts import record_known_account
 from tests.support.factories import create_note, create_project
 from tests.support.minutes import create_finished_meeting, send_minutes
 from tests.support.outbox import spend_allowance
@@ -10,6 +11,7 @@ from tests.support.outbox import spend_allowance
 
 @pytest.fixture
 def meeting(organizer_client, participant_client):
+    record_known_account(participant_client.user, organizer_client.user.organization_id)
     return create_finished_meeting(
         organizer_client.user, [participant_client.user, "no-account@example.com"]
     )

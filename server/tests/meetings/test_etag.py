@@ -6,6 +6,7 @@ from minutebook.agenda.models import AgendaProposal
 from minutebook.core.database import db
 from minutebook.notes.models import NoteKind
 from tests.support.factories import (
+    add_member,
     carry_tasks,
     create_agenda_item,
     create_comment,
@@ -14,10 +15,10 @@ from tests.support.factories import (
     create_note,
     create_project,
     create_task,
-    create_user,
     format_timestamp,
     store,
 )
+from tests.support.notes import put_note
 
 
 @pytest.fixture
@@ -76,10 +77,32 @@ def test_renamed_project_changes_etag(organizer_client, meeting):
     assert get_etag(organizer_client, meeting) != etag
 
 
-def test_participant_signing_up_changes_etag(organizer_client, meeting):
+def test_participant_joining_the_team_changes_etag(organizer_client, participant_client, meeting):
     etag = get_etag(organizer_client, meeting)
 
-    create_user(email="june@example.com", name="June Park")
+    add_member(meeting.organization, participant_client.user)
+
+    assert get_etag(organizer_client, meeting) != etag
+
+
+def test_participant_writing_elsewhere_changes_etag(organizer_client, participant_client, meeting):
+    other_meeting = create_meeting(organizer_client.user, [participant_client.user])
+    etag = get_etag(organizer_client, meeting)
+
+    put_note(participant_client, other_meeting)
+
+    assert get_etag(organizer_client, meeting) != etag
+
+
+def test_owner_joining_a_carried_tasks_team_changes_etag(
+    organizer_client, outsider_client, participant_client, meeting
+):
+    add_member(meeting.organization, participant_client.user)
+    task = create_task(create_meeting(outsider_client.user), owner_email="sam@example.com")
+    carry_tasks(meeting, [task])
+    etag = get_etag(organizer_client, meeting)
+
+    add_member(task.organization, participant_client.user)
 
     assert get_etag(organizer_client, meeting) != etag
 
@@ -110,6 +133,7 @@ ROLES = {
 
 @pytest.mark.parametrize("role", ROLES)
 def test_renamed_former_participant_changes_etag(organizer_client, outsider_client, meeting, role):
+    add_member(meeting.organization, outsider_client.user)
     ROLES[role](meeting, outsider_client.user)
     etag = get_etag(organizer_client, meeting)
 
@@ -128,6 +152,7 @@ def test_renamed_author_of_a_private_note_leaves_etag(organizer_client, outsider
 
 
 def test_right_to_edit_a_task_changes_etag(organizer_client, participant_client, meeting):
+    add_member(meeting.organization, participant_client.user)
     later_meeting = create_meeting(organizer_client.user, [participant_client.user])
     carry_tasks(later_meeting, [create_task(meeting)])
     etag = get_etag(participant_client, meeting)

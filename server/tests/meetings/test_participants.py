@@ -2,6 +2,7 @@ import pytest
 
 from minutebook.meetings.models import Attendance, Participant
 from minutebook.notes.models import NoteKind
+from minutebook.organizations.known_accounts import record_known_account
 from tests.support.factories import create_meeting, create_note, create_task, store
 from tests.support.meetings import list_emails
 
@@ -111,9 +112,10 @@ def test_name_is_remembered_in_contacts(organizer_client, meeting):
     ]
 
 
-def test_contacts_prefer_the_account_name(organizer_client, participant_client):
+def test_contacts_prefer_the_name_of_a_known_account(organizer_client, participant_client):
     meeting = create_meeting(organizer_client.user, [participant_client.user])
     meeting.participants[1].name = "Sammy"
+    record_known_account(participant_client.user, meeting.organization_id)
 
     response = organizer_client.get("/contacts")
 

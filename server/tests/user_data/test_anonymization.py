@@ -1,4 +1,4 @@
-from datetime import date, time
+from datetime import date
 from uuid import uuid4
 
 import pytest
@@ -8,6 +8,7 @@ from minutebook.core.database import Base, db
 from minutebook.mail.outbox import DAILY_RECIPIENT_LIMITS
 from minutebook.minutes.finish import finish_meeting
 from minutebook.notes.models import NoteKind
+from minutebook.organizations.known_accounts import record_known_account
 from minutebook.reminders.service import queue_reminders
 from minutebook.tasks.models import TaskStatus
 from tests.support.client import ApiClient
@@ -32,6 +33,7 @@ from tests.support.task_emails import OWNER, add_comment, change_task, deliver_a
 def meeting(organizer_client, participant_client):
     """Ada's finished meeting, in which Sam appears in every role."""
     ada, sam = organizer_client.user, participant_client.user
+    record_known_account(sam, ada.organization_id)
     meeting = create_meeting(ada, [sam], quorum=2)
     note = create_note(meeting, sam, kind=NoteKind.TASK, owner_email=sam.email)
     create_comment(create_task(meeting, sam, note_id=note.id, due_date=date(2027, 1, 4)))
@@ -67,6 +69,22 @@ def test_no_table_keeps_the_name_of_unsent_minutes(participant_client, meeting):
     delete_account(participant_client)
 
     assert list_tables_containing("Sam Lind") == []
+
+
+def test_name_recorded_before_the_account_was_known_is_removed(
+    organizer_client, participant_client
+):
+    ada, sam = organizer_client.user, participant_client.user
+    meeting = create_meeting(ada, [sam])
+    meeting.participants[1].name = "Sammy"
+    create_agenda_item(meeting, presenter="Sammy")
+    carry_tasks(meeting, [create_task(create_meeting(ada), owner_email=sam.email)])
+    finish_meeting(meeting)
+    record_known_account(sam, ada.organization_id)
+
+    delete_account(participant_client)
+
+    assert list_tables_containing("Sammy") == []
 
 
 def test_minutes_keep_attendance_and_quorum(organizer_client, participant_client, meeting):
@@ -206,6 +224,6 @@ def test_assignment_past_the_recipient_limit_causes_no_email(participant_client,
     add_note(participant_client, meeting, kind="task", ownerEmail=OWNER, dueDate="2020-01-01")
 
     delete_account(participant_client)
-    queue_reminders(earliest_time=time.min)
+    queue_reminders(is_forced=True)
 
     assert deliver_after_delay(mailer) == []

@@ -12,6 +12,7 @@ from minutebook.documents.models import Document
 from minutebook.documents.objects import delete_unreferenced_objects
 from minutebook.meetings.models import Meeting
 from minutebook.notes.models import Note
+from minutebook.organizations.known_accounts import record_known_account
 from minutebook.tasks.models import Task
 from tests.support.client import ApiClient
 from tests.support.factories import (
@@ -118,7 +119,9 @@ def mixed_records(organizer_client, participant_client):
     create_note(others, ada, text="Shared")
 
 
-def test_preview_counts_what_goes_and_stays(organizer_client, mixed_records):
+def test_preview_counts_what_goes_and_stays(organizer_client, participant_client, mixed_records):
+    record_known_account(participant_client.user, organizer_client.user.organization_id)
+
     assert organizer_client.get("/me/deletion").json == {
         "meetingCount": 2,
         "transferableMeetingCount": 1,
