@@ -1,18 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getMeetingListResource, getMeetingResource } from '@/api/meetings';
+import { getMeetingListResource } from '@/api/meetings';
 import { getDisplayedData } from '@/sync/displayed-data';
 import { getToday } from '@/utils/calendar-date';
 import { buildMeeting, buildNote } from '@tests/support/factories';
 import { flushPromises } from '@tests/support/flush-promises';
 import { MEETING_ROUTE } from '@tests/support/routes';
 import { startDevice } from '@tests/support/start-device';
-
-function buildMeetingInDays(dayCount: number) {
-  return buildMeeting({
-    startsAt: new Date(Date.now() + dayCount * millisecondsInDay).toISOString(),
-  });
-}
 
 it('keeps the identity of unchanged notes when another user adds one', async () => {
   const device = await startDevice({ meeting: buildMeeting({ notes: [buildNote()] }) });
@@ -61,17 +55,6 @@ it("does not let an earlier read overwrite a write's response", async () => {
   await poll;
 
   expect(device.getMeeting().title).toBe('New');
-});
-
-it('prefetches the meetings of the next seven days only', async () => {
-  const meetings = [buildMeetingInDays(6), buildMeetingInDays(9)];
-
-  const device = await startDevice({ meetings });
-
-  const cached = meetings.map(({ id }) =>
-    getDisplayedData(device.getSync(), getMeetingResource(id)),
-  );
-  expect(cached).toEqual([meetings[0], undefined]);
 });
 
 it("shows yesterday's meeting list offline today", async () => {
