@@ -126,6 +126,18 @@ it('duplicates a template', async () => {
   expect(listTemplates().map(({ items }) => items)).toEqual([ITEMS, ITEMS]);
 });
 
+it('creates one copy when Duplicate is repeated after a lost response', async () => {
+  const { user, server, refetch, listTemplates } = await renderTemplates();
+  server.loseNextResponse('put', TEMPLATE_ROUTE);
+  await selectAction(user, /^Fair planning/, 'Duplicate');
+  await refetch();
+
+  await user.press(await findDialogButton('Duplicate'));
+
+  await screen.findByText('Template saved');
+  expect(listTemplates()).toHaveLength(2);
+});
+
 it('deletes a template after a confirmation', async () => {
   const { user } = await renderTemplates();
   await selectAction(user, /^Fair planning/, 'Delete template');

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -43,11 +44,13 @@ export function TemplateSheet({ template, isOwn, isVisible, onClose }: TemplateS
   const showToast = useToast();
   const isOnline = useIsOnline();
   const offlineReason = useOfflineReason();
+  // One id per opening, so that a retry after a lost response creates no second copy.
+  const [copyId, setCopyId] = useState(randomUUID);
   const { id: templateId, name, items } = template;
 
   const duplicate = useAsyncAction(async () => {
     const copyName = truncateText(t('copyName', { name }), MAX_TEMPLATE_NAME_LENGTH);
-    await saveTemplate({ id: randomUUID(), name: copyName, items });
+    await saveTemplate({ id: copyId, name: copyName, items });
     onClose();
   });
 
@@ -107,6 +110,7 @@ export function TemplateSheet({ template, isOwn, isVisible, onClose }: TemplateS
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
+      onClosed={() => setCopyId(randomUUID())}
       title={name}
       isScrollable={false}
       footer={footer}
