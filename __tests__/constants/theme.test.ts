@@ -14,7 +14,7 @@ function getContrastRatio(firstColor, secondColor) {
 
 const TEXT_AND_FILL_PAIRS = [
   ...Object.values(TONES).flatMap(({ text, fill }) =>
-    [fill, 'surface', 'background'].map((ground) => [text, ground]),
+    [fill, 'surface', 'background'].map((fillName) => [text, fillName]),
   ),
   ...['accent', 'danger', 'task'].map((fill) => ['onAccent', fill]),
 ];

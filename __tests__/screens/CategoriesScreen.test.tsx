@@ -58,7 +58,7 @@ it('renames a project in place', async () => {
   expect(getButton('Rename Trustees')).toBeOnTheScreen();
 });
 
-it('says how many records use a project before deleting it', async () => {
+it('shows how many records use a project before deleting it', async () => {
   await renderProjects();
 
   await pressButton('Delete Board');

@@ -36,7 +36,7 @@ async function submitDeletion() {
   await pressDialogButton('Delete forever');
 }
 
-it('says what goes and what stays', async () => {
+it('lists the records that are deleted and those that are kept', async () => {
   await renderDeletion();
 
   expect(screen.getByText('This deletes your account, 2 meetings and 1 task.')).toBeOnTheScreen();

@@ -37,7 +37,7 @@ async function composeAgenda(outcome) {
 }
 
 describe('Send agenda', () => {
-  it('hands the server’s draft to the composer', async () => {
+  it('passes the server’s draft to the composer', async () => {
     const { services } = await composeAgenda('sent');
 
     expect(services.mailComposer.composeMail).toHaveBeenCalledWith(DRAFT);
@@ -122,7 +122,7 @@ it('shares the server’s printout of the agenda as PDF', async () => {
 it.each([
   ['scheduled', /current date, time and agenda/],
   ['cancelled', /Everyone is told that .* is cancelled/],
-])('tells participants of a %s meeting after a confirmation', async (status, message) => {
+])('notifies participants of a %s meeting after a confirmation', async (status, message) => {
   const { server } = await renderMeeting({ status, hasUnannouncedChange: true });
   await pressButton('Tell participants');
   await screen.findByText(message);

@@ -57,7 +57,7 @@ describe('reading', () => {
     expect(getButton(/Send minutes/)).toBeDisabled();
   });
 
-  it('says so when access was removed', async () => {
+  it('shows the unavailable state when access was removed', async () => {
     const { server, refetch } = await renderMinutes();
     server.fail('get', '/meetings/{meetingId}/minutes', { status: 404, code: 'not_found' });
 

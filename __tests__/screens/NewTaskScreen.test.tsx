@@ -5,7 +5,7 @@ import { buildUser } from '@tests/support/factories';
 import { renderApp } from '@tests/support/render-app';
 import { createServer } from '@tests/support/server';
 
-it('says who will see the task', async () => {
+it('shows who can see the task', async () => {
   await renderApp({ route: 'NewTask' });
 
   expect(screen.getByText(/everyone in Riverside Club can see this task/)).toBeOnTheScreen();

@@ -24,18 +24,18 @@ async function renderSearch() {
     nextCursor: null,
   }));
 
-  async function search(text) {
+  async function enterQuery(text) {
     await app.user.type(screen.getByLabelText('Search'), text, { skipBlur: true });
     await advanceTime(200);
   }
 
   const listQueries = () => app.server.getRequests('get', '/search').map(({ query }) => query.q);
-  return { ...app, search, listQueries };
+  return { ...app, enterQuery, listQueries };
 }
 
 it('acceptance check 12: finds a note and opens its meeting on the notes', async () => {
-  const { search, user } = await renderSearch();
-  await search('freeze');
+  const { enterQuery, user } = await renderSearch();
+  await enterQuery('freeze');
 
   await user.press(getButton(/budget freeze/));
 
@@ -43,30 +43,30 @@ it('acceptance check 12: finds a note and opens its meeting on the notes', async
 });
 
 it('sends one request after typing pauses', async () => {
-  const { search, listQueries } = await renderSearch();
+  const { enterQuery, listQueries } = await renderSearch();
 
-  await search(' budget  freeze ');
+  await enterQuery(' budget  freeze ');
 
   expect(listQueries()).toEqual(['budget freeze']);
 });
 
 it('keeps the results while the next ones load', async () => {
-  const { search, server } = await renderSearch();
-  await search('free');
+  const { enterQuery, server } = await renderSearch();
+  await enterQuery('free');
   server.delayNextResponse('get', '/search');
 
-  await search('ze');
+  await enterQuery('ze');
 
   expect(screen.getByText('Finance committee')).toBeOnTheScreen();
 });
 
 it('continues a meeting’s group on the next page', async () => {
-  const { search, server } = await renderSearch();
+  const { enterQuery, server } = await renderSearch();
   server.on('get', '/search', ({ query }) => ({
     items: [{ ...RESULT, id: query.cursor ?? 'first' }],
     nextCursor: query.cursor ? null : 'second',
   }));
-  await search('freeze');
+  await enterQuery('freeze');
 
   await runAndSettle(() => fireEvent(screen.getByText('Finance committee'), 'endReached'));
 
@@ -75,8 +75,8 @@ it('continues a meeting’s group on the next page', async () => {
 });
 
 it('offers to clear a filter that has no results', async () => {
-  const { search, user } = await renderSearch();
-  await search('freeze');
+  const { enterQuery, user } = await renderSearch();
+  await enterQuery('freeze');
   await user.press(screen.getByRole('radio', { name: 'Tasks' }));
 
   await user.press(await screen.findByRole('button', { name: 'Search everything' }));
@@ -84,9 +84,9 @@ it('offers to clear a filter that has no results', async () => {
   expect(await screen.findByText('Finance committee')).toBeOnTheScreen();
 });
 
-it('remembers a submitted search after a restart', async () => {
-  const { search, restartApp } = await renderSearch();
-  await search('freeze');
+it('keeps a submitted search across a restart', async () => {
+  const { enterQuery, restartApp } = await renderSearch();
+  await enterQuery('freeze');
 
   await runAndSettle(() => fireEvent(screen.getByLabelText('Search'), 'submitEditing'));
   await restartApp();
@@ -104,7 +104,7 @@ it('names the word limit without a request', async () => {
   expect(listQueries()).toEqual([]);
 });
 
-it('says that it needs a connection', async () => {
+it('shows that it needs a connection', async () => {
   const { goOffline } = await renderSearch();
 
   await goOffline();
@@ -113,10 +113,10 @@ it('says that it needs a connection', async () => {
 });
 
 it('retries a failed search', async () => {
-  const { search, server, user } = await renderSearch();
-  const recover = server.fail('get', '/search', { status: 500, code: 'internal_error' });
-  await search('freeze');
-  recover();
+  const { enterQuery, server, user } = await renderSearch();
+  const restoreRoute = server.fail('get', '/search', { status: 500, code: 'internal_error' });
+  await enterQuery('freeze');
+  restoreRoute();
 
   await user.press(getButton('Retry'));
 

@@ -224,7 +224,7 @@ describe('permissions', () => {
     expect(await getSavedTask()).toBeUndefined();
   });
 
-  it('says that a task deleted elsewhere is unavailable', async () => {
+  it('shows that a task deleted elsewhere is unavailable', async () => {
     const { server, refetch } = await renderTask();
     server.records.tasks = [];
 

@@ -63,7 +63,7 @@ it('clears a filter with one press', async () => {
   expect(listTaskTitles()).toHaveLength(3);
 });
 
-it('remembers the filters across a restart', async () => {
+it('keeps the filters across a restart', async () => {
   const app = await renderTasks();
   await selectFilter('Person', /Sam Reyes/);
 

@@ -18,7 +18,7 @@ describe('list', () => {
     expect(listTaskTitles()).toEqual(['Get quotes', 'Send budget', 'Book the hall']);
   });
 
-  it('says how late an overdue task is', async () => {
+  it('shows the number of days that a task is overdue', async () => {
     await renderTasks();
 
     expect(screen.getByText('3 days late')).toBeOnTheScreen();

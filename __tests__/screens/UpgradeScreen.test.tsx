@@ -53,7 +53,7 @@ it('restores a purchase with the receipt from the store', async () => {
   ]);
 });
 
-it('says that there is no purchase to restore', async () => {
+it('reports that there is no purchase to restore', async () => {
   await renderUpgrade();
 
   await pressButton('Restore purchase');

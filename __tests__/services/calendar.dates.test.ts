@@ -126,7 +126,7 @@ it('gives each occurrence of a recurring event its own id', async () => {
   expect(new Set(occurrences.map(({ id }) => id)).size).toBe(3);
 });
 
-it('tells apart unrelated events from two phones', async () => {
+it('distinguishes unrelated events from two phones', async () => {
   const [firstId, secondId] = Platform.select({ ios: ['A1-B2', 'C3-D4'], android: ['7', '7'] });
   storeEvents([
     buildEvent(11, { id: firstId, title: 'Board', recurrenceRule: {} }),

@@ -132,7 +132,7 @@ describe('after a 401', () => {
     return device;
   }
 
-  it('remembers whose session expired', async () => {
+  it('stores the address of the expired session', async () => {
     const device = await expireWithQueuedNote();
 
     expect(device.getStores().session.getState().expiredEmail).toBe('ada@test.example');

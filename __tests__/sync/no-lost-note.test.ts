@@ -17,7 +17,7 @@ interface Run {
 
 const ignoreRejection = () => undefined;
 
-function pickNote({ device }: Run, seed: number) {
+function selectNote({ device }: Run, seed: number) {
   const notes = device.getMeeting()?.notes ?? [];
   return notes[seed % notes.length];
 }
@@ -34,14 +34,14 @@ const WRITE_STEPS = {
   createTwoNotesAtOnce: (run: Run, seed: number) =>
     Promise.all([createNote(run, seed), createNote(run, seed + 1)]),
   async editNote(run: Run, seed: number) {
-    const note = pickNote(run, seed);
+    const note = selectNote(run, seed);
     if (!note) return;
     await run.device
       .write(({ updateNote }) => updateNote(note, { text: `Edit ${seed}` }))
       .then(() => run.expectedTexts.set(note.id, `Edit ${seed}`), ignoreRejection);
   },
   async deleteNote(run: Run, seed: number) {
-    const note = pickNote(run, seed);
+    const note = selectNote(run, seed);
     if (!note) return;
     await run.device
       .write(({ deleteNote }) => deleteNote(note, 'delete'))
@@ -94,7 +94,7 @@ async function runSteps(steps: [string, number][], checkStep = (_run: Run) => {}
   return run;
 }
 
-async function recover({ device, releases }: Run) {
+async function recoverFromFaults({ device, releases }: Run) {
   restoreStorage();
   releases.forEach((release) => release());
   await device.goOnline();
@@ -107,7 +107,7 @@ it('delivers every accepted write exactly once, whatever fails', async () => {
     fc.asyncProperty(generateSteps({ ...NETWORK_STEPS, ...STORAGE_STEPS }), async (steps) => {
       const run = await runSteps(steps);
 
-      await recover(run);
+      await recoverFromFaults(run);
 
       const { notes, tasks } = run.device.server.records.meetings[0];
       expect(notes.map(({ id, text }) => [id, text])).toEqual([...run.expectedTexts]);

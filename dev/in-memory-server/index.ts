@@ -69,7 +69,7 @@ export function createInMemoryServer(records: Records) {
     return { status: status ?? 500, data, headers: {} };
   }
 
-  async function respond(request: RecordedRequest): Promise<Response> {
+  async function handleRequest(request: RecordedRequest): Promise<Response> {
     if (connection === 'offline') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     if (connection === 'timeout') throw new AxiosError('Timeout', AxiosError.ECONNABORTED);
     if (connection === 'portal') return { status: 200, data: '<html>Wi-Fi</html>', headers: {} };
@@ -86,7 +86,7 @@ export function createInMemoryServer(records: Records) {
   const adapter: AxiosAdapter = (config) =>
     new Promise((resolve, reject) => {
       config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
-      respond(parseRequest(config)).then(
+      handleRequest(parseRequest(config)).then(
         (response) => resolve({ ...response, statusText: '', config }),
         reject,
       );

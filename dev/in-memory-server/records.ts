@@ -36,8 +36,8 @@ export function updateTask(records: Records, taskId: string | null, fields: Part
 }
 
 export function deleteTask(records: Records, taskId: string | null): void {
-  for (const holder of [records, ...records.meetings]) {
-    holder.tasks = holder.tasks.filter(({ id }) => id !== taskId);
+  for (const container of [records, ...records.meetings]) {
+    container.tasks = container.tasks.filter(({ id }) => id !== taskId);
   }
 }
 

@@ -64,7 +64,7 @@ export function createApiClient(options: ApiClientOptions) {
     return reportNoResponse(isTimeout ? 'timeout' : 'unreachable', error.message);
   }
 
-  async function send(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
     const token = getToken();
     const headers = { ...config.headers, Authorization: token ? `Bearer ${token}` : undefined };
     const timeout = config.data instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
@@ -94,7 +94,7 @@ export function createApiClient(options: ApiClientOptions) {
     // TypeScript cannot resolve `RequestParameters` for a generic route.
     const { body, idempotencyKey, signal, onUploadProgress, responseType, ...urlParameters } =
       (typedOptions ?? {}) as UrlParameters & RequestOptions & { body?: unknown };
-    const response = await send({
+    const response = await sendRequest({
       method,
       url: buildUrl(route, urlParameters),
       data: body,
@@ -111,7 +111,7 @@ export function createApiClient(options: ApiClientOptions) {
     url: string,
     etag: string | null,
   ): Promise<{ data: unknown; etag: string | null } | null> {
-    const response = await send({ url, headers: { 'If-None-Match': etag ?? undefined } });
+    const response = await sendRequest({ url, headers: { 'If-None-Match': etag ?? undefined } });
     if (response.status === 304) return null;
     return { data: response.data, etag: response.headers.etag ?? null };
   }

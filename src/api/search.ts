@@ -3,6 +3,9 @@ import type { Schemas } from './types';
 
 const PAGE_SIZE = 30;
 
-export function getSearchResource(q: string, kind: Schemas['SearchResultKind'] | undefined) {
-  return createResource('/search', { query: { q, kind, limit: PAGE_SIZE }, isTransient: true });
+export function getSearchResource(text: string, kind: Schemas['SearchResultKind'] | undefined) {
+  return createResource('/search', {
+    query: { q: text, kind, limit: PAGE_SIZE },
+    isTransient: true,
+  });
 }

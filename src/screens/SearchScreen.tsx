@@ -34,12 +34,12 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
   const exceededLimit = findExceededLimit(query);
   const canSearch = isNetworkConnected && query !== '' && !exceededLimit;
 
-  function rememberQuery() {
+  function storeRecentSearch() {
     if (canSearch) setRecentSearches(addRecentSearch(recentSearches, query));
   }
 
   const openResult = useLatestCallback((result: Schemas['SearchResult']) => {
-    rememberQuery();
+    storeRecentSearch();
     Keyboard.dismiss();
     const { name, params } = getResultRoute(result);
     navigation.dispatch(CommonActions.navigate(name, params));
@@ -77,7 +77,7 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
               label={t('field')}
               value={text}
               onChangeText={setText}
-              onSubmitEditing={rememberQuery}
+              onSubmitEditing={storeRecentSearch}
             />
           </View>
           <Button variant="text" label={t('common:cancel')} onPress={navigation.goBack} />

@@ -17,7 +17,7 @@ export function startSyncTriggers(
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  function synchronize(): void {
+  function synchronizeAccount(): void {
     const sync = getActiveAccount(session)?.sync;
     if (!sync) return;
     void sync.queue.flush();
@@ -38,16 +38,16 @@ export function startSyncTriggers(
     probeTimer = undefined;
     if (!canProbe || isStopped) return;
     if (connectivity.getState().serverError) scheduleProbe();
-    else synchronize();
+    else synchronizeAccount();
   }
 
   const unsubscribeFromSession = session.subscribe(({ account }, previous) => {
-    if (account?.sync !== previous.account?.sync) synchronize();
+    if (account?.sync !== previous.account?.sync) synchronizeAccount();
   });
   const unsubscribeFromConnectivity = connectivity.subscribe((state, previous) => {
     const hasReconnected = state.isNetworkConnected && !previous.isNetworkConnected;
     const hasEnteredForeground = state.isForeground && !previous.isForeground;
-    if (hasReconnected || hasEnteredForeground) synchronize();
+    if (hasReconnected || hasEnteredForeground) synchronizeAccount();
     if (state.serverError) scheduleProbe();
   });
 

@@ -36,7 +36,7 @@ function requireAccount({ session }: Stores): Account {
   return account;
 }
 
-async function enqueue<Result extends Mutation | null>(
+async function enqueueMutation<Result extends Mutation | null>(
   stores: Stores,
   build: (context: WriteContext) => Result,
 ): Promise<Result> {
@@ -55,7 +55,7 @@ export function createNoteActions(stores: Stores, meetingId: string) {
 
   return {
     async createNote(input: NewNote): Promise<Note> {
-      const { note } = await enqueue(stores, (context) =>
+      const { note } = await enqueueMutation(stores, (context) =>
         buildCreateNote(context, getMeeting(), input),
       );
       return note.record;
@@ -66,12 +66,14 @@ export function createNoteActions(stores: Stores, meetingId: string) {
       fields: NoteFields,
       taskAction: TaskAction = 'keep',
     ): Promise<void> {
-      await enqueue(stores, (context) =>
+      await enqueueMutation(stores, (context) =>
         buildUpdateNote(context, getMeeting(), note, fields, taskAction),
       );
     },
     async deleteNote(note: Note, taskAction: TaskAction = 'keep'): Promise<void> {
-      await enqueue(stores, (context) => buildDeleteNote(context, getMeeting(), note, taskAction));
+      await enqueueMutation(stores, (context) =>
+        buildDeleteNote(context, getMeeting(), note, taskAction),
+      );
     },
   };
 }
@@ -80,19 +82,21 @@ export function createTaskActions(stores: Stores) {
   return {
     /** Creates a stand-alone task in the user's current organization. */
     async createTask(fields: NewTask): Promise<Task> {
-      const { task } = await enqueue(stores, (context) => buildCreateTask(context, fields));
+      const { task } = await enqueueMutation(stores, (context) => buildCreateTask(context, fields));
       return task.record;
     },
     /** Sends the fields that differ from `task`. Resolves to the updated task, for an undo. */
     async updateTask(task: Task, fields: TaskFields): Promise<Task> {
-      const mutation = await enqueue(stores, (context) => buildUpdateTask(context, task, fields));
+      const mutation = await enqueueMutation(stores, (context) =>
+        buildUpdateTask(context, task, fields),
+      );
       return { ...task, ...mutation?.task?.fields };
     },
     async deleteTask(task: Task): Promise<void> {
-      await enqueue(stores, () => buildDeleteTask(task));
+      await enqueueMutation(stores, () => buildDeleteTask(task));
     },
     async createComment(task: Schemas['TaskDetail'], body: string): Promise<void> {
-      await enqueue(stores, (context) => buildCreateComment(context, task, body));
+      await enqueueMutation(stores, (context) => buildCreateComment(context, task, body));
     },
   };
 }
@@ -100,13 +104,13 @@ export function createTaskActions(stores: Stores) {
 export function createAttendanceActions(stores: Stores, meetingId: string) {
   return {
     async setAttendance(entries: readonly AttendanceEntry[]): Promise<void> {
-      await enqueue(stores, (context) => buildSetAttendance(context, meetingId, entries));
+      await enqueueMutation(stores, (context) => buildSetAttendance(context, meetingId, entries));
     },
     async addGuest(name: string): Promise<void> {
-      await enqueue(stores, (context) => buildAddGuest(context, meetingId, name));
+      await enqueueMutation(stores, (context) => buildAddGuest(context, meetingId, name));
     },
     async removeGuest(guest: Schemas['Participant']): Promise<void> {
-      await enqueue(stores, () => buildRemoveGuest(meetingId, guest));
+      await enqueueMutation(stores, () => buildRemoveGuest(meetingId, guest));
     },
   };
 }

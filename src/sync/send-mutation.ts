@@ -7,7 +7,7 @@ const NOTE_ROUTE = '/meetings/{meetingId}/notes/{noteId}';
 const TASK_ROUTE = '/tasks/{taskId}';
 const GUEST_ROUTE = '/meetings/{meetingId}/guests/{guestId}';
 
-/** A record that is already gone counts as deleted. */
+/** A 404 means that the record is already deleted. */
 function ignoreNotFound(error: unknown): void {
   if (!(error instanceof ApiError && error.status === 404)) throw error;
 }

@@ -67,7 +67,7 @@ export function createWriteQueue({ userId, send, onAcknowledged, onFlushed }: Wr
     if (retryTimer === undefined) void flush();
   }
 
-  async function acknowledge(entry: QueueEntry): Promise<void> {
+  async function acknowledgeEntry(entry: QueueEntry): Promise<void> {
     // Both stores change in one tick, so the entry is never displayed twice or not at all.
     const snapshotWrites = onAcknowledged(entry);
     removeFromMemory(entry.id);
@@ -117,7 +117,7 @@ export function createWriteQueue({ userId, send, onAcknowledged, onFlushed }: Wr
       if (error) {
         store.setState({ rejections: { ...store.getState().rejections, [entry.id]: error } });
       } else {
-        await acknowledge(entry);
+        await acknowledgeEntry(entry);
         hasAcknowledged = true;
       }
     }

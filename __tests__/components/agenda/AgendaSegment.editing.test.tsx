@@ -171,7 +171,7 @@ describe('editing', () => {
     await waitFor(() => expect(meeting.agendaItems[1].isDeferred).toBe(true));
   });
 
-  it('says where the notes go before deleting an item', async () => {
+  it('names the notes’ new section before deleting an item', async () => {
     const item = buildAgendaItem({ title: 'Budget' });
     const notes = [buildNote({ agendaItemId: item.id }), buildNote({ agendaItemId: item.id })];
     const { user, meeting } = await renderAgenda({ agendaItems: [item], notes });

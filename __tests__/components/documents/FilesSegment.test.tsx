@@ -78,7 +78,7 @@ describe('uploading', () => {
     expect(screen.getByText('No files yet')).toBeOnTheScreen();
   });
 
-  it('says why an upload failed', async () => {
+  it('shows the reason for a failed upload', async () => {
     const { addFile, server } = await renderFiles();
     server.fail('put', ROUTE, { status: 507, code: 'storage_unavailable' });
 

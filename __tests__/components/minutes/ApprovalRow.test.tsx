@@ -37,7 +37,7 @@ it('shares only after the organizer confirms', async () => {
   await waitFor(() => expect(server.getRequests('put', SHARING_ROUTE)).toHaveLength(1));
 });
 
-it('tells the organizer that the previous minutes were never sent', async () => {
+it('warns the organizer that the previous minutes were never sent', async () => {
   await renderRow({ status: 'notSent', managedMeetingId: 'previous' });
 
   expect(screen.getByText(/These minutes were never sent/)).toBeOnTheScreen();

@@ -25,12 +25,12 @@ async function openFinishSheet(fields: Partial<Schemas['Meeting']> = {}) {
     await runAndSettle();
   }
 
-  async function finish() {
+  async function confirmFinish() {
     await app.user.press(await findDialogButton('Finish meeting'));
     await runAndSettle();
   }
 
-  return { ...app, markApologies, finish };
+  return { ...app, markApologies, confirmFinish };
 }
 
 function listStoredAttendance({ records }: { records: { meetings: Schemas['Meeting'][] } }) {
@@ -38,9 +38,9 @@ function listStoredAttendance({ records }: { records: { meetings: Schemas['Meeti
 }
 
 it('acceptance check 6: opens minutes with the decision line and the task row', async () => {
-  const { finish } = await openFinishSheet();
+  const { confirmFinish } = await openFinishSheet();
 
-  await finish();
+  await confirmFinish();
 
   expect(await screen.findByText('Decision: Budget freeze')).toBeOnTheScreen();
   expect(screen.getByText('Book the hall')).toBeOnTheScreen();
@@ -87,10 +87,10 @@ it('cannot finish offline', async () => {
 });
 
 it('waits for a queued write before finishing', async () => {
-  const { server, markApologies, finish } = await openFinishSheet();
+  const { server, markApologies, confirmFinish } = await openFinishSheet();
   const respond = server.delayNextResponse('patch', '/meetings/{meetingId}/attendance');
   await markApologies();
-  await finish();
+  await confirmFinish();
   expect(server.getRequests('post', FINISH_ROUTE)).toHaveLength(0);
 
   await runAndSettle(respond);
@@ -99,11 +99,11 @@ it('waits for a queued write before finishing', async () => {
 });
 
 it('asks before finishing without a write that was not saved', async () => {
-  const { server, markApologies, finish } = await openFinishSheet();
+  const { server, markApologies, confirmFinish } = await openFinishSheet();
   server.fail('patch', '/meetings/{meetingId}/attendance', { status: 409, code: 'conflict' });
   await markApologies();
 
-  await finish();
+  await confirmFinish();
 
   expect(await screen.findByText('1 change isn’t saved')).toBeOnTheScreen();
   expect(server.getRequests('post', FINISH_ROUTE)).toHaveLength(0);

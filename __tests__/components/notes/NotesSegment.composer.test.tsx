@@ -231,7 +231,7 @@ describe('tasks', () => {
 });
 
 describe('private notes', () => {
-  it('offers no task or decision while the lock is on', async () => {
+  it('offers no task or decision for a private draft', async () => {
     await renderNotes();
     await pressControl('switch', 'Private note');
 
@@ -241,7 +241,7 @@ describe('private notes', () => {
     expect(screen.queryByRole('radio', { name: 'Decision' })).toBeNull();
   });
 
-  it('marks the note and keeps the lock on', async () => {
+  it('marks the note and keeps the draft private', async () => {
     const { listBodies } = await renderNotes();
     await pressControl('switch', 'Private note');
 

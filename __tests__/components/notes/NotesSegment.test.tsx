@@ -103,7 +103,7 @@ it('shows another participant’s note within 3 seconds without disturbing the c
   expect(screen.getByPlaceholderText('Note on “Report”')).toHaveDisplayValue('Half a thou');
 });
 
-it('ticks a task from its note', async () => {
+it('completes a task from its note', async () => {
   const { note, task } = buildTaskNote();
   const { storedMeeting } = await renderNotes({ notes: [note], tasks: [task] });
 
@@ -161,7 +161,7 @@ it.each([
   expect(jest.mocked(useKeepAwake).mock.calls.length > 0).toBe(isKeptAwake);
 });
 
-it('says that changes no longer reach approved minutes', async () => {
+it('shows that changes no longer affect approved minutes', async () => {
   await renderNotes({ hasApprovedMinutes: true });
 
   expect(screen.getByText(/The minutes are approved/)).toBeOnTheScreen();

@@ -37,7 +37,7 @@ it('sends nothing when the confirmation is cancelled', async () => {
   expect(server.getRequests('post', ROUTE)).toEqual([]);
 });
 
-it('says what to do when no other participant has an account', async () => {
+it('shows the next step when no other participant has an account', async () => {
   await renderSheet({ hasAccount: false });
 
   expect(screen.getByText(/Nobody can take over yet/)).toBeOnTheScreen();

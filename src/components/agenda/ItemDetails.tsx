@@ -14,7 +14,7 @@ interface ItemDetailsProps {
   readonly item: Schemas['AgendaItem'];
 }
 
-/** The content of a generated item, aligned with its title when the window has room. */
+/** The content of a generated item, aligned with its title from MIN_INDENTED_WINDOW_WIDTH. */
 export function ItemDetails({ meeting, item }: ItemDetailsProps) {
   const styles = useStyles();
   const isIndented = useScaledWindow().width >= MIN_INDENTED_WINDOW_WIDTH;

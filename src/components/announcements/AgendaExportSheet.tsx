@@ -10,7 +10,7 @@ interface AgendaExportSheetProps extends ModalProps {
   readonly meetingId: string;
 }
 
-/** The actions of AgendaExportButton, for which the compact header has no room. */
+/** The actions of AgendaExportButton, which the compact header omits. */
 export function AgendaExportSheet({ meetingId, ...modalProps }: AgendaExportSheetProps) {
   const { t } = useTranslation('meetings');
   const client = useApiClient();

@@ -14,7 +14,7 @@ interface ChangeNoticeProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** Offers "Tell participants" while the last email that they got is out of date. */
+/** Offers "Tell participants" while the last email that they received is out of date. */
 export function ChangeNotice({ meeting, style }: ChangeNoticeProps) {
   const { t } = useTranslation('documents');
   const confirm = useConfirm();
@@ -22,7 +22,7 @@ export function ChangeNotice({ meeting, style }: ChangeNoticeProps) {
   const announcement = useSendAnnouncement(meeting.id, 'meetingChange');
   const change = meeting.status === 'cancelled' ? 'cancelled' : 'rescheduled';
 
-  const tell = useAsyncAction(async () => {
+  const sendNotice = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: t('changeNotice.title'),
       message: t(`changeNotice.${change}.message`, { title: meeting.title }),
@@ -38,7 +38,9 @@ export function ChangeNotice({ meeting, style }: ChangeNoticeProps) {
           tone="task"
           icon="campaign"
           message={t(`changeNotice.${change}.banner`)}
-          action={isOnline ? { label: t('changeNotice.action'), onPress: tell.run } : undefined}
+          action={
+            isOnline ? { label: t('changeNotice.action'), onPress: sendNotice.run } : undefined
+          }
           style={style}
         />
       )}

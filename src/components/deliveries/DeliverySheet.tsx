@@ -45,17 +45,17 @@ export function DeliverySheet({ meetingId, kind, ...modalProps }: DeliverySheetP
   const [correctedDelivery, setCorrectedDelivery] = useState<Schemas['Delivery'] | null>(null);
   const resource = getDeliveriesResource(meetingId, kind);
 
-  async function retry(deliveryId: string, email?: string) {
+  async function retryEmail(deliveryId: string, email?: string) {
     snapshots.replace(resource, await retryDelivery(client, { meetingId, deliveryId }, email));
   }
 
-  async function skip(deliveryId: string) {
+  async function skipEmail(deliveryId: string) {
     snapshots.replace(resource, await skipDelivery(client, { meetingId, deliveryId }));
   }
 
   async function correctAddress(address: string) {
     if (!correctedDelivery) return;
-    await retry(correctedDelivery.id, normalizeEmailAddress(address));
+    await retryEmail(correctedDelivery.id, normalizeEmailAddress(address));
     void snapshots.refetchObserved();
   }
 
@@ -77,8 +77,8 @@ export function DeliverySheet({ meetingId, kind, ...modalProps }: DeliverySheetP
         renderItem={({ item }) => (
           <DeliveryRow
             delivery={item}
-            onRetry={() => retry(item.id)}
-            onSkip={() => skip(item.id)}
+            onRetry={() => retryEmail(item.id)}
+            onSkip={() => skipEmail(item.id)}
             onCorrectAddress={() => setCorrectedDelivery(item)}
           />
         )}

@@ -17,19 +17,19 @@ interface MeetingFallbackProps {
   readonly onRetry: () => void;
 }
 
-/** The screen of a meeting that is loading, failed to load, or is gone. */
+/** The screen of a meeting that is loading, failed to load, or was not found. */
 export function MeetingFallback({ error, onRetry }: MeetingFallbackProps) {
   const { t } = useTranslation('meetings');
   const navigation = useNavigation<StackNavigation>();
   const contentStyle = useScrollContentStyle('window');
-  const isGone = error?.code === 'not_found';
+  const isNotFound = error?.code === 'not_found';
   return (
     <Screen>
       <HeaderBar />
       <ScrollView contentContainerStyle={contentStyle}>
         {!error && <MeetingSkeleton />}
-        {error && !isGone && <ErrorState error={error} onRetry={onRetry} />}
-        {isGone && (
+        {error && !isNotFound && <ErrorState error={error} onRetry={onRetry} />}
+        {isNotFound && (
           <EmptyState
             icon="event-busy"
             title={t('unavailable.title')}

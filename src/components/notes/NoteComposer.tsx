@@ -36,7 +36,7 @@ interface NoteComposerProps {
   readonly isFull: boolean;
   readonly autoFocus?: boolean;
   readonly inputRef: RefObject<TextInput | null>;
-  /** Called when a note is begun and when it is added, to show where it goes. */
+  /** Called on the first keystroke and on submission, to scroll to the current section. */
   readonly onWrite: () => void;
 }
 

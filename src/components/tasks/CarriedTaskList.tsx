@@ -18,7 +18,7 @@ interface CarriedTaskListProps {
   readonly isCompact?: boolean;
 }
 
-/** The tickable rows of an "Open tasks" item, for the caller's card. */
+/** The checkbox rows of an "Open tasks" item, for the caller's card. */
 export function CarriedTaskList({ meeting, item, isCompact }: CarriedTaskListProps) {
   const { t } = useTranslation('tasks');
   const [isExpanded, setIsExpanded] = useState(false);

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import type { useTaskList } from '@/hooks/tasks/use-task';
 
-/** Says that the list is incomplete offline. Online, it repeats a page request that has failed. */
+/** Offline, a notice that the list is incomplete. Online, a button that loads the next page. */
 export function TaskListFooter({ list }: { readonly list: ReturnType<typeof useTaskList> }) {
   const { t } = useTranslation('tasks');
   const isOnline = useIsOnline();

@@ -21,12 +21,12 @@ export function TaskSummary({ task, isInMeeting, isJustToggled }: TaskSummaryPro
   const { t } = useTranslation('tasks');
   const formatDueDate = useDueDateLabel();
   const today = useToday();
-  const lateDayCount =
+  const overdueDayCount =
     task.dueDate && isOverdueTask(task, today) ? countDaysBetween(task.dueDate, today) : 0;
 
   function describeTask(): string {
     if (isJustToggled && task.status === 'done') return t('doneJustNow');
-    const hasDueDateLabel = isActiveTask(task) && lateDayCount === 0;
+    const hasDueDateLabel = isActiveTask(task) && overdueDayCount === 0;
     const progress = joinDetails([
       task.status !== 'open' && t(`status.${task.status}`),
       task.commentCount > 0 && t('commentCount', { count: task.commentCount }),
@@ -41,15 +41,15 @@ export function TaskSummary({ task, isInMeeting, isJustToggled }: TaskSummaryPro
   }
 
   const details = describeTask();
-  if (!details && lateDayCount === 0) return null;
+  if (!details && overdueDayCount === 0) return null;
   return (
     <AppText variant="caption" color="textMuted" numberOfLines={2}>
-      {lateDayCount > 0 && (
+      {overdueDayCount > 0 && (
         <AppText variant="caption" color="danger" weight="semibold">
-          {t('due.late', { count: lateDayCount })}
+          {t('due.late', { count: overdueDayCount })}
         </AppText>
       )}
-      {lateDayCount > 0 && details ? ` · ${details}` : details}
+      {overdueDayCount > 0 && details ? ` · ${details}` : details}
     </AppText>
   );
 }

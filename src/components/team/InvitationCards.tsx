@@ -46,11 +46,11 @@ function InvitationCard({ invitation }: { readonly invitation: Schemas['Received
   const { id, inviter, organizationName } = invitation;
   const names = { inviter: getDisplayName(inviter), organization: organizationName ?? '' };
 
-  const acceptance = useAsyncAction(async () => {
+  const accept = useAsyncAction(async () => {
     await acceptInvitation(client, id).then(setUser).finally(refetchObserved);
     showToast({ message: t('invitation.accepted') });
   });
-  const refusal = useAsyncAction(() => declineInvitation(client, id).finally(refetchObserved));
+  const decline = useAsyncAction(() => declineInvitation(client, id).finally(refetchObserved));
 
   return (
     <Card style={styles.card}>
@@ -66,15 +66,15 @@ function InvitationCard({ invitation }: { readonly invitation: Schemas['Received
         <Button
           variant="soft"
           label={t('invitation.decline')}
-          isLoading={refusal.isPending}
-          isDisabled={Boolean(offlineReason) || acceptance.isPending}
-          onPress={refusal.run}
+          isLoading={decline.isPending}
+          isDisabled={Boolean(offlineReason) || accept.isPending}
+          onPress={decline.run}
         />
         <Button
           label={t('invitation.accept')}
-          isLoading={acceptance.isPending}
-          isDisabled={Boolean(offlineReason) || refusal.isPending}
-          onPress={acceptance.run}
+          isLoading={accept.isPending}
+          isDisabled={Boolean(offlineReason) || decline.isPending}
+          onPress={accept.run}
         />
       </ButtonRow>
     </Card>

@@ -28,7 +28,7 @@ export function LeaveOrganizationRow({ organization }: LeaveOrganizationRowProps
   const offlineReason = useOfflineReason();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const departure = useAsyncAction(async (successor?: Schemas['Member']) => {
+  const leave = useAsyncAction(async (successor?: Schemas['Member']) => {
     const succession = successor && t('leave.successor', { name: getDisplayName(successor) });
     const isConfirmed = await confirm({
       title: t('leave.confirmTitle'),
@@ -49,14 +49,14 @@ export function LeaveOrganizationRow({ organization }: LeaveOrganizationRowProps
         label={t('leave.title')}
         description={offlineReason}
         isDisabled={Boolean(offlineReason)}
-        onPress={organization.needsSuccessor ? () => setIsSheetVisible(true) : departure.run}
+        onPress={organization.needsSuccessor ? () => setIsSheetVisible(true) : leave.run}
       />
       <PersonSheet
         isVisible={isSheetVisible}
         title={t('successor.title')}
         message={t('successor.message')}
         people={organization.members.filter(({ id }) => id !== user.id)}
-        onSelect={departure.run}
+        onSelect={leave.run}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

@@ -42,7 +42,7 @@ export function TemplateForm({ template, isNew }: TemplateFormProps) {
   const { allowLeaving } = useDiscardGuard(form.isDirty);
 
   const save = useAsyncAction(async () => {
-    const validTemplate = form.validate();
+    const validTemplate = form.validateTemplate();
     // Focusing scrolls the field and its error into view.
     if (form.isNameInvalid) nameInputRef.current?.focus();
     if (!validTemplate) return;

@@ -5,7 +5,7 @@ import { createStyles } from '@/hooks/use-theme';
 
 const MIN_BUTTON_WIDTH = 130;
 
-/** Lays buttons out at equal widths, and stacks them when large text leaves no room. */
+/** Lays buttons out at equal widths, and stacks them when large text makes them too wide. */
 export function ButtonRow({ children }: { readonly children: ReactNode }) {
   const styles = useStyles();
   return (

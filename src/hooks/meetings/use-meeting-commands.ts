@@ -57,7 +57,7 @@ export function useMeetingCommands(meeting: Schemas['Meeting']) {
     await refetch(getMeetingResource(id));
   });
 
-  // The system, unlike the in-app browser, hands the link to the video app that is installed.
+  // The system, unlike the in-app browser, opens the link in the installed video app.
   const joinCall = useAsyncAction(async () => videoLink && Linking.openURL(videoLink));
 
   return {

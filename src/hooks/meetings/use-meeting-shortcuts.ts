@@ -7,7 +7,7 @@ import type { StackNavigation } from '@/navigation/types';
 
 import { useMeetingCommands } from './use-meeting-commands';
 
-/** The video call and the chain's neighbours: chips in the large header, else menu actions. */
+/** The video call and the previous and next meetings, as header chips or menu actions. */
 export function useMeetingShortcuts(meeting: Schemas['Meeting'], openPreviousMeeting: () => void) {
   const { t } = useTranslation('meetings');
   const navigation = useNavigation<StackNavigation>();

@@ -24,7 +24,7 @@ export function useNoteDraft(meetingId: string) {
     // A second press in the same frame finds the draft empty.
     if (submittedDraft.text === '') return;
     const storageWrite = createNote(note);
-    // The lock stays on: a private remark that is shared by mistake cannot be taken back.
+    // isPrivate stays set, so that the next note is not shared by mistake.
     setDraft(submittedDraft.isPrivate ? { ...EMPTY_DRAFT, isPrivate: true } : undefined);
     try {
       await storageWrite;

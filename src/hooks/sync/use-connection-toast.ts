@@ -13,15 +13,15 @@ const MIN_TOAST_INTERVAL_MS = 60_000;
 export function useConnectionToast(): void {
   const { connectivity, session } = useStores();
   const showError = useErrorToast();
-  const lastToastTime = useRef(-Infinity);
+  const lastToastTimeRef = useRef(-Infinity);
 
   useEffect(
     () =>
       connectivity.subscribe(({ serverError, isNetworkConnected, isForeground }, previous) => {
         if (!serverError || previous.serverError || !isNetworkConnected || !isForeground) return;
-        const isTooSoon = Date.now() - lastToastTime.current < MIN_TOAST_INTERVAL_MS;
-        if (isTooSoon || session.getState().status !== 'signedIn') return;
-        lastToastTime.current = Date.now();
+        const isThrottled = Date.now() - lastToastTimeRef.current < MIN_TOAST_INTERVAL_MS;
+        if (isThrottled || session.getState().status !== 'signedIn') return;
+        lastToastTimeRef.current = Date.now();
         showError(new ApiError({ code: serverError, message: 'The server did not answer' }));
       }),
     [connectivity, session, showError],

@@ -33,7 +33,7 @@ const DELETED_ERROR = new ApiError({
 });
 
 /** The cached tasks and the queue; null, with no re-render on their changes, unless `isNeeded`. */
-function useLocalTasks(isNeeded: boolean) {
+function useLocalState(isNeeded: boolean) {
   const { cache, queue } = useSync();
   const snapshots = useStore(cache.store, (state) => (isNeeded ? state : null));
   const entries = useStore(queue.store, (state) => (isNeeded ? state.entries : null));
@@ -51,16 +51,16 @@ export function useTask(
   const resource = getTaskResource(taskId);
   const result = useResource(resource, pollIntervalMs);
   const isPartial = useStore(useSync().cache.store, (state) => state[resource.key]?.isPartial);
-  const local = useLocalTasks(result.data === undefined);
-  const isUnknownToServer = result.error?.status === 404;
+  const localState = useLocalState(result.data === undefined);
+  const isNotFound = result.error?.status === 404;
 
   const fallback = useMemo(() => {
-    const change = local?.entries.find(({ mutation }) => mutation.task?.record.id === taskId)
+    const change = localState?.entries.find(({ mutation }) => mutation.task?.record.id === taskId)
       ?.mutation.task;
-    if (!local || (isUnknownToServer && change?.operation !== 'create')) return undefined;
-    const task = local.tasks.find(({ id }) => id === taskId) ?? change?.record;
-    return task && { data: applyEntries(createPartialTaskSnapshot(task), local.entries) };
-  }, [local, taskId, isUnknownToServer]);
+    if (!localState || (isNotFound && change?.operation !== 'create')) return undefined;
+    const task = localState.tasks.find(({ id }) => id === taskId) ?? change?.record;
+    return task && { data: applyEntries(createPartialTaskSnapshot(task), localState.entries) };
+  }, [localState, taskId, isNotFound]);
 
   if (fallback && !fallback.data) {
     return { ...result, error: DELETED_ERROR, isLoading: false, isPartial: false };
@@ -70,7 +70,7 @@ export function useTask(
     ...result,
     data,
     // A 404 for a displayed task predates the acknowledgement of its creation.
-    error: data && isUnknownToServer ? undefined : result.error,
+    error: data && isNotFound ? undefined : result.error,
     isLoading: result.isLoading && !data,
     isPartial: Boolean(isPartial || fallback),
   };
@@ -88,11 +88,13 @@ export function useTaskList(
   );
   const result = usePaginatedResource(getTaskListResource(query));
   const isOnline = useIsOnline();
-  const isUnanswered = !isOnline || result.error?.status === null;
-  const local = useLocalTasks(result.data === undefined && isUnanswered);
+  const hasNoResponse = !isOnline || result.error?.status === null;
+  const localState = useLocalState(result.data === undefined && hasNoResponse);
   const data = useMemo(
-    () => local && applyEntries(createPartialTaskListSnapshot(local.tasks, query), local.entries),
-    [local, query],
+    () =>
+      localState &&
+      applyEntries(createPartialTaskListSnapshot(localState.tasks, query), localState.entries),
+    [localState, query],
   );
   return data
     ? { ...result, data, isLoading: false, isPartial: true }

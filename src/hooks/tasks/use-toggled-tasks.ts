@@ -9,8 +9,8 @@ const RETENTION_MS = 4000;
 const NO_TASKS: readonly Task[] = [];
 
 /**
- * The tasks that were just ticked or unticked, which a filtered list keeps showing. Each toggle
- * restarts the timer for all of them, so that no row moves while the user ticks several.
+ * The tasks that were just checked or unchecked, which a filtered list keeps showing. Each toggle
+ * restarts the timer for all of them, so that no row moves while the user checks several.
  */
 export function useToggledTasks() {
   const [toggledTasks, setToggledTasks] = useState(NO_TASKS);

@@ -59,7 +59,7 @@ export function useTemplateForm(template: Template | undefined, isNew: boolean) 
   }
 
   /** Reveals the errors. Returns the template to save, or null when there are any. */
-  function validate(): Template | null {
+  function validateTemplate(): Template | null {
     setIsSubmitted(true);
     if (nameError ?? itemsError) return null;
     return { id: initial.id, name: name.trim(), items: inputs.map(toItemValues) };
@@ -76,6 +76,6 @@ export function useTemplateForm(template: Template | undefined, isNew: boolean) 
     nameError: isSubmitted ? nameError : lengthError,
     itemsError: isSubmitted ? itemsError : null,
     isDirty: name !== initial.name || hasChangedItems,
-    validate,
+    validateTemplate,
   };
 }

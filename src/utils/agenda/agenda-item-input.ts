@@ -68,7 +68,7 @@ export function parseItemInputs(
   );
 }
 
-/** Parses one typed line, such as "Budget (10 min)". Any other line is a title as it stands. */
+/** Parses one typed line, such as "Budget (10 min)". Any other line becomes the title unchanged. */
 export function parseItemLine(
   text: string,
   hasPresenters: boolean,

@@ -25,7 +25,7 @@ export interface EntryContext {
   readonly organizerEmail: string;
 }
 
-/** Appends the additions that are new, each with its remembered name unless it has one. */
+/** Appends the additions that are new, using the contact's name for one without a name. */
 export function mergeEntries(
   entries: readonly ParticipantEntry[],
   additions: readonly ParticipantEntry[],
@@ -54,7 +54,7 @@ export function parseEntries(text: string): ParticipantEntry[] {
   ];
 }
 
-/** Text that contains no address stands for the only suggested contact, if there is exactly one. */
+/** Text that contains no address resolves to the only suggested contact, if there is exactly one. */
 export function resolveEnteredText(
   text: string,
   suggestions: readonly Schemas['Person'][],

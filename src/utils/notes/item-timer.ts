@@ -17,7 +17,7 @@ export interface ItemTimer {
   readonly spentMsByItemId: Readonly<Record<string, number>>;
 }
 
-/** Starts on the item of the latest note, so that someone who joins late is on the right one. */
+/** Starts on the item of the latest note, which is the current one for a participant who joins late. */
 export function createItemTimer(meeting: Schemas['Meeting'], now: number): ItemTimer {
   const itemId = meeting.notes.at(-1)?.agendaItemId ?? meeting.agendaItems[0]?.id ?? null;
   return { itemId, selectedAt: now, spentMsByItemId: {} };

@@ -4,7 +4,7 @@ import { foldText } from '@/utils/fold-text';
 
 type Note = Schemas['Note'];
 
-/** The composer's input. An undefined owner or dueDate follows what the text says. */
+/** The composer's input. An undefined owner or dueDate is parsed from the text. */
 export interface NoteDraft {
   readonly text: string;
   readonly kind: Note['kind'];

@@ -91,7 +91,7 @@ export function mergeFilterOptions(
   };
 }
 
-/** Replaces the remembered project and department with their current records, if still listed. */
+/** Replaces the stored project and department with their current records, if still listed. */
 export function refreshCategoryNames(
   selection: FilterSelection,
   { projects, departments }: Schemas['TaskFilterOptions'],

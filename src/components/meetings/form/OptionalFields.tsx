@@ -41,9 +41,9 @@ interface CollapsedFieldProps extends ComponentProps<typeof TextField> {
 /** A text field that is a button until it is pressed or has a value. */
 function CollapsedField({ buttonLabel, ...fieldProps }: CollapsedFieldProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const expand = () => setIsExpanded(true);
+  const expandField = () => setIsExpanded(true);
   if (isExpanded || fieldProps.value) {
-    return <TextField autoFocus={isExpanded} onFocus={expand} {...fieldProps} />;
+    return <TextField autoFocus={isExpanded} onFocus={expandField} {...fieldProps} />;
   }
   return (
     <Button
@@ -51,7 +51,7 @@ function CollapsedField({ buttonLabel, ...fieldProps }: CollapsedFieldProps) {
       size="compact"
       icon="add"
       label={buttonLabel}
-      onPress={expand}
+      onPress={expandField}
       style={styles.button}
     />
   );

@@ -53,9 +53,8 @@ function parseField(field: string): Entry[] {
     }
   });
   const remainder = field.slice(offset).trim();
-  const isUnderstood =
-    !cleanName(remainder) || remainder === '.' || nameLastEntry(entries, remainder);
-  return isUnderstood ? entries : [...entries, remainder];
+  const isParsed = !cleanName(remainder) || remainder === '.' || nameLastEntry(entries, remainder);
+  return isParsed ? entries : [...entries, remainder];
 }
 
 function isAddressToken(token: string, nextToken = ''): boolean {

@@ -57,7 +57,7 @@ export function parseHeader(line: string): TableHeader | null {
   return { delimiter, addressIndex, nameIndexes };
 }
 
-/** Parses a row under `header`, or returns null when its address column does not explain it. */
+/** Parses a row under `header`, or returns null when its address is in another column. */
 export function parseRow(line: string, header: TableHeader): Entry[] | null {
   if (MARKDOWN_RULE.test(line)) return [];
   const cells = splitFields(line, header.delimiter).map(removeQuotes);
