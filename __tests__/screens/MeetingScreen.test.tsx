@@ -78,6 +78,13 @@ it('opens the video link', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('https://meet.example.com/board');
 });
 
+it('makes the minutes the main action once they can be read', async () => {
+  await renderMeeting({ status: 'held', canReadMinutes: true });
+
+  expect(getButton('Open minutes')).toBeOnTheScreen();
+  expect(screen.queryByText(/Send agenda|Take notes/)).not.toBeOnTheScreen();
+});
+
 it('offers no call in a cancelled meeting', async () => {
   await renderMeeting({ videoLink: 'https://meet.example.com/board', status: 'cancelled' });
 

@@ -38,6 +38,9 @@ test('building an agenda', async ({ page }) => {
   await clickButton(page, 'Add 4 items');
   await clickButton(page, /4\. Spring fair/);
   await captureScreen(page, 'agenda-edit');
+  await page.getByRole('textbox', { name: 'Title' }).clear();
+  await captureScreen(page, 'agenda-edit-invalid');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Spring fair');
   await clickButton(page, 'Delete item');
   await captureScreen(page, 'agenda-delete');
   await clickButton(page, 'Cancel');

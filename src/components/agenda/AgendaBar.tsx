@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -17,20 +18,29 @@ interface AgendaBarProps {
 /** Collapses for the keyboard but stays mounted, because SendAgendaButton's sheets have inputs. */
 export function AgendaBar({ meeting, onTakeNotes }: AgendaBarProps) {
   const { t } = useTranslation('agenda');
+  const navigation = useNavigation();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   // Screen leaves the bottom inset under the keyboard, so the list must still end above it.
   const insets = useSafeAreaInsets();
   return (
     <View style={isKeyboardVisible && [styles.collapsed, { marginBottom: insets.bottom }]}>
       <BottomBar>
-        <ButtonRow>
-          {meeting.canEdit && <SendAgendaButton meeting={meeting} />}
+        {meeting.canReadMinutes ? (
           <Button
-            icon="edit-note"
-            label={t(meeting.canContribute ? 'takeNotes' : 'readNotes')}
-            onPress={onTakeNotes}
+            icon="description"
+            label={t('openMinutes')}
+            onPress={() => navigation.navigate('Minutes', { meetingId: meeting.id })}
           />
-        </ButtonRow>
+        ) : (
+          <ButtonRow>
+            {meeting.canEdit && <SendAgendaButton meeting={meeting} />}
+            <Button
+              icon="edit-note"
+              label={t(meeting.canContribute ? 'takeNotes' : 'readNotes')}
+              onPress={onTakeNotes}
+            />
+          </ButtonRow>
+        )}
       </BottomBar>
     </View>
   );

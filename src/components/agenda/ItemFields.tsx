@@ -31,6 +31,8 @@ export function ItemFields({
   const { t } = useTranslation('agenda');
   const error = validateItemInput(input);
   const errorMessage = useItemErrorMessage(error);
+  // With a presenter the title has a line of its own, so its error fits directly below it.
+  const isErrorBelowTitle = hasPresenter && error?.field === 'title';
 
   function getInputProps(field: keyof ItemInput): InputProps {
     return {
@@ -45,15 +47,17 @@ export function ItemFields({
   }
 
   return (
-    <Field error={errorMessage}>
+    <Field error={isErrorBelowTitle ? null : errorMessage}>
       <View style={styles.fields}>
         <View style={hasPresenter ? styles.fullWidth : styles.growing}>
-          <Input
-            {...getInputProps('title')}
-            multiline
-            submitBehavior="blurAndSubmit"
-            trailing={titleControl}
-          />
+          <Field error={isErrorBelowTitle ? errorMessage : null}>
+            <Input
+              {...getInputProps('title')}
+              multiline
+              submitBehavior="blurAndSubmit"
+              trailing={titleControl}
+            />
+          </Field>
         </View>
         {hasPresenter && (
           <View style={styles.growing}>

@@ -42,7 +42,12 @@ export function TimeGutter({ time, duration }: TimeGutterProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ sizes }) => ({
   // Level with the first line of a title that wraps.
-  gutter: { alignSelf: 'flex-start', paddingTop: spacing.md, paddingBottom: spacing.sm },
+  gutter: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: sizes.row,
+    paddingVertical: 10,
+  },
 }));
