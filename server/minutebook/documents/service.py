@@ -14,7 +14,7 @@ from minutebook.documents.models import MAX_DOCUMENT_BYTES, MAX_DOCUMENTS, Docum
 from minutebook.documents.objects import attach_object, upload_object
 from minutebook.documents.storage import get_storage
 from minutebook.meetings.models import Meeting
-from minutebook.meetings.permissions import get_visible_meeting, require_not_cancelled
+from minutebook.meetings.permissions import lock_visible_meeting, require_not_cancelled
 from minutebook.organizations.known_accounts import record_known_account
 
 DEFAULT_MEDIA_TYPE = "application/octet-stream"
@@ -40,7 +40,7 @@ def add_document(
     meeting_id = meeting.id
     with upload_object(file.stream) as storage_key:
         # The meeting was not locked during the transfer, so the checks are repeated under the lock.
-        db.session.refresh(get_visible_meeting(meeting_id, uploader), with_for_update=True)
+        lock_visible_meeting(meeting_id, uploader)
         require_document_capacity(meeting)
         document = Document(
             id=document_id,

@@ -1,10 +1,11 @@
-"""Of several concurrent requests for a meeting's last free slot, one succeeds."""
+"""One record below a meeting's limit, only one of several concurrent requests succeeds."""
 
+from io import BytesIO
 from uuid import uuid4
 
 import pytest
 
-from tests.support.concurrency import send_concurrently
+from tests.support.concurrency import run_in_parallel, send_concurrently
 from tests.support.factories import create_meeting
 from tests.support.notes import build_note_body
 
@@ -40,3 +41,15 @@ def test_participant_cannot_exceed_the_proposal_limit(
     request = (participant_client, "POST", f"/meetings/{meeting.id}/proposals", {"title": "Roof"})
 
     assert send_concurrently(*[request] * REQUEST_COUNT).count(409) == REQUEST_COUNT - 1
+
+
+def test_uploads_cannot_exceed_the_document_limit(organizer_client, monkeypatch):
+    monkeypatch.setattr("minutebook.documents.service.MAX_DOCUMENTS", 1)
+    meeting_id = create_meeting(organizer_client.user).id
+
+    def upload_document():
+        path = f"/meetings/{meeting_id}/documents/{uuid4()}"
+        form = {"fileName": "Accounts.pdf", "file": (BytesIO(b"%PDF"), "upload")}
+        return organizer_client.put(path, data=form).status_code
+
+    assert sorted(run_in_parallel(upload_document)) == [200, 409, 409, 409]
