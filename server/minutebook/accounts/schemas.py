@@ -19,6 +19,7 @@ from minutebook.organizations.schemas import OrganizationSummarySchema
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 MAX_NAME_LENGTH = 120
+MAX_REMIND_DAYS_BEFORE = 30
 
 
 class Password(fields.String):
@@ -79,4 +80,4 @@ class PasswordChangeSchema(RequestSchema):
 
 class UserUpdateSchema(RequestSchema):
     name = Text(MAX_NAME_LENGTH, allow_none=True)
-    default_remind_days_before = BoundedInteger(0, 30)
+    default_remind_days_before = BoundedInteger(0, MAX_REMIND_DAYS_BEFORE)

@@ -16,7 +16,7 @@ from minutebook.accounts.throttling import (
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.core.translation import Language
-from minutebook.organizations.models import Member, Organization, Role
+from minutebook.organizations.members import create_organization
 from minutebook.organizations.time_zones import list_time_zones
 
 SIGN_IN_EMAIL_LIMIT = RateLimit("sign_in_by_email", 10, timedelta(minutes=15))
@@ -28,13 +28,9 @@ def sign_up(
     *, email: str, code: str, password: str, name: str | None, time_zone: str, language: Language
 ) -> User:
     consume_code(email, CodePurpose.SIGN_UP, code)
-    organization = Organization(
-        time_zone=time_zone if time_zone in list_time_zones() else "UTC", language=language
-    )
-    user = User(
-        email=email, name=name, password_hash=hash_password(password), organization=organization
-    )
-    db.session.add(Member(organization=organization, user=user, role=Role.ADMIN))
+    user = User(email=email, name=name, password_hash=hash_password(password))
+    valid_time_zone = time_zone if time_zone in list_time_zones() else "UTC"
+    user.organization = create_organization(user, valid_time_zone, language)
     return user
 
 

@@ -1,13 +1,14 @@
 """The email that replaces an expired link."""
 
+from uuid import UUID
+
 from minutebook.core.translation import gettext, use_language
 from minutebook.mail.messages import EmailContent
 from minutebook.mail.models import Email, EmailKind
 from minutebook.mail.outbox import queue_email
-from minutebook.task_emails.cards import TaskCard, list_task_cards
+from minutebook.task_emails.cards import TaskCard, find_task_card
 from minutebook.task_emails.events import list_task_recipients
 from minutebook.task_emails.rendering import TaskSection, get_creator_email, render_task_email
-from minutebook.tasks.models import Task
 
 
 def queue_replacement_link(card: TaskCard, recipient: str) -> None:
@@ -18,7 +19,7 @@ def queue_replacement_link(card: TaskCard, recipient: str) -> None:
 
 
 def render_replacement_link(email: Email) -> EmailContent | None:
-    card = next(iter(list_task_cards(Task.id == email.payload["task_id"])), None)
+    card = find_task_card(UUID(email.payload["task_id"]))
     if card is None or email.recipient not in list_task_recipients(card.task):
         return None
     with use_language(card.task.organization.language):

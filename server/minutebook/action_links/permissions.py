@@ -11,7 +11,7 @@ from minutebook.action_links.tokens import find_action_token
 from minutebook.core.database import db
 from minutebook.core.pages import get_browser_language, render_page
 from minutebook.core.translation import use_language
-from minutebook.task_emails.cards import TaskCard, list_task_cards
+from minutebook.task_emails.cards import TaskCard, find_task_card
 from minutebook.task_emails.events import list_task_recipients
 from minutebook.tasks.models import Task
 
@@ -26,10 +26,11 @@ def get_action_token(token: str) -> ActionToken:
 
 def get_linked_task(action_token: ActionToken) -> TaskCard:
     """Call it inside use_language. A POST locks the task's row."""
-    is_linked_task = Task.id == action_token.task_id
     if request.method == "POST":
-        db.session.execute(select(Task.id).where(is_linked_task).with_for_update(key_share=True))
-    card = next(iter(list_task_cards(is_linked_task)), None)
+        db.session.execute(
+            select(Task.id).filter_by(id=action_token.task_id).with_for_update(key_share=True)
+        )
+    card = find_task_card(action_token.task_id)
     if card is None:
         abort_with_page("deleted", 410)
     if action_token.email not in list_task_recipients(card.task):

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from itertools import takewhile
 from unicodedata import normalize
 
-from minutebook.agenda.models import AgendaItem, AgendaItemKind
+from minutebook.agenda.models import AgendaItem
 
 # Both match whole words of a title that fold_title has converted.
 OPENING_PHRASE = re.compile(
@@ -35,7 +35,7 @@ def count_closing_items(items: Sequence[AgendaItem]) -> int:
 
 
 def is_opening_item(item: AgendaItem) -> bool:
-    return item.kind != AgendaItemKind.REGULAR or bool(OPENING_PHRASE.search(fold_title(item)))
+    return not item.is_regular or bool(OPENING_PHRASE.search(fold_title(item)))
 
 
 def is_closing_item(item: AgendaItem) -> bool:

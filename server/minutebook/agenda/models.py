@@ -52,6 +52,11 @@ class AgendaItem(Base):
     )
 
     @property
+    def is_regular(self) -> bool:
+        """False for the items that a follow-up generates."""
+        return self.kind == AgendaItemKind.REGULAR
+
+    @property
     def carried_task_ids(self) -> list[UUID]:
         return [carried.task_id for carried in self.carried_tasks if carried.task_id]
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from minutebook.agenda.models import MAX_AGENDA_ITEMS, AgendaItem, AgendaItemKind
+from minutebook.agenda.models import MAX_AGENDA_ITEMS, AgendaItem
 from minutebook.core.database import JsonObject, db
 from minutebook.core.errors import ApiError
 from minutebook.meetings.models import Meeting
@@ -59,7 +59,7 @@ def add_agenda_items(meeting: Meeting, item_values: Sequence[JsonObject]) -> Non
 
 def update_agenda_item(item: AgendaItem, values: JsonObject) -> None:
     # A follow-up generates its own item of each other kind.
-    if values.get("is_deferred") and item.kind != AgendaItemKind.REGULAR:
+    if values.get("is_deferred") and not item.is_regular:
         raise ApiError(409, "conflict", f"An item of kind={item.kind} cannot be deferred")
     for name, value in values.items():
         setattr(item, name, value)

@@ -12,7 +12,7 @@ from minutebook.deliveries.schemas import DeliveryKind
 from minutebook.deliveries.service import build_deduplication_key, can_correct_address
 from minutebook.mail.handlers import HANDLERS
 from minutebook.mail.models import Email, EmailStatus
-from minutebook.mail.outbox import RECIPIENT_LIMIT_WINDOW, require_recipient_allowance
+from minutebook.mail.outbox import RECIPIENT_LIMIT_WINDOW, require_recipient_quota
 from minutebook.meetings.models import Meeting
 from minutebook.meetings.participants import update_participant
 from minutebook.meetings.permissions import require_not_cancelled
@@ -66,7 +66,7 @@ def correct_address(email: Email, meeting: Meeting, address: str, organizer: Use
 
 def charge_recipient_limit(email: Email, organizer: User) -> None:
     """Add a row for the undelivered attempt, so that the next one counts as one more recipient."""
-    require_recipient_allowance(organizer, 1)
+    require_recipient_quota(organizer, 1)
     db.session.add(
         Email(
             kind=email.kind,

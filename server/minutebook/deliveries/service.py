@@ -9,7 +9,7 @@ from minutebook.accounts.models import User
 from minutebook.core.database import JsonObject, db
 from minutebook.deliveries.schemas import DeliveryStatus
 from minutebook.mail.models import Email, EmailKind, EmailStatus
-from minutebook.mail.outbox import DEFAULT_PRIORITY, require_recipient_allowance
+from minutebook.mail.outbox import DEFAULT_PRIORITY, require_recipient_quota
 from minutebook.meetings.models import Meeting, Participant
 
 BATCH_ID = Email.payload["batch_id"].as_string()
@@ -20,7 +20,7 @@ def queue_deliveries(
 ) -> None:
     """Queue an email for each participant who has none in the batch. meeting is locked."""
     recipients = list_missing_recipients(meeting, batch_id)
-    require_recipient_allowance(sender, len(recipients))
+    require_recipient_quota(sender, len(recipients))
     db.session.add_all(
         Email(
             kind=kind,

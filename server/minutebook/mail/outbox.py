@@ -54,8 +54,8 @@ def count_remaining_recipients(user: User) -> int:
     return max(0, DAILY_RECIPIENT_LIMITS[user.plan] - used_count)
 
 
-def require_recipient_allowance(user: User, recipient_count: int) -> None:
-    # The lock lasts until the commit, so parallel requests cannot spend the same allowance.
+def require_recipient_quota(user: User, recipient_count: int) -> None:
+    # The lock lasts until the commit, so parallel requests cannot consume the same quota.
     acquire_advisory_lock(str(user.id))
     remaining_count = count_remaining_recipients(user)
     if recipient_count > remaining_count:

@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from itertools import takewhile
 from uuid import UUID
 
 from sqlalchemy import select
@@ -27,14 +26,15 @@ def build_follow_up_agenda(
     copies = [
         copy_agenda_item(item)
         for item in previous_items
-        if is_regular(item) and (repeats_agenda or item.is_deferred)
+        if item.is_regular and (repeats_agenda or item.is_deferred)
     ]
     own_opening_count = count_opening_items(list_agenda_items(meeting))
     insert_agenda_items(meeting, copies, 0 if repeats_agenda else own_opening_count)
 
     # The generated items keep their position in a repeated agenda, and else follow its opening.
-    if repeats_agenda and not all(map(is_regular, previous_items)):
-        index = len(list(takewhile(is_regular, previous_items)))
+    previous_indexes = [index for index, item in enumerate(previous_items) if not item.is_regular]
+    if repeats_agenda and previous_indexes:
+        index = previous_indexes[0]
     else:
         index = count_opening_items(list_agenda_items(meeting))
     carry_open_tasks(meeting, index)
@@ -71,7 +71,7 @@ def append_carried_tasks(item: AgendaItem, task_ids: Sequence[UUID]) -> None:
 def forward_deferred_items(meeting: Meeting) -> None:
     """Add meeting's deferred items to the follow-ups that were scheduled before it finished."""
     deferred_items = [
-        item for item in list_agenda_items(meeting) if item.is_deferred and is_regular(item)
+        item for item in list_agenda_items(meeting) if item.is_deferred and item.is_regular
     ]
     if not deferred_items:
         return
@@ -98,10 +98,6 @@ def lock_pending_follow_ups(meeting: Meeting) -> Sequence[Meeting]:
         Meeting.cancelled_at.is_(None),
     )
     return db.session.scalars(statement.order_by(Meeting.id).with_for_update(key_share=True)).all()
-
-
-def is_regular(item: AgendaItem) -> bool:
-    return item.kind == AgendaItemKind.REGULAR
 
 
 def copy_agenda_item(item: AgendaItem) -> AgendaItem:

@@ -1,4 +1,4 @@
-"""Keeps a task note's task in step with the note."""
+"""Synchronizes a task note's task with the note."""
 
 from datetime import datetime
 from uuid import UUID

@@ -9,7 +9,7 @@ from minutebook.core.counting import count_rows
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
 from minutebook.mail.models import EmailKind
-from minutebook.mail.outbox import queue_email, require_recipient_allowance
+from minutebook.mail.outbox import queue_email, require_recipient_quota
 from minutebook.organizations.models import MAX_MEMBERS, MAX_MEMBERSHIPS, Invitation, Member, Role
 from minutebook.organizations.permissions import lock_organization
 
@@ -45,7 +45,7 @@ def create_invitation(admin: Member, email: str) -> None:
     )
     if invitation_id:
         require_member_limit(admin.organization_id)
-        require_recipient_allowance(admin.user, 1)
+        require_recipient_quota(admin.user, 1)
         payload = {"invitation_id": str(invitation_id)}
         queue_email(EmailKind.INVITATION, email, payload, caused_by=admin.user)
 

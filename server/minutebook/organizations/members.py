@@ -10,6 +10,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 from minutebook.accounts.models import User
 from minutebook.core.database import db
 from minutebook.core.errors import ApiError
+from minutebook.core.translation import Language
 from minutebook.organizations.known_accounts import record_known_account
 from minutebook.organizations.models import Invitation, Member, Organization, Role
 from minutebook.organizations.permissions import is_admin
@@ -85,7 +86,7 @@ def remove_member(member: Member, successor_id: UUID | None = None) -> None:
     db.session.delete(member)
     if user.organization_id == organization.id:
         user.organization = find_oldest_organization(user) or create_organization(
-            user, organization
+            user, organization.time_zone, organization.language
         )
 
 
@@ -103,9 +104,7 @@ def find_oldest_organization(user: User) -> Organization | None:
     return db.session.scalar(statement.order_by(Member.created_at).limit(1))
 
 
-def create_organization(admin: User, previous_organization: Organization) -> Organization:
-    organization = Organization(
-        time_zone=previous_organization.time_zone, language=previous_organization.language
-    )
+def create_organization(admin: User, time_zone: str, language: Language) -> Organization:
+    organization = Organization(time_zone=time_zone, language=language)
     db.session.add(Member(organization=organization, user=admin, role=Role.ADMIN))
     return organization

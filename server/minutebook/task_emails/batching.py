@@ -29,11 +29,11 @@ def queue_task_emails() -> None:
     actors = {
         user.id: user for user in db.session.scalars(select(User).where(User.id.in_(actor_ids)))
     }
-    allowances = {user.id: count_remaining_recipients(user) for user in actors.values()}
+    quotas = {user.id: count_remaining_recipients(user) for user in actors.values()}
     for batch in batches:
-        chargeable_ids = [actor_id for actor_id in batch.actor_ids if allowances.get(actor_id)]
+        chargeable_ids = [actor_id for actor_id in batch.actor_ids if quotas.get(actor_id)]
         if chargeable_ids:
-            allowances[chargeable_ids[0]] -= 1
+            quotas[chargeable_ids[0]] -= 1
             queue_batch(batch, actors[chargeable_ids[0]])
         elif None in batch.actor_ids:
             # An email-only owner reaches only the task's creator, and the action page limits them.
@@ -55,7 +55,7 @@ def list_due_batches() -> Sequence[Row[*tuple[Any, ...]]]:
         )
         .join(Task)
         .group_by(TaskEvent.recipient, Task.organization_id)
-        # A batch waits for the previous email, so that no comment overtakes its assignment.
+        # A batch waits for the previous email, so that no comment precedes its assignment.
         .having(func.count(TaskEvent.email_id) == 0)
         .having(~func.bool_or(is_recent) | (is_at_max_delay & ~is_assigning))
         .order_by(func.min(TaskEvent.created_at))

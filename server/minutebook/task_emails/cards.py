@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, func, select
@@ -81,3 +82,7 @@ def list_task_cards(*conditions: ColumnElement[bool]) -> Sequence[TaskCard]:
         )
         for task, owner_name, creator_name in rows
     ]
+
+
+def find_task_card(task_id: UUID | None) -> TaskCard | None:
+    return next(iter(list_task_cards(Task.id == task_id)), None)

@@ -2,6 +2,7 @@ from enum import StrEnum
 
 from marshmallow import fields
 
+from minutebook.accounts.schemas import MAX_REMIND_DAYS_BEFORE
 from minutebook.core.fields import (
     BoundedInteger,
     CalendarDate,
@@ -122,7 +123,7 @@ class TaskUpdateSchema(TimestampedWriteSchema):
     due_date = CalendarDate(allow_none=True)
     status = Choice(TaskStatus)
     reminders_enabled = fields.Boolean()
-    remind_days_before = BoundedInteger(0, 30)
+    remind_days_before = BoundedInteger(0, MAX_REMIND_DAYS_BEFORE)
     project_id = fields.UUID(allow_none=True)
     department_id = fields.UUID(allow_none=True)
 

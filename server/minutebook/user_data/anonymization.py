@@ -9,7 +9,6 @@ from typing import Any
 from sqlalchemy import (
     ColumnElement,
     ScalarSelect,
-    SQLColumnExpression,
     Update,
     case,
     delete,
@@ -24,7 +23,7 @@ from sqlalchemy import (
 
 from minutebook.accounts.anonymous import ANONYMOUS_EMAILS, ANONYMOUS_NAMES_BY_EMAIL
 from minutebook.accounts.models import User
-from minutebook.accounts.people import select_participant_name
+from minutebook.accounts.people import Expression, select_participant_name
 from minutebook.agenda.models import AgendaItem, CarriedTask
 from minutebook.core.database import db
 from minutebook.mail.models import Email, EmailKind
@@ -36,8 +35,6 @@ from minutebook.organizations.models import Organization
 from minutebook.task_emails.models import TaskEvent, TaskEventKind
 from minutebook.tasks.models import ACTIVE_STATUSES, Comment, Task, TaskStatus
 from minutebook.tasks.owners import CARRIED_OWNER_NAME
-
-Expression = SQLColumnExpression[Any]
 
 ANONYMOUS_EMAIL = case(ANONYMOUS_EMAILS, value=Organization.language)
 

@@ -6,7 +6,7 @@ from datetime import date
 from typing import IO, Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 
 from minutebook.accounts.models import User
 from minutebook.accounts.people import select_person_by_user_id, select_person_name
@@ -15,6 +15,7 @@ from minutebook.agenda.models import AgendaItem, AgendaProposal, CarriedTask
 from minutebook.agenda_templates.models import Template
 from minutebook.core.clock import get_current_time
 from minutebook.core.database import db
+from minutebook.core.pagination import Rows
 from minutebook.core.schemas import convert_to_camel_case
 from minutebook.documents.models import Document
 from minutebook.meetings.models import Meeting, Participant
@@ -31,8 +32,6 @@ from minutebook.tasks.permissions import is_task_visible
 from minutebook.tasks.queries import COMMENT_ROWS, select_task_rows
 
 BATCH_ROW_COUNT = 200
-
-Rows = Select[*tuple[Any, ...]]
 
 
 def select_organization_sections(user: User) -> dict[str, Rows]:

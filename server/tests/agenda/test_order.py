@@ -6,7 +6,7 @@ from tests.support.factories import (
     create_agenda_item,
     create_meeting,
     create_task,
-    store,
+    store_record,
 )
 from tests.support.meetings import list_item_titles, post_follow_up
 
@@ -46,7 +46,9 @@ def build_items(titles):
 def accept_proposal(client, titles):
     meeting = create_meeting(client.user)
     create_items(meeting, titles)
-    proposal = store(AgendaProposal(meeting_id=meeting.id, proposer=client.user, title="Racks"))
+    proposal = store_record(
+        AgendaProposal(meeting_id=meeting.id, proposer=client.user, title="Racks")
+    )
     return client.post(f"/meetings/{meeting.id}/proposals/{proposal.id}/accept")
 
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from minutebook.agenda_templates.models import MAX_TEMPLATES, Template
-from tests.support.factories import store
+from tests.support.factories import store_record
 
 ITEMS = [
     {"title": "Stalls", "minutes": 20},
@@ -13,7 +13,7 @@ ITEMS = [
 
 
 def create_template(owner):
-    return store(Template(owner_id=owner.id, name="Monthly board", items=ITEMS))
+    return store_record(Template(owner_id=owner.id, name="Monthly board", items=ITEMS))
 
 
 def put_template(client, template_id, **values):

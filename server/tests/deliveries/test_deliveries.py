@@ -8,7 +8,7 @@ from minutebook.mail.mailer import PermanentDeliveryError, TemporaryDeliveryErro
 from minutebook.mail.outbox import DAILY_RECIPIENT_LIMITS, count_remaining_recipients
 from tests.support.factories import create_meeting, create_task
 from tests.support.minutes import create_finished_meeting, list_deliveries, send_minutes
-from tests.support.outbox import spend_allowance
+from tests.support.outbox import consume_quota
 
 JUNE = "june@exmaple.com"
 
@@ -22,7 +22,7 @@ def meeting(organizer_client):
 def deliver_with_error(organizer_client, meeting, mailer):
     """Send the minutes while SMTP raises error for JUNE, and return the path of her delivery."""
 
-    def deliver(error):
+    def deliver_minutes(error):
         mailer.errors[JUNE] = error
         send_minutes(organizer_client, meeting)
         mailer.deliver()
@@ -30,7 +30,7 @@ def deliver_with_error(organizer_client, meeting, mailer):
         delivery = list_deliveries(organizer_client, meeting)[JUNE]
         return f"/meetings/{meeting.id}/deliveries/{delivery['id']}"
 
-    return deliver
+    return deliver_minutes
 
 
 def list_statuses(client, meeting):
@@ -180,7 +180,7 @@ def test_each_corrected_address_counts_against_the_recipient_limit(
     organizer_client, meeting, mailer, deliver_with_error
 ):
     path = deliver_with_error(PermanentDeliveryError())
-    spend_allowance(organizer_client.user, DAILY_RECIPIENT_LIMITS[Plan.PRO] - 4)
+    consume_quota(organizer_client.user, DAILY_RECIPIENT_LIMITS[Plan.PRO] - 4)
     mailer.errors["june@example.org"] = PermanentDeliveryError()
     organizer_client.post(f"{path}/retry", json={"email": "june@example.org"})
     mailer.deliver()
@@ -196,7 +196,7 @@ def test_retry_counts_against_the_recipient_limit_unless_the_email_still_does(
 ):
     path = deliver_with_error(PermanentDeliveryError())
     clock.shift(age)
-    spend_allowance(organizer_client.user, DAILY_RECIPIENT_LIMITS[Plan.PRO])
+    consume_quota(organizer_client.user, DAILY_RECIPIENT_LIMITS[Plan.PRO])
 
     assert organizer_client.post(f"{path}/retry", json={}).status_code == expected_status
 

@@ -18,7 +18,7 @@ def add_references(scenario):
     """Put EMAIL in every kind of record where another user can enter an address."""
     meeting = db.session.get(Meeting, scenario.values["meeting"])
     organizer = meeting.organizer
-    factories.store(Participant(meeting=meeting, email=EMAIL))
+    factories.store_record(Participant(meeting=meeting, email=EMAIL))
     factories.create_note(meeting, kind=NoteKind.TASK, owner_email=EMAIL, text="Paint the hall")
     factories.create_task(creator=organizer, owner_email=EMAIL)
     factories.create_task(factories.create_meeting(organizer, [EMAIL]), owner_email=EMAIL)

@@ -11,7 +11,7 @@ from minutebook.notes.models import NoteKind
 from minutebook.organizations.models import Role
 from minutebook.tasks.models import Task
 from tests.support import factories
-from tests.support.factories import store
+from tests.support.factories import store_record
 from tests.support.route_requests import discard_changes, send_route
 from tests.support.routes import API_READS, ROUTES
 from tests.support.scenario import create_invitation
@@ -53,7 +53,7 @@ def add_rows(scenario):
     add_meeting_rows(cancelled, member, categories)
     task = add_meeting_rows(finished, member, categories)
     carried = {"meeting_id": meeting.id, "agenda_item_id": scenario.values["tasks_item"]}
-    store(CarriedTask(task_id=task.id, position=1, **carried))
+    store_record(CarriedTask(task_id=task.id, position=1, **carried))
     for name in ("task", "standalone_task"):
         commented_task = db.session.get(Task, scenario.values[name])
         factories.create_comment(commented_task, author_email=member.email)
@@ -69,7 +69,7 @@ def add_rows(scenario):
             calendar_event_ref=uuid4().hex,
             **references,
         )
-    store(Template(owner_id=organizer.id, name=uuid4().hex, items=[]))
+    store_record(Template(owner_id=organizer.id, name=uuid4().hex, items=[]))
     create_invitation(organizer, f"{uuid4().hex}@example.com")
     create_invitation(factories.create_user(), organizer.email)
     factories.add_member(factories.create_user().organization, organizer)
@@ -78,9 +78,9 @@ def add_rows(scenario):
 
 def add_meeting_rows(meeting, member, categories):
     for email in (member.email, f"{uuid4().hex}@example.com", None):
-        store(Participant(meeting=meeting, email=email, name="Kim"))
+        store_record(Participant(meeting=meeting, email=email, name="Kim"))
     item = factories.create_agenda_item(meeting, title=f"Hall {uuid4()}", is_deferred=True)
-    store(AgendaProposal(meeting_id=meeting.id, proposer=member, title="Hall"))
+    store_record(AgendaProposal(meeting_id=meeting.id, proposer=member, title="Hall"))
     factories.create_document(meeting, member)
     # The requests correct the addresses of these participants.
     for participant in meeting.participants[1:3]:

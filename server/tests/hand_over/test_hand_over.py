@@ -6,7 +6,7 @@ from minutebook.core.clock import get_current_time
 from minutebook.organizations.known_accounts import record_known_account
 from tests.support.factories import create_note, create_project
 from tests.support.minutes import create_finished_meeting, send_minutes
-from tests.support.outbox import spend_allowance
+from tests.support.outbox import consume_quota
 
 
 @pytest.fixture
@@ -85,7 +85,7 @@ def test_recipient_limit_suppresses_only_the_email(
     organizer_client, participant_client, meeting, mailer
 ):
     organizer_client.user.is_pro = False
-    spend_allowance(organizer_client.user, 50)
+    consume_quota(organizer_client.user, 50)
 
     hand_over(organizer_client, meeting)
 

@@ -10,10 +10,10 @@ from minutebook.mail.delivery import CLAIM_DURATION, claim_next_email, deliver_d
 from minutebook.mail.handlers import HANDLERS, EmailHandler
 from minutebook.mail.mailer import PermanentDeliveryError, TemporaryDeliveryError
 from minutebook.mail.models import Email, EmailKind, EmailStatus
-from minutebook.mail.outbox import delete_old_emails, queue_email, require_recipient_allowance
+from minutebook.mail.outbox import delete_old_emails, queue_email, require_recipient_quota
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import create_meeting, create_user
-from tests.support.outbox import create_email, spend_allowance
+from tests.support.outbox import consume_quota, create_email
 
 
 def list_recipients(messages):
@@ -104,12 +104,12 @@ def test_repeated_deduplication_key_queues_nothing():
 
 def test_parallel_requests_cannot_exceed_the_recipient_limit():
     user = create_user()
-    spend_allowance(user, 49)
+    consume_quota(user, 49)
     db.session.flush()
     db.session.expunge(user)
 
     def send_one_email():
-        require_recipient_allowance(user, 1)
+        require_recipient_quota(user, 1)
         queue_email(EmailKind.AGENDA, "sam@example.com", {}, caused_by=user)
 
     with pytest.raises(ApiError):

@@ -16,7 +16,7 @@ from tests.support.factories import (
     create_project,
     create_task,
     format_timestamp,
-    store,
+    store_record,
 )
 from tests.support.notes import put_note
 
@@ -125,7 +125,7 @@ ROLES = {
     ),
     "task_creator": lambda meeting, user: create_task(meeting, user, owner_email="x@test.example"),
     "uploader": lambda meeting, user: create_document(meeting, user),
-    "proposer": lambda meeting, user: store(
+    "proposer": lambda meeting, user: store_record(
         AgendaProposal(meeting_id=meeting.id, proposer=user, title="Bike racks")
     ),
 }

@@ -3,7 +3,7 @@ import pytest
 from minutebook.meetings.models import Attendance, Participant
 from minutebook.notes.models import NoteKind
 from minutebook.organizations.known_accounts import record_known_account
-from tests.support.factories import create_meeting, create_note, create_task, store
+from tests.support.factories import create_meeting, create_note, create_task, store_record
 from tests.support.meetings import list_emails
 
 TYPO = "june@exmaple.com"
@@ -33,7 +33,7 @@ def test_replacing_adds_and_removes_participants(organizer_client, meeting):
 
 
 def test_replacing_keeps_the_organizer_and_guests(organizer_client, meeting):
-    store(Participant(meeting=meeting, name="Councillor Wu"))
+    store_record(Participant(meeting=meeting, name="Councillor Wu"))
 
     response = replace_participants(organizer_client, meeting, [])
 
@@ -93,7 +93,7 @@ def test_organizers_address_cannot_change(organizer_client, meeting):
 
 
 def test_guest_keeps_a_name(organizer_client, meeting):
-    guest = store(Participant(meeting=meeting, name="Councillor Wu"))
+    guest = store_record(Participant(meeting=meeting, name="Councillor Wu"))
 
     response = patch_participant(organizer_client, guest, name=None)
 

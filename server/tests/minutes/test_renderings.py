@@ -20,7 +20,7 @@ def meeting(organizer_client):
 
 @pytest.fixture
 def render_all(organizer_client, meeting, mailer):
-    def render():
+    def render_formats():
         send_minutes(organizer_client, meeting)
         [message] = mailer.deliver()
         printout = organizer_client.get(f"/meetings/{meeting.id}/minutes/printout").json
@@ -32,7 +32,7 @@ def render_all(organizer_client, meeting, mailer):
             "plain_text": printout["text"],
         }
 
-    return render
+    return render_formats
 
 
 def list_renderings_with(text, renderings):

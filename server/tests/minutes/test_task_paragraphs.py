@@ -3,7 +3,7 @@ import pytest
 from minutebook.minutes.approval import add_approval_item
 from minutebook.minutes.versions import find_latest_version
 from minutebook.notes.models import NoteKind
-from tests.support.factories import create_agenda_item, create_meeting, create_note, store
+from tests.support.factories import create_agenda_item, create_meeting, create_note, store_record
 from tests.support.minutes import (
     create_finished_meeting,
     get_minutes,
@@ -36,7 +36,7 @@ def legacy_version(organizer_client, meeting, task_note):
     item_section, task_section = version.document["sections"]
     sections = [item_section | {"paragraphs": []}, task_section]
     version.document = version.document | {"sections": sections}
-    return store(version)
+    return store_record(version)
 
 
 def test_item_with_only_tasks_names_them(organizer_client, meeting, task_note):

@@ -5,7 +5,7 @@ import pytest
 from tests.support.factories import create_meeting, create_task
 from tests.support.mailer import get_html, get_text
 from tests.support.organizations import post_invitation
-from tests.support.outbox import spend_allowance
+from tests.support.outbox import consume_quota
 
 
 @pytest.fixture
@@ -109,7 +109,7 @@ def test_existing_member_is_refused(admin_client, member_client):
 
 
 def test_invitations_count_against_the_recipient_limit(participant_client):
-    spend_allowance(participant_client.user, 49)
+    consume_quota(participant_client.user, 49)
     post_invitation(participant_client, "fiftieth@example.com")
 
     response = post_invitation(participant_client, "fifty-first@example.com")

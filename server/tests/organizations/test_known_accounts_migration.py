@@ -17,7 +17,9 @@ def test_upgrade_records_only_the_accounts_that_have_written(database_url, pytes
     factories.create_note(meeting, users["author"])
     factories.create_note(meeting, users["private_author"], is_private=True)
     factories.create_document(meeting, users["uploader"])
-    factories.store(AgendaProposal(meeting_id=meeting.id, proposer=users["proposer"], title="Roof"))
+    factories.store_record(
+        AgendaProposal(meeting_id=meeting.id, proposer=users["proposer"], title="Roof")
+    )
     task = factories.create_task(meeting, users["creator"], owner_email=users["participant"].email)
     factories.create_comment(task, author_email=users["commenter"].email)
     factories.create_comment(

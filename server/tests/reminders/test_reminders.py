@@ -1,43 +1,22 @@
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 import pytest
-import time_machine
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from minutebook.core.database import db
 from minutebook.mail.mailer import TemporaryDeliveryError
-from minutebook.minutes.service import send_minutes
 from minutebook.reminders.service import queue_reminders
-from minutebook.task_emails.events import record_assignment
 from minutebook.task_emails.opt_outs import stop_organization_emails, stop_task_emails
 from minutebook.tasks.models import TaskStatus
 from minutebook.tasks.service import update_task
-from tests.support.client import ApiClient
 from tests.support.concurrency import run_in_parallel
-from tests.support.factories import create_organization, create_task, create_user
 from tests.support.mailer import get_text
-from tests.support.minutes import create_finished_meeting
-from tests.support.task_emails import OWNER, assign_task, deliver_after_delay
+from tests.support.reminders import build_time, create_due_task, run_jobs
+from tests.support.task_emails import OWNER
 
-DUE_DATE = date(2027, 3, 10)
 TIME_ZONES = ["America/Los_Angeles", "Asia/Kolkata", "Pacific/Auckland"]
-
-
-def create_due_task(time_zone="UTC", **values):
-    creator = create_user(create_organization(time_zone=time_zone))
-    return create_task(**{"creator": creator, "owner_email": OWNER, "due_date": DUE_DATE} | values)
-
-
-def build_time(day, hour=8, minute=0):
-    return datetime(2027, 3, day, hour, minute, tzinfo=UTC)
-
-
-def run_jobs(mailer, instant):
-    with time_machine.travel(instant.astimezone(UTC)):
-        queue_reminders()
-        return mailer.deliver()
 
 
 def list_reminder_days(mailer, days):
@@ -186,71 +165,3 @@ def test_task_finished_before_delivery_sends_nothing(mailer, time_machine):
     task.status = TaskStatus.DONE
 
     assert mailer.deliver() == []
-
-
-@pytest.fixture
-def assign_due_task(organizer_client, mailer):
-    """Assign a task that is due on 10 March at instant, and deliver the assignment email."""
-
-    def assign(instant):
-        with time_machine.travel(instant):
-            client = ApiClient(organizer_client.app, organizer_client.user)
-            assign_task(client, dueDate=str(DUE_DATE))
-            run_jobs(mailer, instant + timedelta(minutes=1))
-            deliver_after_delay(mailer)
-
-    return assign
-
-
-def test_reminder_waits_for_the_assignment_email(mailer, assign_due_task):
-    assign_due_task(build_time(9))
-
-    assert [message["Subject"] for message in mailer.messages] == ["New task: Book the hall"]
-
-
-@pytest.mark.parametrize(
-    ("assigned_at", "expected_days"),
-    [
-        (build_time(8, 10), [9, 10, 11]),
-        (build_time(9, 6), [9, 10, 11]),
-        (build_time(9, 10), [10, 11]),
-        (build_time(11, 10), [12]),
-    ],
-)
-def test_assignment_email_after_eight_replaces_that_days_reminder(
-    mailer, assign_due_task, assigned_at, expected_days
-):
-    assign_due_task(assigned_at)
-
-    days = range(assigned_at.day, 14)
-
-    assert [day for day in days if run_jobs(mailer, build_time(day, 11))] == expected_days
-
-
-def test_minutes_that_deliver_a_task_replace_that_days_reminder(mailer, time_machine):
-    time_machine.move_to(build_time(9, 10))
-    organizer = create_user()
-    meeting = create_finished_meeting(organizer, [OWNER])
-    record_assignment(create_task(meeting, owner_email=OWNER, due_date=DUE_DATE), organizer.email)
-    send_minutes(meeting, organizer)
-    mailer.deliver()
-
-    assert run_jobs(mailer, build_time(9, 11)) == []
-
-
-def test_assignment_email_leaves_the_reminder_of_another_task(
-    organizer_client, mailer, assign_due_task
-):
-    assign_due_task(build_time(9, 10))
-    create_due_task(creator=organizer_client.user)
-
-    assert len(run_jobs(mailer, build_time(9, 11))) == 1
-
-
-def test_command_reminds_of_a_task_assigned_today(app, assign_due_task, time_machine):
-    assign_due_task(build_time(9, 10))
-    time_machine.move_to(build_time(9, 11))
-
-    output = app.test_cli_runner().invoke(args="send-reminders").output
-
-    assert output == "Reminder emails queued: 1\n"

@@ -22,7 +22,7 @@ PASSWORD = "correct horse battery"
 get_password_hash = cache(hash_password)
 
 
-def store(record):
+def store_record(record):
     db.session.add(record)
     db.session.flush()
     return record
@@ -35,27 +35,27 @@ def format_timestamp(**offset):
 
 def create_organization(**values):
     defaults = {"time_zone": "Europe/London", "language": Language.ENGLISH}
-    return store(Organization(**defaults | values))
+    return store_record(Organization(**defaults | values))
 
 
 def create_user(organization=None, role=Role.ADMIN, **values):
     organization = organization or create_organization()
     defaults = {"email": f"{uuid4().hex}@example.com", "password_hash": get_password_hash(PASSWORD)}
-    user = store(User(organization=organization, **defaults | values))
+    user = store_record(User(organization=organization, **defaults | values))
     add_member(organization, user, role)
     return user
 
 
 def add_member(organization, user, role=Role.MEMBER):
-    return store(Member(organization=organization, user=user, role=role))
+    return store_record(Member(organization=organization, user=user, role=role))
 
 
 def create_project(organization, name="Board"):
-    return store(Project(organization_id=organization.id, name=name))
+    return store_record(Project(organization_id=organization.id, name=name))
 
 
 def create_department(organization, name="Finance"):
-    return store(Department(organization_id=organization.id, name=name))
+    return store_record(Department(organization_id=organization.id, name=name))
 
 
 def create_meeting(organizer, participants=(), **values):
@@ -67,7 +67,7 @@ def create_meeting(organizer, participants=(), **values):
         "starts_at": get_current_time(),
         "duration_min": 60,
     }
-    return store(
+    return store_record(
         Meeting(
             organizer=organizer,
             participants=[Participant(email=email) for email in emails],
@@ -79,13 +79,13 @@ def create_meeting(organizer, participants=(), **values):
 def create_agenda_item(meeting, **values):
     item = AgendaItem(**{"title": "Spring fair", "minutes": 10} | values)
     append_agenda_items(meeting, [item])
-    return store(item)
+    return store_record(item)
 
 
 def create_note(meeting, author=None, **values):
     defaults = {"kind": NoteKind.NOTE, "text": "The hall is free in April."}
     author_id = (author or meeting.organizer).id
-    return store(Note(meeting_id=meeting.id, author_id=author_id, **defaults | values))
+    return store_record(Note(meeting_id=meeting.id, author_id=author_id, **defaults | values))
 
 
 def create_task(meeting=None, creator=None, **values):
@@ -97,7 +97,7 @@ def create_task(meeting=None, creator=None, **values):
         "owner_email": creator.email,
         "remind_days_before": 1,
     }
-    return store(
+    return store_record(
         Task(meeting=meeting, creator=creator, is_standalone=meeting is None, **defaults | values)
     )
 
@@ -115,7 +115,7 @@ def carry_tasks(meeting, tasks):
 
 def create_comment(task, **values):
     defaults = {"author_email": task.owner_email, "body": "On it.", "via": CommentChannel.APP}
-    return store(Comment(task_id=task.id, **defaults | values))
+    return store_record(Comment(task_id=task.id, **defaults | values))
 
 
 def create_document(meeting, uploader=None, **values):
@@ -127,4 +127,4 @@ def create_document(meeting, uploader=None, **values):
         "storage_key": uuid4().hex,
     }
     uploader = uploader or meeting.organizer
-    return store(Document(meeting_id=meeting.id, uploader=uploader, **defaults | values))
+    return store_record(Document(meeting_id=meeting.id, uploader=uploader, **defaults | values))

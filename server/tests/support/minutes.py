@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 from minutebook.core.translation import Language
 from minutebook.minutes.finish import finish_meeting
 from minutebook.minutes.source import MinutesSource
-from tests.support.factories import create_meeting, store
+from tests.support.factories import create_meeting, store_record
 
 STARTS_AT = datetime(2027, 1, 4, 18, 30, tzinfo=UTC)
 
@@ -11,7 +11,7 @@ STARTS_AT = datetime(2027, 1, 4, 18, 30, tzinfo=UTC)
 def create_finished_meeting(organizer, participants=(), **values):
     meeting = create_meeting(organizer, participants, **{"starts_at": STARTS_AT} | values)
     finish_meeting(meeting)
-    return store(meeting)
+    return store_record(meeting)
 
 
 def build_source(**values):

@@ -9,7 +9,7 @@ def create_email(recipient="sam@example.com", kind=EmailKind.AGENDA, **options):
     return email
 
 
-def spend_allowance(user, email_count):
+def consume_quota(user, email_count):
     """Store email_count sent emails that user caused."""
     values = {"kind": EmailKind.AGENDA, "payload": {}, "priority": 1, "status": EmailStatus.SENT}
     db.session.add_all(

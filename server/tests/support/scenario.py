@@ -32,7 +32,7 @@ from minutebook.notes.models import NoteKind
 from minutebook.organizations.models import Invitation, Role
 from tests.support import factories
 from tests.support.client import ApiClient
-from tests.support.factories import store
+from tests.support.factories import store_record
 
 
 @dataclass(frozen=True)
@@ -86,7 +86,9 @@ def create_organization_records(label, organizer, participant):
         "department": factories.create_department(organization, f"{label} department"),
         "sent_invitation": create_invitation(organizer, f"eve@{label}.example"),
         "received_invitation": create_invitation(factories.create_user(), organizer.email),
-        "template": store(Template(owner_id=organizer.id, name=f"{label} template", items=[])),
+        "template": store_record(
+            Template(owner_id=organizer.id, name=f"{label} template", items=[])
+        ),
         "standalone_task": factories.create_task(creator=organizer, title=f"{label} hall keys"),
         "cancelled": factories.create_meeting(
             organizer, [participant], title=f"{label} outing", cancelled_at=cancelled_at
@@ -95,7 +97,9 @@ def create_organization_records(label, organizer, participant):
 
 
 def create_invitation(inviter, email):
-    return store(Invitation(organization_id=inviter.organization_id, inviter=inviter, email=email))
+    return store_record(
+        Invitation(organization_id=inviter.organization_id, inviter=inviter, email=email)
+    )
 
 
 def create_finished_records(label, organizer, participant, project):
@@ -145,8 +149,8 @@ def create_follow_up_records(label, previous_meeting, participant, task):
         "meeting": meeting,
         "tasks_item": factories.carry_tasks(meeting, [task]),
         "participant": meeting.participants[1],
-        "guest": store(Participant(meeting=meeting, name=f"Guest {label}")),
-        "proposal": store(proposal),
+        "guest": store_record(Participant(meeting=meeting, name=f"Guest {label}")),
+        "proposal": store_record(proposal),
         "document": db.session.get(Document, document_id),
     }
 

@@ -10,7 +10,7 @@ from minutebook.task_emails.events import mark_tasks_delivered
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import create_meeting, format_timestamp
 from tests.support.mailer import get_html, get_text
-from tests.support.outbox import spend_allowance
+from tests.support.outbox import consume_quota
 from tests.support.task_emails import (
     OWNER,
     add_comment,
@@ -112,7 +112,7 @@ def test_comment_does_not_overtake_a_delayed_assignment(organizer_client, mailer
 
 
 def test_recipient_limit_defers_the_email_to_the_next_day(participant_client, mailer):
-    spend_allowance(participant_client.user, 49)
+    consume_quota(participant_client.user, 49)
     assign_task(participant_client, ownerEmail="first@test.example")
     assign_task(participant_client, ownerEmail="second@test.example")
 

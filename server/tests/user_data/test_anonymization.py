@@ -25,7 +25,7 @@ from tests.support.mailer import get_text
 from tests.support.minutes import build_motion, create_finished_meeting, get_minutes, send_minutes
 from tests.support.notes import add_note, patch_note
 from tests.support.organizations import delete_account
-from tests.support.outbox import spend_allowance
+from tests.support.outbox import consume_quota
 from tests.support.task_emails import OWNER, add_comment, change_task, deliver_after_delay
 
 
@@ -220,7 +220,7 @@ def test_pending_assignment_is_still_emailed(participant_client, meeting, mailer
 
 
 def test_assignment_past_the_recipient_limit_causes_no_email(participant_client, meeting, mailer):
-    spend_allowance(participant_client.user, DAILY_RECIPIENT_LIMITS[Plan.FREE])
+    consume_quota(participant_client.user, DAILY_RECIPIENT_LIMITS[Plan.FREE])
     add_note(participant_client, meeting, kind="task", ownerEmail=OWNER, dueDate="2020-01-01")
 
     delete_account(participant_client)
