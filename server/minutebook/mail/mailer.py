@@ -77,7 +77,11 @@ class SmtpMailer:
 
 def submit_message(connection: smtplib.SMTP, message: EmailMessage) -> None:
     try:
-        connection.send_message(message)
+        if message["To"].isascii():
+            # send_message would rewrite each line that starts with "From " as ">From ".
+            connection.sendmail(message["From"], message["To"], message.as_bytes())
+        else:
+            connection.send_message(message)
     except smtplib.SMTPRecipientsRefused as error:
         [(reply_code, reply_text)] = error.recipients.values()
         raise classify_reply(reply_code, reply_text) from error

@@ -3,7 +3,8 @@ from threading import Thread
 import pytest
 
 from minutebook.mail.delivery import deliver_due_emails
-from minutebook.mail.mailer import SmtpMailer
+from minutebook.mail.mailer import SmtpMailer, get_mailer
+from minutebook.mail.messages import EmailContent, build_message
 from minutebook.mail.models import EmailStatus
 from tests.support.outbox import create_email
 from tests.support.smtp_server import SmtpServer
@@ -25,6 +26,15 @@ def test_one_connection_delivers_every_due_email(smtp_server):
     deliver_due_emails()
 
     assert (len(smtp_server.messages), smtp_server.connection_count) == (3, 1)
+
+
+def test_line_that_starts_with_from_is_sent_unchanged(smtp_server):
+    content = EmailContent("Subject", "Fees\nFrom April they rise", "<p>Fees</p>", reply_to=None)
+
+    get_mailer().send_message(build_message(create_email(), content))
+    get_mailer().close()
+
+    assert b"\r\nFrom April they rise" in smtp_server.messages[0]
 
 
 @pytest.mark.parametrize(
