@@ -114,3 +114,14 @@ describe('parseAgenda', () => {
     );
   });
 });
+
+it.each([
+  'Item,Presenter,Minutes\n"Fees, grants",Ada Okafor,15',
+  'Item;Presenter;Minutes\nFees, grants;Ada Okafor;15',
+  '"Minutes","Presenter","Item"\n"15","Ada Okafor","Fees, grants"',
+  'Item\tPresenter\tMinutes\nFees, grants\tAda Okafor\t１５',
+])('reads the columns of %j', (text) => {
+  expect(parseAgenda(text)).toEqual([
+    { title: 'Fees, grants', presenter: 'Ada Okafor', minutes: 15 },
+  ]);
+});

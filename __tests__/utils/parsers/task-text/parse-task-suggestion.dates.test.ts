@@ -20,6 +20,20 @@ it.each(cases)('parses the fixture $name', ({ input, expected, locale = context.
   expect(parseNote(input, { locale })).toEqual(expected);
 });
 
+it.each([
+  '\u200eSam to book the hall by Fri\u00adday\u200b',
+  'Sam\u00a0to\u00a0book\u00a0the\u202fhall\u00a0by\u00a0Friday',
+  'Book the hall ＠sam by １５ January',
+  '1.\tSam to book the hall by Friday',
+  '– Sam to book the hall by Friday',
+])('reads the pasted text %j as clean text', (text) => {
+  expect(parseNote(text)).toEqual({ title: 'Book the hall', ownerEmail: SAM, dueDate: FRIDAY });
+});
+
+it('finds a due date before an ellipsis', () => {
+  expect(parseNote('Sam to book the hall by Friday…').dueDate).toBe(FRIDAY);
+});
+
 describe.each(['en-GB', 'en-US', 'es-ES', 'fr-FR', 'it-IT'])('with locale %s', (locale) => {
   it.each([
     ['Sam needs to email the caterers by end of week', 'Email the caterers', FRIDAY],

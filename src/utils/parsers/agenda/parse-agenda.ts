@@ -1,4 +1,5 @@
 import { parseAgendaRows } from './agenda-rows';
+import { convertDelimitedTable } from './delimited-table';
 import { mergeDetailRows } from './detail-rows';
 import { removeHeadings } from './headings';
 import { parseListLines } from './list-markers';
@@ -17,7 +18,7 @@ export function parseAgenda(
   text: string,
   participantNames: readonly string[] = [],
 ): ParsedAgendaItem[] {
-  const lines = removeHeadings(parseListLines(splitAgendaLines(text)));
+  const lines = removeHeadings(parseListLines(convertDelimitedTable(splitAgendaLines(text))));
   const rows = mergeDetailRows(parseAgendaRows(lines));
   return extractPresenters(extractTimings(rows), participantNames);
 }

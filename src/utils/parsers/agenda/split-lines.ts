@@ -1,4 +1,4 @@
-import { joinLines, removeInvisibleCharacters } from '@/utils/text';
+import { convertFullWidthCharacters, joinLines, removeInvisibleCharacters } from '@/utils/text';
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // U+FFFC is the placeholder of an image in pasted rich text.
@@ -17,7 +17,7 @@ const MARKDOWN_ESCAPE = /\\([.*_#()[\]-])(?=\s|$)/g;
 
 /** Splits `text` into lines without invisible characters, repeated spaces or inline Markdown. */
 export function splitAgendaLines(text: string): string[] {
-  return text
+  return convertFullWidthCharacters(text)
     .replace(QUOTED_CELL, unquoteCell)
     .split(LINE_BREAK)
     .map(cleanLine)

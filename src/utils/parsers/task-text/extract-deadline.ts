@@ -27,9 +27,9 @@ const MAX_MARKER_COUNT = 4;
 const MAX_PHRASE_WORDS = 6;
 const MAX_PHRASE_LENGTH = 60;
 
-const WORD_WITHOUT_PUNCTUATION = /[^\s(]*[^\s.,;:!?()]/g;
-const CLAUSE_END = /^(?:[.,;!)]?$|[.,;:!)]\s|\)|\s*\n| [-–—] | @)/;
-const TEXT_END = /^[\s.!?)]*$/;
+const WORD_WITHOUT_PUNCTUATION = /[^\s(]*[^\s.…,;:!?()]/g;
+const CLAUSE_END = /^(?:[.…,;!)]?$|[.,;:!)]\s|\)|\s*\n| [-–—] | @)/;
+const TEXT_END = /^[\s.…!?)]*$/;
 // A mention or punctuation that sets the next phrase apart from the title.
 const DETACHING_WORD = /^@|[,;(–—-]$/;
 // Short weekday names that are also words or names in a supported language: "sat", "mer", "Sam".

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/utils/calendar-date';
 import { foldText } from '@/utils/fold-text';
 import type { PersonIdentity } from '@/utils/person';
+import { convertFullWidthCharacters, removeInvisibleCharacters } from '@/utils/text';
 
 import { extractDeadline } from './extract-deadline';
 import { extractSubject } from './extract-subject';
@@ -41,7 +42,8 @@ interface Assignment {
 }
 
 const MAX_MENTION_COUNT = 10;
-const LEADING_BULLET = /^[-*•] +/;
+const LIST_MARKER = /^(?:[-–—*•◦▪]|\d{1,2}[.)])[ \t]+/;
+const SPACE_VARIANTS = /\p{Zs}/gu;
 const CHECKBOX = /^(?:\[ ?\]|☐) */;
 const ONLY_PUNCTUATION = /^[.!)]*$/;
 const SEVERAL_WORDS = /\S\s+\S/;
@@ -63,7 +65,7 @@ export function parseTaskFields(text: string, context: TaskParseContext): TaskFi
 function readAssignment(note: string, { participants, locale }: TaskParseContext): Assignment {
   const grammars = selectGrammars(locale);
   const nameIndex = buildNameIndex(participants);
-  const labelledText = note.normalize('NFC').trim().replace(LEADING_BULLET, '');
+  const labelledText = cleanText(note).replace(LIST_MARKER, '');
   const text = removeTaskLabel(labelledText, grammars);
   const hasLabel = text !== labelledText;
 
@@ -85,6 +87,13 @@ function readAssignment(note: string, { participants, locale }: TaskParseContext
     nameIndex,
     isTask: hasLabel || (subject.isAssignment && !isQuestion && !isStatement),
   };
+}
+
+function cleanText(text: string): string {
+  return convertFullWidthCharacters(removeInvisibleCharacters(text))
+    .replace(SPACE_VARIANTS, ' ')
+    .normalize('NFC')
+    .trim();
 }
 
 function isRemark(text: string, grammars: readonly Grammar[]): boolean {
