@@ -118,8 +118,8 @@ def approve_previous_minutes(meeting: Meeting, user: User, fingerprint: str | No
     now = get_current_time()
     approved_at = min(meeting.starts_at or now, now)
     approval_date = approved_at.astimezone(ZoneInfo(meeting.organization.time_zone)).date()
-    is_corrected = latest_version is not None and not versions.has_document(
-        latest_version, document
+    is_corrected = latest_version is not None and not versions.is_version_current(
+        latest_version, previous_meeting, document
     )
     with use_language(Language(document["language"])):
         document["approval"] = describe_approval(meeting.title, approval_date, is_corrected)

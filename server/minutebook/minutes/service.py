@@ -24,7 +24,9 @@ def describe_minutes(meeting: Meeting, user: User) -> JsonObject:
     document = get_readable_document(meeting, user)
     published_versions = versions.list_published_versions(meeting)
     sent_version = next((version for version in published_versions if version.sent_at), None)
-    is_sent = sent_version is not None and versions.has_document(sent_version, document)
+    is_sent = sent_version is not None and versions.is_version_current(
+        sent_version, meeting, document
+    )
     if sent_version and is_sent:
         recipients = list_missing_recipients(meeting, sent_version.id)
     else:

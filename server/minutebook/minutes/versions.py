@@ -12,6 +12,7 @@ from minutebook.meetings.models import Meeting
 from minutebook.minutes.builder import build_document
 from minutebook.minutes.document import MinutesDocument, ParagraphKind
 from minutebook.minutes.models import MinutesVersion
+from minutebook.minutes.new_names import find_new_names, replace_names
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.minutes.queries import load_minutes_source
 
@@ -53,6 +54,19 @@ def compute_fingerprint(document: MinutesDocument) -> str:
     return sha256(json.dumps(document, sort_keys=True).encode()).hexdigest()
 
 
+def is_version_current(
+    version: MinutesVersion, meeting: Meeting, document: MinutesDocument
+) -> bool:
+    """Compare version with meeting's current document, except for new account names."""
+    if has_document(version, document):
+        return True
+    new_names = find_new_names(meeting, version.document)
+    if document["approval"] or not new_names:
+        return False
+    source = replace_names(load_minutes_source(meeting), new_names)
+    return has_document(version, build_document(source))
+
+
 def has_document(version: MinutesVersion, document: MinutesDocument) -> bool:
     """Stored versions may predate ParagraphKind.TASK, whose absence alone is not a change."""
     return version.document in (document, omit_task_paragraphs(document))
@@ -72,7 +86,7 @@ def omit_task_paragraphs(document: MinutesDocument) -> MinutesDocument:
 def store_version(meeting: Meeting, document: MinutesDocument) -> MinutesVersion:
     """Return the latest version if it has this document, else add one. meeting is locked."""
     latest_version = find_latest_version(meeting)
-    if latest_version and has_document(latest_version, document):
+    if latest_version and is_version_current(latest_version, meeting, document):
         return latest_version
     number = latest_version.number + 1 if latest_version else 1
     version = MinutesVersion(meeting_id=meeting.id, number=number, document=document)
