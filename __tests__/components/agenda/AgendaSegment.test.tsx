@@ -22,6 +22,16 @@ it('fills an empty agenda from a template', async () => {
   expect(await screen.findByText('1. Check-in')).toBeOnTheScreen();
 });
 
+it('offers a template on a follow-up that has only its open tasks', async () => {
+  const agendaItems = [buildAgendaItem({ kind: 'openTasks', title: 'Open tasks' })];
+  const { user } = await renderAgenda({ agendaItems });
+
+  await user.press(getButton('Use a template'));
+  await user.press(await screen.findByRole('radio', { name: /One-on-one/ }));
+
+  expect(await screen.findByText('2. Check-in')).toBeOnTheScreen();
+});
+
 it('shows start times and the planned time', async () => {
   await renderAgenda({ startsAt: new Date(2027, 0, 11, 18, 30).toISOString() });
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getMeetingResource } from '@/api/meetings';
 import type { Schemas } from '@/api/types';
 import { TemplatePicker } from '@/components/templates/TemplatePicker';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAgendaChanges } from '@/hooks/agenda/use-agenda-changes';
 import { useItemEditor } from '@/hooks/agenda/use-item-editor';
@@ -53,6 +54,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
     variant: 'soft',
     onPress: () => setIsPickerVisible(true),
   } as const;
+  const hasOnlyGeneratedItems = items.length > 0 && items.every(({ kind }) => kind !== 'regular');
   const participantNames = meeting.participants.flatMap(({ name }) => name ?? []);
   const startOffsets = listStartOffsets(items);
 
@@ -134,6 +136,7 @@ export function AgendaSegment({ meeting, highlightedItemId, onTakeNotes }: Agend
                 {...callbacks}
               />
             )}
+            {isEditable && hasOnlyGeneratedItems && <Button {...templateAction} variant="text" />}
             <FailedChangeList
               changes={failedChanges}
               canRetry={isEditable}
