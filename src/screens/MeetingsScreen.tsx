@@ -46,13 +46,12 @@ export function MeetingsScreen() {
   return (
     <Screen>
       <LargeTitle title={t('common:tabs.meetings')} />
-      {!isFirstUse && (
-        <MeetingListHeader
-          scope={scope}
-          draftCount={data?.draftCount ?? 0}
-          onChangeScope={setScope}
-        />
-      )}
+      <MeetingListHeader
+        hasScopes={!isFirstUse}
+        scope={scope}
+        draftCount={data?.draftCount ?? 0}
+        onChangeScope={setScope}
+      />
       <FlatList
         key={scope}
         data={rows}
