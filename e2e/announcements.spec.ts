@@ -2,7 +2,12 @@ import { createAccount, createEmailAddress, readBody, signIn } from './support/a
 import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { waitForEmail } from './support/inbox';
-import { createMeeting, getMeetingOptions, selectMeetingAction } from './support/meetings';
+import {
+  createMeeting,
+  fetchMeeting,
+  getMeetingOptions,
+  selectMeetingAction,
+} from './support/meetings';
 
 test('a draft discarded on Android is not recorded as sent', async ({ page }) => {
   const organizer = await createAccount();
@@ -18,6 +23,19 @@ test('a draft discarded on Android is not recorded as sent', async ({ page }) =>
   await expect(page.getByRole('button', { name: 'Send agenda' })).toBeEnabled();
   const request = organizer.api.GET('/meetings/{meetingId}', getMeetingOptions(meeting));
   expect((await readBody(request)).agendaSentAt).toBeNull();
+});
+
+test('sending the agenda schedules a draft', async ({ page }) => {
+  const organizer = await createAccount();
+  const meeting = await createMeeting(organizer, { startsAt: null });
+  await signIn(page, organizer);
+  await page.getByRole('radio', { name: /^Drafts/ }).click();
+  await clickButton(page, /Board meeting/);
+
+  await clickButton(page, 'Send agenda');
+  await clickButton(page, /Send from Minutebook/);
+
+  await expect.poll(() => fetchMeeting(organizer, meeting)).toMatchObject({ status: 'scheduled' });
 });
 
 test('participants are told of a cancellation', async ({ page }) => {

@@ -4,13 +4,19 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { createAccount, readBody, signIn } from './support/accounts';
 import { clickButton, fillFields } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { runFlaskCommand } from './support/test-environment';
+import { fetchMeeting } from './support/meetings';
+import { addNote, createRunningMeeting, signInAndOpenNotes } from './support/notes';
+import { executeSql, runFlaskCommand } from './support/test-environment';
 
 async function openUpgrade(page: Page) {
   const account = await createAccount({ plan: 'free' });
   await signIn(page, account);
   await clickButton(page, 'New meeting');
   return account;
+}
+
+function expireTrial(email: string) {
+  return executeSql('UPDATE users SET trial_ends_at = now() WHERE email = %s', email);
 }
 
 test('acceptance check 1: a free user is blocked from creating meetings', async ({ page }) => {
@@ -53,4 +59,27 @@ test('Pro from the operator reaches an app that is already open', async ({ page 
   await clickButton(page, 'Continue');
 
   await expect(page.getByRole('button', { name: 'Save meeting' })).toBeVisible();
+});
+
+test('an expired trial blocks new meetings', async ({ page }) => {
+  const account = await createAccount();
+  await expireTrial(account.email);
+  await signIn(page, account);
+
+  await clickButton(page, 'New meeting');
+
+  await expect(page.getByRole('heading', { name: 'Your free trial has ended' })).toBeVisible();
+});
+
+test('an existing meeting takes notes after the trial has expired', async ({ page }) => {
+  const account = await createAccount();
+  const meeting = await createRunningMeeting(account);
+  await expireTrial(account.email);
+  await signInAndOpenNotes(page, account);
+
+  await addNote(page, 'Budget freeze');
+
+  await expect
+    .poll(() => fetchMeeting(account, meeting))
+    .toMatchObject({ notes: [{ text: 'Budget freeze' }] });
 });

@@ -44,3 +44,19 @@ test('a participant without an account downloads a file from the agenda email', 
   const [link] = DOCUMENT_LINK.exec((await waitForEmail(email, /^Agenda/)).text);
   expect(await (await fetch(link)).text()).toBe('%PDF accounts');
 });
+
+test('a free participant retries a failed upload', async ({ page }) => {
+  const [organizer, sam] = await Promise.all([
+    createAccount(),
+    createAccount({ name: 'Sam Lind', plan: 'free' }),
+  ]);
+  const { title } = await createMeeting(organizer, { participants: [{ email: sam.email }] });
+  await signIn(page, sam);
+  await openFiles(page, title);
+  await page.route(/\/documents/, (route) => route.abort(), { times: 1 });
+  await addFile(page, 'Accounts.pdf', Buffer.from('%PDF accounts'));
+
+  await clickButton(page, 'Retry uploading Accounts.pdf');
+
+  await expect(page.getByText('1 KB · Sam')).toBeVisible();
+});

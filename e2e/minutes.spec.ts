@@ -58,6 +58,20 @@ test('acceptance check 7: sending emails each participant once', async ({ page }
   expect((await readBody(request)).status).toBe('minutesSent');
 });
 
+test('the printout contains the minutes', async ({ page }) => {
+  const { organizer, meeting } = await createMeetingWithNotes();
+  await signIn(page, organizer);
+  await openMeeting(page, meeting);
+  await finishOpenMeeting(page);
+  await page.getByText('Decision: Budget freeze').waitFor();
+
+  await clickButton(page, 'Share or print');
+  await clickButton(page, 'Print');
+
+  const printout = page.frameLocator('#print-frame').locator('body');
+  await expect(printout).toContainText('Decision: Budget freeze');
+});
+
 test('three monthly board meetings in a chain', async ({ page, secondPage }) => {
   const { organizer, june, meeting: january } = await createMeetingWithNotes();
   const newMember = await createAccount({ name: 'Sam Lind', plan: 'free' });

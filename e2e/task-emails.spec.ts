@@ -2,7 +2,7 @@ import { assignTaskByEmail } from './support/emailed-tasks';
 import { expect, test } from './support/fixtures';
 import { listEmails, waitForEmail } from './support/inbox';
 import { getRelativeDate, openTask, openTasksTab } from './support/tasks';
-import { runFlaskCommand } from './support/test-environment';
+import { executeSql, runFlaskCommand } from './support/test-environment';
 
 test('acceptance check 8: an owner without an account marks a task done from the email', async ({
   page,
@@ -35,6 +35,16 @@ test('acceptance check 9: a task due tomorrow gets one reminder from two runs', 
   await assignTaskByEmail();
 
   expect(await listEmails(ownerEmail, /^Reminder/)).toHaveLength(1);
+});
+
+test('an expired link has a new one emailed', async ({ page }) => {
+  const { ownerEmail, link } = await assignTaskByEmail();
+  await executeSql('UPDATE action_tokens SET expires_at = now() WHERE email = %s', ownerEmail);
+
+  await page.goto(link);
+
+  await expect(page.getByRole('heading')).toHaveText('Link expired, a new one has been sent');
+  expect((await waitForEmail(ownerEmail, /^Your new link/)).text).toContain('Book the hall');
 });
 
 test.describe('at 320 px without JavaScript', () => {

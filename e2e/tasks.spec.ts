@@ -55,6 +55,24 @@ test('a task that is created, edited and commented on offline syncs', async ({ p
     .toMatchObject([{ title: 'Book the hall', status: 'inProgress', commentCount: 1 }]);
 });
 
+test('edits to different fields on two devices are both kept', async ({ page, secondPage }) => {
+  const account = await createAccount();
+  const taskOptions = await createTask(account, {});
+  for (const device of [page, secondPage]) {
+    await openTasksTab(device, account);
+    await openTask(device, 'Book the hall');
+  }
+  await goOffline(page);
+  await page.getByRole('switch', { name: 'Email reminders' }).click();
+  await secondPage.getByRole('radio', { name: 'In progress' }).click();
+
+  await goOnline(page);
+
+  await expect
+    .poll(() => readBody(account.api.GET('/tasks/{taskId}', taskOptions)))
+    .toMatchObject({ status: 'inProgress', remindersEnabled: false });
+});
+
 test('Undo restores the status of a completed task', async ({ page }) => {
   const account = await createAccount();
   const taskOptions = await createTask(account, { status: 'inProgress' });

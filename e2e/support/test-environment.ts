@@ -23,3 +23,9 @@ export function getTestEnvironment(): TestEnvironment {
 export function runFlaskCommand(...args: string[]): Promise<string> {
   return runPythonModule([...FLASK_ARGS, ...args], getTestEnvironment().serverEnvironment);
 }
+
+/** Runs `statement` in the test database, for states that only time produces. `%s` is a parameter. */
+export async function executeSql(statement: string, ...parameters: string[]): Promise<void> {
+  const { serverEnvironment } = getTestEnvironment();
+  await runPythonModule(['dev.database', 'execute', statement, ...parameters], serverEnvironment);
+}

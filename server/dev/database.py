@@ -1,7 +1,8 @@
-"""Creates or drops the database that DATABASE_URL names: python -m dev.database create|drop."""
+"""Manages the database that DATABASE_URL names: python -m dev.database create|drop|execute."""
 
 import os
 import sys
+from collections.abc import Callable
 
 import psycopg
 from psycopg import sql
@@ -34,13 +35,22 @@ def drop_database(database_url: str) -> None:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
+def execute_statement(database_url: str, statement: str, *parameters: str) -> None:
+    with psycopg.connect(database_url) as connection:
+        connection.execute(statement.encode(), parameters)
+
+
 def get_database_name(database_url: str) -> str:
     return str(conninfo_to_dict(database_url)["dbname"])
 
 
 if __name__ == "__main__":
-    commands = {"create": create_database, "drop": drop_database}
+    commands: dict[str, Callable[..., None]] = {
+        "create": create_database,
+        "drop": drop_database,
+        "execute": execute_statement,
+    }
     try:
-        commands[sys.argv[1]](get_database_url())
+        commands[sys.argv[1]](get_database_url(), *sys.argv[2:])
     except psycopg.Error as error:
         sys.exit(str(error).splitlines()[0])
