@@ -43,7 +43,7 @@ it.each([
   expect(server.getRequests('get', MEETING_ROUTE)).toHaveLength(initialCount + expectedCount);
 });
 
-it('says so when the meeting is deleted or access is removed', async () => {
+it('shows the unavailable state when the meeting is deleted or access is removed', async () => {
   const { server, refetch } = await renderMeeting();
 
   server.records.meetings = [];

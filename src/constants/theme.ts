@@ -97,6 +97,9 @@ export const FONT_WEIGHTS = {
   bold: '700',
 } as const;
 
+/** Limits the system font scale for titles and for text in a box that cannot grow. */
+export const MAX_FONT_MULTIPLIER = 1.3;
+
 const SERIF_FONT = Platform.select({ ios: 'ui-serif', default: 'serif' });
 
 const baseTypography = {

@@ -1,7 +1,7 @@
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ColorName } from '@/constants/theme';
+import { MAX_FONT_MULTIPLIER, type ColorName } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
 
 interface ToolbarButtonProps {
@@ -32,7 +32,12 @@ export function ToolbarButton({
       style={styles.button}
     >
       <Icon name={icon} color={contentColor} />
-      <AppText variant="badge" weight="medium" color={contentColor} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="badge"
+        weight="medium"
+        color={contentColor}
+        maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+      >
         {label}
       </AppText>
     </Touchable>

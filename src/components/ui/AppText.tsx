@@ -1,11 +1,15 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
-import { FONT_WEIGHTS, type ColorName, type TextVariant } from '@/constants/theme';
+import {
+  FONT_WEIGHTS,
+  MAX_FONT_MULTIPLIER,
+  type ColorName,
+  type TextVariant,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 // Titles are large already; at the full system scale a single word is wider than a phone.
 const TITLE_MIN_FONT_SIZE = 24;
-const TITLE_MAX_FONT_MULTIPLIER = 1.3;
 
 export interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
@@ -31,7 +35,7 @@ export function AppText({
   const isTitle = typography[variant].fontSize >= TITLE_MIN_FONT_SIZE;
   return (
     <Text
-      maxFontSizeMultiplier={isTitle ? TITLE_MAX_FONT_MULTIPLIER : undefined}
+      maxFontSizeMultiplier={isTitle ? MAX_FONT_MULTIPLIER : undefined}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { TONES, type Tone } from '@/constants/theme';
+import { MAX_FONT_MULTIPLIER, TONES, type Tone } from '@/constants/theme';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -15,7 +15,7 @@ export function Badge({ label, tone = 'accent' }: BadgeProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors[TONES[tone].fill] }]}>
-      <AppText variant="badge" color={TONES[tone].text} maxFontSizeMultiplier={1.3}>
+      <AppText variant="badge" color={TONES[tone].text} maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
         {label}
       </AppText>
     </View>

@@ -1,3 +1,4 @@
+import { MAX_FONT_MULTIPLIER } from '@/constants/theme';
 import { useScaledWindow } from '@/hooks/use-scaled-window';
 import { createStyles } from '@/hooks/use-theme';
 
@@ -24,7 +25,7 @@ export function FloatingButton({ label, onPress }: FloatingButtonProps) {
         <AppText
           weight="semibold"
           color="onAccent"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
           style={styles.label}
         >
           {label}

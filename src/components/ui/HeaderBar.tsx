@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { MAX_FONT_MULTIPLIER } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -13,7 +14,6 @@ const LEADING_ICONS = {
   back: Platform.select({ ios: 'arrow-back-ios-new', default: 'arrow-back' } as const),
   close: 'close',
 } as const;
-const MAX_FONT_MULTIPLIER = 1.3;
 
 interface HeaderBarProps {
   readonly title?: string;

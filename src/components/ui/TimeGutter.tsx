@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
+import { MAX_FONT_MULTIPLIER } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
 
 const WIDTH_BY_CLOCK = { hours24: 46, hours12: 62 };
-const MAX_FONT_MULTIPLIER = 1.3;
 // MAX_FONT_MULTIPLIER times the largest text size preference.
 const MAX_WIDTH_SCALE = 1.7;
 
