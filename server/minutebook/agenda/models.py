@@ -9,6 +9,7 @@ from minutebook.core.database import (
     Base,
     CreationTime,
     JsonObject,
+    MeetingOrganizationId,
     UuidPrimaryKey,
     declare_search_index,
     declare_search_text,
@@ -35,6 +36,7 @@ class AgendaItem(Base):
 
     id: Mapped[UuidPrimaryKey]
     meeting_id: Mapped[UUID] = mapped_column(ForeignKey("meetings.id", ondelete="CASCADE"))
+    organization_id: Mapped[MeetingOrganizationId]
     position: Mapped[int]
     kind: Mapped[AgendaItemKind] = mapped_column(default=AgendaItemKind.REGULAR)
     title: Mapped[str]
@@ -65,7 +67,14 @@ class CarriedTask(Base):
     """A task from an earlier meeting, listed under an OPEN_TASKS item."""
 
     __tablename__ = "carried_tasks"
-    __table_args__ = (UniqueConstraint("meeting_id", "task_id"),)
+    __table_args__ = (
+        UniqueConstraint("meeting_id", "task_id"),
+        Index(
+            "ix_carried_tasks_cross_organization",
+            "meeting_id",
+            postgresql_where="is_cross_organization",
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     meeting_id: Mapped[UUID] = mapped_column(ForeignKey("meetings.id", ondelete="CASCADE"))
@@ -77,6 +86,8 @@ class CarriedTask(Base):
         ForeignKey("tasks.id", ondelete="SET NULL"), index=True
     )
     position: Mapped[int]
+    # The task's organization is not the meeting's, so search must read that one's index keys too.
+    is_cross_organization: Mapped[bool] = mapped_column(default=False)
     # The task as it was when the meeting was finished.
     state_at_finish: Mapped[JsonObject | None]
 

@@ -36,6 +36,7 @@ def store_agenda(meeting: Meeting, items: Sequence[AgendaItem]) -> None:
         raise ApiError(409, "agenda_item_limit", message)
     for position, item in enumerate(items):
         item.meeting_id = meeting.id
+        item.organization_id = meeting.organization_id
         item.position = position
     db.session.add_all(items)
 

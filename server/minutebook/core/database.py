@@ -22,6 +22,8 @@ JsonObject = dict[str, Any]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+# For declare_search_index: a copy of Meeting.organization_id, which never changes.
+MeetingOrganizationId = Annotated[UUID, mapped_column()]
 
 
 class Base(DeclarativeBase):
@@ -56,15 +58,15 @@ def declare_search_text(source_sql: str) -> MappedColumn[str]:
 
 
 def declare_search_index(table_name: str) -> Index:
-    """Index the trigrams of search_text, and its bigrams for the words that have no trigram."""
+    """Index the n-grams of search_text by organization_id, so a search reads no other customer."""
     return Index(
-        f"ix_{table_name}_search_text",
-        "search_text",
+        f"ix_{table_name}_search_keys",
         # Comparing bytes is faster than a locale's collation. COLLATE is on the argument because
         # Alembic does not reflect the collation of an index column.
-        text('list_bigrams(search_text COLLATE "C")'),
+        text('list_search_keys(organization_id, search_text COLLATE "C")'),
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        # In kB. A search reads the whole pending list for each organization; the default is 4 MB.
+        postgresql_with={"gin_pending_list_limit": 256},
     )
 
 

@@ -6,6 +6,7 @@ from typing import Any
 
 from itsdangerous import BadData, URLSafeSerializer
 from sqlalchemy import (
+    ColumnElement,
     Integer,
     Select,
     SQLColumnExpression,
@@ -25,6 +26,8 @@ Rows = Select[*tuple[Any, ...]]
 # Never null, and together unique.
 SortKeys = Sequence[SQLColumnExpression[Any]]
 
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
+
 
 @dataclass(frozen=True)
 class Paging:
@@ -34,22 +37,24 @@ class Paging:
     has_cursor: bool
 
 
+def bind_cursor_value(index: int, sort_key: ColumnElement[Any]) -> ColumnElement[Any]:
+    """The value that the sort key at index has in the last row of the previous page."""
+    # A subquery parses its value once. A bare cast would parse it again for every row.
+    return select(cast(bindparam(f"cursor_{index}", type_=Text), sort_key.type)).scalar_subquery()
+
+
 def limit_to_page(statement: Rows, sort_keys: SortKeys, paging: Paging) -> Rows:
     """Restrict statement to the page's rows and one more, which shows that a next page exists."""
     if paging.has_cursor:
         position = tuple_(*sort_keys)
-        # A subquery parses its value once. A bare cast would parse it again for every row.
         boundary = tuple_(
-            *(
-                select(cast(bindparam(f"cursor_{index}", type_=Text), key.type)).scalar_subquery()
-                for index, key in enumerate(position.clauses)
-            )
+            *(bind_cursor_value(index, key) for index, key in enumerate(position.clauses))
         )
         statement = statement.where(
             position < boundary if paging.is_descending else position > boundary
         )
     ordering = (key.desc() if paging.is_descending else key.asc() for key in sort_keys)
-    return statement.order_by(*ordering).limit(bindparam("row_limit", type_=Integer))
+    return statement.order_by(*ordering).limit(ROW_LIMIT)
 
 
 def select_page(statement: Rows, sort_keys: SortKeys, paging: Paging) -> Rows:

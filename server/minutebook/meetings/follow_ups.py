@@ -14,6 +14,7 @@ from minutebook.core.translation import gettext, use_language
 from minutebook.meetings.carry_over import list_uncarried_task_ids
 from minutebook.meetings.models import Meeting
 from minutebook.minutes.approval import add_approval_item
+from minutebook.tasks.models import Task
 
 OPEN_TASKS_MINUTES = 10
 
@@ -62,8 +63,20 @@ def carry_open_tasks(meeting: Meeting, index: int | None = None) -> None:
 
 def append_carried_tasks(item: AgendaItem, task_ids: Sequence[UUID]) -> None:
     first_position = max((carried.position + 1 for carried in item.carried_tasks), default=0)
+    cross_organization_ids = set(
+        db.session.scalars(
+            select(Task.id).where(
+                Task.id.in_(task_ids), Task.organization_id != item.organization_id
+            )
+        )
+    )
     item.carried_tasks.extend(
-        CarriedTask(meeting_id=item.meeting_id, task_id=task_id, position=position)
+        CarriedTask(
+            meeting_id=item.meeting_id,
+            task_id=task_id,
+            position=position,
+            is_cross_organization=task_id in cross_organization_ids,
+        )
         for position, task_id in enumerate(task_ids, first_position)
     )
 

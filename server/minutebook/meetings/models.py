@@ -54,6 +54,12 @@ class Meeting(Base):
         CheckConstraint("duration_min BETWEEN 5 AND 600", "duration_range"),
         CheckConstraint("finished_at IS NULL OR starts_at IS NOT NULL", "finished_has_date"),
         declare_search_index("meetings"),
+        # Search sorts an organization's meetings without reading the table.
+        Index(
+            None,
+            "organization_id",
+            postgresql_include=["id", "starts_at", "organizer_id", "created_at"],
+        ),
         # These two let the meeting list filter, sort and count without reading the table.
         Index(
             "ix_meetings_listing",
@@ -68,7 +74,7 @@ class Meeting(Base):
     )
 
     id: Mapped[UuidPrimaryKey]
-    organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
+    organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))
     # Null after the organizer's account is deleted.
     organizer_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from minutebook.core.database import (
     Base,
     CreationTime,
+    MeetingOrganizationId,
     UuidPrimaryKey,
     declare_search_index,
     declare_search_text,
@@ -24,6 +25,7 @@ class Minutes(Base):
     meeting_id: Mapped[UUID] = mapped_column(
         ForeignKey("meetings.id", ondelete="CASCADE"), primary_key=True
     )
+    organization_id: Mapped[MeetingOrganizationId]
     # Null while the summary is generated; empty if the organizer has removed it.
     edited_summary: Mapped[str | None]
     search_text: Mapped[str] = declare_search_text("COALESCE(edited_summary, '')")
@@ -46,6 +48,7 @@ class MinutesVersion(Base):
 
     id: Mapped[UuidPrimaryKey]
     meeting_id: Mapped[UUID] = mapped_column(ForeignKey("meetings.id", ondelete="CASCADE"))
+    organization_id: Mapped[MeetingOrganizationId]
     number: Mapped[int]
     document: Mapped[MinutesDocument] = mapped_column(JSONB, deferred=True)
     created_at: Mapped[CreationTime]

@@ -49,7 +49,11 @@ def set_summary(meeting: Meeting, summary: str | None) -> None:
     """None restores the generated summary."""
     require_finished(meeting)
     versions.require_not_approved(meeting)
-    db.session.merge(Minutes(meeting_id=meeting.id, edited_summary=summary))
+    db.session.merge(
+        Minutes(
+            meeting_id=meeting.id, organization_id=meeting.organization_id, edited_summary=summary
+        )
+    )
 
 
 def send_minutes(meeting: Meeting, sender: User, fingerprint: str | None = None) -> None:

@@ -89,7 +89,12 @@ def store_version(meeting: Meeting, document: MinutesDocument) -> MinutesVersion
     if latest_version and is_version_current(latest_version, meeting, document):
         return latest_version
     number = latest_version.number + 1 if latest_version else 1
-    version = MinutesVersion(meeting_id=meeting.id, number=number, document=document)
+    version = MinutesVersion(
+        meeting_id=meeting.id,
+        organization_id=meeting.organization_id,
+        number=number,
+        document=document,
+    )
     db.session.add(version)
     db.session.flush()
     return version

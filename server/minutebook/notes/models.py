@@ -9,6 +9,7 @@ from minutebook.core.database import (
     Base,
     CreationTime,
     JsonObject,
+    MeetingOrganizationId,
     UuidPrimaryKey,
     declare_search_index,
     declare_search_text,
@@ -46,6 +47,7 @@ class Note(FieldTimestamps, Base):
 
     id: Mapped[UuidPrimaryKey]
     meeting_id: Mapped[UUID] = mapped_column(ForeignKey("meetings.id", ondelete="CASCADE"))
+    organization_id: Mapped[MeetingOrganizationId]
     agenda_item_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("agenda_items.id", ondelete="SET NULL"), index=True
     )

@@ -49,6 +49,7 @@ def create_note(meeting: Meeting, note_id: UUID, body: JsonObject, user: User) -
     note = Note(
         id=note_id,
         meeting_id=meeting.id,
+        organization_id=meeting.organization_id,
         author_id=user.id,
         is_private=body["is_private"],
         created_at=written_at,

@@ -7,8 +7,12 @@ from sqlalchemy import (
     ColumnCollection,
     ColumnElement,
     Text,
+    Uuid,
+    any_,
+    bindparam,
     func,
-    literal,
+    literal_column,
+    null,
     select,
     union_all,
 )
@@ -19,36 +23,39 @@ from minutebook.accounts.viewer import bind_viewer
 from minutebook.agenda.models import AgendaItem
 from minutebook.core.database import JsonObject, db
 from minutebook.core.pagination import (
+    ROW_LIMIT,
     Paging,
     Rows,
+    bind_cursor_value,
     fetch_page,
     limit_to_page,
     select_page,
 )
 from minutebook.core.planner import use_index_plans
-from minutebook.meetings.models import Meeting, select_organization_id
-from minutebook.search.matching import bind_words, find_candidates
-from minutebook.search.schemas import SearchResultKind
+from minutebook.meetings.models import Meeting
+from minutebook.search.matching import bind_query, has_kind
+from minutebook.search.scope import find_scope
 from minutebook.search.snippets import build_snippet
 from minutebook.search.sources import select_meeting_matches, select_other_task_matches
 from minutebook.tasks.models import Task
 
+FOLDED_QUERY = select(func.fold_text(bindparam("query_text", type_=Text), type_=Text))
+MEETING_LINKS = select(Meeting.id, Meeting.title, Meeting.starts_at).where(
+    Meeting.id == any_(bindparam("meeting_ids", type_=ARRAY(Uuid)))
+)
+character = func.string_to_table(bindparam("characters", type_=Text), null()).column_valued()
+FOLDINGS = select(character, func.fold_text(character))
+
 
 def search_records(user: User, query: JsonObject) -> JsonObject:
     """Return the values for SearchPageSchema, newest meeting first."""
-    words = db.session.execute(select(func.fold_text(query["q"], type_=Text))).scalar_one().split()
+    words = db.session.execute(FOLDED_QUERY, {"query_text": query["q"]}).scalar_one().split()
     if not words:
         return {"items": [], "next_cursor": None}
     page = fetch_matches(words, user, query)
     rows = page["items"]
-    meetings = {
-        meeting.id: meeting
-        for meeting in db.session.execute(
-            select(Meeting.id, Meeting.title, Meeting.starts_at).where(
-                Meeting.id.in_({row["meeting_id"] for row in rows})
-            )
-        )
-    }
+    links = db.session.execute(MEETING_LINKS, {"meeting_ids": [row["meeting_id"] for row in rows]})
+    meetings = {meeting.id: meeting for meeting in links}
     foldings = fetch_foldings([row["text"] for row in rows])
     items = [
         {
@@ -63,45 +70,42 @@ def search_records(user: User, query: JsonObject) -> JsonObject:
 
 def fetch_matches(words: Sequence[str], user: User, query: JsonObject) -> JsonObject:
     use_index_plans()
-    candidates = find_candidates(words, user)
+    parameters = bind_viewer(user, **bind_query(words, query["kind"]))
+    scope = find_scope(words, parameters)
     paging = Paging("search", is_descending=True, has_cursor=bool(query["cursor"]))
-    statement = select_matches(candidates is not None, query["kind"], paging)
-    parameters = bind_viewer(user, **bind_words(words), **(candidates or {}))
-    return fetch_page(statement, paging, query, parameters)
+    statement = select_matches(scope["is_narrowed"], paging)
+    return fetch_page(statement, paging, query, parameters | scope)
 
 
 @cache
-def select_matches(is_narrowed: bool, kind: SearchResultKind | None, paging: Paging) -> Rows:
-    sources = [
-        limit_source(source, kind, paging)
-        for source in (select_meeting_matches(is_narrowed), select_other_task_matches(is_narrowed))
-    ]
-    matches = union_all(*sources).subquery().c
-    organization_id = func.coalesce(
-        select_organization_id(matches.meeting_id),
-        select(Task.organization_id)
-        .where(Task.id == matches.id)
-        .correlate_except(Task)
-        .scalar_subquery(),
+def select_matches(is_narrowed: bool, paging: Paging) -> Rows:
+    meeting_page = limit_source(select_meeting_matches(is_narrowed), paging).cte()
+    # When the meetings fill the page, no task older than their last result can be on it.
+    times = select(meeting_page.c.group_time).order_by(meeting_page.c.group_time.desc())
+    last_time = times.offset(ROW_LIMIT - 1).scalar_subquery()
+    tasks = select_other_task_matches(is_narrowed).where(
+        Task.created_at >= func.coalesce(last_time, literal_column("'-infinity'"))
     )
+    sources = [select(meeting_page), limit_source(tasks, paging)]
+    matches = union_all(*sources).subquery().c
+    owner = select_person_by_email(matches.owner_email, matches.meeting_id, matches.organization_id)
     statement = select(
         *matches,
         select(AgendaItem.title)
         .where(AgendaItem.id == matches.agenda_item_id)
         .label("agenda_item_title"),
-        select_person_by_email(matches.owner_email, matches.meeting_id, organization_id).label(
-            "owner"
-        ),
+        owner.label("owner"),
     )
     return select_page(statement, list_sort_keys(matches), paging)
 
 
-def limit_source(source: Rows, kind: SearchResultKind | None, paging: Paging) -> Rows:
+def limit_source(source: Rows, paging: Paging) -> Rows:
     """Each source has its own limit, which lets PostgreSQL stop reading it at a full page."""
     columns = source.selected_columns
-    if kind:
-        source = source.where(columns.kind == kind)
-    return limit_to_page(source, list_sort_keys(columns), paging)
+    if paging.has_cursor:
+        # Unlike the comparison of all sort keys, this skips a meeting before it is searched.
+        source = source.where(columns.group_time <= bind_cursor_value(0, columns.group_time))
+    return limit_to_page(source.where(has_kind(columns.kind)), list_sort_keys(columns), paging)
 
 
 def list_sort_keys(columns: ColumnCollection[str, Any]) -> list[ColumnElement[Any]]:
@@ -111,5 +115,5 @@ def list_sort_keys(columns: ColumnCollection[str, Any]) -> list[ColumnElement[An
 
 def fetch_foldings(texts: Sequence[str]) -> dict[str, str]:
     """Fold each distinct character in PostgreSQL, so that snippets agree with the index."""
-    character = func.unnest(literal(list(set("".join(texts))), ARRAY(Text))).column_valued()
-    return dict(db.session.execute(select(character, func.fold_text(character))).all())
+    characters = "".join(set("".join(texts)))
+    return dict(db.session.execute(FOLDINGS, {"characters": characters}).all())

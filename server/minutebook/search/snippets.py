@@ -2,8 +2,9 @@
 
 import re
 import unicodedata
+from bisect import bisect
 from collections.abc import Mapping, Sequence
-from itertools import islice
+from itertools import accumulate, islice
 
 from minutebook.core.database import JsonObject
 
@@ -15,7 +16,6 @@ MAX_WORD_MATCHES = 20
 ELLIPSIS = "…"
 ZERO_WIDTH_JOINER = "\u200d"
 SKIN_TONES = range(0x1F3FB, 0x1F400)
-WHITESPACE = re.compile(r"\s+")
 
 Range = tuple[int, int]
 
@@ -25,7 +25,7 @@ def build_snippet(text: str, words: Sequence[str], foldings: Mapping[str, str]) 
 
     words are folded. foldings maps each character of text to its folded form, of any length.
     """
-    text = WHITESPACE.sub(" ", text).strip()
+    text = " ".join(text.split())
     matches = find_matches(text, words, foldings)
     start, end = choose_window(text, matches[0] if matches else (0, 0))
     prefix = ELLIPSIS if start > 0 else ""
@@ -46,11 +46,12 @@ def build_snippet(text: str, words: Sequence[str], foldings: Mapping[str, str]) 
 
 def find_matches(text: str, words: Sequence[str], foldings: Mapping[str, str]) -> list[Range]:
     """Return sorted, disjoint ranges of text that cover whole displayed characters."""
-    folded_characters = [foldings.get(character, character) for character in text]
+    folded_characters = list(map(foldings.get, text, text))
     folded_text = "".join(folded_characters)
-    source_indexes = [index for index, folded in enumerate(folded_characters) for _ in folded]
+    # For each character of text, the index in folded_text at which its folded form ends.
+    folded_ends = list(accumulate(map(len, folded_characters)))
     ranges = sorted(
-        (source_indexes[match.start()], source_indexes[match.end() - 1] + 1)
+        (bisect(folded_ends, match.start()), bisect(folded_ends, match.end() - 1) + 1)
         for word in words
         for match in islice(re.finditer(re.escape(word), folded_text), MAX_WORD_MATCHES)
     )

@@ -3,7 +3,6 @@
 from typing import Any
 
 from sqlalchemy import (
-    ColumnElement,
     Double,
     SQLColumnExpression,
     Subquery,
@@ -25,13 +24,13 @@ from minutebook.accounts.viewer import VIEWER
 from minutebook.agenda.models import AgendaItem
 from minutebook.core.pagination import Rows
 from minutebook.meetings.models import Meeting
-from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.minutes.models import Minutes, MinutesVersion
 from minutebook.minutes.permissions import IS_PUBLISHED
 from minutebook.notes.models import Note, NoteKind
 from minutebook.notes.permissions import is_note_visible
-from minutebook.search.matching import contains_words, is_candidate
+from minutebook.search.matching import contains_words
 from minutebook.search.schemas import SearchResultKind
+from minutebook.search.scope import is_candidate, is_in_scope, is_meeting_visible
 from minutebook.tasks.models import Task
 from minutebook.tasks.permissions import list_other_visibility_conditions
 
@@ -43,12 +42,12 @@ KIND_RANKS = {kind.value: rank for rank, kind in enumerate(SearchResultKind)}
 def select_meetings(is_narrowed: bool) -> Subquery:
     """The user's meetings, or with is_narrowed those among the candidates."""
     time = func.coalesce(Meeting.starts_at, Meeting.created_at).label("time")
-    is_searched: ColumnElement[bool] = Meeting.id.in_(select_visible_meeting_ids(VIEWER))
+    statement = select(Meeting.id, Meeting.organization_id, Meeting.organizer_id, time).where(
+        is_in_scope(Meeting.organization_id), is_meeting_visible(Meeting.id)
+    )
     if is_narrowed:
-        # As a join, the rule makes PostgreSQL expect one meeting and search them all before it
-        # sorts. IS TRUE makes it a filter.
-        is_searched = is_candidate(Meeting.id, "candidate_meeting_ids") & is_searched.is_(True)
-    statement = select(Meeting.id, Meeting.organizer_id, time).where(is_searched)
+        # IS TRUE makes this a filter on the index scan. A join would look each candidate up.
+        statement = statement.where(is_candidate(Meeting.id, "meeting_ids").is_(True))
     return statement.order_by(time.desc(), Meeting.id.desc()).subquery()
 
 
@@ -61,28 +60,28 @@ def select_meeting_matches(is_narrowed: bool) -> Rows:
         meetings.c.time.label("group_time"),
         meetings.c.id.label("group_id"),
         meetings.c.id.label("meeting_id"),
+        meetings.c.organization_id,
         *matches.c,
     ).join_from(meetings, matches, true())
 
 
 def select_other_task_matches(is_narrowed: bool) -> Rows:
     """The tasks from no meeting that the user sees, whose date is then not theirs to know."""
-    is_outside = Task.meeting_id.in_(select_visible_meeting_ids(VIEWER)).is_not(True)
-    is_match = is_outside & contains_words(Task.search_text)
-    conditions = list_other_visibility_conditions(VIEWER)
-    is_result: ColumnElement[bool]
-    if is_narrowed:
-        # Testing each candidate is faster than listing every task that the user sees.
-        is_result = is_candidate(Task.id, "candidate_task_ids") & is_match & or_(*conditions)
-    else:
-        branches = (select(Task.id).where(is_match, condition) for condition in conditions)
-        is_result = Task.id.in_(union_all(*branches))
+    is_searched = (
+        is_candidate(Task.id, "task_ids") if is_narrowed else is_in_scope(Task.organization_id)
+    )
     return select(
         Task.created_at.label("group_time"),
         Task.id.label("group_id"),
         cast(null(), Uuid).label("meeting_id"),
+        Task.organization_id,
         *select_task_source().selected_columns,
-    ).where(is_result)
+    ).where(
+        is_searched,
+        contains_words(Task.search_text),
+        ~is_meeting_visible(Task.meeting_id),
+        or_(*list_other_visibility_conditions(VIEWER)),
+    )
 
 
 def select_source(

@@ -47,12 +47,16 @@ class Task(FieldTimestamps, Base):
             postgresql_where=text("status IN ('open', 'inProgress') AND reminders_enabled"),
         ),
         declare_search_index("tasks"),
+        # The second columns serve search.
+        Index(None, "organization_id", "created_at"),
+        Index(None, "owner_email", "organization_id"),
+        Index(None, "creator_id", "organization_id"),
         CheckConstraint("remind_days_before BETWEEN 0 AND 30", "remind_days_range"),
         CheckConstraint("NOT is_standalone OR meeting_id IS NULL", "standalone_has_no_meeting"),
     )
 
     id: Mapped[UuidPrimaryKey]
-    organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
+    organization_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))
     # Fixed at creation: deleting a task's meeting must not reveal the task to the organization.
     is_standalone: Mapped[bool]
     meeting_id: Mapped[UUID | None] = mapped_column(
@@ -62,12 +66,10 @@ class Task(FieldTimestamps, Base):
         ForeignKey("notes.id", ondelete="SET NULL"), unique=True
     )
     # Null after the creator's account is deleted.
-    creator_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     title: Mapped[str]
     description: Mapped[str | None]
-    owner_email: Mapped[str] = mapped_column(index=True)
+    owner_email: Mapped[str]
     project_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("projects.id", ondelete="SET NULL"), index=True
     )

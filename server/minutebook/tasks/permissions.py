@@ -61,6 +61,22 @@ def list_other_visibility_conditions(
     ]
 
 
+def list_task_organization_sources(user: Viewer) -> list[Select[UUID]]:
+    """The organizations of the visible tasks outside those of user's meetings and memberships.
+
+    A change to list_other_visibility_conditions needs its counterpart here.
+    """
+    carried_task_ids = select(CarriedTask.task_id).where(
+        CarriedTask.is_cross_organization,
+        CarriedTask.meeting_id.in_(select_visible_meeting_ids(user)),
+    )
+    return [
+        select(Task.organization_id).where(Task.owner_email == user.email),
+        select(Task.organization_id).where(Task.creator_id == user.id),
+        select(Task.organization_id).where(Task.id.in_(carried_task_ids)),
+    ]
+
+
 def select_all_visible_tasks(user: Viewer, *columns: Expression) -> CTE:
     """Read each visible task once, in one bitmap scan. Call use_index_plans before executing.
 

@@ -16,7 +16,12 @@ from tests.support.notes import MOTION, add_note, delete_note, list_notes, patch
 
 
 def store_notes(meeting, author, note_count, is_private=False):
-    values = {"meeting_id": meeting.id, "author_id": author.id, "kind": NoteKind.NOTE}
+    values = {
+        "meeting_id": meeting.id,
+        "organization_id": meeting.organization_id,
+        "author_id": author.id,
+        "kind": NoteKind.NOTE,
+    }
     db.session.execute(
         insert(Note), [values | {"text": "Noted", "is_private": is_private}] * note_count
     )

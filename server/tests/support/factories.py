@@ -85,7 +85,8 @@ def create_agenda_item(meeting, **values):
 def create_note(meeting, author=None, **values):
     defaults = {"kind": NoteKind.NOTE, "text": "The hall is free in April."}
     author_id = (author or meeting.organizer).id
-    return store_record(Note(meeting_id=meeting.id, author_id=author_id, **defaults | values))
+    references = {"meeting_id": meeting.id, "organization_id": meeting.organization_id}
+    return store_record(Note(author_id=author_id, **references | defaults | values))
 
 
 def create_task(meeting=None, creator=None, **values):
@@ -105,7 +106,12 @@ def create_task(meeting=None, creator=None, **values):
 def carry_tasks(meeting, tasks):
     """Add an "Open tasks" item that lists tasks."""
     carried_tasks = [
-        CarriedTask(meeting_id=meeting.id, task_id=task.id, position=position)
+        CarriedTask(
+            meeting_id=meeting.id,
+            task_id=task.id,
+            position=position,
+            is_cross_organization=task.organization_id != meeting.organization_id,
+        )
         for position, task in enumerate(tasks)
     ]
     return create_agenda_item(
