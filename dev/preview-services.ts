@@ -1,3 +1,5 @@
+import { enableScreens } from 'react-native-screens';
+
 import type { Services } from '@/services/types';
 
 import { resolveApiOrigin } from './api-origin';
@@ -14,6 +16,8 @@ import { emulatePhoneSwitch } from './stand-ins/switch-style';
 import { pdf } from './stand-ins/pdf';
 
 export function createPreviewServices(): Services {
+  // On by default on a phone only. Without it, the browser lays out and paints the inactive tabs.
+  enableScreens();
   emulateCoveredNoteList();
   emulateMultilineInput();
   emulateNextKey();

@@ -17,6 +17,7 @@ import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useStoredValue } from '@/hooks/sync/use-stored-value';
 import { useTaskList } from '@/hooks/tasks/use-task';
 import { useToggledTasks } from '@/hooks/tasks/use-toggled-tasks';
+import { useAreRowsDeferred } from '@/hooks/use-are-rows-deferred';
 import { useToday } from '@/hooks/use-now';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles } from '@/hooks/use-theme';
@@ -28,6 +29,8 @@ import {
   getEmptyListReason,
 } from '@/utils/tasks/task-filter-selection';
 import { groupListedTasks } from '@/utils/tasks/task-groups';
+
+const VISIBLE_ROW_COUNT = 8;
 
 export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
   const styles = useStyles();
@@ -42,6 +45,11 @@ export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
   const rows = useMemo(
     () => groupListedTasks(tasks ?? [], toggledTasks, { status: selection.status, today }),
     [tasks, toggledTasks, selection.status, today],
+  );
+  // After a change of filter, FlatList would replace its whole window of rows in one render.
+  const areRowsDeferred = useAreRowsDeferred(
+    JSON.stringify(filters),
+    rows.length > VISIBLE_ROW_COUNT,
   );
   const hasNoTasks = list.data && getEmptyListReason(selection, list.data.counts) === 'noTasks';
 
@@ -62,8 +70,9 @@ export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
       <LargeTitle title={t('common:tabs.tasks')} actions={<TaskListMenu filters={filters} />} />
       <SyncBanner style={styles.banner} />
       <FlatList
-        data={rows}
+        data={areRowsDeferred ? rows.slice(0, VISIBLE_ROW_COUNT) : rows}
         keyExtractor={({ task }) => task.id}
+        initialNumToRender={VISIBLE_ROW_COUNT}
         windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => (
           <GroupedTaskRow
@@ -75,7 +84,7 @@ export function TasksScreen({ navigation }: TabScreenProps<'Tasks'>) {
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
         refreshControl={<PullToRefresh onRefresh={list.refresh} />}
-        onEndReached={list.loadMore}
+        onEndReached={areRowsDeferred ? undefined : list.loadMore}
         ListHeaderComponent={
           hasNoTasks ? null : (
             <View style={styles.filters}>

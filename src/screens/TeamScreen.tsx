@@ -17,6 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { useOrganization } from '@/hooks/team/use-organization';
 import { useScrollContentStyle } from '@/hooks/use-scroll-content-style';
 import { createStyles } from '@/hooks/use-theme';
@@ -61,6 +62,8 @@ export function TeamScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
+        initialNumToRender={8}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
             {'member' in item ? (

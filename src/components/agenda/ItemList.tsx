@@ -3,6 +3,7 @@ import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-
 
 import type { Schemas } from '@/api/types';
 import { CardSegment } from '@/components/ui/Card';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Divider } from '@/components/ui/Divider';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { MAX_AGENDA_ITEMS } from '@/constants/limits';
@@ -102,16 +103,18 @@ export function ItemList({
         })}
       />
       {/* A sibling of the list, because the sheet contains a virtualized list of its own. */}
-      <PasteSheet
-        isVisible={isPasting}
-        hasPresenters={hasPresenters}
-        participantNames={participantNames}
-        text={pastedText}
-        onChangeText={setPastedText}
-        capacity={MAX_AGENDA_ITEMS - items.length}
-        onAdd={editor.addItems}
-        onClose={() => setIsPasting(false)}
-      />
+      <DeferredMount>
+        <PasteSheet
+          isVisible={isPasting}
+          hasPresenters={hasPresenters}
+          participantNames={participantNames}
+          text={pastedText}
+          onChangeText={setPastedText}
+          capacity={MAX_AGENDA_ITEMS - items.length}
+          onAdd={editor.addItems}
+          onClose={() => setIsPasting(false)}
+        />
+      </DeferredMount>
     </>
   );
 }

@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { DeliverySheet } from '@/components/deliveries/DeliverySheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { useComposeAgenda } from '@/hooks/announcements/use-compose-agenda';
 import { useSendAnnouncement } from '@/hooks/announcements/use-send-announcement';
 import { useOfflineReason } from '@/hooks/sync/use-offline-reason';
@@ -46,36 +47,38 @@ export function SendAgendaButton({ meeting }: SendAgendaButtonProps) {
         disabledReason={offlineReason}
         onPress={() => action.run(showMenu)}
       />
-      <ActionSheet
-        title={
-          meeting.agendaSentAt
-            ? t('sendAgenda.again', { date: formatDateTime(meeting.agendaSentAt) })
-            : t('sendAgenda.action')
-        }
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-        actions={[
-          hasComposer && {
-            icon: 'edit',
-            label: t('sendAgenda.composer'),
-            description: t('sendAgenda.composerHint'),
-            onPress: () => action.run(composeAgenda),
-          },
-          {
-            icon: 'send',
-            label: t('sendAgenda.server'),
-            description: t('sendAgenda.serverHint', { count: recipientCount }),
-            onPress: () => action.run(announcement.send),
-          },
-          lastDelivery.deliveries.length > 0 && {
-            icon: 'fact-check',
-            label: t('sendAgenda.lastDelivery'),
-            description: lastDelivery.message,
-            onPress: announcement.showSheet,
-          },
-        ]}
-      />
-      <DeliverySheet {...announcement.sheetProps} />
+      <DeferredMount>
+        <ActionSheet
+          title={
+            meeting.agendaSentAt
+              ? t('sendAgenda.again', { date: formatDateTime(meeting.agendaSentAt) })
+              : t('sendAgenda.action')
+          }
+          isVisible={isMenuVisible}
+          onClose={() => setIsMenuVisible(false)}
+          actions={[
+            hasComposer && {
+              icon: 'edit',
+              label: t('sendAgenda.composer'),
+              description: t('sendAgenda.composerHint'),
+              onPress: () => action.run(composeAgenda),
+            },
+            {
+              icon: 'send',
+              label: t('sendAgenda.server'),
+              description: t('sendAgenda.serverHint', { count: recipientCount }),
+              onPress: () => action.run(announcement.send),
+            },
+            lastDelivery.deliveries.length > 0 && {
+              icon: 'fact-check',
+              label: t('sendAgenda.lastDelivery'),
+              description: lastDelivery.message,
+              onPress: announcement.showSheet,
+            },
+          ]}
+        />
+        <DeliverySheet {...announcement.sheetProps} />
+      </DeferredMount>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { AgendaExportSheet } from '@/components/announcements/AgendaExportSheet'
 import { AttendanceSheet } from '@/components/minutes/AttendanceSheet';
 import { HandOverSheet } from '@/components/team/HandOverSheet';
 import { SaveAsTemplateDialog } from '@/components/templates/SaveAsTemplateDialog';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 
 import { MeetingDetailsSheet } from './MeetingDetailsSheet';
 import { MeetingMenu } from './MeetingMenu';
@@ -31,7 +32,7 @@ export function MeetingSheets({
   }
 
   return (
-    <>
+    <DeferredMount>
       <MeetingMenu
         meeting={meeting}
         isHeaderCompact={isHeaderCompact}
@@ -54,6 +55,6 @@ export function MeetingSheets({
           {...getModalProps('previous')}
         />
       )}
-    </>
+    </DeferredMount>
   );
 }

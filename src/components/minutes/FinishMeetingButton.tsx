@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { finishMeeting } from '@/api/minutes';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
 import { useConfirmWritesSaved } from '@/hooks/sync/use-confirm-writes-saved';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
@@ -54,21 +55,23 @@ export function FinishMeetingButton({ meeting, variant }: FinishMeetingButtonPro
           onPress={async () => setIsSheetVisible(await confirmDraftsOmitted())}
         />
       )}
-      <AttendanceSheet
-        meeting={meeting}
-        title={t('finish.title')}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        footer={
-          <Button
-            icon="check"
-            label={t('finish.confirm')}
-            isLoading={finish.isPending}
-            disabledReason={isOnline ? undefined : t('finish.offline')}
-            onPress={finish.run}
-          />
-        }
-      />
+      <DeferredMount>
+        <AttendanceSheet
+          meeting={meeting}
+          title={t('finish.title')}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+          footer={
+            <Button
+              icon="check"
+              label={t('finish.confirm')}
+              isLoading={finish.isPending}
+              disabledReason={isOnline ? undefined : t('finish.offline')}
+              onPress={finish.run}
+            />
+          }
+        />
+      </DeferredMount>
     </>
   );
 }

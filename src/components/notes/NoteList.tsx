@@ -23,7 +23,6 @@ import { SectionHeading } from './SectionHeading';
 
 interface NoteListProps {
   readonly meeting: Schemas['Meeting'];
-  readonly rows: readonly NoteListRow[];
   readonly scroller: ReturnType<typeof useRowScroller<NoteListRow>>;
   /** The row that stays in view when the keyboard opens. */
   readonly activeRowKey: string;
@@ -40,14 +39,16 @@ interface NoteListProps {
 // By default FlashList fills its first viewport two rows at a time, with a layout pass for each pair.
 const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
 
+const DRAW_DISTANCE = 250;
+
 const getRowKey = (row: NoteListRow) => row.key;
-const getRowType = (row: NoteListRow) => (row.type === 'note' ? `note:${row.note.kind}` : row.type);
+const getRowType = (row: NoteListRow) => row.type;
 
 /**
  * A FlashList, because FlatList can neither jump to a distant row of unknown height nor keep the
  * visible rows still when a note arrives above the rendered ones.
  */
-export function NoteList({ meeting, rows, scroller, editedNote, ...props }: NoteListProps) {
+export function NoteList({ meeting, scroller, editedNote, ...props }: NoteListProps) {
   const { spacing } = useTheme();
   const { refetch } = useSnapshots();
   const { canContribute, agendaItems, startsAt, finishedAt } = meeting;
@@ -125,10 +126,13 @@ export function NoteList({ meeting, rows, scroller, editedNote, ...props }: Note
     >
       <FlashList
         ref={listRef}
-        data={rows}
+        data={scroller.listedRows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={renderRow}
+        onLoad={scroller.handleListLoad}
+        // The rows outside the viewport are mounted after the first frame.
+        drawDistance={scroller.isListLoaded ? DRAW_DISTANCE : 0}
         overrideProps={OVERRIDE_PROPS}
         onScrollBeginDrag={cancelScroll}
         onCommitLayoutEffect={handleListCommit}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
@@ -8,13 +8,8 @@ import type { Schemas } from '@/api/types';
 import { MAX_NOTES } from '@/constants/limits';
 import { useItemTimer } from '@/hooks/notes/use-item-timer';
 import { useEditedNote } from '@/hooks/notes/use-note-edit';
-import { useRowScroller } from '@/hooks/notes/use-row-scroller';
-import {
-  buildNoteRows,
-  getSectionRowKey,
-  listNoteSections,
-  type NoteListRow,
-} from '@/utils/notes/note-rows';
+import { useRowScroller, type ScrollTarget } from '@/hooks/notes/use-row-scroller';
+import { buildNoteRows, getSectionRowKey, listNoteSections } from '@/utils/notes/note-rows';
 import { listDistinctOwners } from '@/utils/tasks/task-owners';
 
 import { NoteComposer } from './NoteComposer';
@@ -61,16 +56,14 @@ export function NotesSegment({ meeting, highlightedNoteId, focusesComposer }: No
   const footerKey = getSectionRowKey('footer', currentSectionId);
   const activeRowKey = editedNote?.id ?? footerKey;
   const isInProgress = canContribute && !meeting.finishedAt;
-  const scroller = useRowScroller<NoteListRow>(
-    (isInProgress || editedNote) && !highlightedNoteId
-      ? { key: activeRowKey, alignment: 'nearest' }
-      : null,
-  );
-  const { scrollToRow } = scroller;
 
-  useEffect(() => {
-    if (highlightedNoteId) scrollToRow({ key: highlightedNoteId, alignment: 'center' });
-  }, [highlightedNoteId, scrollToRow]);
+  function getInitialTarget(): ScrollTarget | null {
+    if (highlightedNoteId) return { key: highlightedNoteId, alignment: 'center' };
+    return isInProgress || editedNote ? { key: activeRowKey, alignment: 'nearest' } : null;
+  }
+
+  const scroller = useRowScroller(rows, getInitialTarget());
+  const { scrollToRow } = scroller;
 
   const scrollToFooter = useCallback(
     () => scrollToRow({ key: footerKey, alignment: 'nearest' }),
@@ -114,7 +107,6 @@ export function NotesSegment({ meeting, highlightedNoteId, focusesComposer }: No
       {isInProgress && isFocused && <KeepAwake />}
       <NoteList
         meeting={meeting}
-        rows={rows}
         scroller={scroller}
         activeRowKey={activeRowKey}
         currentSectionId={currentSectionId}

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { createTheme } from '@/constants/theme';
@@ -13,10 +13,13 @@ export function ThemeProvider({ children }: { readonly children: ReactNode }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { fontScale } = useWindowDimensions();
   const scheme = appearance === 'system' ? systemScheme : appearance;
-  const theme = useMemo(
+  const requestedTheme = useMemo(
     () => createTheme(scheme, textSize, fontScale),
     [scheme, textSize, fontScale],
   );
+
+  // A new theme renders every mounted screen, so the sheet that chose it closes first.
+  const theme = useDeferredValue(requestedTheme);
 
   // The root view shows behind screen transitions and the keyboard.
   useEffect(() => {
@@ -25,7 +28,7 @@ export function ThemeProvider({ children }: { readonly children: ReactNode }) {
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       {children}
     </ThemeContext>
   );

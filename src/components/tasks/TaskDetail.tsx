@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AppText } from '@/components/ui/AppText';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
@@ -91,7 +92,13 @@ export function TaskDetail({ task, onRefresh }: TaskDetailProps) {
           </View>
         }
       />
-      <TaskTextSheet task={task} focusedField={editedField} onClose={() => setEditedField(null)} />
+      <DeferredMount>
+        <TaskTextSheet
+          task={task}
+          focusedField={editedField}
+          onClose={() => setEditedField(null)}
+        />
+      </DeferredMount>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import type { Schemas } from '@/api/types';
 import { CategoryRow } from '@/components/team/CategoryRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
@@ -115,24 +116,26 @@ export function TaskFieldRows({
           />
         )}
       </SettingsGroup>
-      <OwnerPickerSheet
-        {...getSheetProps('owner')}
-        people={[owner]}
-        value={owner.email}
-        onSelect={(person) => onChange({ owner: person })}
-      />
-      <DueDateSheet
-        {...getSheetProps('dueDate')}
-        value={dueDate}
-        onChange={(date) => onChange({ dueDate: date })}
-      />
-      <OptionSheet
-        {...getSheetProps('remindDaysBefore')}
-        title={t('reminders.start')}
-        value={remindDaysBefore}
-        options={remindDayOptions}
-        onSelect={(dayCount) => onChange({ remindDaysBefore: dayCount })}
-      />
+      <DeferredMount>
+        <OwnerPickerSheet
+          {...getSheetProps('owner')}
+          people={[owner]}
+          value={owner.email}
+          onSelect={(person) => onChange({ owner: person })}
+        />
+        <DueDateSheet
+          {...getSheetProps('dueDate')}
+          value={dueDate}
+          onChange={(date) => onChange({ dueDate: date })}
+        />
+        <OptionSheet
+          {...getSheetProps('remindDaysBefore')}
+          title={t('reminders.start')}
+          value={remindDaysBefore}
+          options={remindDayOptions}
+          onSelect={(dayCount) => onChange({ remindDaysBefore: dayCount })}
+        />
+      </DeferredMount>
     </>
   );
 }

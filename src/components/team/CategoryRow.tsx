@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { getMembershipsResource } from '@/api/organizations';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { useResource } from '@/hooks/sync/use-resource';
 import { useCurrentUser } from '@/hooks/use-session';
@@ -38,11 +39,13 @@ export function CategoryRow({ isReadOnly = false, ...pickerProps }: CategoryRowP
         onPress={canPick ? openSheet : undefined}
       />
       {canPick && (
-        <CategorySheet
-          {...pickerProps}
-          isVisible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
-        />
+        <DeferredMount>
+          <CategorySheet
+            {...pickerProps}
+            isVisible={isSheetVisible}
+            onClose={() => setIsSheetVisible(false)}
+          />
+        </DeferredMount>
       )}
     </>
   );

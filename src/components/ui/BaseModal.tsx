@@ -14,6 +14,9 @@ import { createStyles, useTheme } from '@/hooks/use-theme';
 export const OverlayHostContext = createContext<ReactNode>(null);
 const ParentModalIdContext = createContext<string | null>(null);
 
+// Even a 1 ms slide starts off screen, and shows the content two frames later.
+const NO_ANIMATION = { from: { opacity: 1 }, to: { opacity: 1 } };
+
 export interface ModalProps {
   readonly isVisible: boolean;
   /** A request to close: a close button, the backdrop or Android's Back. */
@@ -89,9 +92,11 @@ function PresentedModal({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const overlayHost = useContext(OverlayHostContext);
+  const isMotionReduced = useReducedMotion();
   // react-native-modal replaces a duration of 0 with its default.
-  const durationMs = useReducedMotion() ? 1 : motionDurationMs;
+  const durationMs = isMotionReduced ? 1 : motionDurationMs;
   const isSheet = placement === 'bottom';
+  const animationIn = isSheet ? 'slideInUp' : 'fadeIn';
   // iOS presents nothing else until it has dismissed the modal, which is after onModalHide.
   const [awaitsDismissal, setAwaitsDismissal] = useState(false);
 
@@ -104,7 +109,7 @@ function PresentedModal({
       onShow={() => setAwaitsDismissal(Platform.OS === 'ios')}
       onModalHide={awaitsDismissal ? undefined : onClosed}
       onDismiss={awaitsDismissal ? onClosed : undefined}
-      animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
+      animationIn={isMotionReduced ? NO_ANIMATION : animationIn}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}

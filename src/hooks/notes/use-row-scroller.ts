@@ -1,6 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
+
+import { findInitialRange } from '@/utils/notes/initial-range';
 
 const ROW_MARGIN = 8;
 const VIEW_POSITIONS = { top: 0, center: 0.4, nearest: 1 };
@@ -22,9 +24,16 @@ function measureRow<Row extends { key: string }>(list: FlashListRef<Row>, key: s
 }
 
 /** Scrolls a FlashList to a row by key, as soon as that row exists and has been laid out. */
-export function useRowScroller<Row extends { key: string }>(initialTarget: ScrollTarget | null) {
+export function useRowScroller<Row extends { key: string }>(
+  rows: readonly Row[],
+  initialTarget: ScrollTarget | null,
+) {
+  // The first frame lists only these rows, and FlashList holds its position when the rest arrive.
+  // Its own `initialScrollIndex` misplaces the rows of that frame.
+  const [initialRange] = useState(() => findInitialRange(rows, initialTarget?.key));
+  const [isListLoaded, setIsListLoaded] = useState(false);
   const listRef = useRef<FlashListRef<Row>>(null);
-  const targetRef = useRef(initialTarget);
+  const targetRef = useRef(initialRange ? null : initialTarget);
   const isJumpingRef = useRef(false);
   const viewportHeightRef = useRef<number | null>(null);
 
@@ -75,6 +84,16 @@ export function useRowScroller<Row extends { key: string }>(initialTarget: Scrol
     [scrollToTarget],
   );
 
+  // Tall rows can push the target out of the initial range's first viewport.
+  // The check waits a frame, for FlashList to restore its position after the prepended rows.
+  useEffect(() => {
+    if (!isListLoaded || !initialRange) return undefined;
+    const frameId = requestAnimationFrame(() =>
+      scrollToRow({ key: initialRange.targetKey, alignment: 'nearest' }),
+    );
+    return () => cancelAnimationFrame(frameId);
+  }, [isListLoaded, initialRange, scrollToRow]);
+
   /** Keeps the row with `anchorKey` in view when the keyboard or the composer would cover it. */
   function handleViewportLayout({ nativeEvent }: LayoutChangeEvent, anchorKey: string): void {
     const previousHeight = viewportHeightRef.current ?? 0;
@@ -93,6 +112,10 @@ export function useRowScroller<Row extends { key: string }>(initialTarget: Scrol
 
   return {
     listRef,
+    isListLoaded,
+    listedRows:
+      initialRange && !isListLoaded ? rows.slice(initialRange.start, initialRange.end) : rows,
+    handleListLoad: () => setIsListLoaded(true),
     scrollToRow,
     cancelScroll,
     handleListCommit: scrollToTarget,

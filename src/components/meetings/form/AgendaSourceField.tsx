@@ -6,6 +6,7 @@ import { TemplatePicker } from '@/components/templates/TemplatePicker';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Field } from '@/components/ui/Field';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -72,18 +73,20 @@ export function AgendaSourceField({ form }: { readonly form: MeetingFormState })
           />
         </SettingsGroup>
       )}
-      <TemplatePicker
-        isVisible={pickerKind === 'template'}
-        onClose={closePicker}
-        selectedId={source.kind === 'template' ? source.template.id : undefined}
-        onSelect={(template) => setValues((current) => applyTemplate(current, template))}
-      />
-      <PreviousMeetingPicker
-        isVisible={pickerKind === 'followUp'}
-        onClose={closePicker}
-        selectedId={source.kind === 'followUp' ? source.previous.id : undefined}
-        onSelect={(previous) => setValues((current) => applyFollowUp(current, previous, context))}
-      />
+      <DeferredMount>
+        <TemplatePicker
+          isVisible={pickerKind === 'template'}
+          onClose={closePicker}
+          selectedId={source.kind === 'template' ? source.template.id : undefined}
+          onSelect={(template) => setValues((current) => applyTemplate(current, template))}
+        />
+        <PreviousMeetingPicker
+          isVisible={pickerKind === 'followUp'}
+          onClose={closePicker}
+          selectedId={source.kind === 'followUp' ? source.previous.id : undefined}
+          onSelect={(previous) => setValues((current) => applyFollowUp(current, previous, context))}
+        />
+      </DeferredMount>
     </View>
   );
 }

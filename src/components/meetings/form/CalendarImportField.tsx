@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchMeeting, getImportedMeetingsResource } from '@/api/meetings';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import type { MeetingFormState } from '@/hooks/meetings/use-meeting-form';
 import { useResource } from '@/hooks/sync/use-resource';
 import { useApiClient } from '@/hooks/use-api-client';
@@ -92,12 +93,14 @@ export function CalendarImportField({ form }: { readonly form: MeetingFormState 
           action={{ label: t('openSettings'), onPress: openSettings.run }}
         />
       )}
-      <CalendarEventSheet
-        occurrences={occurrences}
-        importedMeetings={importedMeetings}
-        onSelect={selectEvent.run}
-        onClose={() => setOccurrences(null)}
-      />
+      <DeferredMount>
+        <CalendarEventSheet
+          occurrences={occurrences}
+          importedMeetings={importedMeetings}
+          onSelect={selectEvent.run}
+          onClose={() => setOccurrences(null)}
+        />
+      </DeferredMount>
     </>
   );
 }
