@@ -28,7 +28,9 @@ def add_references(scenario):
 
 def read_route(scenario, route):
     response = send_route(scenario, route, "organizer")
-    return response.headers.get("ETag") if route.prefix else None, response.data
+    # The export has one record per line, in an order that can depend on the query plan.
+    lines = sorted(line.rstrip(b",") for line in response.data.splitlines())
+    return response.headers.get("ETag") if route.prefix else None, lines
 
 
 @pytest.mark.usefixtures("clock")
