@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { TONES } from '@/constants/theme';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { ToastMessage } from '@/stores/overlay-store';
 
@@ -12,10 +13,10 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 
-const KIND_ICONS = {
-  success: { name: 'check-circle', color: 'success' },
-  error: { name: 'error', color: 'danger' },
-  info: { name: 'info', color: 'accentText' },
+const KIND_APPEARANCES = {
+  success: { icon: 'check-circle', tone: TONES.success },
+  error: { icon: 'error', tone: TONES.danger },
+  info: { icon: 'info', tone: TONES.accent },
 } as const;
 const SHORT_VISIBILITY_MS = 3000;
 const LONG_VISIBILITY_MS = 6000;
@@ -29,7 +30,9 @@ interface ToastPresenterProps {
 
 function ToastCard({ toast: { message, kind = 'success', action }, onHide }: ToastPresenterProps) {
   const styles = useStyles();
-  const { spacing, sizes } = useTheme();
+  const { colors, spacing, sizes } = useTheme();
+  const { icon, tone } = KIND_APPEARANCES[kind];
+  const colorStyle = { backgroundColor: colors[tone.fill], borderColor: colors[tone.text] };
   const maxWidth =
     Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.screen;
 
@@ -39,8 +42,8 @@ function ToastCard({ toast: { message, kind = 'success', action }, onHide }: Toa
   }
 
   return (
-    <View style={[styles.card, { maxWidth }]}>
-      <Icon {...KIND_ICONS[kind]} />
+    <View style={[styles.card, colorStyle, { maxWidth }]}>
+      <Icon name={icon} color={tone.text} />
       <AppText
         role={kind === 'error' ? 'alert' : 'status'}
         variant="label"
@@ -84,7 +87,7 @@ export function ToastPresenter({ toast, onHide }: ToastPresenterProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, sizes, shadows }) => ({
+const useStyles = createStyles(({ spacing, radii, sizes, shadows }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -92,10 +95,8 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes, shadows }) => (
     minHeight: sizes.row,
     paddingHorizontal: spacing.cardPadding,
     borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radii.group,
-    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.md },
 }));
