@@ -15,7 +15,7 @@ import { TemplateNote } from './TemplateNote';
 
 type Template = Schemas['Template'];
 
-const MIN_COLUMN_WIDTH = 160;
+const MIN_COLUMN_WIDTH = 175;
 // Starts the ready-made notes on another colour than the user's first row.
 const READY_MADE_COLOR_OFFSET = 2;
 
