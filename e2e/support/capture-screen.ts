@@ -5,16 +5,17 @@ import type { Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '@dev/scripts/paths';
 
 import { expectAccessible } from './accessibility';
-import { expect } from './fixtures';
+import { emulateSafeArea, expect } from './fixtures';
 import { waitForEmail } from './inbox';
 import { updatePreferences } from './preview-stores';
 
 export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
-const VIEWPORTS = {
-  narrow: { width: 320, height: 640 },
-  wide: { width: 430, height: 932 },
-  tablet: { width: 820, height: 1180 },
+// In a browser, the safe area library measures the window again only when the insets change.
+const DEVICES = {
+  narrow: { viewport: { width: 320, height: 640 }, insets: { top: 44, bottom: 34 } },
+  wide: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
+  tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
 };
 const NARROW_PREFERENCES = { language: 'fr', textSize: 'largest' } as const;
 const MAX_SETTLE_ATTEMPT_COUNT = 8;
@@ -32,11 +33,13 @@ async function saveScreenshot(page: Page, variant: string, name: string): Promis
   }
 }
 
-async function saveResizedScreenshot(page: Page, variant: keyof typeof VIEWPORTS, name: string) {
+async function saveResizedScreenshot(page: Page, variant: keyof typeof DEVICES, name: string) {
   const viewport = page.viewportSize();
-  await page.setViewportSize(VIEWPORTS[variant]);
+  await page.setViewportSize(DEVICES[variant].viewport);
+  await emulateSafeArea(page, DEVICES[variant].insets);
   await saveScreenshot(page, variant, name);
   if (viewport) await page.setViewportSize(viewport);
+  await emulateSafeArea(page);
 }
 
 async function captureNarrowVariant(page: Page, name: string): Promise<void> {

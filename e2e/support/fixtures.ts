@@ -5,9 +5,9 @@ import { getTestEnvironment } from './test-environment';
 /** The status bar and the home indicator of a 390 × 844 phone. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
-async function emulateSafeArea(page: Page): Promise<Page> {
+export async function emulateSafeArea(page: Page, insets = SAFE_AREA_INSETS): Promise<Page> {
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   return page;
 }
 
