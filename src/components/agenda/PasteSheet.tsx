@@ -56,7 +56,7 @@ export function PasteSheet({
     const found = inputs.length;
     if (found === 0) setParseError(t('paste.noItems'));
     else if (found > capacity) {
-      setParseError(t('paste.tooMany', { limit: MAX_AGENDA_ITEMS, found, room: capacity }));
+      setParseError(t('paste.tooMany', { limit: MAX_AGENDA_ITEMS, found, capacity }));
     } else setItems(inputs.map((input, key) => ({ ...input, key })));
   }
 
