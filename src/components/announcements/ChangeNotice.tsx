@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { DeliverySheet } from '@/components/deliveries/DeliverySheet';
 import { Banner } from '@/components/ui/Banner';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { useSendAnnouncement } from '@/hooks/announcements/use-send-announcement';
 import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -44,7 +45,9 @@ export function ChangeNotice({ meeting, style }: ChangeNoticeProps) {
           style={style}
         />
       )}
-      <DeliverySheet {...announcement.sheetProps} />
+      <DeferredMount>
+        <DeliverySheet {...announcement.sheetProps} />
+      </DeferredMount>
     </>
   );
 }

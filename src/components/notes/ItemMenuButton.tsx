@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { ActionSheet } from '@/components/ui/ActionSheet';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDeferAction } from '@/hooks/agenda/use-defer-action';
 
@@ -25,12 +26,14 @@ export function ItemMenuButton({ meeting, item }: ItemMenuButtonProps) {
         label={t('itemActions')}
         onPress={() => setIsVisible(true)}
       />
-      <ActionSheet
-        isVisible={isVisible}
-        onClose={() => setIsVisible(false)}
-        title={item.title}
-        actions={[deferAction]}
-      />
+      <DeferredMount>
+        <ActionSheet
+          isVisible={isVisible}
+          onClose={() => setIsVisible(false)}
+          title={item.title}
+          actions={[deferAction]}
+        />
+      </DeferredMount>
     </>
   );
 }

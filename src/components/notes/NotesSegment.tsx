@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { Schemas } from '@/api/types';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { MAX_NOTES } from '@/constants/limits';
 import { useItemTimer } from '@/hooks/notes/use-item-timer';
 import { useEditedNote } from '@/hooks/notes/use-note-edit';
@@ -140,11 +141,13 @@ export function NotesSegment({ meeting, highlightedNoteId, focusesComposer }: No
           onWrite={scrollToFooter}
         />
       )}
-      <ReadOnlyNoteSheet
-        meeting={meeting}
-        note={readOnlyNote}
-        onClose={() => setReadOnlyNote(null)}
-      />
+      <DeferredMount>
+        <ReadOnlyNoteSheet
+          meeting={meeting}
+          note={readOnlyNote}
+          onClose={() => setReadOnlyNote(null)}
+        />
+      </DeferredMount>
     </>
   );
 }
