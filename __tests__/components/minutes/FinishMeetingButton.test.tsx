@@ -46,6 +46,17 @@ it('acceptance check 6: opens minutes with the decision line and the task row', 
   expect(screen.getByText('Book the hall')).toBeOnTheScreen();
 });
 
+it.each([
+  [11, 0],
+  [12, 1],
+])('on 11 January shows a meeting on day %i with %i warnings', async (day, warningCount) => {
+  jest.setSystemTime(new Date(2027, 0, 11, 9));
+
+  await openFinishSheet({ startsAt: new Date(2027, 0, day, 18).toISOString() });
+
+  expect(screen.queryAllByText(/This meeting isn’t until/)).toHaveLength(warningCount);
+});
+
 it('preselects everyone as present', async () => {
   await openFinishSheet();
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { finishMeeting } from '@/api/minutes';
 import type { Schemas } from '@/api/types';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DeferredMount } from '@/components/ui/DeferredMount';
 import { useStoreMeeting } from '@/hooks/meetings/use-store-meeting';
@@ -12,6 +13,9 @@ import { useIsOnline } from '@/hooks/sync/use-connectivity';
 import { useConfirmDraftsOmitted } from '@/hooks/notes/use-confirm-drafts-omitted';
 import { useApiClient } from '@/hooks/use-api-client';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useToday } from '@/hooks/use-now';
+import { toCalendarDate } from '@/utils/calendar-date';
 
 import { AttendanceSheet } from './AttendanceSheet';
 
@@ -62,16 +66,34 @@ export function FinishMeetingButton({ meeting, variant }: FinishMeetingButtonPro
           isVisible={isSheetVisible}
           onClose={() => setIsSheetVisible(false)}
           footer={
-            <Button
-              icon="check"
-              label={t('finish.confirm')}
-              isLoading={finish.isPending}
-              disabledReason={isOnline ? undefined : t('finish.offline')}
-              onPress={finish.run}
-            />
+            <>
+              {meeting.startsAt && <EarlyFinishWarning startsAt={meeting.startsAt} />}
+              <Button
+                icon="check"
+                label={t('finish.confirm')}
+                isLoading={finish.isPending}
+                disabledReason={isOnline ? undefined : t('finish.offline')}
+                onPress={finish.run}
+              />
+            </>
           }
         />
       </DeferredMount>
     </>
+  );
+}
+
+/** The meetings of a chain often share a title, and finishing cannot be undone. */
+function EarlyFinishWarning({ startsAt }: { readonly startsAt: string }) {
+  const { t } = useTranslation('minutes');
+  const { formatDateTime } = useFormatters();
+  const today = useToday();
+  if (toCalendarDate(new Date(startsAt)) <= today) return null;
+  return (
+    <Banner
+      tone="task"
+      icon="event"
+      message={t('finish.early', { date: formatDateTime(startsAt) })}
+    />
   );
 }
