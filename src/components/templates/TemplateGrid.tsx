@@ -15,7 +15,8 @@ import { TemplateNote } from './TemplateNote';
 
 type Template = Schemas['Template'];
 
-const MIN_COLUMN_WIDTH = 175;
+const MIN_COLUMN_WIDTH = 160;
+const MAX_COLUMN_COUNT = 3;
 // Starts the ready-made notes on another colour than the user's first row.
 const READY_MADE_COLOR_OFFSET = 2;
 
@@ -49,7 +50,8 @@ export function TemplateGrid({
   const contentStyle = useScrollContentStyle('floatingButton');
   const readyMadeTemplates = useReadyMadeTemplates();
   const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
-  const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
+  const fittingColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
+  const columnCount = Math.min(Math.max(1, fittingColumnCount), MAX_COLUMN_COUNT);
 
   function getNoteColor(template: Template): string {
     const ownIndex = ownTemplates.indexOf(template);

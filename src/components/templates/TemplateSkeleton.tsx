@@ -18,7 +18,7 @@ const useStyles = createStyles(({ colors, spacing, fontScale }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.cardGap },
   note: {
     flexGrow: 1,
-    flexBasis: 150 * fontScale,
+    flexBasis: 136 * fontScale,
     height: 160,
     borderRadius: spacing.xs,
     backgroundColor: colors.divider,
