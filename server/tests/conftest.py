@@ -80,6 +80,21 @@ def _isolate_test(app):
 
 
 @pytest.fixture
+def repeat_migrations(database_url, pytestconfig):
+    """Downgrades to a revision, which drops what later ones add to the rows, and upgrades again."""
+    config = Config(
+        pytestconfig.rootpath / "alembic.ini", attributes={"database_url": database_url}
+    )
+
+    def repeat_migrations(revision):
+        db.session.commit()
+        command.downgrade(config, revision)
+        command.upgrade(config, "head")
+
+    return repeat_migrations
+
+
+@pytest.fixture
 def clock(time_machine):
     """Stops the time at the current second. clock.shift(duration) advances it."""
     time_machine.move_to(get_current_time().replace(microsecond=0), tick=False)

@@ -23,6 +23,20 @@ INSERT_AUTHORS = """
     FROM comments JOIN tasks ON tasks.id = task_id JOIN users ON users.email = author_email
     WHERE via = 'app'
 """
+# Stored minutes already name these accounts, and would count as changed without their names.
+INSERT_ACCOUNTS_IN_MINUTES = """
+    INSERT INTO known_accounts (organization_id, user_id)
+    SELECT DISTINCT meetings.organization_id, users.id
+    FROM (
+        SELECT meeting_id, email FROM participants
+        UNION SELECT meeting_id, owner_email FROM notes WHERE kind = 'task'
+    ) AS people
+    JOIN users USING (email)
+    JOIN minutes_versions USING (meeting_id)
+    JOIN meetings ON meetings.id = meeting_id
+    WHERE users.name IS NOT NULL AND users.created_at <= minutes_versions.created_at
+    ON CONFLICT DO NOTHING
+"""
 
 
 def upgrade() -> None:
@@ -41,6 +55,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_known_accounts_user_id"), "known_accounts", ["user_id"])
     op.execute(INSERT_AUTHORS)
+    op.execute(INSERT_ACCOUNTS_IN_MINUTES)
 
 
 def downgrade() -> None:

@@ -1,8 +1,5 @@
 import pytest
-from alembic import command
-from alembic.config import Config
 
-from minutebook.core.database import db
 from tests.support.factories import (
     carry_tasks,
     create_agenda_item,
@@ -14,40 +11,25 @@ from tests.support.minutes import create_finished_meeting, send_minutes
 from tests.support.search import list_snippets
 
 
-@pytest.fixture
-def repeat_migration(database_url, pytestconfig):
-    """The downgrade drops what the migration adds to the stored rows."""
-    config = Config(
-        pytestconfig.rootpath / "alembic.ini", attributes={"database_url": database_url}
-    )
-
-    def repeat_migration():
-        db.session.commit()
-        command.downgrade(config, "0003")
-        command.upgrade(config, "head")
-
-    return repeat_migration
-
-
 @pytest.mark.parametrize("query_text", ["note", "item", "summary"])
-def test_stored_text_is_found(organizer_client, participant_client, repeat_migration, query_text):
+def test_stored_text_is_found(organizer_client, participant_client, repeat_migrations, query_text):
     meeting = create_finished_meeting(organizer_client.user, [participant_client.user])
     create_note(meeting, text="note")
     create_agenda_item(meeting, title="item")
     organizer_client.patch(f"/meetings/{meeting.id}/minutes", json={"summary": "summary"})
     send_minutes(organizer_client, meeting)
 
-    repeat_migration()
+    repeat_migrations("0003")
 
     assert list_snippets(participant_client, query_text) == [query_text]
 
 
 def test_stored_task_carried_from_another_organization_is_found(
-    organizer_client, outsider_client, repeat_migration
+    organizer_client, outsider_client, repeat_migrations
 ):
     task = create_task(create_meeting(organizer_client.user), title="Freeze")
     carry_tasks(create_meeting(outsider_client.user), [task])
 
-    repeat_migration()
+    repeat_migrations("0003")
 
     assert list_snippets(outsider_client, "freeze") == ["Freeze"]
