@@ -1,5 +1,10 @@
 import { isValidEmailAddress, normalizeEmailAddress } from '@/utils/email-address';
-import { getFirstName, putGivenNameFirst, removeHonorific, type PersonIdentity } from '@/utils/person';
+import {
+  getFirstName,
+  putGivenNameFirst,
+  removeHonorific,
+  type PersonIdentity,
+} from '@/utils/person';
 
 import { foldAligned } from './fold-aligned';
 
