@@ -10,4 +10,6 @@ blueprint = Blueprint("health", __name__)
 def check_health() -> dict[str, str]:
     """Respond 200 when the database is reachable, and 503 otherwise."""
     db.session.execute(select(1))
+    # Otherwise the request ends in a rollback, on which psycopg drops its prepared statements.
+    db.session.commit()
     return {"status": "ok"}
