@@ -27,6 +27,9 @@ class IdempotencyKey(Base):
     created_at: Mapped[CreationTime]
 
 
+INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
+
+
 def record_request_key(user_id: UUID) -> bool:
     """Store the request's key in the current transaction. Return False if it was stored before.
 
@@ -37,8 +40,7 @@ def record_request_key(user_id: UUID) -> bool:
     key = request.headers.get(KEY_HEADER, type=UUID)
     if key is None:
         raise ApiError(400, "invalid_request", f"The {KEY_HEADER} header is not a UUID")
-    statement = insert(IdempotencyKey).values(user_id=user_id, key=key).on_conflict_do_nothing()
-    return db.session.scalar(statement.returning(IdempotencyKey.key)) is not None
+    return db.session.scalar(INSERT_KEY, {"user_id": user_id, "key": key}) is not None
 
 
 def delete_expired_keys() -> None:

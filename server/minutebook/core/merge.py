@@ -9,6 +9,7 @@ from minutebook.core.database import CreationTime, JsonObject, db
 
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MILLISECOND = timedelta(milliseconds=1)
+DATABASE_TIME = select(func.clock_timestamp())
 
 
 class FieldTimestamps:
@@ -21,7 +22,7 @@ class FieldTimestamps:
 
 def clamp_to_database_time(client_time: datetime) -> datetime:
     """Limit client_time to the present, so that a fast device clock cannot win later conflicts."""
-    database_time: datetime = db.session.execute(select(func.clock_timestamp())).scalar_one()
+    database_time: datetime = db.session.execute(DATABASE_TIME).scalar_one()
     return min(client_time, database_time)
 
 

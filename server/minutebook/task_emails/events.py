@@ -3,7 +3,7 @@
 from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, insert, select, tuple_, update
+from sqlalchemy import ColumnElement, bindparam, delete, insert, select, tuple_, update
 
 from minutebook.accounts.models import User
 from minutebook.core.clock import get_current_time
@@ -14,6 +14,13 @@ from minutebook.tasks.models import Comment, Task
 CHANGE_KINDS = (TaskEventKind.STATUS, TaskEventKind.DUE_DATE, TaskEventKind.OWNER)
 
 TrackedValues = dict[TaskEventKind, str | None]
+
+# Without render_nulls, rows whose null columns differ would need separate statements.
+INSERT_EVENTS = (
+    insert(TaskEvent)
+    .values(actor_id=select(User.id).filter_by(email=bindparam("account_email")).scalar_subquery())
+    .execution_options(render_nulls=True)
+)
 
 
 def get_tracked_values(task: Task) -> TrackedValues:
@@ -112,7 +119,6 @@ def build_event(task: Task, recipient: str, kind: TaskEventKind) -> JsonObject:
 
 def insert_events(rows: Sequence[JsonObject], actor_email: str) -> None:
     """Nobody is told about their own action."""
-    actor_id = select(User.id).where(User.email == actor_email).scalar_subquery()
-    actor = {"actor_email": actor_email, "actor_id": actor_id}
+    actor = {"actor_email": actor_email, "account_email": actor_email}
     if reported_rows := [row | actor for row in rows if row["recipient"] != actor_email]:
-        db.session.execute(insert(TaskEvent).values(reported_rows))
+        db.session.execute(INSERT_EVENTS, reported_rows)
