@@ -60,7 +60,7 @@ def create_search_key_indexes() -> None:
             table,
             [sa.text('list_search_keys(organization_id, search_text COLLATE "C")')],
             postgresql_using="gin",
-            postgresql_with={"gin_pending_list_limit": 256},
+            postgresql_with={"gin_pending_list_limit": 1024},
         )
 
 

@@ -65,8 +65,8 @@ def declare_search_index(table_name: str) -> Index:
         # Alembic does not reflect the collation of an index column.
         text('list_search_keys(organization_id, search_text COLLATE "C")'),
         postgresql_using="gin",
-        # In kB. A search reads the whole pending list for each organization; the default is 4 MB.
-        postgresql_with={"gin_pending_list_limit": 256},
+        # In kB. A search reads the whole pending list, and the write that fills it merges it.
+        postgresql_with={"gin_pending_list_limit": 1024},
     )
 
 
