@@ -99,7 +99,10 @@ def select_deletion_counts(user: Viewer) -> Select[*tuple[Any, ...]]:
     is_deleted = Meeting.id.in_(meeting_ids)
     is_kept = Participant.meeting_id.not_in(meeting_ids)
     kept_meeting_ids = select_visible_meeting_ids(user).where(is_kept)
-    has_minutes = exists().where(MinutesVersion.meeting_id == Meeting.id, IS_PUBLISHED)
+    # The first condition implies the second, and spares most meetings its lookup.
+    has_minutes = Meeting.minutes_sent_at.is_not(None) | exists().where(
+        MinutesVersion.meeting_id == Meeting.id, IS_PUBLISHED
+    )
     counts = {
         "meeting_count": select_row_count(Meeting, is_deleted),
         "transferable_meeting_count": select_row_count(
