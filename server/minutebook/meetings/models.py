@@ -60,6 +60,11 @@ class Meeting(Base):
             "organization_id",
             postgresql_include=["id", "starts_at", "organizer_id", "created_at"],
         ),
+        Index(
+            "ix_meetings_imported",
+            "organizer_id",
+            postgresql_where=text("calendar_event_ref IS NOT NULL"),
+        ),
         # These two let the meeting list filter, sort and count without reading the table.
         Index(
             "ix_meetings_listing",
