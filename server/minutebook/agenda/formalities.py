@@ -22,6 +22,17 @@ CLOSING_PHRASE = re.compile(
     r"|divers|questions diverses|prochaine reunion|prochaines etapes|cloture|priere finale"
     r"|varie|prossima riunione|prossimi passi|chiusura|preghiera finale)\b"
 )
+# Both must match the entire folded title, so "Previous minutes and matters arising" does not.
+PREVIOUS_MINUTES_TITLE = re.compile(
+    r"(approve |approval of )?(the )?"
+    r"((previous|last) (meetings )?minutes|minutes of (the )?(previous|last) meeting)"
+    r"|(aprobacion del )?acta anterior"
+    r"|(approbation du )?(compte.rendu|proces.verbal) precedent"
+    r"|(approvazione del )?verbale precedente"
+)
+ANNUAL_MINUTES_TITLE = re.compile(
+    r"last years minutes|acta del ano anterior|compte.rendu de lan dernier|verbale dellanno scorso"
+)
 ACCENT_OR_PUNCTUATION = re.compile(r"[\u0300-\u036f.'’]")
 
 
@@ -40,6 +51,18 @@ def is_opening_item(item: AgendaItem) -> bool:
 
 def is_closing_item(item: AgendaItem) -> bool:
     return bool(CLOSING_PHRASE.search(fold_title(item)))
+
+
+def find_previous_minutes_item(
+    items: Sequence[AgendaItem], *, includes_annual: bool
+) -> AgendaItem | None:
+    """Return the first item whose title names the previous minutes and nothing else."""
+    for item in items:
+        title = " ".join(fold_title(item).split())
+        is_annual = includes_annual and ANNUAL_MINUTES_TITLE.fullmatch(title)
+        if is_annual or PREVIOUS_MINUTES_TITLE.fullmatch(title):
+            return item
+    return None
 
 
 def fold_title(item: AgendaItem) -> str:

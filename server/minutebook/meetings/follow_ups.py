@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from minutebook.agenda.formalities import count_opening_items
+from minutebook.agenda.formalities import count_opening_items, find_previous_minutes_item
 from minutebook.agenda.models import MAX_AGENDA_ITEMS, AgendaItem, AgendaItemKind, CarriedTask
 from minutebook.agenda.service import insert_agenda_items, list_agenda_items, store_agenda
 from minutebook.core.database import db
@@ -40,7 +40,11 @@ def build_follow_up_agenda(
         index = count_opening_items(list_agenda_items(meeting))
     carry_open_tasks(meeting, index)
     if approves_minutes:
-        add_approval_item(meeting, previous, index)
+        # "Last year's minutes" are those of previous only if previous had the same agenda.
+        item = find_previous_minutes_item(
+            list_agenda_items(meeting), includes_annual=repeats_agenda
+        )
+        add_approval_item(meeting, previous, index, existing_item=item)
 
 
 def carry_open_tasks(meeting: Meeting, index: int | None = None) -> None:

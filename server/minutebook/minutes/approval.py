@@ -26,12 +26,25 @@ from minutebook.minutes.sentences import describe_approval
 APPROVAL_ITEM_MINUTES = 5
 
 
-def add_approval_item(meeting: Meeting, previous_meeting: Meeting, index: int = 0) -> None:
-    """Insert the agenda item. It shares nothing until share_previous_minutes is called."""
+def add_approval_item(
+    meeting: Meeting,
+    previous_meeting: Meeting,
+    index: int = 0,
+    *,
+    existing_item: AgendaItem | None = None,
+) -> None:
+    """Convert existing_item to the approval item, or else insert one at index.
+
+    The item shares nothing until share_previous_minutes is called.
+    """
     if versions.find_approved_version(previous_meeting):
         return
     with use_language(meeting.organization.language):
         title = gettext("Approve the previous minutes")
+    if existing_item:
+        existing_item.kind = AgendaItemKind.APPROVE_MINUTES
+        existing_item.title = title
+        return
     item = AgendaItem(
         kind=AgendaItemKind.APPROVE_MINUTES, title=title, minutes=APPROVAL_ITEM_MINUTES
     )

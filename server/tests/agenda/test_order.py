@@ -12,12 +12,18 @@ from tests.support.meetings import list_item_titles, post_follow_up
 
 APPROVAL = "Approve the previous minutes"
 OPENING_TITLES = [
-    ["Call to order", "Roll call", "Apologies for absence", "Minutes of the last meeting"],
-    ["1. WELCOME and apologies", "Conflicts of interest", "Last year’s minutes"],
+    ["Call to order", "Roll call", "Apologies for absence", "Minutes and matters arising"],
+    ["1. WELCOME and apologies", "Conflicts of interest", "Last year’s minutes and accounts"],
     ["Opening prayer", "Check-in"],
     ["Apertura de la sesión", "Bienvenida y cuórum", "Lectura y aprobación del acta anterior"],
     ["Ouverture de la séance", "Accueil et excusés", "Approbation du procès-verbal"],
-    ["Saluti e numero legale", "Preghiera iniziale", "Verbale precedente"],
+    ["Saluti e numero legale", "Preghiera iniziale", "Verbale precedente e comunicazioni"],
+]
+PREVIOUS_MINUTES_TITLES = [
+    *["Previous minutes", "Acta anterior", "Compte rendu précédent", "Verbale precedente"],
+    *["Last year’s minutes", "Acta del año anterior"],
+    *["Compte rendu de l’an dernier", "Verbale dell’anno scorso"],
+    *["Minutes of the last meeting", "APPROVAL OF THE  PREVIOUS MINUTES.", APPROVAL],
 ]
 CLOSING_TITLES = [
     ["Any other business", "Date of next meeting", "Closing prayer"],
@@ -61,6 +67,49 @@ def test_generated_items_follow_the_opening_items(organizer_client, previous, ti
     )
 
     assert list_item_titles(response) == [*titles, APPROVAL, "Open tasks", "Budget"]
+
+
+@pytest.mark.parametrize("title", PREVIOUS_MINUTES_TITLES)
+def test_previous_minutes_item_becomes_the_approval_item(organizer_client, previous, title):
+    create_agenda_item(previous, title=title, presenter="June", minutes=3)
+    create_agenda_item(previous, title="Budget")
+
+    response = post_follow_up(
+        organizer_client, previous.id, repeatsAgenda=True, approvesMinutes=True
+    )
+
+    assert list_item_titles(response) == [APPROVAL, "Open tasks", "Budget"]
+    item = response.json["agendaItems"][0]
+    assert (item["kind"], item["presenter"], item["minutes"]) == ("approveMinutes", "June", 3)
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_titles"),
+    [
+        ("Previous minutes", [APPROVAL]),
+        (
+            "Previous minutes and matters arising",
+            ["Previous minutes and matters arising", APPROVAL],
+        ),
+        ("Last year’s minutes", ["Last year’s minutes", APPROVAL]),
+    ],
+)
+def test_new_agenda_keeps_items_about_anything_else(
+    organizer_client, previous, title, expected_titles
+):
+    response = post_follow_up(
+        organizer_client, previous.id, agendaItems=build_items([title]), approvesMinutes=True
+    )
+
+    assert list_item_titles(response) == [*expected_titles, "Open tasks"]
+
+
+def test_previous_minutes_item_is_unchanged_without_approval(organizer_client, previous):
+    create_agenda_item(previous, title="Previous minutes")
+
+    response = post_follow_up(organizer_client, previous.id, repeatsAgenda=True)
+
+    assert list_item_titles(response) == ["Previous minutes", "Open tasks"]
 
 
 def test_repeated_agenda_keeps_open_tasks_at_its_position(organizer_client, previous):
