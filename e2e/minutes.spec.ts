@@ -41,6 +41,24 @@ test('acceptance check 6: finishing produces the decision line and the task row'
   await expect(page.getByText('Get roof quotesJune Park10 Mar 2099')).toBeVisible();
 });
 
+test('a due date with a year fits on one line', async ({ page }) => {
+  const { organizer, meeting } = await createMeetingWithNotes();
+  await signIn(page, organizer);
+  await openMeeting(page, meeting);
+
+  await finishOpenMeeting(page);
+
+  const lineCount = await page
+    .getByText('10 Mar 2099', { exact: true })
+    .last()
+    .evaluate((cell) => {
+      const range = document.createRange();
+      range.selectNodeContents(cell);
+      return range.getClientRects().length;
+    });
+  expect(lineCount).toBe(1);
+});
+
 test('acceptance check 7: sending emails each participant once', async ({ page }) => {
   const { organizer, june, meeting } = await createMeetingWithNotes();
   await signIn(page, organizer);

@@ -30,7 +30,13 @@ const MinutesListRow = memo(function MinutesListRow({ row }: { readonly row: Min
         </AppText>
       )}
       {row.type === 'paragraph' && <MinutesParagraph {...row.paragraph} />}
-      {'cells' in row && <MinutesTaskRow cells={row.cells} isHeader={row.type === 'tableHeader'} />}
+      {'cells' in row && (
+        <MinutesTaskRow
+          cells={row.cells}
+          isHeader={row.type === 'tableHeader'}
+          hasYear={row.hasYear}
+        />
+      )}
     </CardSegment>
   );
 });
