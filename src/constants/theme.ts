@@ -140,6 +140,7 @@ const metrics = {
   },
   sizes: {
     touchTarget: 44,
+    headerBar: 52,
     button: 50,
     input: 48,
     row: 48,

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Toast from 'react-native-toast-message';
 
@@ -27,4 +28,14 @@ it('keeps a toast and its action after the sheet that showed it closes', async (
   await pressButton('Undo');
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('lets taps through a confirmation, which overlays the header bar', async () => {
+  const { pressButton } = renderSheetWithAction(({ showToast }) => showToast({ message: 'Saved' }));
+
+  await pressButton('Run');
+
+  let card = screen.getByText('Saved').parent;
+  while (card && !card.props.pointerEvents) card = card.parent;
+  expect(card?.props.pointerEvents).toBe('none');
 });

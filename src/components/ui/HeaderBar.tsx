@@ -83,7 +83,12 @@ export function HeaderBar({
 }
 
 const useStyles = createStyles(({ spacing, sizes }) => ({
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.headerBar,
+    paddingHorizontal: spacing.sm,
+  },
   cancel: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
   center: { flex: 1, flexDirection: 'row', marginHorizontal: spacing.sm },
   spacer: { flexGrow: 1, flexShrink: 1 },

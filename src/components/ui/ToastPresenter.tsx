@@ -28,7 +28,13 @@ interface ToastPresenterProps {
   readonly onHide: () => void;
 }
 
-function ToastCard({ toast: { message, kind = 'success', action }, onHide }: ToastPresenterProps) {
+/** A brief toast overlays the header bar and passes taps on to it; any other stays clear of it. */
+function isBriefToast({ kind, action }: ToastMessage): boolean {
+  return !action && kind !== 'error';
+}
+
+function ToastCard({ toast, onHide }: ToastPresenterProps) {
+  const { message, kind = 'success', action } = toast;
   const styles = useStyles();
   const { colors, spacing, sizes } = useTheme();
   const { icon, tone } = KIND_APPEARANCES[kind];
@@ -42,7 +48,10 @@ function ToastCard({ toast: { message, kind = 'success', action }, onHide }: Toa
   }
 
   return (
-    <View style={[styles.card, colorStyle, { maxWidth }]}>
+    <View
+      pointerEvents={isBriefToast(toast) ? 'none' : 'auto'}
+      style={[styles.card, colorStyle, { maxWidth }]}
+    >
       <Icon name={icon} color={tone.text} />
       <AppText
         role={kind === 'error' ? 'alert' : 'status'}
@@ -61,7 +70,7 @@ function ToastCard({ toast: { message, kind = 'success', action }, onHide }: Toa
 
 export function ToastPresenter({ toast, onHide }: ToastPresenterProps) {
   const insets = useSafeAreaInsets();
-  const { spacing, motionDurationMs } = useTheme();
+  const { spacing, sizes, motionDurationMs } = useTheme();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -69,8 +78,7 @@ export function ToastPresenter({ toast, onHide }: ToastPresenterProps) {
       type: 'message',
       // An action belongs within thumb reach, unless the keyboard would cover it there.
       position: toast.action && !KeyboardController.isVisible() ? 'bottom' : 'top',
-      visibilityTime:
-        toast.action || toast.kind === 'error' ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+      visibilityTime: isBriefToast(toast) ? SHORT_VISIBILITY_MS : LONG_VISIBILITY_MS,
       onHide,
     });
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -80,7 +88,7 @@ export function ToastPresenter({ toast, onHide }: ToastPresenterProps) {
     <Toast
       config={{ message: () => <ToastCard toast={toast} onHide={onHide} /> }}
       type="message"
-      topOffset={insets.top + spacing.xs}
+      topOffset={insets.top + spacing.xs + (isBriefToast(toast) ? 0 : sizes.headerBar)}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : motionDurationMs }}
     />
