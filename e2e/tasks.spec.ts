@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
 import { createAccount, createEmailAddress, readBody, signIn } from './support/accounts';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { createMeeting } from './support/meetings';
 import { goOffline, goOnline } from './support/offline';
 import { createTask, openTask, openTasksTab, selectFilter } from './support/tasks';
 
@@ -130,4 +132,44 @@ test.describe('in Los Angeles', () => {
     await expect(page.getByRole('button', { name: /Book the hall\s*Today/ })).toBeVisible();
     await expect(page.getByRole('checkbox', { name: 'Overdue: 0' })).toBeVisible();
   });
+});
+
+test('the owner picker of a saved task scrolls to its last option', async ({ page }) => {
+  const account = await createAccount();
+  const participants = Array.from({ length: 80 }, (_, index) => ({
+    email: `member${index + 10}@test.example`,
+    name: `Member ${index + 10}`,
+  }));
+  await createMeeting(account, { participants });
+  await createTask(account, { title: 'Book the hall' });
+  await openTasksTab(page, account);
+  await openTask(page, 'Book the hall');
+  await clickButton(page, /^Owner/);
+  await page.getByRole('radio', { name: /Member 12/ }).hover();
+  const lastOption = page.getByRole('radio', { name: /Member 89/ });
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(lastOption).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+  await lastOption.click();
+
+  await expect(page.getByRole('button', { name: /^Owner.*Member 89/ })).toBeVisible();
+});
+
+test('Back can be tapped while the connection toast is shown', async ({ page }) => {
+  const account = await createAccount();
+  await createTask(account, { title: 'Book the hall' });
+  await openTasksTab(page, account);
+  await openTask(page, 'Book the hall');
+  await page.route(/\/api\/v1\//, (route) => route.abort());
+  await page.getByRole('radio', { name: 'In progress' }).click();
+  const toast = page.getByRole('alert').filter({ hasText: 'Check your connection.' });
+  // The trial click waits until the toast has finished sliding in.
+  await toast.click({ trial: true });
+
+  // Without force, the click would wait until nothing covers the button.
+  await page.getByRole('button', { name: 'Back' }).click({ force: true });
+
+  await expect(page.getByRole('heading', { name: 'Tasks', exact: true })).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View, type ScrollViewProps } from 'react-native';
 
-import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { createStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -9,6 +8,12 @@ import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { Sheet, type SheetProps } from './Sheet';
 import { Touchable } from './Touchable';
+
+/**
+ * Two viewports on either side. A FlatList that counts as nested in another one shifts its window by
+ * its own position, which for a sheet can exceed one viewport.
+ */
+const WINDOW_SIZE = 5;
 
 export interface SheetOption<Value> {
   readonly value: Value;
@@ -51,6 +56,11 @@ export function OptionRow({ label, description, leading, isSelected, onPress }: 
   );
 }
 
+/** The options scroll by themselves, even when the sheet's owner is a row or header of a list. */
+function renderScrollView(props: ScrollViewProps) {
+  return <ScrollView {...props} alwaysBounceVertical={false} />;
+}
+
 interface OptionSheetProps<Value> extends Omit<SheetProps, 'children' | 'isScrollable'> {
   readonly options: readonly SheetOption<Value>[];
   readonly value?: Value;
@@ -82,10 +92,11 @@ export function OptionSheet<Value extends string | number | null>({
       <FlatList
         data={options}
         style={styles.list}
+        renderScrollComponent={renderScrollView}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={12}
-        windowSize={LIST_WINDOW_SIZE}
+        windowSize={WINDOW_SIZE}
         renderItem={({ item }) => (
           <OptionRow
             {...item}
