@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { createAccount, getSeededAccount, readBody } from '../support/accounts';
+import { createAccount, getSeededAccount, readBody, signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -17,6 +17,17 @@ import {
 } from '../support/tasks';
 
 const TASK_LIST_URL = /\/api\/v1\/tasks\?/;
+const TASK_URL = /\/api\/v1\/tasks\/[\da-f-]{36}$/;
+
+function failRequests(page: Page, url: RegExp) {
+  return page.route(url, (route) =>
+    route.fulfill({
+      status: 500,
+      headers: { 'X-Server-Time': String(Date.now()) },
+      json: { error: { code: 'internal_error', message: 'Failed', fields: {} } },
+    }),
+  );
+}
 
 async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
   await page.getByRole('button', { name: buttonName }).first().click();
@@ -80,16 +91,27 @@ test('the loading and error states of the list', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Done' }).waitFor();
   await captureScreen(page, 'tasks-loading');
   await releaseRequests();
-  await page.route(TASK_LIST_URL, (route) =>
-    route.fulfill({
-      status: 500,
-      headers: { 'X-Server-Time': String(Date.now()) },
-      json: { error: { code: 'internal_error', message: 'Failed', fields: {} } },
-    }),
-  );
+  await failRequests(page, TASK_LIST_URL);
   await page.getByRole('checkbox', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'tasks-error');
+});
+
+test('the loading and error states of a task', async ({ page }) => {
+  const account = await createAccount();
+  // The app has cached no list with a done task, so it has nothing to show before the response.
+  await createTask(account, { status: 'done' });
+  await failRequests(page, TASK_URL);
+  const releaseRequests = await holdRequests(page, TASK_URL);
+  await signIn(page, account);
+  await clickButton(page, /^Search/);
+  await page.getByRole('searchbox').fill('hall');
+  await clickButton(page, /Book the hall/);
+  await page.getByRole('heading', { name: 'Task', exact: true }).waitFor();
+  await captureScreen(page, 'task-loading');
+  await releaseRequests();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'task-error');
 });
 
 test('long text, offline changes and deletion', async ({ page }) => {
