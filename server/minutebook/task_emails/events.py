@@ -3,7 +3,7 @@
 from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, insert, select, tuple_, update
+from sqlalchemy import ColumnElement, Select, bindparam, delete, insert, select, tuple_, update
 
 from minutebook.accounts.models import User
 from minutebook.core.clock import get_current_time
@@ -77,25 +77,36 @@ def mark_tasks_delivered(task_ids: Collection[UUID], recipient: str) -> None:
 
     The changes made since an assignment go with it, because that email showed their result.
     """
-    assigned_task_ids = mark_assignments_sent(
-        TaskEvent.task_id.in_(task_ids) & (TaskEvent.recipient == recipient)
-    )
+    is_delivered = TaskEvent.task_id.in_(task_ids) & (TaskEvent.recipient == recipient)
+    mark_assignments_sent(is_delivered)
     db.session.execute(
         delete(TaskEvent).where(
-            TaskEvent.task_id.in_(assigned_task_ids),
+            TaskEvent.task_id.in_(select_assigned_task_ids(is_delivered)),
             TaskEvent.recipient == recipient,
             TaskEvent.kind != TaskEventKind.COMMENT,
         )
     )
 
 
-def mark_assignments_sent(is_sent: ColumnElement[bool]) -> Sequence[UUID]:
-    """Return the ids of the tasks whose assignment event meets is_sent, and record the time."""
-    task_ids = select(TaskEvent.task_id).where(is_sent, TaskEvent.kind == TaskEventKind.ASSIGNMENT)
-    statement = update(Task).where(Task.id.in_(task_ids))
-    return db.session.scalars(
-        statement.values(assignment_sent_at=get_current_time()).returning(Task.id)
-    ).all()
+def mark_assignments_sent(is_sent: ColumnElement[bool]) -> None:
+    """Record the time on the tasks whose assignment event meets is_sent.
+
+    A task that is being edited is skipped and may get one more reminder. Waiting for its lock
+    could deadlock, which would repeat the email that SMTP has just accepted.
+    """
+    unlocked_ids = (
+        select(Task.id)
+        .where(Task.id.in_(select_assigned_task_ids(is_sent)))
+        .with_for_update(key_share=True, skip_locked=True)
+        .correlate(None)
+    )
+    statement = update(Task).where(Task.id.in_(unlocked_ids))
+    db.session.execute(statement.values(assignment_sent_at=get_current_time()))
+
+
+def select_assigned_task_ids(condition: ColumnElement[bool]) -> Select[UUID]:
+    is_assignment = TaskEvent.kind == TaskEventKind.ASSIGNMENT
+    return select(TaskEvent.task_id).where(condition, is_assignment).correlate(None)
 
 
 def delete_former_owner_events(tasks: Collection[Task]) -> None:

@@ -2,11 +2,14 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select, text
 
 from minutebook.core.clock import get_current_time
+from minutebook.core.database import db
 from minutebook.mail.mailer import TemporaryDeliveryError
 from minutebook.task_emails.batching import queue_task_emails
 from minutebook.task_emails.events import mark_tasks_delivered
+from minutebook.tasks.models import Task
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import create_meeting, format_timestamp
 from tests.support.mailer import get_html, get_text
@@ -29,6 +32,18 @@ def test_owner_is_emailed_after_the_delay(organizer_client, mailer):
     assert (message["To"], message["Reply-To"]) == (OWNER, "ada@example.com")
     assert message["Subject"] == "New task: Book the hall"
     assert "New task from Ada Okafor\nBook the hall\nDue Monday, 10 March 2127" in get_text(message)
+
+
+def test_delivery_does_not_wait_for_a_task_that_is_being_edited(organizer_client, mailer):
+    assign_task(organizer_client)
+
+    with db.engine.begin() as connection:
+        # The timeout turns a delivery that waits into a failure of this test.
+        connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = '10s'"))
+        connection.execute(select(Task.id).with_for_update(key_share=True))
+        messages = deliver_after_delay(mailer)
+
+    assert len(messages) == 1
 
 
 def test_another_assignment_restarts_the_delay(organizer_client, mailer, time_machine):
