@@ -19,12 +19,10 @@ from sqlalchemy import (
     any_,
     bindparam,
     cast,
-    except_,
     func,
     null,
     select,
     true,
-    union,
     union_all,
 )
 
@@ -36,11 +34,10 @@ from minutebook.meetings.models import Meeting
 from minutebook.meetings.permissions import select_visible_meeting_ids
 from minutebook.minutes.models import Minutes, MinutesVersion
 from minutebook.notes.models import Note
-from minutebook.organizations.models import Member
+from minutebook.organizations.related import select_related_organization_ids
 from minutebook.search.matching import contains_words, has_kind
 from minutebook.search.schemas import SearchResultKind
 from minutebook.tasks.models import Task
-from minutebook.tasks.permissions import list_task_organization_sources
 
 # With more matches than this, the newest meetings fill a page sooner than the indexes list them.
 MAX_CANDIDATE_COUNT = 1000
@@ -81,7 +78,7 @@ def list_ngrams(words: Sequence[str]) -> list[str]:
 @cache
 def select_scope() -> Rows:
     """The arrays of ids are returned as text, since Python only passes them to the next query."""
-    organizations = select_organization_ids().cte()
+    organizations = select_related_organization_ids(VIEWER).cte()
     organization_id = organizations.c.organization_id
     matches = select_indexed_matches(organization_id).lateral()
     max_count = bindparam("max_count", type_=Integer)
@@ -95,21 +92,6 @@ def select_scope() -> Rows:
     return select(
         (func.count() < max_count).label("is_narrowed"),
         *(cast(array, Text).label(name) for name, array in arrays.items()),
-    )
-
-
-def select_organization_ids() -> CompoundSelect[UUID]:
-    """The organizations of every meeting and task that the viewer sees, and possibly others."""
-    member_organization_ids = select(Member.organization_id).where(Member.user_id == VIEWER.id)
-    # Subtracting the meetings of those organizations is faster than looking each meeting up.
-    external_meeting_ids = except_(
-        select_visible_meeting_ids(VIEWER),
-        select(Meeting.id).where(Meeting.organization_id.in_(member_organization_ids)),
-    )
-    return union(
-        member_organization_ids,
-        select(Meeting.organization_id).where(Meeting.id.in_(external_meeting_ids)),
-        *list_task_organization_sources(VIEWER),
     )
 
 

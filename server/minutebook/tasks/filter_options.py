@@ -12,7 +12,7 @@ from minutebook.core.database import JsonObject, db
 from minutebook.core.planner import use_index_plans
 from minutebook.organizations.models import Category, Department, Project
 from minutebook.tasks.models import Task
-from minutebook.tasks.permissions import select_all_visible_tasks
+from minutebook.tasks.scanning import select_all_visible_tasks
 
 # One CTE, so that the three lists share one read of the visible tasks.
 tasks = select_all_visible_tasks(

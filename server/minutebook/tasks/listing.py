@@ -32,12 +32,9 @@ from minutebook.core.pagination import (
 )
 from minutebook.core.planner import use_index_plans
 from minutebook.tasks.models import ACTIVE_STATUSES, Task, TaskStatus
-from minutebook.tasks.permissions import (
-    is_task_visible,
-    restrict_to_visible_tasks,
-    select_all_visible_tasks,
-)
+from minutebook.tasks.permissions import is_task_visible
 from minutebook.tasks.queries import select_task_rows
+from minutebook.tasks.scanning import select_all_visible_tasks
 from minutebook.tasks.schemas import TaskStatusFilter
 
 CLOSED_STATUS_FILTERS = (TaskStatusFilter.DONE, TaskStatusFilter.CANCELLED)
@@ -85,7 +82,7 @@ def list_tasks(user: User, query: JsonObject) -> JsonObject:
 
 def list_all_tasks(user: User, query: JsonObject) -> Sequence[RowMapping]:
     filters, parameters = parse_query(user, query)
-    is_listed = is_task_visible(VIEWER, match_scope(filters), match_status(Task, filters))
+    is_listed = is_task_visible(VIEWER, match_scope(Task, filters), match_status(Task, filters))
     sort_keys = list_sort_keys(Task, filters)
     ordering = (key.desc() if filters.lists_closed_tasks else key for key in sort_keys)
     statement = select_task_rows(VIEWER).where(is_listed).order_by(*ordering)
@@ -104,10 +101,9 @@ def select_task_page(filters: TaskFilters, paging: Paging) -> Rows:
 
 def select_tasks_in_scope(filters: TaskFilters) -> TaskColumns:
     columns = (Task.id, Task.status, Task.due_date, Task.created_at, Task.updated_at)
-    if not filters.scope_fields:
-        return select_all_visible_tasks(VIEWER, *columns).c
-    tasks = restrict_to_visible_tasks(select(*columns).where(match_scope(filters)), VIEWER)
-    return select(tasks.subquery()).distinct().cte().c
+    scope_columns = (getattr(Task, name) for name in filters.scope_fields)
+    tasks = select_all_visible_tasks(VIEWER, *columns, *scope_columns)
+    return select(tasks).where(match_scope(tasks.c, filters)).subquery().c
 
 
 def list_sort_keys(tasks: TaskColumns, filters: TaskFilters) -> SortKeys:
@@ -117,8 +113,8 @@ def list_sort_keys(tasks: TaskColumns, filters: TaskFilters) -> SortKeys:
     return [func.coalesce(tasks.due_date, date.max), tasks.created_at, tasks.id]
 
 
-def match_scope(filters: TaskFilters) -> ColumnElement[bool]:
-    return and_(true(), *(getattr(Task, name) == bindparam(name) for name in filters.scope_fields))
+def match_scope(tasks: TaskColumns, filters: TaskFilters) -> ColumnElement[bool]:
+    return and_(true(), *(getattr(tasks, name) == bindparam(name) for name in filters.scope_fields))
 
 
 def match_status(tasks: TaskColumns, filters: TaskFilters) -> ColumnElement[bool]:

@@ -47,8 +47,25 @@ class Task(FieldTimestamps, Base):
             postgresql_where=text("status IN ('open', 'inProgress') AND reminders_enabled"),
         ),
         declare_search_index("tasks"),
-        # The second columns serve search.
-        Index(None, "organization_id", "created_at"),
+        # Search reads it by time, and select_all_visible_tasks instead of the table.
+        Index(
+            None,
+            "organization_id",
+            "created_at",
+            postgresql_include=[
+                "id",
+                "is_standalone",
+                "meeting_id",
+                "creator_id",
+                "owner_email",
+                "project_id",
+                "department_id",
+                "status",
+                "due_date",
+                "updated_at",
+            ],
+        ),
+        # The second columns serve select_related_organization_ids.
         Index(None, "owner_email", "organization_id"),
         Index(None, "creator_id", "organization_id"),
         CheckConstraint("remind_days_before BETWEEN 0 AND 30", "remind_days_range"),

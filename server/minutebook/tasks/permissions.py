@@ -3,12 +3,10 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    CTE,
     ColumnElement,
     CompoundSelect,
     Select,
     SQLColumnExpression,
-    any_,
     bindparam,
     exists,
     func,
@@ -35,13 +33,11 @@ def is_in_subquery(column: Expression, ids: Select[Any]) -> ColumnElement[bool]:
     return column.in_(ids)
 
 
-def is_in_array(column: Expression, ids: Select[Any]) -> ColumnElement[bool]:
-    """Unlike IN, this can use an index inside OR. Without an index it is a linear search."""
-    return column == any_(func.array(ids.scalar_subquery()))
-
-
 def list_visibility_conditions(user: Viewer, is_in: MembershipTest) -> list[ColumnElement[bool]]:
-    """The one rule for who sees a task: any one of these conditions is enough."""
+    """The one rule for who sees a task: any one of these conditions is enough.
+
+    A new condition needs its counterpart in select_related_organization_ids.
+    """
     in_visible_meeting = is_in(Task.meeting_id, select_visible_meeting_ids(user))
     return [in_visible_meeting, *list_other_visibility_conditions(user, is_in)]
 
@@ -59,32 +55,6 @@ def list_other_visibility_conditions(
         Task.is_standalone & is_in(Task.organization_id, organization_ids),
         is_in(Task.id, carried_task_ids),
     ]
-
-
-def list_task_organization_sources(user: Viewer) -> list[Select[UUID]]:
-    """The organizations of the visible tasks outside those of user's meetings and memberships.
-
-    A change to list_other_visibility_conditions needs its counterpart here.
-    """
-    carried_task_ids = select(CarriedTask.task_id).where(
-        CarriedTask.is_cross_organization,
-        CarriedTask.meeting_id.in_(select_visible_meeting_ids(user)),
-    )
-    return [
-        select(Task.organization_id).where(Task.owner_email == user.email),
-        select(Task.organization_id).where(Task.creator_id == user.id),
-        select(Task.organization_id).where(Task.id.in_(carried_task_ids)),
-    ]
-
-
-def select_all_visible_tasks(user: Viewer, *columns: Expression) -> CTE:
-    """Read each visible task once, in one bitmap scan. Call use_index_plans before executing.
-
-    Each condition needs an index that matches it exactly, or PostgreSQL searches the arrays for
-    every row. MATERIALIZED keeps the caller's filters from selecting another index.
-    """
-    is_visible = or_(*list_visibility_conditions(user, is_in_array))
-    return select(*columns).where(is_visible).cte().prefix_with("MATERIALIZED")
 
 
 def restrict_to_visible_tasks(

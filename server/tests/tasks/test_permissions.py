@@ -2,8 +2,9 @@ import pytest
 from sqlalchemy import delete
 
 from minutebook.core.database import db
-from minutebook.meetings.models import Meeting
+from minutebook.meetings.models import Meeting, Participant
 from minutebook.organizations.models import Role
+from minutebook.tasks.scanning import MIN_SCAN_MEETING_COUNT
 from tests.support.client import ApiClient
 from tests.support.factories import carry_tasks, create_meeting, create_task, create_user
 from tests.support.tasks import (
@@ -91,6 +92,43 @@ def test_lists_omit_task_for_non_viewer(app, kind, role):
     assert list_task_titles(client) == []
     assert client.get("/task-filter-options").json["owners"] == []
     assert task.title not in get_task_export(client).text
+
+
+def add_many_meetings(user):
+    """The task lists read the tasks of a user with this many meetings by another access path."""
+    db.session.add_all(
+        Meeting(
+            organization_id=user.organization_id,
+            title="Weekly meeting",
+            duration_min=30,
+            participants=[Participant(email=user.email)],
+        )
+        for _ in range(MIN_SCAN_MEETING_COUNT)
+    )
+
+
+@pytest.mark.parametrize(("kind", "role"), [viewer[:2] for viewer in VIEWERS])
+def test_list_has_task_for_viewer_with_many_meetings(app, kind, role):
+    task, client = create_task_and_client(app, kind, role)
+    add_many_meetings(client.user)
+
+    assert list_task_titles(client) == [task.title]
+
+
+@pytest.mark.parametrize(("kind", "role"), NON_VIEWERS)
+def test_list_omits_task_for_non_viewer_with_many_meetings(app, kind, role):
+    _, client = create_task_and_client(app, kind, role)
+    add_many_meetings(client.user)
+
+    assert list_task_titles(client) == []
+
+
+def test_list_has_task_from_another_organization_for_user_with_many_meetings(organizer_client):
+    task = create_task(create_meeting(create_user()))
+    carry_tasks(create_meeting(organizer_client.user), [task])
+    add_many_meetings(organizer_client.user)
+
+    assert list_task_titles(organizer_client) == [task.title]
 
 
 @pytest.mark.parametrize(
