@@ -6,7 +6,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { createStyles } from '@/hooks/use-theme';
 
 // Titles are large already; at the full system scale a single word is wider than a phone.
 const TITLE_MIN_FONT_SIZE = 24;
@@ -31,14 +31,16 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { typography, colors } = useTheme();
+  const typography = useTypography();
+  const colorStyles = useColorStyles();
   const isTitle = typography[variant].fontSize >= TITLE_MIN_FONT_SIZE;
   return (
     <Text
       maxFontSizeMultiplier={isTitle ? MAX_FONT_MULTIPLIER : undefined}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        align && { textAlign: align },
         weight && { fontWeight: FONT_WEIGHTS[weight] },
         isTabular && { fontVariant: ['tabular-nums'] },
         isStruckThrough && { textDecorationLine: 'line-through' },
@@ -48,3 +50,9 @@ export function AppText({
     />
   );
 }
+
+const useTypography = createStyles(({ typography }) => typography);
+
+const useColorStyles = createStyles(({ colors }): Record<string, TextStyle> =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
