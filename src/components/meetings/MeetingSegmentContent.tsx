@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { Schemas } from '@/api/types';
@@ -30,7 +31,9 @@ export function MeetingSegmentContent(props: MeetingSegmentContentProps) {
     files: documents.length,
   };
   const isLongList = rowCounts[props.segment] >= MIN_DEFERRED_ROW_COUNT;
-  const areRowsDeferred = useAreRowsDeferred(props.segment, isLongList);
+  // The screen's transition starts a frame sooner without its rows, which appear while it slides in.
+  const isOpening = useDeferredValue(false, true);
+  const areRowsDeferred = useAreRowsDeferred(props.segment, isLongList || isOpening);
   const contentStyle = useScrollContentStyle('window');
 
   if (areRowsDeferred) {
