@@ -47,7 +47,8 @@ class Task(FieldTimestamps, Base):
             postgresql_where=text("status IN ('open', 'inProgress') AND reminders_enabled"),
         ),
         declare_search_index("tasks"),
-        # Search reads it by time, and select_all_visible_tasks instead of the table.
+        # created_at serves search. The included columns let select_all_visible_tasks run as an
+        # index-only scan.
         Index(
             None,
             "organization_id",

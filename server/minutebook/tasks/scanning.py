@@ -10,7 +10,8 @@ from minutebook.organizations.related import select_related_organization_ids
 from minutebook.tasks.models import Task
 from minutebook.tasks.permissions import Expression, is_in_subquery, list_visibility_conditions
 
-# From this many meetings on, filtering the organizations' tasks is faster than looking each up.
+# With 2,000 meetings, the scan takes half as long as the lookups. With few meetings, the lookups
+# are fast, and unlike the scan they do not depend on the size of the user's organizations.
 MIN_SCAN_MEETING_COUNT = 400
 
 

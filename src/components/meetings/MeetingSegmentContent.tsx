@@ -31,7 +31,7 @@ export function MeetingSegmentContent(props: MeetingSegmentContentProps) {
     files: documents.length,
   };
   const isLongList = rowCounts[props.segment] >= MIN_DEFERRED_ROW_COUNT;
-  // The screen's transition starts a frame sooner without its rows, which appear while it slides in.
+  // The first render omits the rows, so that mounting them does not delay the screen's transition.
   const isOpening = useDeferredValue(false, true);
   const areRowsDeferred = useAreRowsDeferred(props.segment, isLongList || isOpening);
   const contentStyle = useScrollContentStyle('window');
